@@ -1,0 +1,2 @@
+export const handleDraftCommand = () => null;
+export const handleDraftTurn = () => null;

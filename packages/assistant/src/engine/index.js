@@ -1,0 +1,1 @@
+export { createErrorEvent, runTurn } from './runTurn.js';

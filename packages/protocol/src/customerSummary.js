@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const customerSummarySchema = z.object({ type: z.literal('customerSummary'), customer: z.string() });

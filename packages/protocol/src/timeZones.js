@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const DAY_MS = 86_400_000;
+const formattersByTimeZone = new Map();
+
+function getFormatter(timeZone) {
+  const cacheKey = timeZone.toLowerCase();
+  if (!formattersByTimeZone.has(cacheKey)) {
+    const fields = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+    formattersByTimeZone.set(cacheKey, new Intl.DateTimeFormat('en-US', { timeZone, hourCycle: 'h23', ...fields }));
+  }
+  return formattersByTimeZone.get(cacheKey);
+}
+
+export function isTimeZone(timeZone) {
+  try {
+    return Boolean(getFormatter(timeZone));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'expected an IANA time zone name');
+
+/** Returns the wall-clock `{ date: 'yyyy-MM-dd', time: 'HH:mm' }` of `instant` in `timeZone`. */
+export function toLocalDateTime(instant, timeZone) {
+  const [month, day, year, hour, minute] = getFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
+  return { date: `${year.padStart(4, '0')}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+/**
+ * Returns the ISO instant of a wall-clock time in `timeZone`. A repeated time resolves to its first
+ * occurrence, and a time skipped by a daylight-saving change moves forward by the gap.
+ */
+export function toInstant({ date, time }, timeZone) {
+  const getWallClockMs = (local) => Date.parse(`${local.date}T${local.time}:00Z`);
+  const getOffsetMs = (epochMs) => getWallClockMs(toLocalDateTime(epochMs, timeZone)) - epochMs;
+  const wallClockMs = getWallClockMs({ date, time });
+  const offsets = [getOffsetMs(wallClockMs - DAY_MS), getOffsetMs(wallClockMs + DAY_MS)];
+  const offsetMs = offsets.find((offset) => getOffsetMs(wallClockMs - offset) === offset) ?? offsets[0];
+  return new Date(wallClockMs - offsetMs).toISOString();
+}
