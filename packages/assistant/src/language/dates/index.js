@@ -1,0 +1,3 @@
+export * from './calendar.js';
+export * from './dateWords.js';
+export * from './readCalendarDate.js';

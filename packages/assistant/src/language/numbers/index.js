@@ -1,0 +1,2 @@
+export { parseDigits } from './parseDigits.js';
+export { readNumber } from './readNumber.js';
