@@ -1,1 +1,2 @@
-export const answerSalesQuestion = () => null;
+export { answerSalesQuestion } from './answerSalesQuestion.js';
+export { createMemorySalesSource } from './source/memorySalesSource.js';

@@ -1,0 +1,1 @@
+export { TIME_GRAINS, getPeriodKey } from './periodKeys.js';

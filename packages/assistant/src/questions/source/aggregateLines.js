@@ -1,0 +1,81 @@
+import { TIME_GRAINS, getPeriodKey } from '../../language/periods/periodKeys.js';
+import { compareRowKeys } from './compareKeys.js';
+
+const AMOUNT_SCALE = 10_000;
+
+/** Sums `values` exactly to four decimals. One missing value makes the sum null, since a partial sum would be wrong. */
+export function sumExactly(values) {
+  let scaledSum = 0;
+  for (const value of values) {
+    if (value == null) return null;
+    scaledSum += Math.round(value * AMOUNT_SCALE);
+  }
+  return scaledSum / AMOUNT_SCALE;
+}
+
+const readColumn = (lines, field) => lines.map((line) => line[field] ?? null);
+
+function countDistinct(lines, field) {
+  const values = new Set(readColumn(lines, field));
+  if (!values.has(null)) return values.size;
+  return field === 'orderId' ? null : values.size - 1;
+}
+
+const METRICS = {
+  revenue: (lines) => sumExactly(readColumn(lines, 'revenue')),
+  profit: (lines) => sumExactly(readColumn(lines, 'profit')),
+  quantity: (lines) => sumExactly(readColumn(lines, 'quantity')),
+  orderCount: (lines) => countDistinct(lines, 'orderId'),
+  customerCount: (lines) => countDistinct(lines, 'customer'),
+  productCount: (lines) => countDistinct(lines, 'product'),
+  lineCount: (lines) => lines.length,
+  firstDate: (lines) => readColumn(lines, 'date').reduce((first, date) => (date < first ? date : first)),
+  lastDate: (lines) => readColumn(lines, 'date').reduce((last, date) => (date > last ? date : last)),
+};
+
+function createKeyReader(field) {
+  if (!TIME_GRAINS.includes(field)) return (line) => line[field] ?? null;
+  const keysByDate = new Map();
+  return ({ date }) => keysByDate.get(date) ?? keysByDate.set(date, getPeriodKey(date, field)).get(date);
+}
+
+function groupLines(lines, [readKey, ...remainingReaders], keys = []) {
+  if (!readKey) return [{ keys, lines }];
+  const linesByKey = new Map();
+  for (const line of lines) {
+    const key = readKey(line);
+    if (linesByKey.has(key)) linesByKey.get(key).push(line);
+    else linesByKey.set(key, [line]);
+  }
+  return [...linesByKey].flatMap(([key, keyLines]) => groupLines(keyLines, remainingReaders, [...keys, key]));
+}
+
+/** The in-memory implementation of `SalesSource.queryAggregates`. */
+export function aggregateLines(lines, { groupBy = [], metrics = [], filters = [], startDate, endDate, top }) {
+  const conditions = filters.map((filter) => ({ ...filter, valueSet: new Set(filter.values) }));
+  const matchingLines = lines.filter(
+    (line) =>
+      (!startDate || line.date >= startDate) &&
+      (!endDate || line.date <= endDate) &&
+      conditions.every(({ field, valueSet, isExcluded }) => valueSet.has(line[field]) !== Boolean(isExcluded)),
+  );
+  if (matchingLines.length === 0) return [];
+  const groups = groupLines(matchingLines, groupBy.map(createKeyReader));
+  return (top ? selectTopGroups(groups, top) : groups).map((group) => ({
+    keys: group.keys,
+    ...Object.fromEntries(metrics.map((metric) => [metric, METRICS[metric](group.lines)])),
+  }));
+}
+
+function selectTopGroups(groups, { metric, direction, count }) {
+  const sign = direction === 'asc' ? 1 : -1;
+  return groups
+    .map((group) => ({ ...group, value: METRICS[metric](group.lines) }))
+    .sort(
+      (left, right) =>
+        (left.value === null) - (right.value === null) ||
+        sign * (left.value - right.value) ||
+        compareRowKeys(left, right),
+    )
+    .slice(0, count);
+}
