@@ -1,3 +1,3 @@
 export { computeLineTotal, computeOfferBreakdown, computeOfferTotal } from './offers/offerTotals.js';
 export const handleDraftCommand = () => null;
-export const handleDraftTurn = () => null;
+export { handleDraftTurn } from './handleDraftTurn.js';
