@@ -73,3 +73,38 @@ CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`note` text,
+	`due_at` text,
+	`customer` text,
+	`source` text NOT NULL,
+	`source_id` text,
+	`status` text DEFAULT 'open' NOT NULL,
+	`is_tough` integer DEFAULT false NOT NULL,
+	`completed_at` text,
+	`snoozed_until` text,
+	`postpone_count` integer DEFAULT 0 NOT NULL,
+	`created_at` text NOT NULL,
+	CONSTRAINT "tasks_tough_is_open" CHECK(is_tough = 0 or status = 'open')
+);
+--> statement-breakpoint
+CREATE INDEX `tasks_due` ON `tasks` (`status`,`due_at`,`created_at`,`is_tough`);--> statement-breakpoint
+CREATE INDEX `tasks_completed` ON `tasks` (`status`,`completed_at`);--> statement-breakpoint
+CREATE INDEX `tasks_snoozed` ON `tasks` (`status`,`snoozed_until`);--> statement-breakpoint
+CREATE INDEX `tasks_postponed` ON `tasks` (`status`,postpone_count desc,`created_at`);--> statement-breakpoint
+CREATE INDEX `tasks_source` ON `tasks` (`source_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `tasks_single_tough` ON `tasks` (`is_tough`) WHERE is_tough = 1;--> statement-breakpoint
+CREATE TABLE `tough_completions` (
+	`task_id` text NOT NULL,
+	`completed_at` text NOT NULL,
+	`day` text NOT NULL,
+	PRIMARY KEY(`task_id`, `completed_at`)
+);
+--> statement-breakpoint
+CREATE TABLE `weekly_goals` (
+	`metric` text PRIMARY KEY NOT NULL,
+	`target` integer NOT NULL
+);
