@@ -1,0 +1,1 @@
+export const importSalesCommand = { name: 'import-sales', usage: 'import-sales FILE --workspace ID' };

@@ -1,0 +1,43 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const SCHEMA_LOCK_KEY = 7_262_352_751;
+
+const types = {
+  // pg would convert a `date` to midnight in the time zone of the process.
+  getTypeParser: (oid, format) => (oid === pg.types.builtins.DATE ? String : pg.types.getTypeParser(oid, format)),
+};
+
+export function getConnectionOptions(databaseUrl) {
+  return {
+    connectionString: databaseUrl,
+    application_name: 'roadlark',
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  };
+}
+
+/** A lost connection also rejects the running or next query, which is where callers handle it. */
+export function ignoreConnectionErrors(client) {
+  return client.on('error', () => {});
+}
+
+/** Runs `callback(client)` on a connection of its own, as the role of `databaseUrl`. */
+export async function withOwnerClient(databaseUrl, callback) {
+  const client = ignoreConnectionErrors(new pg.Client(getConnectionOptions(databaseUrl)));
+  await client.connect();
+  try {
+    return await callback(client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Like `withOwnerClient`, while no other process changes the schema. Closing the connection releases the lock. */
+export function withSchemaLock(databaseUrl, callback) {
+  return withOwnerClient(databaseUrl, async (client) => {
+    await client.query('SELECT pg_advisory_lock($1)', [SCHEMA_LOCK_KEY]);
+    return callback(client);
+  });
+}

@@ -1,0 +1,40 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { withOwnerClient } from '../../backend/src/core/connections.js';
+
+const SERVER_URL =
+  process.env.DATABASE_URL || `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/postgres`;
+
+const buildDatabaseUrl = (databaseName) => Object.assign(new URL(SERVER_URL), { pathname: databaseName }).href;
+const createUniqueName = () => `roadlark_test_${randomBytes(6).toString('hex')}`;
+
+/** Runs one statement on a connection of its own, outside the backend's pool, and returns the rows. */
+export async function querySql(databaseUrl, statement, values) {
+  return (await withOwnerClient(databaseUrl, (client) => client.query(statement, values))).rows;
+}
+
+export const queryServer = (statement, values) => querySql(buildDatabaseUrl('postgres'), statement, values);
+
+/** Creates an empty database on the server of `DATABASE_URL`. Returns `{ databaseUrl, dropDatabase }`. */
+export async function createTestDatabase({ ownerName } = {}) {
+  const name = createUniqueName();
+  await queryServer(
+    `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0 ${ownerName ? `OWNER ${ownerName}` : ''}`,
+  );
+  return {
+    databaseUrl: buildDatabaseUrl(name),
+    dropDatabase: () => queryServer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+  };
+}
+
+/** Like `createTestDatabase`, owned by a new login role that has only `attributes`. Requires a superuser. */
+export async function createOwnedTestDatabase({ attributes = '' } = {}) {
+  const username = createUniqueName();
+  const password = randomBytes(16).toString('hex');
+  await queryServer(`CREATE ROLE ${username} LOGIN PASSWORD '${password}' ${attributes}`);
+  const { databaseUrl, dropDatabase } = await createTestDatabase({ ownerName: username });
+  return {
+    databaseUrl: Object.assign(new URL(databaseUrl), { username, password }).href,
+    dropDatabase: () => dropDatabase().then(() => queryServer(`DROP ROLE ${username}`)),
+  };
+}
