@@ -1,1 +1,1 @@
-export {};
+export { parseLocalQuestion } from './parseLocalQuestion.js';

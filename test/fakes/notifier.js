@@ -1,0 +1,79 @@
+import { addDays } from '@roadlark/assistant/language/dates';
+import { toInstant, toLocalDateTime } from '@roadlark/protocol';
+
+const IOS_PENDING_LIMIT = 64;
+
+/**
+ * A `Notifier` that records its `calls` and delivers a reminder once `clock` has passed its time. Like iOS, it holds
+ * 64 pending reminders. Like Android, it fixes the next daily reminder in the time zone of the `schedule` call.
+ */
+export function createFakeNotifier(clock) {
+  const pendingById = new Map();
+  const deliveries = [];
+  const visibleIds = new Set();
+  const listeners = new Set();
+
+  function computeNextDailyInstant(time, afterInstant) {
+    const timeZone = clock.getTimeZone();
+    const { date } = toLocalDateTime(afterInstant, timeZone);
+    const instant = toInstant({ date, time }, timeZone);
+    return instant > afterInstant ? instant : toInstant({ date: addDays(date, 1), time }, timeZone);
+  }
+
+  function deliverDueReminders() {
+    const now = clock.now().toISOString();
+    for (const [id, entry] of pendingById) {
+      while (pendingById.has(id) && entry.deliverAt <= now) {
+        if (notifier.permission.isGranted) {
+          deliveries.push({ ...entry.request, deliveredAt: entry.deliverAt });
+          visibleIds.add(id);
+        }
+        if (entry.request.dailyTime)
+          entry.deliverAt = computeNextDailyInstant(entry.request.dailyTime, entry.deliverAt);
+        else pendingById.delete(id);
+      }
+    }
+  }
+
+  function recordCalls(method, implementation) {
+    return async (argument) => {
+      notifier.calls.push({ method, argument });
+      deliverDueReminders();
+      return implementation(argument);
+    };
+  }
+
+  const notifier = {
+    calls: [],
+    permission: { isGranted: true, canAskAgain: true },
+    permissionAfterRequest: { isGranted: true, canAskAgain: true },
+    configure: recordCalls('configure', () => {}),
+    schedule: recordCalls('schedule', (request) => {
+      if (!pendingById.has(request.id) && pendingById.size >= IOS_PENDING_LIMIT) {
+        throw new Error(`at most ${IOS_PENDING_LIMIT} reminders can be pending`);
+      }
+      const deliverAt = request.fireAt ?? computeNextDailyInstant(request.dailyTime, clock.now().toISOString());
+      pendingById.set(request.id, { request, deliverAt });
+    }),
+    cancel: recordCalls('cancel', (id) => pendingById.delete(id)),
+    cancelAll: recordCalls('cancelAll', () => [pendingById, visibleIds].forEach((collection) => collection.clear())),
+    dismiss: recordCalls('dismiss', (id) => visibleIds.delete(id)),
+    listPending: recordCalls('listPending', () => Array.from(pendingById.values(), ({ request }) => request)),
+    getPermission: async () => notifier.permission,
+    requestPermission: recordCalls('requestPermission', () => (notifier.permission = notifier.permissionAfterRequest)),
+    subscribeToResponses(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitResponse: (response) => listeners.forEach((listener) => listener(response)),
+    listDeliveries() {
+      deliverDueReminders();
+      return [...deliveries].sort((first, second) => first.deliveredAt.localeCompare(second.deliveredAt));
+    },
+    listVisibleIds() {
+      deliverDueReminders();
+      return [...visibleIds];
+    },
+  };
+  return notifier;
+}
