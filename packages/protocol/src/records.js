@@ -1,8 +1,12 @@
 import { z } from 'zod';
-import { amountSchema, offerFields } from './offers.js';
-import { currencySchema, dateSchema, dateTimeSchema, idSchema } from './primitives.js';
+import { amountSchema, lineItemSchema, offerFields } from './offers.js';
+import { currencySchema, dateSchema, dateTimeSchema, idSchema, languageSchema } from './primitives.js';
 
 export const RECORD_TYPES = ['report', 'offer'];
+
+const limitYear = (schema) =>
+  schema.refine((value) => value >= '1900' && value < '3000', 'expected a year from 1900 to 2999');
+const revisionSchema = z.int32().min(0);
 
 /** The fields of a record that its author can edit. */
 export const recordContentSchema = z.object({
@@ -16,11 +20,58 @@ export const recordContentSchema = z.object({
   ...offerFields,
 });
 
-/** Body of `POST /records`. */
-export const recordUploadSchema = recordContentSchema.extend({
+/** Returns the editable fields of `record` in a fixed order, with null or [] for an absent one. */
+export function pickRecordContent(record) {
+  const entries = Object.keys(recordContentSchema.shape).map((field) => [field, record[field] ?? null]);
+  return { ...Object.fromEntries(entries), lineItems: record.lineItems ?? [] };
+}
+
+const CONTENT_KEYS = [...Object.keys(recordContentSchema.shape), ...Object.keys(lineItemSchema.shape)];
+const omitNull = (_key, value) => value ?? undefined;
+
+function serializeContent(record) {
+  return JSON.stringify(JSON.parse(JSON.stringify(pickRecordContent(record), omitNull)), CONTENT_KEYS);
+}
+
+/** Compares the editable fields of two records, ignoring key order and the difference between null and absent. */
+export const isSameRecordContent = (left, right) => serializeContent(left) === serializeContent(right);
+
+const revisedRecordSchema = recordContentSchema.extend({
   id: idSchema,
-  revision: z.int32().min(0),
+  revision: revisionSchema,
   contactId: idSchema.nullish(),
-  createdAt: dateTimeSchema,
-  updatedAt: dateTimeSchema,
+  date: limitYear(dateSchema),
+  validUntil: limitYear(dateSchema).nullish(),
+  createdAt: limitYear(dateTimeSchema),
+  updatedAt: limitYear(dateTimeSchema),
 });
+
+/**
+ * Body of `POST /records`. `baseRevision` is the last revision that the sender saw acknowledged, and `changeId` is
+ * shared by all its uploads since. With both, the server tells another phone's edit from a lost response.
+ */
+export const recordUploadSchema = revisedRecordSchema.extend({
+  baseRevision: revisionSchema.nullish(),
+  changeId: idSchema.nullish(),
+});
+
+export const recordReceiptSchema = z.object({ remoteId: z.string().min(1) });
+export const filedRecordSchema = revisedRecordSchema.extend(recordReceiptSchema.shape);
+export const recordPageSchema = z.object({ items: z.array(filedRecordSchema), nextCursor: z.string().nullable() });
+
+/** Filters of the web workspace's list and export. */
+export const recordFilterSchema = z.object({
+  search: z.string().trim().max(200).optional(),
+  type: z.enum(RECORD_TYPES).optional(),
+  memberId: z.uuid().optional(),
+  startDate: limitYear(dateSchema).optional(),
+  endDate: limitYear(dateSchema).optional(),
+});
+
+export const RECORD_LIST_PAGE_SIZE = 25;
+
+export const recordListQuerySchema = recordFilterSchema.extend({
+  page: z.coerce.number().int().min(1).max(1_000_000).default(1),
+});
+export const recordDocumentQuerySchema = z.object({ lang: languageSchema.default('en') });
+export const recordExportQuerySchema = recordFilterSchema.extend(recordDocumentQuerySchema.shape);

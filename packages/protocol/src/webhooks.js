@@ -13,6 +13,7 @@ export const OUTBOUND_ERROR_CODES = [
 ];
 
 export const WEBHOOK_DELIVERY_STATUSES = ['pending', 'delivered', 'failed'];
+export const WEBHOOK_LOG_PAGE_SIZE = 20;
 
 export const webhookSettingsSchema = z.object({
   url: z

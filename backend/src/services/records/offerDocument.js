@@ -1,0 +1,15 @@
+import { getOfferFileName } from '@roadlark/assistant/records';
+import { getLogo, getWorkspace } from '../../repositories/workspaceRepository.js';
+import { requireRecord } from './recordQueries.js';
+
+/** Returns `{ fileName, content }`, the branded PDF of the offer that `filter` identifies. */
+export async function createOfferDocument(dependencies, auth, { lang, ...filter }) {
+  const offer = await requireRecord(dependencies, auth, { ...filter, type: 'offer' });
+  const letterhead = await dependencies.database.withWorkspace(auth.workspaceId, async (transaction) => {
+    const { name, brandPrimary } = await getWorkspace(transaction);
+    return { companyName: name, brandPrimary, logo: (await getLogo(transaction))?.content };
+  });
+  // PDFKit and sharp load on first use, which keeps them out of the start-up time of every process.
+  const { renderOfferPdf } = await import('./offerPdf/renderOfferPdf.js');
+  return { fileName: getOfferFileName(offer, lang), content: await renderOfferPdf(offer, { lang, ...letterhead }) };
+}

@@ -1,0 +1,3 @@
+export * from './recordLabels.js';
+export * from './recordPresentation.js';
+export * from './recordSearch.js';
