@@ -30,6 +30,35 @@ CREATE TABLE "token_pairs" (
 	CONSTRAINT "token_pairs_refresh_key" UNIQUE("refresh_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "import_chunks" (
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"byte_offset" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "import_chunks_import_id_byte_offset_pk" PRIMARY KEY("import_id","byte_offset")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"member_id" uuid,
+	"file_name" text NOT NULL,
+	"size_bytes" bigint DEFAULT 0 NOT NULL,
+	"content_hash" text,
+	"status" text NOT NULL,
+	"progress_percent" integer DEFAULT 0 NOT NULL,
+	"options" jsonb,
+	"summary" jsonb,
+	"error" jsonb,
+	"data_version" integer,
+	"replaced_row_count" integer DEFAULT 0 NOT NULL,
+	"is_revertible" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"completed_at" timestamp with time zone,
+	CONSTRAINT "imports_workspace_key" UNIQUE("workspace_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
@@ -97,6 +126,88 @@ CREATE TABLE "records" (
 	CONSTRAINT "records_member_key" UNIQUE("workspace_id","member_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "replaced_sales_lines" (
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"revenue" bigint NOT NULL,
+	"date" date NOT NULL,
+	"customer_key" integer,
+	"product_key" integer,
+	"category_key" integer,
+	"region_key" integer,
+	"country_key" integer,
+	"city_key" integer,
+	"segment_key" integer,
+	"sales_rep_key" integer,
+	"customer_number_key" integer,
+	"profit" bigint,
+	"quantity" bigint,
+	"data_version" integer NOT NULL,
+	"order_id" text COLLATE "C"
+);
+--> statement-breakpoint
+CREATE TABLE "sales_datasets" (
+	"workspace_id" uuid PRIMARY KEY DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"data_version" integer NOT NULL,
+	"line_count" bigint NOT NULL,
+	"first_date" date,
+	"last_date" date,
+	"rollup_row_counts" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sales_lines" (
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"revenue" bigint NOT NULL,
+	"date" date NOT NULL,
+	"customer_key" integer,
+	"product_key" integer,
+	"category_key" integer,
+	"region_key" integer,
+	"country_key" integer,
+	"city_key" integer,
+	"segment_key" integer,
+	"sales_rep_key" integer,
+	"customer_number_key" integer,
+	"profit" bigint,
+	"quantity" bigint,
+	"data_version" integer NOT NULL,
+	"order_id" text COLLATE "C"
+);
+--> statement-breakpoint
+CREATE TABLE "sales_rollups" (
+	"rollup_id" smallint NOT NULL,
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"revenue" bigint NOT NULL,
+	"date" date NOT NULL,
+	"customer_key" integer,
+	"product_key" integer,
+	"category_key" integer,
+	"region_key" integer,
+	"country_key" integer,
+	"city_key" integer,
+	"segment_key" integer,
+	"sales_rep_key" integer,
+	"customer_number_key" integer,
+	"profit" bigint,
+	"quantity" bigint,
+	"line_count" integer NOT NULL,
+	"profit_line_count" integer NOT NULL,
+	"quantity_line_count" integer NOT NULL,
+	"order_line_count" integer,
+	"whole_order_count" integer,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL,
+	"order_id" text COLLATE "C"
+);
+--> statement-breakpoint
+CREATE TABLE "sales_values" (
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"key" integer NOT NULL,
+	"data_version" integer NOT NULL,
+	"field" text NOT NULL,
+	"name" text COLLATE "C" NOT NULL,
+	CONSTRAINT "sales_values_workspace_id_key_pk" PRIMARY KEY("workspace_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "synonyms" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
@@ -155,6 +266,10 @@ ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_workspace_id_workspace
 ALTER TABLE "pairing_codes" ADD CONSTRAINT "member_fk" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "device_fk" FOREIGN KEY ("workspace_id","device_id") REFERENCES "public"."devices"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_chunks" ADD CONSTRAINT "import_chunks_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_chunks" ADD CONSTRAINT "import_chunks_import_key" FOREIGN KEY ("workspace_id","import_id") REFERENCES "public"."imports"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "member_fk" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_links" ADD CONSTRAINT "password_links_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_links" ADD CONSTRAINT "member_fk" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -164,6 +279,7 @@ ALTER TABLE "record_tombstones" ADD CONSTRAINT "record_tombstones_workspace_id_w
 ALTER TABLE "record_tombstones" ADD CONSTRAINT "member_fk" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "member_fk" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sales_datasets" ADD CONSTRAINT "sales_datasets_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "synonyms" ADD CONSTRAINT "synonyms_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."webhooks"("workspace_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -171,5 +287,10 @@ ALTER TABLE "logos" ADD CONSTRAINT "logos_workspace_id_workspaces_id_fk" FOREIGN
 CREATE INDEX "token_pairs_device_index" ON "token_pairs" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "web_sessions_member_index" ON "web_sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "records_date_index" ON "records" USING btree ("workspace_id","date","created_at","remote_id");--> statement-breakpoint
+CREATE INDEX "sales_lines_date_index" ON "sales_lines" USING btree ("workspace_id","date");--> statement-breakpoint
+CREATE INDEX "sales_lines_customer_index" ON "sales_lines" USING btree ("customer_key");--> statement-breakpoint
+CREATE INDEX "sales_lines_product_index" ON "sales_lines" USING btree ("product_key");--> statement-breakpoint
+CREATE INDEX "sales_rollups_date_index" ON "sales_rollups" USING btree ("workspace_id","rollup_id","date");--> statement-breakpoint
+CREATE INDEX "sales_rollups_customer_index" ON "sales_rollups" USING btree ("customer_key") WHERE customer_key IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_sequence_index" ON "webhook_deliveries" USING btree ("workspace_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_ordering_index" ON "webhook_deliveries" USING btree ("workspace_id","ordering_key","sequence_number");
