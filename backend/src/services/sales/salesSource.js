@@ -1,15 +1,28 @@
-import { SALES_DIMENSIONS } from '@roadlark/protocol';
+import { runAggregateQuery } from './aggregateQuery.js';
+import { getOrLoad, loadDataset } from './datasetCache.js';
+import { buildCatalog } from './salesCatalog.js';
 
-const values = Object.fromEntries(SALES_DIMENSIONS.map((field) => [field, []]));
-const catalog = {
-  currency: 'EUR',
-  isDemo: false,
-  firstDate: null,
-  lastDate: null,
-  fields: [],
-  values,
-  customerCities: new Map(),
-  synonyms: [],
-};
+/** Returns the assistant's `SalesSource` over the workspace's lines in PostgreSQL, restricted to `salesScope`. */
+export function createSalesSource(dependencies, { workspaceId, salesScope }) {
+  const scopeFilters = salesScope.type === 'all' ? [] : [{ field: salesScope.type, values: salesScope.values }];
 
-export const createSalesSource = () => ({ getCatalog: async () => catalog, queryAggregates: async () => [] });
+  function withSnapshot(callback) {
+    async function readSnapshot(transaction) {
+      const dataset = await loadDataset(dependencies, transaction);
+      const queryAggregates = (query) =>
+        runAggregateQuery(transaction, dataset, { ...query, filters: [...scopeFilters, ...(query.filters ?? [])] });
+      return callback({ transaction, dataset, queryAggregates });
+    }
+    return dependencies.database.withWorkspace(workspaceId, readSnapshot, { isSnapshot: true });
+  }
+
+  return {
+    getCatalog: () =>
+      withSnapshot(({ transaction, dataset, queryAggregates }) =>
+        getOrLoad(dataset.catalogs, JSON.stringify(scopeFilters), () =>
+          buildCatalog(transaction, dataset, queryAggregates),
+        ),
+      ),
+    queryAggregates: (query) => withSnapshot(({ queryAggregates }) => queryAggregates(query)),
+  };
+}

@@ -1,0 +1,95 @@
+import { KEY_FIELDS, getKeyColumn } from './rollupDefinitions.js';
+
+const AMOUNT_COLUMNS = ['revenue', 'profit', 'quantity'];
+const ALL_COLUMNS = [
+  'workspace_id',
+  'data_version',
+  'date',
+  'order_id',
+  ...AMOUNT_COLUMNS,
+  ...KEY_FIELDS.map(getKeyColumn),
+];
+const IDENTITY_COLUMNS = 'date, revenue, order_id, customer_key, product_key, region_key, sales_rep_key';
+
+/** JSON and PostgreSQL's array literal agree on numbers, null and strings without control characters. */
+const formatArray = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
+
+/**
+ * Inserts `lines` with one statement, since row-level security rules out `COPY`. `keysByField` holds the dimension
+ * keys as one array per field.
+ */
+export function insertLines({ $client: client, workspaceId }, dataVersion, { lines, keysByField }) {
+  const columns = [
+    { name: 'date', type: 'date', values: lines.map((line) => line.date) },
+    { name: 'order_id', type: 'text', values: lines.map((line) => line.orderId) },
+    ...AMOUNT_COLUMNS.map((name) => ({ name, type: 'bigint', values: lines.map((line) => line[name]) })),
+    ...Object.entries(keysByField).map(([field, values]) => ({ name: getKeyColumn(field), type: 'int', values })),
+  ];
+  return client.query(
+    `INSERT INTO sales_lines (workspace_id, data_version, ${columns.map(({ name }) => name)})
+     SELECT $1, $2, ${columns.map(({ type }, index) => `unnest($${index + 3}::${type}[])`)}`,
+    [workspaceId, dataVersion, ...columns.map(({ values }) => formatArray(values))],
+  );
+}
+
+/** Summarises the lines from `firstDate` to `lastDate`, except those added by `dataVersion`. */
+export async function summarizeLines({ $client: client, workspaceId }, { firstDate, lastDate }, dataVersion = 0) {
+  const { rows } = await client.query(
+    `SELECT count(*)::int AS "rowCount", sum(revenue) AS "scaledRevenue", min(date) AS "firstDate", max(date) AS "lastDate"
+     FROM sales_lines WHERE workspace_id = $1 AND date BETWEEN $2 AND $3 AND data_version <> $4`,
+    [workspaceId, firstDate, lastDate, dataVersion],
+  );
+  return rows[0];
+}
+
+export async function hasLines({ $client: client, workspaceId }, dataVersions) {
+  if (dataVersions.length === 0) return false;
+  const { rowCount } = await client.query(
+    'SELECT FROM sales_lines WHERE workspace_id = $1 AND data_version = ANY($2) LIMIT 1',
+    [workspaceId, dataVersions],
+  );
+  return rowCount > 0;
+}
+
+/** Tells whether every line added by `dataVersion` repeats an earlier line. */
+export async function repeatsEarlierLines({ $client: client, workspaceId }, { firstDate, lastDate }, dataVersion) {
+  const { rowCount } = await client.query(
+    `SELECT FROM sales_lines WHERE workspace_id = $1 AND date BETWEEN $2 AND $3
+     GROUP BY ${IDENTITY_COLUMNS} HAVING 2 * count(*) FILTER (WHERE data_version = $4) > count(*) LIMIT 1`,
+    [workspaceId, firstDate, lastDate, dataVersion],
+  );
+  return rowCount === 0;
+}
+
+async function moveLines(client, { fromTable, toTable, condition }, parameters) {
+  const { rowCount } = await client.query(
+    `WITH moved_lines AS (DELETE FROM ${fromTable} WHERE workspace_id = $1 AND ${condition} RETURNING *)
+     INSERT INTO ${toTable} (${ALL_COLUMNS}) SELECT ${ALL_COLUMNS} FROM moved_lines`,
+    parameters,
+  );
+  return rowCount;
+}
+
+/** Sets aside the lines from `firstDate` to `lastDate` that `dataVersion` replaces, and returns their count. */
+export function archiveLines({ $client: client, workspaceId }, { firstDate, lastDate }, dataVersion) {
+  const condition = 'date BETWEEN $2 AND $3 AND data_version <> $4';
+  const parameters = [workspaceId, firstDate, lastDate, dataVersion];
+  return moveLines(client, { fromTable: 'sales_lines', toTable: 'replaced_sales_lines', condition }, parameters);
+}
+
+export function restoreArchivedLines({ $client: client, workspaceId }) {
+  return moveLines(client, { fromTable: 'replaced_sales_lines', toTable: 'sales_lines', condition: 'true' }, [
+    workspaceId,
+  ]);
+}
+
+export async function deleteArchivedLines({ $client: client, workspaceId }) {
+  await client.query('DELETE FROM replaced_sales_lines WHERE workspace_id = $1', [workspaceId]);
+}
+
+export async function deleteLines({ $client: client, workspaceId }, dataVersion) {
+  await client.query('DELETE FROM sales_lines WHERE workspace_id = $1 AND data_version = $2', [
+    workspaceId,
+    dataVersion,
+  ]);
+}

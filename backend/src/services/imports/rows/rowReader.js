@@ -1,0 +1,84 @@
+import { isDateCell } from '../cells/dateCells.js';
+import { estimateNumber } from '../cells/numberCells.js';
+import { cleanText } from '../cells/textCells.js';
+import { isSameHeader } from '../columns/columnMapping.js';
+import { getHeaderKey } from '../columns/headerKeys.js';
+import { PATTERNS_BY_FIELD } from '../columns/headerVocabulary.js';
+import { createImportError } from '../importErrors.js';
+import { createTotalsDetector } from './totalsDetector.js';
+
+const FOOTER_LABEL_PATTERN = /^(?:stand|as of|erstellt|gedruckt|exportiert|created|printed|exported|generated)\b|:$/i;
+
+/** Detects a sales row whose cells are shifted or joined by another separator, which must not pass as a note. */
+function resemblesShiftedSale(cells) {
+  const parts = cells.flatMap((cell) => String(cell).split(/[;\t|]|,(?! )/));
+  const dateIndex = parts.findIndex(isDateCell);
+  return dateIndex !== -1 && parts.some((part, index) => index !== dateIndex && estimateNumber(part) !== null);
+}
+
+/** Returns `readRow(row, lineParser)`, which gives a sales line or `{ skipReason }`, and throws for a bad row. */
+export function createRowReader({ layout, mapping }, amountGuard) {
+  const headerCells = layout.headerRow.cells;
+  const amountField = mapping.revenue ? 'revenue' : 'unitPrice';
+  const totalsDetector = createTotalsDetector(mapping);
+  let firstSalesRow = null;
+
+  const getAmountText = ({ cells }) => cleanText(cells[mapping[amountField].index]);
+
+  function containsHeader(cells, field) {
+    const matchesVocabulary = (text) => PATTERNS_BY_FIELD[field].some((pattern) => pattern.test(getHeaderKey(text)));
+    return cells.some((cell) => isSameHeader(cell, mapping[field].header) || matchesVocabulary(cleanText(cell)));
+  }
+
+  /** An unquoted separator shifts every later cell, so all sales rows must be equally long. */
+  function assertCellCount(row) {
+    firstSalesRow ??= row;
+    const { length } = row.cells;
+    const hasExtraValues = length > headerCells.length && row.cells.slice(headerCells.length).some(cleanText);
+    if (length === firstSalesRow.cells.length && !hasExtraValues) return;
+    const { lineNumber, cells } = length === headerCells.length ? firstSalesRow : row;
+    throw createImportError('cellCount', { lineNumber, expectedCount: headerCells.length, actualCount: cells.length });
+  }
+
+  function classifyUndatedRow(row, lineParser) {
+    const { lineNumber, cells } = row;
+    if (!cells.some(cleanText)) return 'empty';
+    if (Object.values(mapping).every(({ index }) => isSameHeader(cells[index], headerCells[index]))) return 'header';
+    if (containsHeader(cells, 'date') && containsHeader(cells, amountField)) {
+      throw createImportError('changedHeader', { lineNumber });
+    }
+    if (totalsDetector.isUndatedTotal(cells)) {
+      totalsDetector.recordTotal();
+      return 'total';
+    }
+    if (estimateNumber(getAmountText(row)) !== null || resemblesShiftedSale(cells)) {
+      if (firstSalesRow) assertCellCount(row);
+      throw lineParser.createDateError(row);
+    }
+    amountGuard.checkNoteRow(row);
+    return 'note';
+  }
+
+  function isDatedFooter(row) {
+    return (
+      !row.cells[mapping[amountField].index] &&
+      getAmountText(row) === '' &&
+      FOOTER_LABEL_PATTERN.test(cleanText(row.cells[mapping.date.index - 1]))
+    );
+  }
+
+  return function readRow(row, lineParser) {
+    const date = lineParser.readDate(row);
+    if (date === null) return { skipReason: classifyUndatedRow(row, lineParser) };
+    if (isDatedFooter(row)) return { skipReason: 'note' };
+    assertCellCount(row);
+    const line = lineParser.parseLine(row, date);
+    if (totalsDetector.isDatedTotal(row.cells, line)) {
+      totalsDetector.recordTotal();
+      return { skipReason: 'total' };
+    }
+    amountGuard.checkSalesRow(row, line.revenue);
+    totalsDetector.recordSale(row.cells, line.revenue);
+    return line;
+  };
+}
