@@ -1,6 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
-const defineProject = (name, include) => ({ test: { name, include, testTimeout: 60_000, hookTimeout: 60_000 } });
+// Imports the phone's migrations as strings, as Babel's inline-import plugin does for Metro.
+const sqlTextPlugin = {
+  name: 'sql-text',
+  transform: (source, id) => (id.endsWith('.sql') ? `export default ${JSON.stringify(source)};` : null),
+};
+
+const defineProject = (name, include) => ({
+  plugins: [sqlTextPlugin],
+  test: { name, include, testTimeout: 60_000, hookTimeout: 60_000 },
+});
 
 export default defineConfig({
   test: {

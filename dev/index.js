@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import App from '../mobile/App';
+import DevelopmentFrame from './panel/DevelopmentFrame';
+import { createBrowserServices } from './standIns/createBrowserServices';
+
+const services = createBrowserServices();
+// Playwright drives the stand-ins through this reference.
+window.roadlarkServices = services;
+
+registerRootComponent(() => (
+  <DevelopmentFrame services={services}>
+    <App services={services} />
+  </DevelopmentFrame>
+));

@@ -1,0 +1,1 @@
+export const createDraftSession = () => ({ getContext: async () => null, applyTurn: async () => {} });

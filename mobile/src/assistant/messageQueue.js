@@ -1,0 +1,44 @@
+import { createErrorEvent } from '@roadlark/assistant';
+import { insertUserMessage, listQueuedMessages } from '../db/repositories/conversationRepository';
+import { createSerialQueue } from '../domain/serialQueue';
+import { selectIsOffline } from '../redux/slices/workspaceSlice';
+import { deliverMessage, storeLocalReply } from './messageDelivery';
+
+/** Delivers the stored messages with status `queued` one at a time, in the order of asking. */
+export function createMessageQueue(runtime) {
+  const { database, select, invalidateTags, reportError } = runtime;
+  const enqueueJob = createSerialQueue();
+  const requestsByMessageId = new Map();
+
+  async function deliverQueuedMessages() {
+    let hasDeferredMessage = false;
+    for (const message of await listQueuedMessages(database)) {
+      // The connection returned during this pass: start again, so that no question overtakes a deferred one.
+      if (hasDeferredMessage && !select(selectIsOffline)) return deliverQueuedMessages();
+      const request = requestsByMessageId.get(message.id) ?? {};
+      request.terminalEvent = request.localReply
+        ? await storeLocalReply(runtime, message, request.localReply)
+        : await deliverMessage(runtime, message, request);
+      if (request.terminalEvent.code === 'OFFLINE') hasDeferredMessage = true;
+      else invalidateTags(['Message']);
+    }
+    return undefined;
+  }
+
+  const flushMessages = () => enqueueJob(deliverQueuedMessages).catch(reportError);
+
+  async function enqueueMessage(message, { onStored, ...request }) {
+    requestsByMessageId.set(message.id, request);
+    try {
+      await insertUserMessage(database, message);
+      onStored?.(message);
+      invalidateTags(['Message']);
+      await flushMessages();
+      return request.terminalEvent ?? createErrorEvent(null, message.id);
+    } finally {
+      requestsByMessageId.delete(message.id);
+    }
+  }
+
+  return { enqueueMessage, flushMessages };
+}

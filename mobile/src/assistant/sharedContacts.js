@@ -1,0 +1,1 @@
+export const selectContactsForTurn = async (_runtime, { context }) => ({ contacts: undefined, context });

@@ -1,0 +1,42 @@
+import { ActivityIndicator, Pressable } from 'react-native';
+import { useColors } from '../theme/useColors';
+import AppText from './AppText';
+import Icon from './Icon';
+
+const VARIANTS = {
+  primary: { classes: 'bg-brand', tone: 'onBrand' },
+  secondary: { classes: 'border border-border bg-surfaceRaised', tone: 'textPrimary' },
+  danger: { classes: 'border border-danger/40 bg-danger/10', tone: 'danger' },
+  plain: { classes: '', tone: 'brandText' },
+};
+
+export default function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isLoading = false,
+  disabled,
+  className = '',
+  ...props
+}) {
+  const colors = useColors();
+  const { classes, tone } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled || isLoading}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-3xl px-4 py-2 active:opacity-70 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}
+      {...props}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon icon={icon} tone={tone} size={18} />
+      )}
+      <AppText variant="strong" tone={tone} className="shrink text-center">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

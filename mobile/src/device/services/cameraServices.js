@@ -1,0 +1,4 @@
+import { Camera, CameraView } from 'expo-camera';
+import { createCameraPermission } from '../cameraPermission';
+
+export const createCameraServices = () => ({ camera: { ...createCameraPermission(Camera), CameraView } });

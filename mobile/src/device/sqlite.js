@@ -1,0 +1,19 @@
+const DATABASE_NAME = 'roadlark.db';
+
+/** The database keeps SQLite's default rollback journal, so a closed database is a single file. */
+export function createSqlite(SQLite) {
+  async function open() {
+    const connection = await SQLite.openDatabaseAsync(DATABASE_NAME);
+    async function queryRows(sql, params) {
+      const statement = await connection.prepareAsync(sql);
+      try {
+        return await (await statement.executeForRawResultAsync(params)).getAllAsync();
+      } finally {
+        // finalizeAsync repeats the error of a failed statement.
+        await statement.finalizeAsync().catch(() => {});
+      }
+    }
+    return { queryRows, close: () => connection.closeAsync() };
+  }
+  return { open, deleteDatabase: () => SQLite.deleteDatabaseAsync(DATABASE_NAME) };
+}

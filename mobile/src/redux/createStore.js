@@ -1,0 +1,47 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { api } from './api';
+import { consentSlice } from './slices/consentSlice';
+import { conversationSlice } from './slices/conversationSlice';
+import { settingsSlice } from './slices/settingsSlice';
+import { workspaceSlice } from './slices/workspaceSlice';
+
+/** Resolves with `{ store, persistor }` once the persisted slices are loaded. Endpoints receive `runtime`. */
+export function createStore(runtime) {
+  const storage = runtime.services.keyValueStorage;
+  // `timeout: 0` waits for a slow read; the default would continue with the initial state and overwrite the stored one.
+  const persistSlice = ({ name, reducer }, blacklist = []) =>
+    persistReducer(
+      { key: name, version: 1, storage, blacklist, timeout: 0, writeFailHandler: runtime.reportError },
+      reducer,
+    );
+  const store = configureStore({
+    reducer: {
+      [api.reducerPath]: api.reducer,
+      settings: persistSlice(settingsSlice),
+      consent: persistSlice(consentSlice, ['requestedCategories']),
+      workspace: persistSlice(workspaceSlice, ['connectionStatus']),
+      conversation: persistSlice(conversationSlice, ['activeTurn']),
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: runtime },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(api.middleware),
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+  });
+}
+
+/** Calls `listener(value, previousValue)` whenever `selector`'s value changes. Returns the unsubscribe function. */
+export function observeStore(store, selector, listener) {
+  let value = selector(store.getState());
+  return store.subscribe(() => {
+    const previousValue = value;
+    value = selector(store.getState());
+    if (value !== previousValue) listener(value, previousValue);
+  });
+}

@@ -1,0 +1,63 @@
+import { createAssistantClient } from '../assistant/assistantClient';
+import { createConsentGate } from '../assistant/consentGate';
+import { createConversation } from '../assistant/conversation';
+import { createDraftSession } from '../assistant/draftSession';
+import { createContactService } from '../contacts/contactService';
+import { applyMigrations, createDatabase } from '../db/createDatabase';
+import { createI18n } from '../i18n/createI18n';
+import { api } from '../redux/api';
+import { createStore, observeStore } from '../redux/createStore';
+import { createRecordSync } from '../sync/recordSync';
+import { createVocabulary } from '../sync/vocabulary';
+import { createWatchFeed } from '../sync/watchFeed';
+import { createWorkspaceSession } from '../sync/workspaceSession';
+import { createWorkspaceSocket } from '../sync/workspaceSocket';
+import { createTaskService } from '../tasks/taskService';
+import { createVoiceService } from '../voice/voiceService';
+import { createLanguageSync } from './languageSync';
+
+/** A factory can use the modules listed before it. A module's optional `start()` returns its stop functions. */
+const MODULE_FACTORIES = {
+  language: createLanguageSync,
+  consent: createConsentGate,
+  session: createWorkspaceSession,
+  socket: createWorkspaceSocket,
+  vocabulary: createVocabulary,
+  assistant: createAssistantClient,
+  tasks: createTaskService,
+  recordSync: createRecordSync,
+  draft: createDraftSession,
+  contacts: createContactService,
+  conversation: createConversation,
+  watch: createWatchFeed,
+  voice: createVoiceService,
+};
+
+/** Opens the stores and starts everything that lives outside React. `onError` receives background failures. */
+export async function createRuntime({ services, migrationScripts, onError, onRestart }) {
+  const database = createDatabase(await services.sqlite.open());
+  await applyMigrations(database, migrationScripts);
+  let isStopped = false;
+  const runtime = { services, database, restart: onRestart, reportError: (error) => !isStopped && onError(error) };
+  const { store, persistor } = await createStore(runtime);
+  Object.assign(runtime, {
+    store,
+    persistor,
+    i18n: createI18n(services.getSystemLanguage()),
+    select: (selector) => selector(store.getState()),
+    observe: (selector, listener) => observeStore(store, selector, listener),
+    invalidateTags: (tags) => store.dispatch(api.util.invalidateTags(tags)),
+  });
+  for (const [name, createModule] of Object.entries(MODULE_FACTORIES)) runtime[name] = createModule(runtime);
+  const stopFunctions = Object.keys(MODULE_FACTORIES).flatMap((name) => runtime[name].start?.() ?? []);
+
+  runtime.stop = async function stopRuntime() {
+    if (isStopped) return;
+    isStopped = true;
+    await Promise.all(stopFunctions.reverse().map((stopModule) => stopModule()));
+    await persistor.flush();
+    persistor.pause();
+    await database.close();
+  };
+  return runtime;
+}

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import CustomerLink from '../../../components/CustomerLink';
+
+/**
+ * A phone fits a name and one figure side by side. Further cells stand below them, figures with their column label.
+ * `barFraction` (-1 to 1) adds the row's bar of a bar chart.
+ */
+export default function AnswerTableRow({ labelCells, figureCells, barFraction }) {
+  const [mainFigure, ...otherFigures] = figureCells;
+  return (
+    <View role="row" className="gap-1.5 border-t border-border py-2.5">
+      <View className="flex-row items-start gap-3">
+        <View role="cell" className="flex-1">
+          {labelCells.map(({ column, value, text }, index) =>
+            column.field === 'customer' && value ? (
+              <CustomerLink key={index} customer={value} variant="label" />
+            ) : (
+              <AppText key={index} variant="label" tone={index === 0 ? 'textPrimary' : 'textSecondary'}>
+                {text}
+              </AppText>
+            ),
+          )}
+        </View>
+        {mainFigure && (
+          <AppText
+            role="cell"
+            variant="label"
+            tone={mainFigure.value < 0 ? 'danger' : 'textPrimary'}
+            className="text-right tabular-nums"
+          >
+            {mainFigure.text}
+          </AppText>
+        )}
+      </View>
+      {barFraction !== null && (
+        <View aria-hidden className="h-1.5 rounded-full bg-surfaceRaised">
+          <View
+            className={`h-1.5 rounded-full ${barFraction < 0 ? 'bg-danger' : 'bg-brand'}`}
+            style={{ width: `${Math.abs(barFraction) * 100}%` }}
+          />
+        </View>
+      )}
+      {otherFigures.map(({ column, text }, index) => (
+        <View key={index} role="cell" className="-mt-1 flex-row justify-between gap-3">
+          <AppText variant="caption" tone="textSecondary" className="shrink">
+            {column.label}
+          </AppText>
+          <AppText variant="caption" tone="textSecondary" className="text-right tabular-nums">
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { stripMarkdown } from '@roadlark/assistant';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import AssistantBubble from '../../../components/AssistantBubble';
+import Banner from '../../../components/Banner';
+import { SkeletonLines } from '../../../components/Skeleton';
+import { showErrorToast } from '../../../components/toasts';
+import { translateError } from '../../../i18n/translateError';
+import { selectActiveTurn } from '../../../redux/slices/conversationSlice';
+import { selectIsOffline } from '../../../redux/slices/workspaceSlice';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+
+/** What stands under a message that has no reply: the failure, the offline notice, streamed text or a shimmer. */
+export default function PendingReply({ message }) {
+  const { t } = useTranslation('assistant');
+  const { conversation } = useRuntime();
+  const activeTurn = useSelector(selectActiveTurn);
+  const isOffline = useSelector(selectIsOffline);
+  const streamedText = activeTurn?.messageId === message.id && activeTurn.streamedText;
+
+  if (message.status === 'failed') {
+    return (
+      <Banner
+        tone={message.errorCode === 'CANCELLED' ? 'textSecondary' : 'danger'}
+        icon={CircleAlert}
+        text={translateError(t, { code: message.errorCode })}
+        actionLabel={t('common:retry')}
+        onAction={() => conversation.retryMessage(message).catch((error) => showErrorToast(t, error))}
+      />
+    );
+  }
+  if (isOffline && message.scenario === 'question' && !streamedText) {
+    return <Banner tone="textSecondary" icon={Clock} text={t('queued')} />;
+  }
+  return (
+    <AssistantBubble>
+      {streamedText ? <AppText>{stripMarkdown(streamedText)}</AppText> : <SkeletonLines />}
+    </AssistantBubble>
+  );
+}

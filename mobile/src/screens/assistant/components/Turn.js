@@ -1,0 +1,20 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import UserBubble from '../../../components/UserBubble';
+import Answer from './Answer';
+import PendingReply from './PendingReply';
+
+function Turn({ message, reply, isNewest }) {
+  return (
+    <View className="gap-3 py-2">
+      <UserBubble text={message.text} />
+      {reply ? <Answer reply={reply} isNewest={isNewest} /> : <PendingReply message={message} />}
+    </View>
+  );
+}
+
+// Each query returns new row objects, but a stored message changes only in these fields.
+const getRenderKey = ({ message, reply, isNewest }) =>
+  [message.id, message.status, message.errorCode, reply?.id, isNewest].join();
+
+export default memo(Turn, (previousProps, nextProps) => getRenderKey(previousProps) === getRenderKey(nextProps));

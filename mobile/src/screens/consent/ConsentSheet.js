@@ -1,0 +1,25 @@
+import { CONSENT_CATEGORIES } from '@roadlark/protocol';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import AppText from '../../components/AppText';
+import Sheet from '../../components/Sheet';
+import { selectRequestedCategories } from '../../redux/slices/consentSlice';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import ConsentCard from './ConsentCard';
+import { useRecipientText } from './useRecipientText';
+
+export default function ConsentSheet() {
+  const { t } = useTranslation('consent');
+  const { consent } = useRuntime();
+  const requestedCategories = useSelector(selectRequestedCategories);
+  const recipientText = useRecipientText();
+  if (!requestedCategories) return null;
+  return (
+    <Sheet isOpen title={t('title')} onClose={consent.dismissRequest}>
+      <AppText variant="label" tone="textSecondary">{`${recipientText} ${t('withdrawal')}`}</AppText>
+      {[...new Set([...requestedCategories, ...CONSENT_CATEGORIES])].map((category) => (
+        <ConsentCard key={category} category={category} isRequested={requestedCategories.includes(category)} />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export default function VoiceDock({ renderComposer }) {
+  return renderComposer();
+}

@@ -1,0 +1,1 @@
+export const createRecordSync = () => ({ countUnsentRecords: async () => 0 });

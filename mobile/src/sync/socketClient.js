@@ -1,0 +1,96 @@
+import { RoadlarkError, SOCKET_CLOSE_UNAUTHORIZED } from '@roadlark/protocol';
+import { createPendingTurns } from './pendingTurns';
+import { openSocketConnection } from './socketConnection';
+
+const BASE_DELAY_MS = 1000;
+const MAX_DELAY_MS = 30_000;
+
+/** Doubles from `BASE_DELAY_MS` to `MAX_DELAY_MS`, with jitter so that phones do not return to a server together. */
+function computeReconnectDelayMs(failureCount) {
+  return Math.min(BASE_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS) * (0.5 + Math.random() / 2);
+}
+
+/**
+ * Keeps a socket to `url` open until `close()`. The status is `connecting` until the server answers (`online`) or an
+ * attempt fails (`offline`). `onPush` receives the events that answer no turn.
+ */
+export function createSocketClient({ createSocket, url, session, onStatusChange, onPush }) {
+  const pendingTurns = createPendingTurns((event) => connection?.send(event));
+  let statusWaiters = [];
+  let status;
+  let connection = null;
+  let retryTimer = null;
+  let failureCount = 0;
+  let isClosed = false;
+
+  function setStatus(nextStatus) {
+    status = nextStatus;
+    onStatusChange(status);
+    if (status !== 'online') pendingTurns.rejectAll('OFFLINE');
+    if (status === 'connecting') return;
+    statusWaiters.forEach((resolve) => resolve());
+    statusWaiters = [];
+  }
+
+  function scheduleRetry() {
+    if (isClosed) return;
+    failureCount += 1;
+    retryTimer = setTimeout(connect, computeReconnectDelayMs(failureCount));
+    setStatus('offline');
+  }
+
+  function handleClose(code, token, isRefreshedToken) {
+    connection = null;
+    const wasOnline = status === 'online';
+    if (code !== SOCKET_CLOSE_UNAUTHORIZED || (isRefreshedToken && !wasOnline)) return scheduleRetry();
+    if (wasOnline) setStatus('connecting');
+    return session.refreshTokens(token).then(() => connect({ isRefreshedToken: true }), scheduleRetry);
+  }
+
+  async function connect({ isRefreshedToken = false } = {}) {
+    clearTimeout(retryTimer);
+    retryTimer = null;
+    try {
+      const token = !isClosed && (await session.getSessionToken());
+      if (isClosed) return;
+      connection = openSocketConnection({
+        createSocket,
+        url,
+        token,
+        onReady() {
+          failureCount = 0;
+          setStatus('online');
+        },
+        onEvent: (event) => (event.replyTo ? pendingTurns.handleEvent(event) : onPush(event)),
+        onClose: (code) => handleClose(code, token, isRefreshedToken),
+      });
+    } catch {
+      scheduleRetry();
+    }
+  }
+
+  setStatus('connecting');
+  connect();
+  return {
+    /** Sends `event` and resolves with its terminal event. Rejects with `OFFLINE`, `TIMEOUT` or `CANCELLED`. */
+    async sendTurn(event, options) {
+      if (status !== 'online') throw new RoadlarkError('OFFLINE', `socket status is ${status}`);
+      const result = pendingTurns.trackTurn(event, options);
+      connection.send(event);
+      // Detects a half-open socket within the heartbeat's response timeout.
+      if (!event.chunkIndex) connection.sendPing();
+      return result;
+    },
+    waitUntilSettled: () => status === 'connecting' && new Promise((resolve) => statusWaiters.push(resolve)),
+    /** Skips the backoff delay, or probes an open socket. */
+    retryNow: () => (retryTimer ? connect() : connection?.sendPing()),
+    close() {
+      isClosed = true;
+      clearTimeout(retryTimer);
+      retryTimer = null;
+      connection?.close();
+      connection = null;
+      setStatus('offline');
+    },
+  };
+}

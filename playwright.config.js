@@ -1,0 +1,21 @@
+const { defineConfig } = require('@playwright/test');
+const { launchOptions } = require('./test/support/chromium.cjs');
+
+module.exports = defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/support/buildApps.js',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    viewport: { width: 360, height: 760 },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
