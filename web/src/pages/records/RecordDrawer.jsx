@@ -1,0 +1,58 @@
+import { RECORD_LABELS } from '@roadlark/assistant/records';
+import { Drawer } from 'antd';
+import { useTranslation } from 'react-i18next';
+import QueryState from '../../components/QueryState.jsx';
+import { useFormat } from '../../hooks/useFormat.js';
+import { getOfferPdfUrl, useGetRecordQuery } from '../../services/recordApi.js';
+import DownloadMenu from './DownloadMenu.jsx';
+import OfferFigures from './OfferFigures.jsx';
+
+function RecordContent({ record }) {
+  const { t, i18n } = useTranslation('records');
+  const { formatDate, formatDateTime } = useFormat();
+  const labels = RECORD_LABELS[i18n.language];
+  const facts = [
+    [labels.date, formatDate(record.date)],
+    [labels.author, record.memberName],
+    [labels.validUntil, record.validUntil && formatDate(record.validUntil)],
+    [t('updatedAt'), formatDateTime(record.updatedAt)],
+  ].filter(([, value]) => value);
+
+  return (
+    <article className="flex flex-col gap-6 break-words">
+      <header>
+        <h2 className="text-xl font-semibold tracking-tight">{record.customer}</h2>
+        <p className="mt-1 text-base text-slate-600">{record.title}</p>
+      </header>
+      <dl className="grid grid-cols-2 gap-4 rounded-xl bg-slate-50 p-4">
+        {facts.map(([label, value]) => (
+          <div key={label}>
+            <dt className="text-[13px] text-slate-600">{label}</dt>
+            <dd className="font-medium">{value}</dd>
+          </div>
+        ))}
+      </dl>
+      {record.type === 'offer' && <OfferFigures offer={record} />}
+      <p className="whitespace-pre-wrap text-[15px] leading-relaxed">{record.body}</p>
+    </article>
+  );
+}
+
+export default function RecordDrawer({ remoteId, onClose }) {
+  const { t, i18n } = useTranslation('records');
+  const query = useGetRecordQuery(remoteId);
+  const type = query.data?.type;
+  return (
+    <Drawer
+      open
+      size={600}
+      onClose={onClose}
+      title={RECORD_LABELS[i18n.language][type] ?? t('record')}
+      extra={type === 'offer' && <DownloadMenu format="pdf" getUrl={(lang) => getOfferPdfUrl(remoteId, lang)} />}
+    >
+      <QueryState query={query} namespace="records">
+        {(record) => <RecordContent record={record} />}
+      </QueryState>
+    </Drawer>
+  );
+}
