@@ -1,0 +1,80 @@
+import { selectLocale } from './speechLocales.js';
+
+const VOICE_QUERY_TIMEOUT_MS = 3000;
+const WATCHDOG_BASE_MS = 4000;
+const WATCHDOG_MS_PER_CHARACTER = 200;
+
+/** Adapts expo-speech. It speaks only with a voice that runs on the phone. */
+export function createSpeechSynthesizer(speechModule, { platform, getDeviceLocales }) {
+  const voiceOptionsByLanguage = {};
+  let generation = 0;
+  let watchdogTimer;
+
+  function listVoices() {
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolve([]), VOICE_QUERY_TIMEOUT_MS);
+      speechModule
+        .getAvailableVoicesAsync()
+        .then(resolve, () => resolve([]))
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
+  function selectVoiceOptions(allVoices, lang) {
+    // Android does not report whether a voice needs the network; only the name of Google's voices does.
+    const isAndroid = platform.OS === 'android';
+    const voices = allVoices.filter(({ identifier }) => !isAndroid || identifier.endsWith('-local'));
+    const voiceLocales = voices.map(({ language }) => language);
+    const locale = selectLocale(lang, voiceLocales, getDeviceLocales());
+    if (!locale) return null;
+    return isAndroid
+      ? { language: lang, voice: voices[voiceLocales.indexOf(locale)].identifier }
+      : { language: locale };
+  }
+
+  function invalidateCallbacks() {
+    generation += 1;
+    clearTimeout(watchdogTimer);
+  }
+
+  function stop() {
+    invalidateCallbacks();
+    speechModule.stop().catch(() => {});
+  }
+
+  return {
+    stop,
+
+    /** Initialises the engine and returns whether it has a local voice for `lang`. */
+    async prepareVoice(lang) {
+      const voiceOptions = selectVoiceOptions(await listVoices(), lang);
+      if (voiceOptions) voiceOptionsByLanguage[lang] = voiceOptions;
+      return voiceOptions !== null;
+    },
+
+    /**
+     * Speaks one sentence; requires `prepareVoice(lang)` to have returned true. `onFinish` is called exactly once,
+     * even if the engine never answers, and never after `stop`, which engines can report as a completion.
+     */
+    speak(sentence, { lang, onFinish }) {
+      invalidateCallbacks();
+      const ownGeneration = generation;
+      const finish = () => {
+        if (generation !== ownGeneration) return;
+        invalidateCallbacks();
+        onFinish();
+      };
+      const timeoutMs = WATCHDOG_BASE_MS + sentence.length * WATCHDOG_MS_PER_CHARACTER;
+      watchdogTimer = setTimeout(() => {
+        stop();
+        onFinish();
+      }, timeoutMs);
+      speechModule.speak(sentence, {
+        ...voiceOptionsByLanguage[lang],
+        onDone: finish,
+        onStopped: finish,
+        onError: finish,
+      });
+    },
+  };
+}

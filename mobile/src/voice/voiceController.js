@@ -1,0 +1,178 @@
+import { getMissingConsents } from '@roadlark/protocol';
+import { INITIAL_READINESS, createVoiceReadiness } from './voiceReadiness.js';
+import { createVoiceSession } from './voiceSession.js';
+
+export const IDLE_SESSION_STATE = {
+  status: 'idle',
+  mode: null,
+  scenario: null,
+  transcript: '',
+  caption: '',
+  isHearingNothing: false,
+  isHalfDuplex: false,
+  endReason: null,
+};
+
+const FAILURE_REASONS = ['interrupted', 'offline', 'failed', 'permissionDenied', 'languageMissing', 'unsupported'];
+
+function createListenerSet() {
+  const listeners = new Set();
+  return {
+    notify: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/**
+ * The only owner of the microphone and the speaker. It runs one session at a time, and only while the environment
+ * allows it. `services` is the result of `createVoiceAdapters`.
+ */
+export function createVoiceController(services) {
+  const { recognizer, feedback } = services;
+  const stateListeners = createListenerSet();
+  const levelListeners = createListenerSet();
+  const readiness = createVoiceReadiness(services, updateState);
+  let environment = { grantedConsents: [], isForeground: true, isOffline: false, lang: null };
+  let state = { ...IDLE_SESSION_STATE, ...INITIAL_READINESS, owner: null };
+  let active = null;
+
+  function updateState(changes) {
+    if (Object.entries(changes).every(([key, value]) => state[key] === value)) return;
+    state = { ...state, ...changes };
+    stateListeners.notify(state);
+  }
+
+  /** Ends the session if the environment forbids it, or begins it once it is prepared. */
+  function enforceEnvironment() {
+    if (!active) return;
+    const { session, options, phase, abilities } = active;
+    const request = { scenario: session.getSnapshot().scenario, inputMode: 'voice' };
+    if (getMissingConsents(request, environment.grantedConsents).length > 0) session.end('consentWithdrawn');
+    else if (environment.isOffline && !options.isOfflineAllowed) session.end('offline');
+    // The permission dialog itself moves an Android app to the background.
+    else if (!environment.isForeground && !active.hasShownDialog) session.end('background');
+    else if (environment.isForeground && phase === 'prepared') {
+      Object.assign(active, { phase: 'running', hasShownDialog: false });
+      feedback.keepScreenAwake();
+      session.begin(abilities);
+    }
+  }
+
+  async function prepareSession(entry) {
+    await readiness.waitUntilKnown();
+    if (entry !== active) return;
+    const { session, options } = entry;
+    const { recognition, hasVoice, permission } = readiness.get();
+    const usesServerTranscription = recognition !== 'available';
+    if (usesServerTranscription && !(options.mode === 'holdToTalk' && options.startAudioTurn)) {
+      session.end(recognition);
+      return;
+    }
+    if (permission !== 'granted') {
+      entry.hasShownDialog = true;
+      await readiness.requestPermission();
+    }
+    if (readiness.get().permission !== 'granted') session.end('permissionDenied');
+    Object.assign(entry, { phase: 'prepared', abilities: { usesServerTranscription, hasVoice } });
+    enforceEnvironment();
+  }
+
+  function handleEnd(result) {
+    const { options, phase, endListeners } = active;
+    const { reason } = result;
+    active = null;
+    if (phase === 'running') {
+      feedback.allowScreenSleep();
+      recognizer.releaseAudioSession();
+    }
+    if (FAILURE_REASONS.includes(reason)) feedback.signalFailure();
+    if (reason === 'permissionDenied') readiness.update({ permission: 'denied' });
+    if (reason === 'languageMissing') readiness.update({ recognition: reason });
+    levelListeners.notify(0);
+    updateState({ ...IDLE_SESSION_STATE, endReason: reason });
+    options.onEnd?.(result);
+    endListeners.notify(result);
+  }
+
+  /**
+   * Starts a session in `options.mode` (`handsFree`, `holdToTalk` or `listenOnly`) for `options.scenario`.
+   *
+   * `submitUtterance(text, { signal, onSpeechText })` resolves to `{ speechText, shouldEndSession? }` or null.
+   * `startAudioTurn({ signal, onSpeechText })` returns `{ sendChunk, reply }` and allows hold-to-talk without
+   * on-device recognition. `onEnd({ reason, transcript })` receives the words that were never submitted.
+   * `owner` identifies the caller in the state.
+   */
+  function start(options) {
+    const { mode, scenario, owner = null, openingText } = options;
+    if (mode === 'holdToTalk') feedback.signalPress();
+    if (mode === 'holdToTalk' && state.mode === mode && state.scenario === scenario && state.owner === owner) {
+      active.session.press();
+      return;
+    }
+    active?.session.end('stopped');
+    const publishSession = () => updateState({ ...session.getSnapshot(), owner, endReason: null });
+    const session = createVoiceSession({
+      services,
+      options,
+      lang: environment.lang,
+      onChange: publishSession,
+      onLevel: levelListeners.notify,
+      onEnd: handleEnd,
+    });
+    active = { session, options, phase: 'preparing', hasShownDialog: false, endListeners: createListenerSet() };
+    prepareSession(active).catch(() => session.end('failed'));
+    if (openingText) session.speak(openingText);
+    publishSession();
+    enforceEnvironment();
+  }
+
+  return {
+    start,
+    canInstallLanguage: recognizer.canInstallLanguage,
+    getState: () => state,
+    subscribe: stateListeners.subscribe,
+    /** The input level (0 to 1) changes ten times a second, so it is not part of the state. */
+    subscribeToLevel: levelListeners.subscribe,
+    interrupt: () => active?.session.interrupt(),
+    speak: (text) => active?.session.speak(text),
+    stop: () => active?.session.end('stopped'),
+    clearEndReason: () => updateState({ endReason: null }),
+
+    release() {
+      if (state.mode !== 'holdToTalk') return;
+      active.session.release();
+      feedback.signalRelease();
+    },
+
+    /** Submits the last words, and resolves once their replies have arrived. Speaks nothing more. */
+    async finish() {
+      if (!active) return;
+      const result = new Promise(active.endListeners.subscribe);
+      active.session.finish();
+      await result;
+    },
+
+    setScenario(scenario) {
+      active?.session.setScenario(scenario);
+      enforceEnvironment();
+    },
+
+    /** `changes` holds any of `grantedConsents`, `isForeground`, `isOffline` and `lang`. They apply synchronously. */
+    setEnvironment(changes) {
+      const previous = environment;
+      environment = { ...previous, ...changes };
+      const hasNewLanguage = environment.lang !== previous.lang;
+      enforceEnvironment();
+      if (hasNewLanguage) active?.session.end('stopped');
+      if (hasNewLanguage || (environment.isForeground && !previous.isForeground)) readiness.refresh(environment.lang);
+    },
+
+    async installLanguage() {
+      await recognizer.installLanguage(environment.lang);
+      await readiness.refresh(environment.lang);
+    },
+  };
+}
