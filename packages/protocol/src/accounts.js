@@ -23,10 +23,15 @@ const dimensionValueSchema = z.string().min(1).max(1000);
 const existingPasswordSchema = z.string().min(1).max(200);
 const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(200);
 
+export const restrictedSalesScopeSchema = z.object({
+  type: z.enum(SALES_SCOPE_FIELDS),
+  values: z.array(dimensionValueSchema).min(1).max(500),
+});
+
 /** The sales lines that a member can see: all, or those whose `type` dimension has one of `values`. */
 export const salesScopeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('all') }),
-  z.object({ type: z.enum(SALES_SCOPE_FIELDS), values: z.array(dimensionValueSchema).min(1).max(500) }),
+  restrictedSalesScopeSchema,
 ]);
 
 export const newWorkspaceSchema = z.object({

@@ -1,0 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import Page from '../../components/Page.jsx';
+
+export default function WatchPage() {
+  return <Page title={useTranslation().t('navigation.watch')} />;
+}
