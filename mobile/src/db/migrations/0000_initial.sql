@@ -50,6 +50,21 @@ CREATE TABLE `activities` (
 --> statement-breakpoint
 CREATE INDEX `activities_occurred_at` ON `activities` (`occurred_at`);--> statement-breakpoint
 CREATE INDEX `activities_record` ON `activities` (`record_id`);--> statement-breakpoint
+CREATE TABLE `outbox_entries` (
+	`record_id` text PRIMARY KEY NOT NULL,
+	`owner_key` text NOT NULL,
+	`operation` text NOT NULL,
+	`revision` integer NOT NULL,
+	`base_revision` integer NOT NULL,
+	`change_id` text NOT NULL,
+	`attempt_count` integer NOT NULL,
+	`last_attempt_at` text,
+	`next_attempt_at` text,
+	`refusal` text,
+	`refusal_details` text
+);
+--> statement-breakpoint
+CREATE INDEX `outbox_entries_due` ON `outbox_entries` (`owner_key`,`next_attempt_at`);--> statement-breakpoint
 CREATE TABLE `records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
@@ -57,18 +72,26 @@ CREATE TABLE `records` (
 	`contact_id` text,
 	`date` text NOT NULL,
 	`title` text NOT NULL,
-	`body` text NOT NULL,
+	`search_text` text DEFAULT '' NOT NULL,
 	`amount` real,
 	`currency` text,
+	`discount_percent` real,
+	`discount_amount` real,
+	`valid_until` text,
 	`status` text NOT NULL,
 	`remote_id` text,
 	`revision` integer NOT NULL,
 	`owner_key` text,
 	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL
+	`updated_at` text NOT NULL,
+	`line_items` text,
+	`body` text NOT NULL,
+	`dictated_text` text
 );
 --> statement-breakpoint
 CREATE INDEX `records_customer` ON `records` (`customer`);--> statement-breakpoint
+CREATE INDEX `records_date` ON `records` (`date`,`created_at`,`id`,`type`,`search_text`);--> statement-breakpoint
+CREATE INDEX `records_owner` ON `records` (`owner_key`);--> statement-breakpoint
 CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
