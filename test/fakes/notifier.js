@@ -2,6 +2,7 @@ import { addDays } from '@roadlark/assistant/language/dates';
 import { toInstant, toLocalDateTime } from '@roadlark/protocol';
 
 const IOS_PENDING_LIMIT = 64;
+const GRANTED_PERMISSION = { isGranted: true, canAskAgain: true };
 
 /**
  * A `Notifier` that records its `calls` and delivers a reminder once `clock` has passed its time. Like iOS, it holds
@@ -10,8 +11,9 @@ const IOS_PENDING_LIMIT = 64;
 export function createFakeNotifier(clock) {
   const pendingById = new Map();
   const deliveries = [];
-  const visibleIds = new Set();
+  const visibleById = new Map();
   const listeners = new Set();
+  let permission = GRANTED_PERMISSION;
 
   function computeNextDailyInstant(time, afterInstant) {
     const timeZone = clock.getTimeZone();
@@ -24,9 +26,9 @@ export function createFakeNotifier(clock) {
     const now = clock.now().toISOString();
     for (const [id, entry] of pendingById) {
       while (pendingById.has(id) && entry.deliverAt <= now) {
-        if (notifier.permission.isGranted) {
+        if (permission.isGranted) {
           deliveries.push({ ...entry.request, deliveredAt: entry.deliverAt });
-          visibleIds.add(id);
+          visibleById.set(id, entry.request);
         }
         if (entry.request.dailyTime)
           entry.deliverAt = computeNextDailyInstant(entry.request.dailyTime, entry.deliverAt);
@@ -45,8 +47,7 @@ export function createFakeNotifier(clock) {
 
   const notifier = {
     calls: [],
-    permission: { isGranted: true, canAskAgain: true },
-    permissionAfterRequest: { isGranted: true, canAskAgain: true },
+    setPermission: (value) => (permission = value),
     configure: recordCalls('configure', () => {}),
     schedule: recordCalls('schedule', (request) => {
       if (!pendingById.has(request.id) && pendingById.size >= IOS_PENDING_LIMIT) {
@@ -56,11 +57,11 @@ export function createFakeNotifier(clock) {
       pendingById.set(request.id, { request, deliverAt });
     }),
     cancel: recordCalls('cancel', (id) => pendingById.delete(id)),
-    cancelAll: recordCalls('cancelAll', () => [pendingById, visibleIds].forEach((collection) => collection.clear())),
-    dismiss: recordCalls('dismiss', (id) => visibleIds.delete(id)),
+    cancelAll: recordCalls('cancelAll', () => [pendingById, visibleById].forEach((collection) => collection.clear())),
+    dismiss: recordCalls('dismiss', (id) => visibleById.delete(id)),
     listPending: recordCalls('listPending', () => Array.from(pendingById.values(), ({ request }) => request)),
-    getPermission: async () => notifier.permission,
-    requestPermission: recordCalls('requestPermission', () => (notifier.permission = notifier.permissionAfterRequest)),
+    getPermission: async () => permission,
+    requestPermission: recordCalls('requestPermission', () => (permission = GRANTED_PERMISSION)),
     subscribeToResponses(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -70,9 +71,9 @@ export function createFakeNotifier(clock) {
       deliverDueReminders();
       return [...deliveries].sort((first, second) => first.deliveredAt.localeCompare(second.deliveredAt));
     },
-    listVisibleIds() {
+    listVisible() {
       deliverDueReminders();
-      return [...visibleIds];
+      return [...visibleById.values()];
     },
   };
   return notifier;

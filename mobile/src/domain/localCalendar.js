@@ -8,9 +8,14 @@ export function readCurrentTime(clock) {
   return { now, timeZone, today: toLocalDateTime(now, timeZone).date };
 }
 
-export const getDayStart = (date, timeZone) => toInstant({ date, time: '00:00' }, timeZone);
+const getDayStart = (date, timeZone) => toInstant({ date, time: '00:00' }, timeZone);
 
 /** Returns the first instant after `date`. */
 export const getDayEnd = (date, timeZone) => getDayStart(addDays(date, 1), timeZone);
 
 export const addMilliseconds = (instant, durationMs) => new Date(Date.parse(instant) + durationMs).toISOString();
+
+/** Converts inclusive dates to `{ startAt, endAt }`, where `endAt` is exclusive. */
+export function getPeriodInstants({ startDate, endDate }, timeZone) {
+  return { startAt: getDayStart(startDate, timeZone), endAt: getDayEnd(endDate, timeZone) };
+}

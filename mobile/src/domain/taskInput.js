@@ -2,7 +2,7 @@ import { addDays, getNextWeekday } from '@roadlark/assistant/language/dates';
 import { LIMITS, dateTimeSchema, toInstant, toLocalDateTime } from '@roadlark/protocol';
 import { z } from 'zod';
 
-export const TASK_LIMITS = { title: LIMITS.taskTitleLength, customer: 300, note: 2000 };
+const TASK_LIMITS = { title: LIMITS.taskTitleLength, customer: 300, note: 20_000 };
 
 const MORNING_TIME = '09:00';
 const EVENING_TIME = '18:00';
@@ -18,7 +18,7 @@ const createOptionalTextSchema = (maxLength) =>
     .transform((text) => text || null);
 
 export const taskInputSchema = z.object({
-  title: z.string().trim().min(1).max(TASK_LIMITS.title),
+  title: z.string().trim().min(1, 'tasks:form.titleRequired').max(TASK_LIMITS.title, 'tasks:form.titleTooLong'),
   dueAt: dateTimeSchema
     .transform((instant) => new Date(instant).toISOString())
     .nullable()

@@ -1,13 +1,14 @@
 import { addDays, getIsoWeek, getPeriodStart } from '@roadlark/assistant/language/dates';
 import { z } from 'zod';
-import { getDayEnd, getDayStart } from './localCalendar';
+import { getPeriodInstants } from './localCalendar';
 
 export const DEFAULT_GOALS = { visits: 10, reports: 10, offers: 5 };
 export const METRICS = Object.keys(DEFAULT_GOALS);
 export const MIN_TARGET = 1;
 export const MAX_TARGET = 99;
 
-const targetSchema = z.coerce.number().int().min(MIN_TARGET).max(MAX_TARGET);
+const ERROR_KEY = 'dashboard:goals.invalid';
+const targetSchema = z.coerce.number(ERROR_KEY).int(ERROR_KEY).min(MIN_TARGET, ERROR_KEY).max(MAX_TARGET, ERROR_KEY);
 export const goalsSchema = z.object(Object.fromEntries(METRICS.map((metric) => [metric, targetSchema])));
 
 /** Returns one `{ metric, count, target, progress }` per metric. `progress` stops at 1; `count` does not. */
@@ -24,7 +25,7 @@ export function listRecentWeeks({ today, timeZone }, weekCount) {
   return Array.from({ length: weekCount }, (_value, index) => {
     const startDate = addDays(currentWeekStart, (index + 1 - weekCount) * 7);
     const endDate = addDays(startDate, 6);
-    const instants = { startAt: getDayStart(startDate, timeZone), endAt: getDayEnd(endDate, timeZone) };
+    const instants = getPeriodInstants({ startDate, endDate }, timeZone);
     return { weekNumber: getIsoWeek(startDate).week, startDate, endDate, ...instants };
   });
 }

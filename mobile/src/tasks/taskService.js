@@ -20,7 +20,7 @@ export function createTaskService(runtime) {
 
   const runWrite = (write, args) => database.transaction((transaction) => write(transaction, ...args));
 
-  async function saveTask(write, ...args) {
+  async function editTask(write, ...args) {
     const task = await runWrite(write, args);
     notifyChange([task]);
     return task;
@@ -45,8 +45,9 @@ export function createTaskService(runtime) {
     reminders,
     notifyChange,
     createTasks,
-    updateTask: (id, input) => saveTask(repository.updateTask, id, input),
-    setTough: (id, isTough) => saveTask(repository.setTough, id, isTough),
+    saveTask: (id, input) => editTask(repository.saveTask, id, input, readTime().now),
+    updateTask: (id, input) => editTask(repository.updateTask, id, input),
+    setTough: (id, isTough) => editTask(repository.setTough, id, isTough),
     completeTask: (id) => changeTaskState(repository.completeTask, id, readTime()),
     reopenTask: (id, { isUndo = false } = {}) => changeTaskState(repository.reopenTask, id, { ...readTime(), isUndo }),
     snoozeTask: (id) => changeTaskState(repository.snoozeTask, id, addMilliseconds(readTime().now, SNOOZE_DURATION_MS)),

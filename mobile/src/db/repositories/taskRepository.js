@@ -32,6 +32,14 @@ export async function updateTask(transaction, id, input) {
   return setTaskColumns(transaction, id, computeTaskChanges(task, parseInput(taskInputSchema, { ...task, ...input })));
 }
 
+/** Creates or updates the task `id`. Its tough-job mark changes only if `isTough` is given. */
+export async function saveTask(transaction, id, { isTough, ...input }, createdAt) {
+  const [insertedTask] = await insertTasks(transaction, [{ ...input, id }], { source: 'manual', createdAt });
+  const task = insertedTask ?? (await updateTask(transaction, id, input));
+  return isTough === undefined || task.status === 'done' ? task : setTough(transaction, id, isTough);
+}
+
+/** Returns the done task, with `wasTough` if this call completed the tough job. */
 export async function completeTask(transaction, id, { now, today }) {
   const task = await requireTask(transaction, id);
   if (task.status === 'done') return task;
@@ -41,7 +49,8 @@ export async function completeTask(transaction, id, { now, today }) {
       .values({ taskId: id, completedAt: now, day: today })
       .onConflictDoNothing();
   }
-  return setTaskColumns(transaction, id, { status: 'done', isTough: false, completedAt: now });
+  const doneTask = await setTaskColumns(transaction, id, { status: 'done', isTough: false, completedAt: now });
+  return { ...doneTask, wasTough: task.isTough };
 }
 
 /**

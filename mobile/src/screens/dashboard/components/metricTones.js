@@ -1,0 +1,1 @@
+export const METRIC_TONES = { visits: 'brandText', reports: 'success', offers: 'violet' };
