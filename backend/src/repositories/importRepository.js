@@ -16,8 +16,9 @@ export async function insertImport(transaction, fields) {
   return row;
 }
 
-export async function getImport(transaction, id) {
-  const [row] = await transaction.select().from(imports).where(eq(imports.id, id));
+export async function getImport(transaction, id, { isLocked = false } = {}) {
+  const query = transaction.select().from(imports).where(eq(imports.id, id));
+  const [row] = await (isLocked ? query.for('update') : query);
   return row;
 }
 

@@ -59,3 +59,10 @@ export function createImportLimitError(limit, lineNumber) {
   const message = `${lineNumber ? `line ${lineNumber}` : 'the file'} exceeds the limit ${limit} of ${LIMITS[limit]}`;
   return new RoadlarkError('LIMIT_EXCEEDED', message, { limit, lineNumber });
 }
+
+/** Returns what a client may see of `error`. */
+export function serializeError(error) {
+  return error instanceof RoadlarkError
+    ? { code: error.code, details: error.details }
+    : { code: 'INTERNAL_ERROR', details: null };
+}

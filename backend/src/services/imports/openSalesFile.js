@@ -1,7 +1,7 @@
-import { RoadlarkError, findMissingSalesField } from '@roadlark/protocol';
+import { LIMITS, RoadlarkError, findMissingSalesField } from '@roadlark/protocol';
 import { proposeMapping, resolveMapping } from './columns/columnMapping.js';
 import { describeLayout, findHeaderRow } from './columns/tableLayout.js';
-import { createImportError } from './importErrors.js';
+import { createImportError, createImportLimitError } from './importErrors.js';
 import { openCsvTables } from './tables/csvTables.js';
 import { openXlsxTables } from './tables/xlsxTables.js';
 
@@ -16,7 +16,13 @@ function assertEncoding(encoding) {
   }
 }
 
+export function assertFileSize({ fileName, sizeBytes }) {
+  const limit = WORKBOOK_EXTENSION_PATTERN.test(fileName) ? 'xlsxBytes' : 'csvBytes';
+  if (sizeBytes > LIMITS[limit]) throw createImportLimitError(limit);
+}
+
 function openTables(file, encoding) {
+  assertFileSize(file);
   if (file.sizeBytes === 0) throw createImportError('noRows');
   if (WORKBOOK_EXTENSION_PATTERN.test(file.fileName)) return openXlsxTables(file, { headRowCount: HEAD_ROW_COUNT });
   assertEncoding(encoding);

@@ -83,7 +83,6 @@ async function* readRowBatches(file, { encoding, delimiter }) {
 
 /** Returns one reading of the text `file` per possible delimiter, each as `{ headRows, readRowBatches }`. */
 export async function openCsvTables(file, { encoding, headRowCount }) {
-  if (file.sizeBytes > LIMITS.csvBytes) throw createImportLimitError('csvBytes');
   let headText = '';
   for await (const chunk of readTextChunks(file, encoding)) {
     headText += chunk;

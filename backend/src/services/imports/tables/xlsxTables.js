@@ -26,7 +26,6 @@ async function readSheets(workbookBytes, maxRowCount) {
 
 /** Returns each sheet of the workbook `file` as `{ sheetName, headRows, readRowBatches, currencyCells }`. */
 export async function openXlsxTables(file, { headRowCount }) {
-  if (file.sizeBytes > LIMITS.xlsxBytes) throw createImportLimitError('xlsxBytes');
   const workbookBytes = await buffer(file.readChunks());
   const { sheets, exceededLimit } = await readSheets(workbookBytes, LIMITS.xlsxRowCount + headRowCount);
   if (exceededLimit) throw createImportLimitError(exceededLimit);
