@@ -31,13 +31,13 @@ function describeFailure(error) {
 
 /**
  * Returns the client for an OpenAI-compatible chat server. Both methods resolve with null on any failure, so that
- * the caller takes its built-in path. `timeoutMs` covers queueing and the whole reply.
+ * the caller takes its built-in path. `timeoutMs` covers queueing and the whole reply; a call can pass its own.
  */
 export function createLanguageModelClient({
   baseUrl,
   model,
   apiKey,
-  timeoutMs = 12_000,
+  timeoutMs: defaultTimeoutMs = 12_000,
   concurrency = 4,
   contextTokenCount = 4096,
   logger,
@@ -93,7 +93,7 @@ export function createLanguageModelClient({
     return text.trimEnd();
   }
 
-  async function runRequest(prompt, callerSignal, sendRequest) {
+  async function runRequest(prompt, { signal: callerSignal, timeoutMs = defaultTimeoutMs }, sendRequest) {
     if (callerSignal?.aborted) return null;
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
@@ -120,9 +120,9 @@ export function createLanguageModelClient({
   }
 
   return {
-    generateJson: (prompt, input, { signal } = {}) =>
-      runRequest(prompt, signal, (requestSignal) => requestJson(prompt, input, requestSignal)),
-    streamText: (prompt, input, { signal, onText } = {}) =>
-      runRequest(prompt, signal, (requestSignal) => requestText(prompt, input, requestSignal, onText)),
+    generateJson: (prompt, input, options = {}) =>
+      runRequest(prompt, options, (signal) => requestJson(prompt, input, signal)),
+    streamText: (prompt, input, options = {}) =>
+      runRequest(prompt, options, (signal) => requestText(prompt, input, signal, options.onText)),
   };
 }
