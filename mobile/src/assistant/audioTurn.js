@@ -1,4 +1,15 @@
+import { createErrorEvent } from '@roadlark/assistant';
+import { createSerialQueue } from '../domain/serialQueue';
+import { answerLocalQuestion } from './localAnswers';
 import { loadTurnContext } from './messageDelivery';
+
+/** The server answered without the phone's tasks and contacts, so a question about those is answered again. */
+async function storeTranscript(runtime, queue, message, { pendingEvents, signal }) {
+  const localReply = await answerLocalQuestion(runtime, message);
+  const { contacts } = await loadTurnContext(runtime, message);
+  if (localReply || !contacts) return queue.enqueueMessage(message, { localReply, pendingEvents });
+  return queue.enqueueMessage({ ...message, id: runtime.services.createId() }, { signal });
+}
 
 /**
  * Sends one utterance as `audio_chunk` events and returns `{ sendChunk, reply }`. The server's transcript becomes
@@ -6,25 +17,36 @@ import { loadTurnContext } from './messageDelivery';
  */
 export function createAudioTurn(runtime, queue, message, signal) {
   const { ownerKey, text, inputMode, ...commonFields } = message;
-  const pendingContext = loadTurnContext(runtime, message);
+  const enqueueJob = createSerialQueue();
   let resolveEvents;
   let storedReply = null;
   let hasEnded = false;
   const pendingEvents = new Promise((resolve) => (resolveEvents = resolve));
+  const toErrorEvent = (error) => createErrorEvent(error, message.id);
 
-  function handleEvent(event) {
-    if (event.type === 'transcript')
-      storedReply = queue.enqueueMessage({ ...message, text: event.text }, { pendingEvents });
-  }
-
-  async function sendChunk(chunk) {
-    const { context } = await pendingContext;
-    if (hasEnded) return;
-    const fields = { ...commonFields, ...chunk, type: 'audio_chunk', context: chunk.isFinal ? context : undefined };
-    const events = await runtime.assistant.sendEvent(fields, { ownerKey, signal, onEvent: handleEvent });
+  function endTurn(events) {
     hasEnded = true;
     resolveEvents(events);
   }
 
-  return { sendChunk, reply: pendingEvents.then((events) => storedReply ?? events.at(-1)) };
+  function handleEvent(event) {
+    if (event.type !== 'transcript') return;
+    const transcribedMessage = { ...message, text: event.text };
+    storedReply = storeTranscript(runtime, queue, transcribedMessage, { pendingEvents, signal }).catch(toErrorEvent);
+  }
+
+  async function sendChunkInOrder(chunk) {
+    const { context } = chunk.isFinal ? await loadTurnContext(runtime, message) : {};
+    // The first chunk opens the turn, so it alone receives the events and observes `signal`.
+    const isFirst = chunk.chunkIndex === 0;
+    if (hasEnded || (signal.aborted && !isFirst)) return;
+    const options = isFirst ? { ownerKey, signal, onEvent: handleEvent } : { ownerKey };
+    const result = runtime.assistant.sendEvent({ ...commonFields, ...chunk, type: 'audio_chunk', context }, options);
+    result.then((events) => (isFirst || events.at(-1).type === 'error') && endTurn(events));
+  }
+
+  return {
+    sendChunk: (chunk) => enqueueJob(() => sendChunkInOrder(chunk)).catch((error) => endTurn([toErrorEvent(error)])),
+    reply: pendingEvents.then((events) => storedReply ?? events.at(-1)),
+  };
 }

@@ -15,11 +15,16 @@ export function createAudioRecorder(audioModule) {
   let previousStart = Promise.resolve();
 
   return {
-    /** Calls `onChunk({ audioBase64, sampleRate, level })` until `stop`, which may come before `onStart`. */
+    /** Calls `onChunk({ audioBase64, sampleRate, sampleCount, level })` until `stop`, which may precede `onStart`. */
     start({ onStart, onChunk, onError }) {
       const stream = new audioModule.AudioStream({ sampleRate: SAMPLE_RATE, channels: 1, encoding: 'int16' });
       const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) =>
-        onChunk({ audioBase64: encodeBase64(data), sampleRate, level: computeLevel(data) }),
+        onChunk({
+          audioBase64: encodeBase64(data),
+          sampleRate,
+          sampleCount: data.byteLength / 2,
+          level: computeLevel(data),
+        }),
       );
       let isStarting = true;
       let isStopped = false;

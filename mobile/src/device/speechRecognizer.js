@@ -1,5 +1,5 @@
-import { createRunScheduler } from './recognizerRuns.js';
-import { selectLocale } from './speechLocales.js';
+import { createRunScheduler } from './recognizerRuns';
+import { selectLocale } from './speechLocales';
 
 /** Below this API level Android treats on-device recognition as a preference and may use the network. */
 const MIN_ANDROID_API_LEVEL = 33;

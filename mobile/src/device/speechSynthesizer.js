@@ -1,4 +1,4 @@
-import { selectLocale } from './speechLocales.js';
+import { selectLocale } from './speechLocales';
 
 const VOICE_QUERY_TIMEOUT_MS = 3000;
 const WATCHDOG_BASE_MS = 4000;

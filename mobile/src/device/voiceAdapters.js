@@ -1,7 +1,7 @@
-import { createAudioRecorder } from './audioRecorder.js';
-import { createSpeechRecognizer } from './speechRecognizer.js';
-import { createSpeechSynthesizer } from './speechSynthesizer.js';
-import { createVoiceFeedback } from './voiceFeedback.js';
+import { createAudioRecorder } from './audioRecorder';
+import { createSpeechRecognizer } from './speechRecognizer';
+import { createSpeechSynthesizer } from './speechSynthesizer';
+import { createVoiceFeedback } from './voiceFeedback';
 
 /** Builds the services of the voice controller from their native modules. */
 export function createVoiceAdapters({

@@ -1,3 +1,12 @@
+import { LIMITS } from '@roadlark/protocol';
+
+const BYTES_PER_SAMPLE = 2;
+const LIMIT_SHARE = 0.95;
+
+/** The server discards an utterance that exceeds a limit, so a long recording continues in a new one before that. */
+const isNearLimit = ({ sampleCount, sampleRate }) =>
+  sampleCount >= LIMIT_SHARE * Math.min(LIMITS.utteranceSeconds * sampleRate, LIMITS.utteranceBytes / BYTES_PER_SAMPLE);
+
 /**
  * Streams the microphone to the workspace's transcription server, with the interface of `createRecognitionCapture`.
  * A turn begins with the first chunk, so a press that records nothing sends nothing. Chunks are buffered while an
@@ -17,7 +26,7 @@ export function createAudioCapture({ recorder, startAudioTurn, enqueueTurn, onLe
 
   function beginUpload(sampleRate) {
     const bufferedChunks = [];
-    const newUpload = { sampleRate, chunkCount: 0, sendChunk: (chunk) => bufferedChunks.push(chunk) };
+    const newUpload = { sampleRate, sampleCount: 0, chunkCount: 0, sendChunk: (chunk) => bufferedChunks.push(chunk) };
     upload = newUpload;
     enqueueTurn(async (turnOptions) => {
       const { sendChunk, reply } = startAudioTurn(turnOptions);
@@ -37,6 +46,11 @@ export function createAudioCapture({ recorder, startAudioTurn, enqueueTurn, onLe
     upload.sendChunk({ chunkIndex: chunkCount, sampleRate, audioBase64, isFinal });
   }
 
+  function finishUpload() {
+    if (upload) sendChunk('', true);
+    upload = null;
+  }
+
   return {
     abort: stopRecording,
     getStatus: () => status,
@@ -50,16 +64,18 @@ export function createAudioCapture({ recorder, startAudioTurn, enqueueTurn, onLe
           status = 'open';
           onChange();
         },
-        onChunk({ audioBase64, sampleRate, level }) {
+        onChunk({ audioBase64, sampleRate, sampleCount, level }) {
           if (!upload) beginUpload(sampleRate);
           sendChunk(audioBase64, false);
+          upload.sampleCount += sampleCount;
+          if (isNearLimit(upload)) finishUpload();
           onLevel(level);
         },
       });
     },
 
     close() {
-      if (upload) sendChunk('', true);
+      finishUpload();
       stopRecording();
     },
   };

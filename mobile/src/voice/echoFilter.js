@@ -1,5 +1,5 @@
 import { computePhoneticKey } from '@roadlark/assistant/language/names';
-import { computeOverlap, extractSpokenWords, removeLeadingWords } from './spokenWords.js';
+import { computeOverlap, extractSpokenWords, removeLeadingWords } from './spokenWords';
 
 /** Fewer matching words than this can be a coincidence: the user may begin with the assistant's own words. */
 const CERTAIN_ECHO_WORD_COUNT = 3;

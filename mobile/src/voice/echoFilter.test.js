@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { addSpokenText, createEchoReference, filterEcho, isSelfInterruption } from './echoFilter.js';
+import { addSpokenText, createEchoReference, filterEcho, isSelfInterruption } from './echoFilter';
 
 const ANSWERS = {
   en: 'Revenue with Schmidt Packaging in November was about 412 thousand euros, up 12.5%.',

@@ -1,5 +1,5 @@
-import { splitSpeechSentences } from './sentences.js';
-import { joinTexts } from './transcript.js';
+import { splitSpeechSentences } from './sentences';
+import { joinTexts } from './transcript';
 
 /**
  * Submits utterances one at a time, because each turn needs the context of the previous reply, and passes the
@@ -48,6 +48,8 @@ export function createReplyQueue({ onSentences, onReply, onFailure }) {
 
   const listTurns = () => (activeTurn ? [activeTurn, ...waitingTurns] : waitingTurns);
 
+  const getUnsentText = () => joinTexts(...waitingTurns.map((turn) => turn.text));
+
   /** The replies still arrive and are shown, but are not spoken. */
   function mute() {
     for (const turn of listTurns()) turn.isMuted = true;
@@ -55,6 +57,7 @@ export function createReplyQueue({ onSentences, onReply, onFailure }) {
 
   return {
     mute,
+    getUnsentText,
     isPending: () => listTurns().length > 0,
 
     /** `submit({ signal, onSpeechText })` sends the utterance; `text` is handed back if it is never sent. */
@@ -71,7 +74,7 @@ export function createReplyQueue({ onSentences, onReply, onFailure }) {
 
     /** Drops the utterances that were not submitted yet and returns their text. */
     takeUnsentText() {
-      const text = joinTexts(...waitingTurns.map((turn) => turn.text));
+      const text = getUnsentText();
       waitingTurns = [];
       return text;
     },

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { splitSpeechSentences } from './sentences.js';
+import { splitSpeechSentences } from './sentences';
 
 it.each([
   [['Revenue was 1.2 million in 2026.', 'Anything else?']],

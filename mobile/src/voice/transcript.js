@@ -1,4 +1,4 @@
-import { computeOverlap, extractSpokenWords, removeLeadingWords } from './spokenWords.js';
+import { computeOverlap, extractSpokenWords, removeLeadingWords } from './spokenWords';
 
 const SEGMENT_PAUSE_MS = 600;
 const COMPARED_TEXT_LENGTH = 300;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { applyResult, consumeText, createTranscript, getPendingText } from './transcript.js';
+import { applyResult, consumeText, createTranscript, getPendingText } from './transcript';
 
 /** Applies `[delayMs, text, isFinal]` results in order. */
 function applyResults(results, { lang = 'en', transcript = createTranscript() } = {}) {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { finalizeUtterance, getTurnTimeoutMs } from './turnRules.js';
+import { finalizeUtterance, getTurnTimeoutMs } from './turnRules';
 
 it.each([
   ['Send the samples. Done.', 'Send the samples.'],

@@ -1,6 +1,6 @@
-import { addSpokenText, createEchoReference, filterEcho, isSelfInterruption } from './echoFilter.js';
-import { extractSpokenWords } from './spokenWords.js';
-import { applyResult, commitRun, consumeText, createTranscript, getFullText, getPendingText } from './transcript.js';
+import { addSpokenText, createEchoReference, filterEcho, isSelfInterruption } from './echoFilter';
+import { extractSpokenWords } from './spokenWords';
+import { applyResult, commitRun, consumeText, createTranscript, getFullText, getPendingText } from './transcript';
 
 const ECHO_WINDOW_MS = 1000;
 const MAX_NOISE_LENGTH = 60;

@@ -1,6 +1,6 @@
 import { getMissingConsents } from '@roadlark/protocol';
-import { INITIAL_READINESS, createVoiceReadiness } from './voiceReadiness.js';
-import { createVoiceSession } from './voiceSession.js';
+import { INITIAL_READINESS, createVoiceReadiness } from './voiceReadiness';
+import { createVoiceSession } from './voiceSession';
 
 export const IDLE_SESSION_STATE = {
   status: 'idle',
@@ -62,12 +62,14 @@ export function createVoiceController(services) {
   }
 
   async function prepareSession(entry) {
-    await readiness.waitUntilKnown();
-    if (entry !== active) return;
     const { session, options } = entry;
+    const canUseServer = options.mode === 'holdToTalk' && Boolean(options.startAudioTurn);
+    await readiness.waitUntilKnown({ shouldRecheck: !canUseServer });
+    const contextualStrings = await options.contextualStrings;
+    if (entry !== active) return;
     const { recognition, hasVoice, permission } = readiness.get();
     const usesServerTranscription = recognition !== 'available';
-    if (usesServerTranscription && !(options.mode === 'holdToTalk' && options.startAudioTurn)) {
+    if (usesServerTranscription && !canUseServer) {
       session.end(recognition);
       return;
     }
@@ -76,7 +78,7 @@ export function createVoiceController(services) {
       await readiness.requestPermission();
     }
     if (readiness.get().permission !== 'granted') session.end('permissionDenied');
-    Object.assign(entry, { phase: 'prepared', abilities: { usesServerTranscription, hasVoice } });
+    Object.assign(entry, { phase: 'prepared', abilities: { usesServerTranscription, hasVoice, contextualStrings } });
     enforceEnvironment();
   }
 
@@ -102,8 +104,9 @@ export function createVoiceController(services) {
    *
    * `submitUtterance(text, { signal, onSpeechText })` resolves to `{ speechText, shouldEndSession? }` or null.
    * `startAudioTurn({ signal, onSpeechText })` returns `{ sendChunk, reply }` and allows hold-to-talk without
-   * on-device recognition. `onEnd({ reason, transcript })` receives the words that were never submitted.
-   * `owner` identifies the caller in the state.
+   * on-device recognition. `onTranscript(text)` follows the unsent words, starting from `initialText`, and
+   * `onEnd({ reason, transcript })` receives those that were never submitted. `contextualStrings`, or a promise of
+   * them, bias the recogniser. `openingText` is spoken first. `owner` identifies the caller in the state.
    */
   function start(options) {
     const { mode, scenario, owner = null, openingText } = options;
@@ -113,7 +116,12 @@ export function createVoiceController(services) {
       return;
     }
     active?.session.end('stopped');
-    const publishSession = () => updateState({ ...session.getSnapshot(), owner, endReason: null });
+    function publishSession() {
+      const snapshot = session.getSnapshot();
+      const hasNewTranscript = snapshot.transcript !== state.transcript;
+      updateState({ ...snapshot, owner, endReason: null });
+      if (hasNewTranscript) options.onTranscript?.(snapshot.transcript);
+    }
     const session = createVoiceSession({
       services,
       options,

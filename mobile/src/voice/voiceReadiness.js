@@ -24,18 +24,22 @@ export function createVoiceReadiness({ recognizer, synthesizer }, onChange) {
     else await latestQuery;
   }
 
+  function refresh(lang) {
+    latestQuery = queryDevice(lang);
+    if (lang !== queriedLang) firstQuery = latestQuery;
+    queriedLang = lang;
+    return latestQuery;
+  }
+
   return {
     update,
+    refresh,
     get: () => readiness,
 
-    /** Resolves once the values describe the current language. */
-    waitUntilKnown: () => firstQuery,
-
-    refresh(lang) {
-      latestQuery = queryDevice(lang);
-      if (lang !== queriedLang) firstQuery = latestQuery;
-      queriedLang = lang;
-      return latestQuery;
+    /** Resolves once the values describe the current language. A missing one may have been downloaded meanwhile. */
+    async waitUntilKnown({ shouldRecheck }) {
+      await firstQuery;
+      if (shouldRecheck && readiness.recognition !== 'available') await refresh(queriedLang);
     },
 
     async requestPermission() {

@@ -1,12 +1,12 @@
-import { createAudioCapture } from './audioCapture.js';
-import { createRecognitionCapture } from './recognitionCapture.js';
-import { createReplyQueue } from './replyQueue.js';
-import { splitSpeechSentences } from './sentences.js';
-import { createSpeechQueue } from './speechQueue.js';
-import { createTimer } from './timer.js';
-import { joinTexts } from './transcript.js';
-import { finalizeUtterance, findOverflowOffset, getTurnTimeoutMs, isDictation } from './turnRules.js';
-import { createUtteranceTracker } from './utteranceTracker.js';
+import { createAudioCapture } from './audioCapture';
+import { createRecognitionCapture } from './recognitionCapture';
+import { createReplyQueue } from './replyQueue';
+import { splitSpeechSentences } from './sentences';
+import { createSpeechQueue } from './speechQueue';
+import { createTimer } from './timer';
+import { joinTexts } from './transcript';
+import { finalizeUtterance, findOverflowOffset, getTurnTimeoutMs, isDictation } from './turnRules';
+import { createUtteranceTracker } from './utteranceTracker';
 
 const SILENCE_TIMEOUT_MS_BY_MODE = { handsFree: 60_000, listenOnly: 10_000 };
 const MAX_SELF_INTERRUPTION_COUNT = 2;
@@ -17,7 +17,7 @@ const MAX_RUN_TEXT_LENGTH = 2000;
  * alone opens the microphone and starts playback. Nothing happens before `begin` or after `end`.
  */
 export function createVoiceSession({ services, lang, options, onChange, onLevel, onEnd }) {
-  const { mode, initialText, contextualStrings, isCommand, submitUtterance, startAudioTurn } = options;
+  const { mode, initialText, isCommand, submitUtterance, startAudioTurn } = options;
   const { recognizer, recorder, synthesizer } = services;
   let { scenario } = options;
   let capture = null;
@@ -199,12 +199,12 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
       scenario,
       isHearingNothing,
       status: getStatus(),
-      transcript: tracker.getText(),
+      transcript: joinTexts(replies.getUnsentText(), tracker.getText()),
       caption: speech.getCurrentSentence() ?? '',
       isHalfDuplex: isHalfDuplex(),
     }),
 
-    begin(abilities) {
+    begin({ contextualStrings, ...abilities }) {
       ({ usesServerTranscription, hasVoice } = abilities);
       const listener = { onLevel, onFailure: end, onChange: reconcile };
       const settings = { lang, contextualStrings, audioProfile: mode === 'listenOnly' ? 'room' : 'conversation' };

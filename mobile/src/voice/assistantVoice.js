@@ -1,0 +1,74 @@
+import { RoadlarkError } from '@roadlark/protocol';
+import { translateError } from '../i18n/translateError';
+import { selectComposerText, selectScenario, setComposerText } from '../redux/slices/conversationSlice';
+import { selectSettings } from '../redux/slices/settingsSlice';
+import { selectIsOffline, selectWorkspace } from '../redux/slices/workspaceSlice';
+import { buildContextualStrings } from './contextualStrings';
+import { joinTexts } from './transcript';
+import { isDictation } from './turnRules';
+
+const SILENT_ERROR_CODES = ['CANCELLED', 'NO_SPEECH'];
+
+export const selectHasTranscriptionServer = (state) => selectWorkspace(state)?.capabilities.transcription ?? false;
+
+export const selectAllowsOfflineDictation = (state) =>
+  selectSettings(state).isOfflineDictationEnabled && isDictation(selectScenario(state));
+
+async function loadContextualStrings({ vocabulary }) {
+  const { values } = await vocabulary.getCatalog();
+  return buildContextualStrings(values);
+}
+
+/** A driver does not look at the screen, so a failed turn is spoken too. */
+function createSpokenReply({ i18n, select }, terminalEvent) {
+  if (terminalEvent.type !== 'error') return { speechText: terminalEvent.speechText };
+  if (SILENT_ERROR_CODES.includes(terminalEvent.code)) return null;
+  const t = i18n.getFixedT(select(selectSettings).assistantLang, 'assistant');
+  return { speechText: translateError(t, terminalEvent) };
+}
+
+function startAudioTurn(runtime, { signal }) {
+  const { sendChunk, reply } = runtime.conversation.startAudioTurn({ signal });
+  const spokenReply = reply.then((terminalEvent) => {
+    const { code, message } = terminalEvent;
+    // The conversation has no message on which to show this failure, so it ends the session with a notice.
+    if (code?.startsWith('TRANSCRIPTION_')) throw new RoadlarkError(code, message);
+    return createSpokenReply(runtime, terminalEvent);
+  });
+  return { sendChunk, reply: spokenReply };
+}
+
+/**
+ * Returns the options of a voice session on the Assistant tab. The session continues the composer's text and writes
+ * its unsent words back to it. That text is persisted, so a dictation survives an interruption and a restart.
+ */
+export function createAssistantVoiceOptions(runtime, mode) {
+  const { conversation, voice, store, select } = runtime;
+  const recognizesOnDevice = voice.controller.getState().recognition === 'available';
+  const isOfflineAllowed = mode === 'holdToTalk' && recognizesOnDevice && select(selectAllowsOfflineDictation);
+  let offlineText = '';
+
+  function storeUnsentText(text) {
+    if (recognizesOnDevice) store.dispatch(setComposerText(joinTexts(offlineText, text)));
+  }
+
+  async function submitUtterance(text, { signal }) {
+    if (isOfflineAllowed && select(selectIsOffline)) {
+      offlineText = joinTexts(offlineText, text);
+      return null;
+    }
+    return createSpokenReply(runtime, await conversation.sendText({ text, inputMode: 'voice', signal }));
+  }
+
+  return {
+    mode,
+    isOfflineAllowed,
+    submitUtterance,
+    scenario: select(selectScenario),
+    initialText: recognizesOnDevice ? select(selectComposerText) : '',
+    contextualStrings: loadContextualStrings(runtime).catch(() => []),
+    startAudioTurn: select(selectHasTranscriptionServer) ? (turnOptions) => startAudioTurn(runtime, turnOptions) : null,
+    onTranscript: storeUnsentText,
+    onEnd: ({ transcript }) => storeUnsentText(transcript),
+  };
+}
