@@ -43,9 +43,10 @@ function startAudioTurn(runtime, { signal }) {
  * its unsent words back to it. That text is persisted, so a dictation survives an interruption and a restart.
  */
 export function createAssistantVoiceOptions(runtime, mode) {
-  const { conversation, voice, store, select } = runtime;
+  const { conversation, voice, i18n, store, select } = runtime;
   const recognizesOnDevice = voice.controller.getState().recognition === 'available';
   const isOfflineAllowed = mode === 'holdToTalk' && recognizesOnDevice && select(selectAllowsOfflineDictation);
+  const t = i18n.getFixedT(select(selectSettings).assistantLang, 'voice');
   let offlineText = '';
 
   function storeUnsentText(text) {
@@ -68,6 +69,7 @@ export function createAssistantVoiceOptions(runtime, mode) {
     initialText: recognizesOnDevice ? select(selectComposerText) : '',
     contextualStrings: loadContextualStrings(runtime).catch(() => []),
     startAudioTurn: select(selectHasTranscriptionServer) ? (turnOptions) => startAudioTurn(runtime, turnOptions) : null,
+    endAnnouncements: { offline: t('spoken.offline'), failed: t('ended.failed') },
     onTranscript: storeUnsentText,
     onEnd: ({ transcript }) => storeUnsentText(transcript),
   };

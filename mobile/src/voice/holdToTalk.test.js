@@ -46,6 +46,14 @@ describe.each(ON_DEVICE_PLATFORMS)('hold-to-talk on %s', (platform) => {
     expect(getSentTexts()).toEqual(['Top customers']);
   });
 
+  it('keeps typed text unsent when nothing is said during the press', async () => {
+    const { controller, start, wait, turns, endings } = createVoiceHarness({ platform });
+    await start({ ...HOLD, initialText: 'Revenue by' });
+    controller.release();
+    await wait(100);
+    expect([turns, endings]).toEqual([[], [{ reason: 'completed', transcript: 'Revenue by' }]]);
+  });
+
   it('joins the words around a slip of the finger', async () => {
     const { controller, start, say, wait, getSentTexts } = createVoiceHarness({ platform });
     await start(HOLD);
@@ -142,6 +150,15 @@ describe('hold-to-talk without on-device recognition', () => {
     await wait(200);
     expect([audioInput.isOpen(), uploads[0].chunks.length]).toEqual([false, 1]);
     expect(speech.getSentences()).toEqual(['That was too long.']);
+  });
+
+  it('continues in a second utterance before the first reaches ten minutes', async () => {
+    const { controller, audioInput, wait, uploads } = await startRecording();
+    for (let second = 0; second < 700; second += 1) audioInput.record(new Int16Array(100), 100);
+    controller.release();
+    uploads[0].reply(null);
+    await wait(0);
+    expect(uploads.map(({ chunks }) => chunks.findIndex(({ isFinal }) => isFinal))).toEqual([570, 130]);
   });
 
   it('reports a busy microphone', async () => {

@@ -14,6 +14,7 @@ export function createUtteranceTracker({ lang, initialText }) {
   let reference = createEchoReference();
   let echoPhase = 'none';
   let hasHeardPlayback = false;
+  let hasResults = false;
   let echoTimer;
 
   const separateEcho = () =>
@@ -42,6 +43,8 @@ export function createUtteranceTracker({ lang, initialText }) {
     consumeEcho,
     dispose: () => clearTimeout(echoTimer),
     getText: () => userText,
+    /** `initialText` alone is not an utterance: a brief accidental press must not send it. */
+    hasUtterance: () => hasResults && userText !== '',
     getRecognizedLength: () => getFullText(transcript).length,
     isSelfInterruption: () => isSelfInterruption(userText, reference, lang),
 
@@ -49,6 +52,7 @@ export function createUtteranceTracker({ lang, initialText }) {
     addResult(result) {
       const previousText = getFullText(transcript);
       transcript = applyResult(transcript, { ...result, receivedAtMs: Date.now() }, lang);
+      hasResults ||= result.text.trim() !== '';
       hasHeardPlayback ||= echoPhase === 'playback';
       userText = computeUserText();
       return normalizeText(previousText) !== normalizeText(getFullText(transcript));

@@ -1,4 +1,5 @@
 import { getMissingConsents } from '@roadlark/protocol';
+import { createAnnouncer } from './announcer';
 import { INITIAL_READINESS, createVoiceReadiness } from './voiceReadiness';
 import { createVoiceSession } from './voiceSession';
 
@@ -35,6 +36,7 @@ export function createVoiceController(services) {
   const stateListeners = createListenerSet();
   const levelListeners = createListenerSet();
   const readiness = createVoiceReadiness(services, updateState);
+  const announcer = createAnnouncer(services);
   let environment = { grantedConsents: [], isForeground: true, isOffline: false, lang: null };
   let state = { ...IDLE_SESSION_STATE, ...INITIAL_READINESS, owner: null };
   let active = null;
@@ -88,7 +90,9 @@ export function createVoiceController(services) {
     active = null;
     if (phase === 'running') {
       feedback.allowScreenSleep();
-      recognizer.releaseAudioSession();
+      const announcement = readiness.get().hasVoice && options.endAnnouncements?.[reason];
+      if (announcement) announcer.speak(announcement, environment.lang);
+      else recognizer.releaseAudioSession();
     }
     if (FAILURE_REASONS.includes(reason)) feedback.signalFailure();
     if (reason === 'permissionDenied') readiness.update({ permission: 'denied' });
@@ -99,6 +103,11 @@ export function createVoiceController(services) {
     endListeners.notify(result);
   }
 
+  function stop() {
+    announcer.stop();
+    active?.session.end('stopped');
+  }
+
   /**
    * Starts a session in `options.mode` (`handsFree`, `holdToTalk` or `listenOnly`) for `options.scenario`.
    *
@@ -106,7 +115,8 @@ export function createVoiceController(services) {
    * `startAudioTurn({ signal, onSpeechText })` returns `{ sendChunk, reply }` and allows hold-to-talk without
    * on-device recognition. `onTranscript(text)` follows the unsent words, starting from `initialText`, and
    * `onEnd({ reason, transcript })` receives those that were never submitted. `contextualStrings`, or a promise of
-   * them, bias the recogniser. `openingText` is spoken first. `owner` identifies the caller in the state.
+   * them, bias the recogniser. `openingText` is spoken first, and `endAnnouncements[reason]` after the end.
+   * `isCommand(text)` shortens the pause that ends a dictation. `owner` identifies the caller in the state.
    */
   function start(options) {
     const { mode, scenario, owner = null, openingText } = options;
@@ -115,7 +125,7 @@ export function createVoiceController(services) {
       active.session.press();
       return;
     }
-    active?.session.end('stopped');
+    stop();
     function publishSession() {
       const snapshot = session.getSnapshot();
       const hasNewTranscript = snapshot.transcript !== state.transcript;
@@ -139,6 +149,7 @@ export function createVoiceController(services) {
 
   return {
     start,
+    stop,
     canInstallLanguage: recognizer.canInstallLanguage,
     getState: () => state,
     subscribe: stateListeners.subscribe,
@@ -146,7 +157,6 @@ export function createVoiceController(services) {
     subscribeToLevel: levelListeners.subscribe,
     interrupt: () => active?.session.interrupt(),
     speak: (text) => active?.session.speak(text),
-    stop: () => active?.session.end('stopped'),
     clearEndReason: () => updateState({ endReason: null }),
 
     release() {
@@ -174,7 +184,8 @@ export function createVoiceController(services) {
       environment = { ...previous, ...changes };
       const hasNewLanguage = environment.lang !== previous.lang;
       enforceEnvironment();
-      if (hasNewLanguage) active?.session.end('stopped');
+      if (!environment.isForeground || !environment.grantedConsents.includes('audio')) announcer.stop();
+      if (hasNewLanguage) stop();
       if (hasNewLanguage || (environment.isForeground && !previous.isForeground)) readiness.refresh(environment.lang);
     },
 

@@ -12,7 +12,9 @@ it.each([
   [{ isOffline: true, allowsOfflineDictation: true }, 'holdToTalk', 'offline', false],
   [{ isOffline: true, allowsOfflineDictation: true, recognition: 'unsupported' }, 'handsFree', null, true],
 ])('for %j chooses %s (%s), greyed: %s', (facts, mode, holdReason, isUnavailable) => {
-  expect(chooseVoiceInput({ permission: 'undetermined', recognition: 'available', ...facts })).toEqual({
+  expect(
+    chooseVoiceInput({ permission: 'undetermined', recognition: 'available', isOffline: false, ...facts }),
+  ).toEqual({
     mode,
     holdReason,
     isUnavailable,

@@ -57,7 +57,7 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
       const captureStatus = capture.getStatus();
       const isInputComplete = !isMicrophoneRequested && captureStatus === 'closed';
       hasListened ||= captureStatus === 'open';
-      if (isInputComplete && tracker.getText()) submitTurn();
+      if (isInputComplete && tracker.hasUtterance()) submitTurn();
       // Echo cancellation covers only speech that starts after the recogniser has.
       const canSpeak = needsMicrophone ? mode === 'handsFree' && captureStatus === 'open' : captureStatus === 'closed';
       if (canSpeak && !tracker.getText()) speech.playNext();

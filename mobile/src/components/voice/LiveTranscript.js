@@ -18,7 +18,7 @@ function getHintKey({ status, mode, scenario, hasVoice }) {
 }
 
 /** Shows the newest lines of the user's words, else the sentence being spoken, else what to say. */
-export default function LiveTranscript({ state }) {
+export default function LiveTranscript({ state, isCentered = false }) {
   const { t } = useTranslation('voice');
   const { fontScale } = useWindowDimensions();
   const scrollRef = useRef(null);
@@ -31,6 +31,7 @@ export default function LiveTranscript({ state }) {
       showsVerticalScrollIndicator={false}
       style={{ height: LINE_HEIGHT * LINE_COUNT * fontScale }}
       className="w-full grow-0"
+      contentContainerClassName={isCentered ? 'grow justify-center' : ''}
       onContentSizeChange={(_width, height) =>
         scrollRef.current?.scrollTo({ y: transcript ? height : 0, animated: false })
       }

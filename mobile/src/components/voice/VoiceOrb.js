@@ -23,7 +23,7 @@ const OUTER_SIZE_RATIO = 1.6;
 
 function Ring({ pulse, level, reach, className }) {
   const style = useAnimatedStyle(() => ({
-    transform: [{ scale: 1 + reach * Math.min(1, 0.4 + pulse.get() * 0.25 + level.get() * 0.6) }],
+    transform: [{ scale: 1 + reach * Math.min(1, 0.5 + pulse.get() * 0.25 + level.get() * 0.5) }],
   }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, style]}>

@@ -18,7 +18,7 @@ export default function LoudModeToggle() {
       size={20}
       tone={loudMode ? 'brandText' : 'textSecondary'}
       onPress={() => dispatch(updateSettings({ loudMode: !loudMode }))}
-      className={loudMode ? 'bg-brand/20' : 'bg-brand/0'}
+      className={loudMode ? 'mr-1.5 bg-brand/20' : 'bg-brand/0'}
     />
   );
 }

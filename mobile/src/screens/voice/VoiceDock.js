@@ -2,16 +2,18 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import IconButton from '../../components/IconButton';
 import HoldToTalkButton from '../../components/voice/HoldToTalkButton';
 import LiveTranscript from '../../components/voice/LiveTranscript';
 import VoiceNotice from '../../components/voice/VoiceNotice';
 import VoiceStage from '../../components/voice/VoiceStage';
+import { selectComposerText } from '../../redux/slices/conversationSlice';
 import LoudModeToggle from './LoudModeToggle';
 import MicrophoneButton from './MicrophoneButton';
 import { useAssistantVoice } from './useAssistantVoice';
 
-const PANEL_CLASSES = 'mx-4 mb-1 mt-2 rounded-[28px] border border-border bg-surface px-4';
+const PANEL_CLASSES = 'mx-4 mb-1 mt-2 rounded-[28px] border bg-surface px-4';
 const SIDE_BUTTON_CLASSES = 'border border-border bg-surfaceRaised';
 
 function HandsFreePanel({ voice }) {
@@ -29,7 +31,7 @@ function HandsFreePanel({ voice }) {
     />
   );
   return (
-    <View className={`${PANEL_CLASSES} pb-2 pt-1`}>
+    <View className={`${PANEL_CLASSES} border-brand/40 pb-2.5 pt-1.5`}>
       <VoiceStage voice={voice} leading={endButton} trailing={sendButton} />
     </View>
   );
@@ -39,6 +41,7 @@ function HandsFreePanel({ voice }) {
 export default function VoiceDock({ renderComposer }) {
   const { t } = useTranslation('voice');
   const { voice, mode, holdReason, isUnavailable, startListening } = useAssistantVoice();
+  const hasText = useSelector((state) => selectComposerText(state) !== '');
   const isActive = voice.state.status !== 'idle';
   const isHandsFree = mode === 'handsFree';
   if (isActive && isHandsFree) return <HandsFreePanel voice={voice} />;
@@ -46,12 +49,12 @@ export default function VoiceDock({ renderComposer }) {
     <View>
       <VoiceNotice voice={voice} onRetry={isHandsFree ? startListening : undefined} className="mx-4 mt-2" />
       {isActive ? (
-        <View className={`${PANEL_CLASSES} py-3`}>
-          <LiveTranscript state={voice.state} />
+        <View className={`${PANEL_CLASSES} border-border py-2`}>
+          <LiveTranscript state={voice.state} isCentered />
         </View>
       ) : (
         renderComposer({
-          leading: <LoudModeToggle />,
+          leading: !hasText && <LoudModeToggle />,
           trailing: isHandsFree && <MicrophoneButton isUnavailable={isUnavailable} onPress={startListening} />,
         })
       )}

@@ -1,0 +1,23 @@
+/** Speaks one sentence after a session has ended, with the microphone closed. */
+export function createAnnouncer({ recognizer, synthesizer }) {
+  let isSpeaking = false;
+
+  function finish() {
+    isSpeaking = false;
+    recognizer.releaseAudioSession();
+  }
+
+  return {
+    speak(text, lang) {
+      isSpeaking = true;
+      recognizer.preparePlayback();
+      synthesizer.speak(text, { lang, onFinish: finish });
+    },
+
+    stop() {
+      if (!isSpeaking) return;
+      synthesizer.stop();
+      finish();
+    },
+  };
+}
