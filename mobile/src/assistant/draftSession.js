@@ -1,1 +1,105 @@
-export const createDraftSession = () => ({ getContext: async () => null, applyTurn: async () => {} });
+import { RoadlarkError } from '@roadlark/protocol';
+import { findRecord } from '../db/repositories/recordQueryRepository';
+import { insertRecord, updateRecord } from '../db/repositories/recordRepository';
+import { readStoredValue, writeStoredValue } from '../db/repositories/storedValueRepository';
+import { findTask } from '../db/repositories/taskQueryRepository';
+import { insertTasks, updateTask } from '../db/repositories/taskRepository';
+import * as draftState from '../domain/draftState';
+import { selectSessionId } from '../redux/slices/conversationSlice';
+import { selectOwnerKey } from '../redux/slices/workspaceSlice';
+
+const STORAGE_KEY = 'drafts';
+
+export const readDraftState = async (database) =>
+  (await readStoredValue(database, STORAGE_KEY)) ?? draftState.EMPTY_DRAFT_STATE;
+
+/** Applies a spoken correction to the tasks that the user had already accepted. Returns the changed rows. */
+async function correctAcceptedTasks(transaction, previousSuggestions, tasks) {
+  const rows = [];
+  for (const { id, ...fields } of tasks) {
+    const previousTask = previousSuggestions.find(({ task }) => task.id === id)?.task;
+    const changes = Object.entries(fields).filter(([field, value]) => previousTask && previousTask[field] !== value);
+    if (changes.length > 0 && (await findTask(transaction, id)))
+      rows.push(await updateTask(transaction, id, Object.fromEntries(changes)));
+  }
+  return rows;
+}
+
+async function acceptSuggestions(transaction, suggestions, taskIds, createdAt) {
+  const rows = [];
+  for (const { task, ...origin } of suggestions.filter((suggestion) => taskIds.includes(suggestion.task.id))) {
+    rows.push(...(await insertTasks(transaction, [task], { ...origin, createdAt })));
+  }
+  return rows;
+}
+
+/** Keeps the unsaved drafts in SQLite. Closing a draft commits together with the record and tasks that it yields. */
+export function createDraftSession({ database, select, observe, reportError, recordSync, tasks: taskService }) {
+  function updateState(computeState) {
+    return recordSync.commitChange(async (transaction, change) => {
+      const state = await computeState(await readDraftState(transaction), transaction, change);
+      await writeStoredValue(transaction, STORAGE_KEY, state);
+    });
+  }
+
+  async function fileDraft(state, draft, fields, transaction, change) {
+    const record = { ...draft.record, ...fields, ownerKey: draft.ownerKey ?? select(selectOwnerKey) };
+    if (record.customer !== draft.record.customer) record.contactId = null;
+    // The record exists after a double tap, or after Save was tapped during a turn that added to the draft.
+    if (await findRecord(transaction, record.id)) await updateRecord(transaction, record.id, record, change);
+    else await insertRecord(transaction, record, change);
+    return draftState.markDraftSaved(state, draft, record);
+  }
+
+  function applyClientAction(state, actionType, transaction, change) {
+    const draft = draftState.findCurrentDraft(state, select(selectOwnerKey));
+    if (actionType === 'discardDraft') return draftState.markDraftDiscarded(state, draft?.record.id);
+    if (actionType !== 'saveDraft') return state;
+    if (!draft) throw new RoadlarkError('NOT_FOUND', 'saveDraft requires an open draft');
+    return fileDraft(state, draft, {}, transaction, change);
+  }
+
+  async function applyTurn({ events, sessionId }) {
+    const { replyTo: turnId, context, clientAction } = events.at(-1);
+    const record = events.filter(({ type }) => type === 'draft_record').at(-1)?.record;
+    const tasks = events.filter(({ type }) => type === 'task_suggestion').map(({ task }) => task);
+    const turn = { turnId, record, tasks, context: context.draft, ownerKey: select(selectOwnerKey), sessionId };
+    const changedTasks = [];
+    await updateState(async (previousState, transaction, change) => {
+      // A turn is sent again when the app stopped before its reply was stored.
+      if (previousState.lastTurnId === turnId) return previousState;
+      const state = draftState.mergeTurn(previousState, turn);
+      const previousSuggestions = draftState.listSuggestions(previousState);
+      const suggestions = [...draftState.listSuggestions(state), ...previousSuggestions];
+      changedTasks.push(
+        ...(await correctAcceptedTasks(transaction, previousSuggestions, tasks)),
+        ...(await acceptSuggestions(transaction, suggestions, clientAction?.acceptedTaskIds ?? [], change.now)),
+      );
+      return applyClientAction(state, clientAction?.type, transaction, change);
+    });
+    if (changedTasks.length > 0) taskService.notifyChange(changedTasks);
+  }
+
+  async function getContext() {
+    const state = await readDraftState(database);
+    return (draftState.findCurrentDraft(state, select(selectOwnerKey)) ?? state.followUp)?.context ?? null;
+  }
+
+  /** Files `draft` with `fields` applied. Its id becomes the record's id, so a double tap files one record. */
+  function saveDraft(draft, fields) {
+    return updateState((state, transaction, change) =>
+      fileDraft(state, draftState.findDraft(state, draft.record.id) ?? draft, fields, transaction, change),
+    );
+  }
+
+  const clearFollowUp = () => updateState((state) => ({ ...state, followUp: null })).catch(reportError);
+
+  return {
+    start: () => observe(selectSessionId, clearFollowUp),
+    getContext,
+    applyTurn,
+    saveDraft,
+    discardDraft: (draftId) => updateState((state) => draftState.markDraftDiscarded(state, draftId)),
+    undoDiscard: () => updateState(draftState.restoreDiscardedDraft),
+  };
+}

@@ -1,1 +1,9 @@
-export const recordRoutes = {};
+import RecordDetailScreen from './RecordDetailScreen';
+import RecordFormScreen from './RecordFormScreen';
+import RecordListScreen from './RecordListScreen';
+
+export const recordRoutes = {
+  Records: RecordListScreen,
+  RecordDetail: RecordDetailScreen,
+  RecordForm: RecordFormScreen,
+};

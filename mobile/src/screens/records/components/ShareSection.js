@@ -1,0 +1,60 @@
+import { formatRecordAsText } from '@roadlark/assistant/records';
+import Copy from 'lucide-react-native/icons/copy';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import ListRow from '../../../components/ListRow';
+import Section from '../../../components/Section';
+import { showErrorToast } from '../../../components/toasts';
+import { useCopyText } from '../../../hooks/useCopyText';
+import { shareOfferPdf } from '../../../records/recordActions';
+import { selectOwnerKey } from '../../../redux/slices/workspaceSlice';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useRecordTranslation } from '../hooks/useRecordTranslation';
+
+function SharePdfRow({ offer }) {
+  const { t, lang } = useRecordTranslation();
+  const runtime = useRuntime();
+  const ownerKey = useSelector(selectOwnerKey);
+  const [isPreparing, setIsPreparing] = useState(false);
+
+  async function sharePdf() {
+    setIsPreparing(true);
+    await shareOfferPdf(runtime, offer.id, lang).catch((error) => showErrorToast(t, error));
+    setIsPreparing(false);
+  }
+
+  if (!ownerKey || offer.ownerKey !== ownerKey) {
+    return <ListRow icon={FileDown} tone="textSecondary" title={t('share.pdf')} subtitle={t('share.pdfUnavailable')} />;
+  }
+  return (
+    <ListRow
+      icon={FileDown}
+      title={t(isPreparing ? 'share.pdfPreparing' : 'share.pdf')}
+      trailing={null}
+      disabled={isPreparing}
+      onPress={sharePdf}
+    />
+  );
+}
+
+export default function ShareSection({ record }) {
+  const { t, lang } = useRecordTranslation();
+  const { services, reportError } = useRuntime();
+  const copyText = useCopyText();
+  const shareText = () =>
+    services.sharing.shareText({ title: record.title, text: formatRecordAsText(record, lang) }).catch(reportError);
+  return (
+    <Section title={t('share.title')}>
+      <ListRow icon={Share} title={t('share.text')} trailing={null} onPress={shareText} />
+      <ListRow
+        icon={Copy}
+        title={t('share.copy')}
+        trailing={null}
+        onPress={() => copyText(formatRecordAsText(record, lang))}
+      />
+      {record.type === 'offer' && <SharePdfRow offer={record} />}
+    </Section>
+  );
+}
