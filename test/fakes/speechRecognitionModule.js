@@ -1,7 +1,6 @@
 import { createNativeEventEmitter } from './nativeEventEmitter.js';
 
 const SEGMENT_PAUSE_MS = 700;
-const END_DELAY_MS = 20;
 const SUPPORTED_LOCALES = ['de-AT', 'de-DE', 'en-GB', 'en-US'];
 
 /** `onPause` is what the recogniser does when the speaker pauses. */
@@ -19,7 +18,13 @@ export const RECOGNITION_PROFILES = {
  */
 export function createFakeRecognitionModule(profileName, settings = {}) {
   const { platform, onPause, failsOnStop } = RECOGNITION_PROFILES[profileName];
-  const { deviceLocale = 'en-US', isPatched = true, startDelayMs = 50, emitsDuplicateEnd = false } = settings;
+  const {
+    deviceLocale = 'en-US',
+    isPatched = true,
+    startDelayMs = 50,
+    endDelayMs = 20,
+    emitsDuplicateEnd = false,
+  } = settings;
   const { addListener, emit } = createNativeEventEmitter();
   const isIos = platform.OS === 'ios';
   const isLegacyAndroid = !isIos && platform.Version < 33;
@@ -65,8 +70,8 @@ export function createFakeRecognitionModule(profileName, settings = {}) {
   }
 
   function emitEnd() {
-    setTimeout(() => emit('end'), END_DELAY_MS);
-    if (emitsDuplicateEnd) setTimeout(() => emit('end'), END_DELAY_MS + 5);
+    setTimeout(() => emit('end'), endDelayMs);
+    if (emitsDuplicateEnd) setTimeout(() => emit('end'), endDelayMs + 5);
   }
 
   function closeMicrophone() {
