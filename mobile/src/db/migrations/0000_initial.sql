@@ -1,3 +1,17 @@
+CREATE TABLE `coaching_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`persona` text,
+	`goal` text,
+	`started_at` text NOT NULL,
+	`ended_at` text NOT NULL,
+	`hints` text NOT NULL,
+	`score` integer,
+	`summary` text NOT NULL,
+	`details` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `coaching_sessions_started` ON `coaching_sessions` (`started_at`);--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -9,4 +9,4 @@ export default {
     m0000,
   },
 };
-// checksum 9f3a1cecbc9a
+// checksum 076c804b168b
