@@ -43,7 +43,7 @@ function isOrderDay({ customerId, isKeyAccount, orderProbability, phase }, { day
 function generateOrderLines({ customerId, fields, size, discount, phase }, { date, dayNumber, year, month }) {
   const elapsedYears = Math.max(0, dayNumber / DAYS_PER_YEAR);
   const demand =
-    size * (0.7 + 0.06 * elapsedYears) * (1 + 0.35 * Math.sin(2 * Math.PI * (elapsedYears / 7 + 3 * phase)));
+    size * (0.25 + 0.13 * elapsedYears) * (1 + 0.35 * Math.sin(2 * Math.PI * (elapsedYears / 7 + 3 * phase)));
   const priceLevel = 0.9 + 0.02 * Math.floor(elapsedYears);
   const orderId = `SO-${date.replace(/-/g, '').slice(2)}-${String(customerId + 1).padStart(2, '0')}`;
   const requiredSlot = Math.floor(hashToFraction(dayNumber, customerId, 4) * ASSORTMENT_SIZE);

@@ -1,32 +1,37 @@
-import { formatCurrency } from '../language/format.js';
-import { escapeMarkdown } from '../language/markdown.js';
+import { answerPlan } from './answers/answerPlan.js';
+import { createPlanConfirmation, createRefusalReply } from './answers/refusalReply.js';
+import { completePendingQuestion } from './clarification.js';
+import { planQuestion } from './grammar/planQuestion.js';
+import { planWithModel } from './modelFallback.js';
+import { readQuestionContext } from './questionContext.js';
+import { Refusal } from './refusal.js';
 
-const TEXTS = {
-  en: { title: 'Revenue by region', revenue: 'Revenue', leads: 'leads with', unknown: 'Try “Revenue by region?”' },
-  de: {
-    title: 'Umsatz nach Region',
-    revenue: 'Umsatz',
-    leads: 'führt mit',
-    unknown: 'Beispiel: „Umsatz nach Region?“',
-  },
-};
-
-export async function answerSalesQuestion({ event: { text, lang }, salesSource }) {
-  const { title, revenue, leads, unknown } = TEXTS[lang];
-  const { currency, lastDate } = await salesSource.getCatalog();
-  if (!lastDate || !/^(revenue by|umsatz nach) region\W?$/i.test(text))
-    return { outcome: 'unsupported', text: unknown };
-  const top = { metric: 'revenue', direction: 'desc', count: 25 };
-  const groups = await salesSource.queryAggregates({ groupBy: ['region'], metrics: ['revenue'], filters: [], top });
-  const rows = groups.map((group) => [group.keys[0], group.revenue]);
-  const columns = [
-    { label: 'Region', format: 'text', field: 'region' },
-    { label: revenue, format: 'currency' },
-  ];
-  const dates = { startDate: null, endDate: null, newestDataDate: lastDate };
-  return {
-    text: `${title}: **${escapeMarkdown(rows[0][0] ?? '–')}** ${leads} **${formatCurrency(rows[0][1], { lang, currency })}**.`,
-    interpretation: { summary: title, measures: ['revenue'], filters: [], ...dates, currency },
-    attachments: [{ type: 'table', columns, rows, totalRowCount: rows.length, chartType: 'bar' }],
+/** The last step of the question scenario: answers from the sales data, asks back, or says what it cannot do. */
+export async function answerSalesQuestion({ event, context, today, signal, salesSource, languageModel }) {
+  const catalog = await salesSource.getCatalog();
+  const { pending, ...previous } = readQuestionContext(context, catalog);
+  const environment = {
+    salesSource,
+    catalog,
+    today,
+    previous,
+    lang: event.lang,
+    isSpoken: event.inputMode === 'voice',
   };
+  let question = event.text;
+  try {
+    if (!catalog.lastDate) throw new Refusal('noData');
+    const completedQuestion = pending && completePendingQuestion(question, pending, environment);
+    question = completedQuestion ?? question;
+    // A chosen name has the catalog's spelling, so its homophones are no longer candidates.
+    const plan = planQuestion(question, completedQuestion ? { ...environment, isSpoken: false } : environment);
+    return await answerPlan(plan, environment);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const proposal = languageModel && (await planWithModel(question, error, { ...environment, languageModel, signal }));
+    const { pending: nextPending, ...reply } = proposal
+      ? createPlanConfirmation(proposal, environment)
+      : createRefusalReply(error, environment);
+    return { ...reply, context: { question: { ...previous, pending: nextPending } } };
+  }
 }

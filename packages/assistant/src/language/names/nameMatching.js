@@ -51,13 +51,20 @@ function dropPaddedHits(hitsByPosition) {
 }
 
 function describeMatch({ entry, mask, errorCount, length }) {
+  // One digit per required word of the name: 1 where the word was matched.
+  const pattern = entry.words
+    .map((_, index) => (entry.requiredMask & (1 << index) ? (mask >> index) & 1 : ''))
+    .join('');
   return {
     value: entry.value,
     similarity: 1 - errorCount / length,
-    isComplete: (mask & entry.requiredMask) === entry.requiredMask,
+    isComplete: !pattern.includes('0'),
     isVerbatim: mask === entry.fullMask,
-    isPrefix: Boolean(mask & entry.requiredMask & -entry.requiredMask),
-    matchedWordCount: entry.words.filter((_, index) => mask & entry.requiredMask & (1 << index)).length,
+    isPrefix: pattern.startsWith('1'),
+    isSuffix: pattern.endsWith('1'),
+    isContiguous: !/10+1/.test(pattern),
+    matchedWordCount: pattern.replace(/0/g, '').length,
+    wordCount: pattern.length,
   };
 }
 

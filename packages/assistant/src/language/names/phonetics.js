@@ -1,5 +1,14 @@
 /** Ordered rewrites that give German and English homophones one spelling. `S` is the sound of "sch". */
 const SOUND_RULES = [
+  [/^kn/, 'n'],
+  [/wr/g, 'r'],
+  [/^mc/, 'mac'],
+  [/mbe?$/, 'm'],
+  [/leigh|ley$|lea$/g, 'li'],
+  [/ight/g, 'it'],
+  [/ough$|oa/g, 'o'],
+  [/ea/g, 'i'],
+  [/oor|ore$/g, 'or'],
   [/t?sch|sh|tch/g, 'S'],
   [/ph|pf|[vw]/g, 'f'],
   [/c(?=[eiy])|t?z|ts/g, 's'],

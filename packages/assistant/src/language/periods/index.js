@@ -1,1 +1,3 @@
-export { TIME_GRAINS, getPeriodKey } from './periodKeys.js';
+export * from './periodKeys.js';
+export * from './periodMath.js';
+export { readPeriod } from './readPeriod.js';

@@ -74,7 +74,7 @@ function selectTopGroups(groups, { metric, direction, count }) {
     .sort(
       (left, right) =>
         (left.value === null) - (right.value === null) ||
-        sign * (left.value - right.value) ||
+        sign * ((left.value > right.value) - (left.value < right.value)) ||
         compareRowKeys(left, right),
     )
     .slice(0, count);

@@ -1,0 +1,149 @@
+import { createPhraseReader } from '../phrasePatterns.js';
+
+export const readSingularUnit = createPhraseReader({
+  day: 'day, Tag(|es)',
+  week: '(|calendar) week, (|Kalender)woche, KW',
+  month: '(|calendar) month, (|Kalender)monat(|s)',
+  quarter: '(|calendar) quarter, Quartal(|s), Vierteljahr',
+  halfYear: 'half (|a) year, Halbjahr(|es|s), halb~ Jahr(|es), Jahreshälfte',
+  year: '(|calendar) year, (|Kalender)jahr(|es|s)',
+});
+
+export const readPluralUnit = createPhraseReader({
+  day: 'days, Tage(|n)',
+  week: '(|calendar) weeks, (|Kalender)wochen',
+  month: 'months, Monate(|n)',
+  quarter: 'quarters, Quartale(|n)',
+  year: 'years, Jahre(|n)',
+});
+
+/** `previous` counts back from today, and `preceding` from the period under discussion. */
+export const readPosition = createPhraseReader({
+  current: 'this, (|this) current, present, ongoing, dies~, laufend~, aktuell~, jetzig~',
+  previous: 'last, this past, (|this) last, most recent, letzt~, vergangen~, vorig~, zurückliegend~',
+  complete: `(last|past|previous) (full|complete|completed), abgelaufen~, letzt~ (voll|abgeschlossen|komplett)~`,
+  secondPrevious: 'vorletzt~, vorvergangen~',
+  preceding: 'previous, prior, preceding, vorherig~, vorangegangen~, vorhergehend~',
+  trailing: 'past, trailing, rolling',
+  first: 'first, erst~',
+  following: 'following, folgend~, darauffolgend~',
+  next: 'next, coming, upcoming, nächst~, kommend~',
+  same: 'same, corresponding, equivalent, gleich~, selb~, (dem|den|der|das|die)selb~, entsprechend~',
+});
+
+export const readOffsetWord = createPhraseReader({
+  ago: 'ago, back, her, zurück',
+  earlier: '(before|prior to|previous to) (that|it|then|those), earlier, prior, davor, zuvor, vorher, früher',
+  before: 'before',
+  beforeLast: 'before last',
+  later: 'after (that|it), later, danach, darauf, später',
+  after: 'after',
+});
+
+/** Values are `kind unit [count] [anchorUnit]`; see `readIdiom`. */
+export const readIdiomWords = createPhraseReader({
+  'toDate year': 'ytd, (|this) year to date, year so far, so far this year, this year so far',
+  'toDate quarter': 'qtd, (|this) quarter to date, quarter so far',
+  'toDate month': 'mtd, (|this) month to date, month so far',
+  'toDate week': 'wtd, (|this) week to date, week so far',
+  'calendar year 0': 'heuer, diesjährig~',
+  'calendar year -1': 'letztjährig~',
+  'calendar day 0': 'heutig~',
+  'calendar day -1': 'gestrig~',
+  'trailing day 14': '(last|past) fortnight',
+  'trailing month 12': 'ttm, ltm',
+  'offset year -1': 'Vorjahr(|es|s)',
+  'offset year -2': 'Vorvorjahr',
+  'offset quarter -1': 'Vorquartal(|s)',
+  'offset month -1': 'Vormonat(|s)',
+  'offset week -1': 'Vorwoche',
+  'offset day -1': 'Vortag',
+  'offset year 1': 'Folgejahr',
+  'offset quarter 1': 'Folgequartal',
+  'offset month 1': 'Folgemonat',
+  'offset any -1': `(previous|prior|preceding) (period|one), (period|one) before (|that|it), before that, Vorperiode
+    (|Zeitraum) davor`,
+  'shift year -1 year': `Vorjahres(zeitraum|zeitraums|periode), (this|that|same) (time|point|stage) last year
+    (last|prior|previous) (ytd|year to date|year ytd)`,
+  'shift year -1 halfYear': 'Vorjahreshalbjahr',
+  'shift year -1 quarter': 'Vorjahresquartal(|s)',
+  'shift year -1 month': 'Vorjahresmonat(|s)',
+  'shift year -1 week': 'Vorjahreswoche',
+  all: `all time, alltime, (across|over) all (|the) years, all years (combined|together), lifetime, (whole|entire|full) (period|history|time)
+    since (the beginning|the start|we started|day one|inception|records began), aller Zeiten, über alle Jahre
+    alle Jahre zusammen, (gesamt|ganz|komplett)~ (Zeitraum|Zeit|Laufzeit|Historie), Gesamtzeitraum
+    seit (Beginn|Anfang an|jeher), von Anfang an, alle Zeiten`,
+});
+
+export const readStretchWord = createPhraseReader({
+  stretch: `(|time) (period|span|frame), stretch, time, timeframe, window, dates, days, weeks, months, point
+    Zeitraum(|s), Zeit, Zeitpunkt, Zeitspanne, Periode, Stichtag, Monate(|n), Tage(|n)`,
+});
+
+/** Values are the first month and the month count. */
+export const readSeason = createPhraseReader({
+  '3 3': 'spring, Frühling, Frühjahr',
+  '6 3': 'summer, Sommer',
+  '9 3': 'autumn, Herbst',
+});
+
+export const readIndexedUnit = createPhraseReader({
+  quarter: 'q, quarter, Quartal',
+  halfYear: 'h, hj, Halbjahr',
+  week: 'w, cw, (|calendar|iso) week (|number), KW, k w, (|Kalender)woche',
+});
+
+export const readHalfWord = createPhraseReader({ halfYear: 'half, Hälfte' });
+
+export const readYearLink = createPhraseReader({
+  genitive: 'of (|the), des, vom, von',
+  plain: 'in (|the), for, im, aus',
+});
+
+export const readYearNoun = createPhraseReader({
+  year: '(|calendar|full) year(|s), (|Kalender|Gesamt)jahr(|e|es|en|s)',
+});
+
+export const readRangeOpener = createPhraseReader({
+  from: 'from, von, vom',
+  between: 'between, zwischen',
+  since: '(|ever) since, starting (|from|in|on|with), beginning (in|on), seit, ab',
+  after: 'after, later than, nach',
+  before: 'before, prior to, earlier than, pre, vor',
+  until: '(|up) (until|till), up to (|and including), through, as of, by the end of, bis (|zum|zur|einschließlich)',
+});
+
+export const readRangeLink = createPhraseReader({
+  to: `(|up|through) (to|until|till) (|and including), through, thru
+    bis (|zum|zur|zu|einschließlich|inklusive|einschließlich zum|ins|in den)`,
+  onto: 'auf, aufs, zu, zum',
+  and: 'and, und',
+});
+
+export const readRangeEnd = createPhraseReader({
+  open: 'onward(|s), (and|or) later, (to|until|till) (now|date), bis (jetzt|dato), oder später',
+  earlier: '(or|and) earlier, or before, oder früher',
+});
+
+/** Words that can precede a bound of a range without changing its dates, and those that select one end of it. */
+export const readBoundPrefix = createPhraseReader({
+  article: 'the, de(m|n|r|s), das, die',
+  start: '(|the) (start|beginning) of (|the), Anfang (|des|der|vom|von), Beginn (|des|der|von)',
+  end: '(|the) end of (|the), Ende (|des|der|vom|von)',
+  middle: 'mid, (|the) middle of (|the), Mitte (|des)',
+});
+
+export const readUnitStart = createPhraseReader({
+  year: 'Jahres(anfang|beginn|start|wechsel), new year',
+  quarter: 'Quartals(anfang|beginn)',
+  month: 'Monats(anfang|beginn|ersten)',
+  week: 'Wochen(anfang|beginn)',
+});
+
+export const readDurationOpener = createPhraseReader({
+  within: `(for|in) (over|more than|at least), seit (|über|mehr als|mindestens|gut), within, innerhalb (|von), binnen`,
+  during: 'for, in',
+  beyond: `(more|longer|older) than, over, at least, (länger|älter|mehr) als, über, mindestens`,
+  ago: 'vor',
+  longAgo: 'vor (über|mehr als|mindestens)',
+});

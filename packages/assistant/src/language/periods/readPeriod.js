@@ -1,0 +1,144 @@
+import { addDays, addMonths, getDateParts, getIsoWeek } from '../dates/index.js';
+import { readNumber } from '../numbers/index.js';
+import { createCalendarExpression } from './periodExpressions.js';
+import { createCalendarPeriod, createRange, isClosedPeriod } from './periodMath.js';
+import * as words from './periodWords.js';
+import { NAMED_PERIOD_READERS, createDayPeriod, createIndexedPeriod, readYearPart } from './readNamedPeriod.js';
+import { RELATIVE_PERIOD_READERS } from './readRelativePeriod.js';
+
+const SIMPLE_READERS = [...NAMED_PERIOD_READERS, ...RELATIVE_PERIOD_READERS];
+
+const selectLongest = (expressions) =>
+  expressions.reduce(
+    (longest, expression) => (expression?.endIndex > (longest?.endIndex ?? 0) ? expression : longest),
+    null,
+  );
+
+function readSimplePeriod(tokens, index, options) {
+  return index < tokens.length ? selectLongest(SIMPLE_READERS.map((read) => read(tokens, index, options))) : null;
+}
+
+function mapExpression(expression, mapPeriod) {
+  const resolve = (options) => {
+    const period = expression.resolve(options);
+    return isClosedPeriod(period) ? mapPeriod(period) : null;
+  };
+  return { endIndex: expression.endIndex, year: expression.year, isYearless: expression.isYearless, resolve };
+}
+
+const getMiddleDate = ({ startDate, unit }) => (unit === 'year' ? addMonths(startDate, 6) : addDays(startDate, 14));
+
+/** Reads one end of a range: "the start of July", "Ende 2025", "Jahresbeginn". */
+function readBound(tokens, index, options) {
+  const { today } = options;
+  const prefix = words.readBoundPrefix(tokens, index);
+  const startIndex = prefix?.endIndex ?? index;
+  const isEdge = prefix && prefix.value !== 'article';
+  const unit = words.readUnitStart(tokens, startIndex) ?? (isEdge ? words.readSingularUnit(tokens, startIndex) : null);
+  const expression =
+    readSimplePeriod(tokens, startIndex, options) ??
+    (unit && createCalendarExpression({ unit: unit.value, count: 0, today }, unit.endIndex));
+  if (!expression || expression.isAllTime || expression.isBareDuration) return null;
+  if (prefix?.value !== 'middle') return { ...expression, edge: prefix?.value };
+  return mapExpression(expression, (period) =>
+    ['year', 'month'].includes(period.unit) ? createCalendarPeriod(getMiddleDate(period), 'day') : null,
+  );
+}
+
+/** Returns the day, week or quarter numbered `position` beside `sibling`, as in "1 to 15 March" or "KW 10 bis 12". */
+function createSiblingPeriod(sibling, position, year) {
+  if (sibling?.unit === 'day') return createDayPeriod(year, getDateParts(sibling.startDate).month, position);
+  return ['week', 'quarter'].includes(sibling?.unit) ? createIndexedPeriod(year, sibling.unit, position) : null;
+}
+
+function readAbbreviatedBound(tokens, index, sibling, options) {
+  const number = readNumber(tokens, words.readBoundPrefix(tokens, index)?.endIndex ?? index, options);
+  if (!number || number.value > 53) return null;
+  const isPunctuated = /^[.,]$/.test(tokens[number.endIndex]?.value) && number.endIndex + 1 < tokens.length;
+  const createPeriod = (year) => createSiblingPeriod(sibling.expression.resolve({ year }), number.value, year);
+  return readYearPart(tokens, number.endIndex + (isPunctuated ? 1 : 0), createPeriod, options);
+}
+
+const getYear = ({ startDate, unit }) => (unit === 'week' ? getIsoWeek(startDate) : getDateParts(startDate)).year;
+
+/** Resolves both ends of a range; an end without a year takes the one that keeps them in order. */
+function resolveEndpoints(from, to, options) {
+  if (to.isYearless) {
+    const first = from.resolve(options);
+    if (!isClosedPeriod(first)) return null;
+    const last = to.resolve({ year: getYear(first) });
+    return [first, last && last.endDate < first.startDate ? to.resolve({ year: getYear(first) + 1 }) : last];
+  }
+  const last = to.resolve(to.isRelative && !from.isRelative ? { anchor: from.resolve(options) } : options);
+  if (!isClosedPeriod(last)) return null;
+  const first = from.resolve({ year: getYear(last), anchor: last });
+  const isReversed = from.isYearless && first && first.startDate > last.endDate;
+  return [isReversed ? from.resolve({ year: getYear(last) - 1 }) : first, last];
+}
+
+function createRangeExpression(from, to, { opener, link }) {
+  const resolveBoth = (options) => {
+    const endpoints = resolveEndpoints(from, to, options);
+    return endpoints?.every(isClosedPeriod) ? endpoints : null;
+  };
+  function resolve(options) {
+    const [first, last] = resolveBoth(options) ?? [];
+    return first && first.startDate <= last.endDate ? createRange(first.startDate, last.endDate) : null;
+  }
+  const isYearless = from.isYearless && to.isYearless;
+  return {
+    endIndex: to.endIndex,
+    year: to.year ?? from.year,
+    isYearless,
+    opener,
+    link,
+    resolve,
+    resolveEndpoints: resolveBoth,
+  };
+}
+
+function readClosedRange(tokens, index, options) {
+  const opener = words.readRangeOpener(tokens, index);
+  if (opener && !['from', 'between', 'since'].includes(opener.value)) return null;
+  const startIndex = opener?.endIndex ?? index;
+  const sibling = { expression: readBound(tokens, startIndex, options) };
+  const from = sibling.expression ?? readAbbreviatedBound(tokens, startIndex, sibling, options);
+  if (!from) return null;
+  const isDash = /^[-–]$/.test(tokens[from.endIndex]?.value);
+  const link = isDash ? { value: 'to', endIndex: from.endIndex + 1 } : words.readRangeLink(tokens, from.endIndex);
+  if (!link || (link.value === 'and' && opener?.value !== 'between')) return null;
+  const fullEnd = readBound(tokens, link.endIndex, options);
+  const isAbbreviated = !fullEnd || !sibling.expression;
+  sibling.expression ??= fullEnd;
+  if (isAbbreviated && !['day', 'week', 'quarter'].includes(sibling.expression?.resolve()?.unit)) return null;
+  const to = fullEnd ?? readAbbreviatedBound(tokens, link.endIndex, sibling, options);
+  return to && createRangeExpression(from, to, { opener: isDash ? 'from' : opener?.value, link: link.value });
+}
+
+function readOpenRange(tokens, index, options) {
+  const opener = words.readRangeOpener(tokens, index);
+  const bound = readBound(tokens, opener?.endIndex ?? index, options);
+  if (!bound) return null;
+  const suffix = words.readRangeEnd(tokens, bound.endIndex);
+  const isToDate = !opener && /^(to|until|till|bis)$/.test(tokens[bound.endIndex]?.value);
+  const suffixKind = suffix && !isToDate ? { open: 'since', earlier: 'until' }[suffix.value] : null;
+  const kind = suffixKind ?? (opener?.value === 'since' && bound.edge === 'end' ? 'after' : opener?.value);
+  const createSince = (startDate) => createRange(startDate, startDate > options.today ? null : options.today);
+  const mapPeriod = {
+    since: ({ startDate }) => createSince(startDate),
+    after: ({ endDate }) => createSince(addDays(endDate, 1)),
+    before: ({ startDate }) => createRange(null, addDays(startDate, -1)),
+    until: ({ endDate }) => createRange(null, endDate),
+  }[kind];
+  if (!mapPeriod) return null;
+  return { ...mapExpression(bound, mapPeriod), endIndex: (suffixKind ? suffix : bound).endIndex, isOpenEnded: true };
+}
+
+/**
+ * Reads the longest period expression at `tokens[index]`; see periodExpressions.js. Returns null without one.
+ * `options` is `{ today, lang, firstYear, isQuantity }`: two-digit years count from `firstYear`, and a number for
+ * which `isQuantity(index, { year, endIndex })` is true is not a year.
+ */
+export function readPeriod(tokens, index, options) {
+  return selectLongest([readSimplePeriod, readClosedRange, readOpenRange].map((read) => read(tokens, index, options)));
+}

@@ -1,0 +1,67 @@
+import { countDaysBetween } from '../../language/dates/index.js';
+import { Refusal } from '../refusal.js';
+import { answerWithCount, answerWithTable, answerWithValues } from './aggregateAnswers.js';
+import { answerWithChangedRows, answerWithPeriods } from './changeAnswers.js';
+import { createInterpretation } from './interpretation.js';
+import { answerWithOrders } from './orderAnswer.js';
+import { answerWithShare } from './shareAnswer.js';
+import { Writer, writeReply } from './Writer.js';
+
+const MAX_RESULT_VALUES = 50;
+// Data that starts this few days into a period began with its first working days.
+const START_TOLERANCE_DAYS = 7;
+
+/** For each operation, the answer without groups and the one with groups. */
+const ANSWERS_BY_OPERATION = {
+  aggregate: [answerWithValues, answerWithTable],
+  count: [null, answerWithCount],
+  share: [answerWithShare, answerWithShare],
+  comparison: [answerWithPeriods, answerWithChangedRows],
+  change: [answerWithPeriods, answerWithChangedRows],
+  order: [answerWithOrders, null],
+};
+
+/** Returns the values that a pronoun in the next question can refer to. */
+function describeResult({ groupBy, ranking, thresholds, conditions }, rows = []) {
+  const isSelection = Boolean(ranking?.count) || thresholds.length + conditions.length > 0;
+  const isReferable =
+    isSelection &&
+    groupBy.length === 1 &&
+    groupBy[0] !== 'orderId' &&
+    rows.length > 0 &&
+    rows.length <= MAX_RESULT_VALUES;
+  return isReferable ? { field: groupBy[0], values: rows.map(({ keys }) => keys[0]) } : undefined;
+}
+
+/** Runs `plan` and returns the reply. A period that the data does not reach is refused, because zero would be wrong. */
+export async function answerPlan(plan, environment) {
+  const {
+    catalog: { firstDate, lastDate },
+    today,
+  } = environment;
+  const periods = [...plan.periods, ...plan.conditions.flatMap(({ period }) => period ?? [])];
+  const uncoveredPeriod = periods.find(
+    ({ startDate, endDate }) => (startDate && startDate > lastDate) || (endDate && endDate < firstDate),
+  );
+  if (uncoveredPeriod?.startDate > today) throw new Refusal('unsupportedTopic', { topic: 'forecast' });
+  if (uncoveredPeriod) throw new Refusal('outsideData', { period: uncoveredPeriod });
+  const answer = await ANSWERS_BY_OPERATION[plan.operation][Math.min(plan.groupBy.length, 1)](
+    plan,
+    environment,
+    new Writer(environment, 'plain'),
+  );
+  const endsEarly = periods.some(({ endDate }) => (endDate ?? today) > lastDate);
+  const startsLate = periods.some(
+    ({ startDate }) => startDate && countDaysBetween(startDate, firstDate) > START_TOLERANCE_DAYS,
+  );
+  return {
+    ...writeReply(environment, (writer) => [
+      ...answer.listSentences(writer),
+      startsLate && writer.messages.dataStarts(writer.formatDate(firstDate)),
+      endsEarly && writer.messages.dataEnds(writer.formatDate(lastDate)),
+    ]),
+    interpretation: createInterpretation(plan, environment),
+    attachments: answer.attachments.filter(Boolean),
+    context: { question: { plan, result: answer.result ?? describeResult(plan, answer.rows) } },
+  };
+}

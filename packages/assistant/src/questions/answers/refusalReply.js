@@ -1,0 +1,134 @@
+import { MAX_PENDING_OPTIONS } from '../questionContext.js';
+import { MAX_QUESTION_LENGTH } from '../spans/segmentQuestion.js';
+import { createChoices } from './attachments.js';
+import { listPlanParts } from './interpretation.js';
+import { REFUSAL_MESSAGES } from './refusalMessages.js';
+import { Writer, writeReply } from './Writer.js';
+
+const MAX_CHOICES = 8;
+const MAX_SPOKEN_CHOICES = 4;
+const MAX_PHRASE_LENGTH = 80;
+const UNSUPPORTED_REASONS = [
+  'noData',
+  'tooLong',
+  'unsupportedTopic',
+  'unknownWords',
+  'missingField',
+  'incompleteField',
+  'outsideData',
+];
+
+/** Returns questions that the data of `catalog` can answer. */
+function listExampleQuestions(environment) {
+  const {
+    catalog: { values, lastDate },
+    lang,
+  } = environment;
+  const { examples } = REFUSAL_MESSAGES[lang];
+  const labels = new Writer(environment, 'plain');
+  const year = lastDate.slice(0, 4);
+  const breakdownField = ['region', 'category', 'country', 'segment'].find((field) => values[field].length > 1);
+  const rankedField = ['customer', 'product'].find((field) => values[field].length > 1);
+  const [customer] = values.customer;
+  return [
+    breakdownField && examples.breakdown(labels.getFieldNoun(breakdownField)),
+    rankedField && examples.ranking(labels.getFieldNoun(rankedField, 2), year),
+    examples.trend(year),
+    customer && examples.lastOrder(customer),
+    customer && examples.lapsed(),
+  ].filter(Boolean);
+}
+
+function createSmallTalkReply(topic, environment) {
+  const messages = REFUSAL_MESSAGES[environment.lang];
+  const text = messages.smallTalk[topic];
+  if (topic === 'thanks') return { text };
+  const questions = listExampleQuestions(environment);
+  return {
+    outcome: topic === 'offTopic' ? 'unsupported' : 'clarify',
+    text,
+    speechText: `${text} ${messages.tryExample(questions[0])}`,
+    attachments: [createChoices(questions.map((question) => ({ label: question, text: question })))],
+  };
+}
+
+/** Asks which of `matches` is meant. Each choice repeats the question with the full name. */
+function createNameQuestion(reason, { phrase, prefix, suffix, matches }, environment) {
+  const messages = REFUSAL_MESSAGES[environment.lang];
+  const labels = new Writer(environment, 'plain');
+  const hasSeveralFields = matches.some(({ field }) => field !== matches[0].field);
+  const options = matches.slice(0, MAX_PENDING_OPTIONS).map(({ field, value }) => ({
+    field,
+    value,
+    text: matches.some((other) => other.value === value && other.field !== field)
+      ? `${labels.getFieldNoun(field)} ${value}`
+      : value,
+  }));
+  const getLabel = ({ field, value }) => {
+    const cities = field === 'customer' ? environment.catalog.customerCities.get(value) : null;
+    if (hasSeveralFields) return `${value} (${labels.getFieldNoun(field)})`;
+    return cities?.length === 1 ? messages.inTown(value, cities[0]) : value;
+  };
+  const isLongList = matches.length > MAX_SPOKEN_CHOICES;
+  const describe = isLongList
+    ? messages.manyNames
+    : messages[reason === 'unknownWords' ? 'suggestion' : 'ambiguousName'];
+  const listNames = (writer) =>
+    writer.joinItems(
+      options.slice(0, isLongList ? 2 : undefined).map((option) => writer.escape(getLabel(option))),
+      messages.or,
+    );
+  return {
+    outcome: 'clarify',
+    ...writeReply(environment, (writer) => [
+      describe({ phrase: writer.escape(phrase), count: matches.length, names: listNames(writer) }),
+    ]),
+    attachments: [
+      createChoices(
+        options
+          .slice(0, MAX_CHOICES)
+          .map((option) => ({ label: getLabel(option), text: prefix + option.text + suffix })),
+      ),
+    ],
+    pending: { prefix, suffix, options },
+  };
+}
+
+/** Asks whether `plan`, the reading of the rephrased `question`, is what was meant. */
+export function createPlanConfirmation({ plan, question }, environment) {
+  const describe = (writer) =>
+    REFUSAL_MESSAGES[environment.lang].confirmPlan({
+      summary: writer.emphasize(listPlanParts(plan, writer).join(', ')),
+    });
+  return {
+    outcome: 'clarify',
+    ...writeReply(environment, (writer) => [describe(writer)]),
+    attachments: [createChoices([{ label: new Writer(environment, 'plain').messages.labels.yes, text: question }])],
+    pending: { prefix: '', suffix: '', options: [{ text: question }] },
+  };
+}
+
+/** Returns the reply to a `Refusal`. One that asks back has `pending`, the options that the next turn can choose from. */
+export function createRefusalReply({ reason, details }, environment) {
+  const { catalog, lang } = environment;
+  const messages = REFUSAL_MESSAGES[lang];
+  if (reason === 'smallTalk') return createSmallTalkReply(details.topic, environment);
+  if (reason === 'unknownWords' && !details.isSalesQuestion) return createSmallTalkReply('offTopic', environment);
+  if (details.matches?.length > 0) return createNameQuestion(reason, details, environment);
+  const describe = (writer) =>
+    messages.topics[details.topic] ??
+    messages[reason]({
+      maxLength: MAX_QUESTION_LENGTH,
+      phrase: details.phrase && writer.escape(details.phrase.slice(0, MAX_PHRASE_LENGTH).replace(/\s+/g, ' ')),
+      field: details.field && (messages.optionalFields[details.field] ?? writer.getFieldNoun(details.field, 2)),
+      ...(details.period && {
+        period: writer.describePeriod(details.period),
+        firstDate: writer.formatDate(catalog.firstDate),
+        lastDate: writer.formatDate(catalog.lastDate),
+      }),
+    });
+  return {
+    outcome: UNSUPPORTED_REASONS.includes(reason) ? 'unsupported' : 'clarify',
+    ...writeReply(environment, (writer) => [describe(writer)]),
+  };
+}

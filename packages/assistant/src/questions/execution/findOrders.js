@@ -1,0 +1,59 @@
+import { createRange } from '../../language/periods/index.js';
+import { compareRowKeys } from '../source/compareKeys.js';
+import { fetchRows } from './fetchRows.js';
+import { sortRows } from './rowSelection.js';
+
+const MAX_ORDERS = 10_000;
+
+async function listEdgeDates(salesSource, { filters, periods: [period], order: { edge, count } }) {
+  const measure = `${edge}Date`;
+  const rows = await fetchRows(salesSource, {
+    measures: [measure],
+    groupBy: count === 1 ? [] : ['day'],
+    filters,
+    period,
+  });
+  return sortRows(rows, measure, edge === 'last' ? 'desc' : 'asc')
+    .slice(0, count)
+    .map((row) => row[measure]);
+}
+
+/**
+ * Returns the first or last `orders` as `{ date, orderId, customer, <measure> }`, and their `items` if asked for.
+ * Dates have no time of day, so every order of the boundary day is included.
+ */
+export async function findOrders(plan, { salesSource, catalog }) {
+  const { measures, filters, order } = plan;
+  const dates = await listEdgeDates(salesSource, plan);
+  if (dates.length === 0) return { orders: [] };
+  const sortedDates = [...dates].sort();
+  const period = createRange(sortedDates[0], sortedDates.at(-1));
+  const fields = ['orderId', 'customer'].filter((field) => catalog.fields.includes(field));
+  const itemMeasures = catalog.fields.includes('quantity') ? ['revenue', 'quantity'] : ['revenue'];
+  const top = { metric: 'revenue', direction: 'desc', count: MAX_ORDERS };
+  const [rows, items] = await Promise.all([
+    fetchRows(salesSource, {
+      measures: [...new Set([...measures, 'revenue'])],
+      groupBy: ['day', ...fields],
+      filters,
+      period,
+      top,
+    }),
+    order.detail === 'items' && catalog.fields.includes('product')
+      ? fetchRows(salesSource, { measures: itemMeasures, groupBy: ['product'], filters, period })
+      : null,
+  ]);
+  const ascendingOrders = rows
+    .sort(compareRowKeys)
+    .map((row) => ({
+      ...row,
+      date: row.keys[0],
+      ...Object.fromEntries(fields.map((field, index) => [field, row.keys[index + 1]])),
+    }));
+  const orders = order.edge === 'last' ? ascendingOrders.reverse() : ascendingOrders;
+  const boundaryDate = orders[order.count - 1]?.date;
+  return {
+    orders: orders.filter(({ date }, index) => index < order.count || date === boundaryDate),
+    items: items && { measures: itemMeasures, rows: sortRows(items, 'revenue', 'desc') },
+  };
+}

@@ -1,0 +1,103 @@
+/** Spans that only colour their neighbours; `getNext` and `getPrevious` look past them. */
+const MARKER_TYPES = [
+  'we',
+  'grammaticalNumber',
+  'distinct',
+  'total',
+  'whole',
+  'only',
+  'followUp',
+  'opener',
+  'reference',
+  'anything',
+  'items',
+  'title',
+  'exclusionVerb',
+];
+
+/** `selector` is a type, `type:value`, or several of these separated by spaces. */
+export function isSpan(span, selector) {
+  return Boolean(span) && selector.split(' ').some((tag) => tag === span.type || tag === `${span.type}:${span.value}`);
+}
+
+const findSignificantSpan = (spans, skippedSelector) =>
+  spans.find((span) => !MARKER_TYPES.includes(span.type) && !isSpan(span, skippedSelector));
+
+/** The spans of one question. A grammar rule consumes the spans whose meaning it has put into the plan. */
+export class SpanList {
+  constructor({ text, tokens, spans }) {
+    this.text = text;
+    this.tokens = tokens;
+    this.spans = spans.filter(({ type }) => type !== 'filler');
+  }
+
+  /** Returns the unconsumed spans that match `selector`. */
+  filter(selector) {
+    return this.spans.filter((span) => !span.isConsumed && isSpan(span, selector));
+  }
+
+  find(selector) {
+    return this.filter(selector)[0];
+  }
+
+  /** True when the question has such a span, consumed or not. */
+  has(selector) {
+    return this.spans.some((span) => isSpan(span, selector));
+  }
+
+  consume(...spans) {
+    for (const span of spans) if (span) span.isConsumed = true;
+  }
+
+  /** Consumes and returns the spans that match `selector`. */
+  take(selector) {
+    const spans = this.filter(selector);
+    this.consume(...spans);
+    return spans;
+  }
+
+  remove(...spans) {
+    this.spans = this.spans.filter((span) => !spans.includes(span));
+  }
+
+  indexOf(span) {
+    return this.spans.indexOf(span);
+  }
+
+  isBefore(left, right) {
+    return this.indexOf(left) < this.indexOf(right);
+  }
+
+  /** Returns the spans strictly between two spans; a missing one stands for that end of the question. */
+  listBetween(left, right) {
+    return this.spans.slice(left ? this.indexOf(left) + 1 : 0, right ? this.indexOf(right) : undefined);
+  }
+
+  getNext(span, skippedSelector = '') {
+    return findSignificantSpan(this.listBetween(span, null), skippedSelector);
+  }
+
+  getPrevious(span, skippedSelector = '') {
+    return findSignificantSpan(this.listBetween(null, span).reverse(), skippedSelector);
+  }
+
+  /** Returns another tag of the phrase that `span` belongs to. */
+  getSibling(span, selector) {
+    return this.spans.find((other) => other.startIndex === span?.startIndex && isSpan(other, selector));
+  }
+
+  /** Returns the offsets in the question of the tokens from `first` through `last`. */
+  getTextRange(first, last = first) {
+    return { start: this.tokens[first.startIndex].start, end: this.tokens[last.endIndex - 1].end };
+  }
+
+  getText(first, last) {
+    const { start, end } = this.getTextRange(first, last);
+    return this.text.slice(start, end);
+  }
+
+  /** Returns the folded word `offset` tokens from the first token of `span`. */
+  getWord(span, offset = 0) {
+    return this.tokens[span.startIndex + offset]?.value ?? '';
+  }
+}

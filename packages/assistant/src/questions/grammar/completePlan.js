@@ -1,0 +1,158 @@
+import { countPeriodDays, createRange, createTrailingPeriod } from '../../language/periods/index.js';
+import { COUNT_MEASURES, MEASURES, isTotalMeasure } from '../measures.js';
+import { EMPTY_PLAN, isChildField, isTimeGrain, queryPlanSchema } from '../queryPlan.js';
+import { Refusal } from '../refusal.js';
+import { completeComparedPeriods } from './comparedPeriods.js';
+import { mirrorThreshold } from './thresholds.js';
+
+const MAX_DAYS_BY_TREND_GRAIN = { day: 35, month: 750, year: Infinity };
+
+function selectTrendGrain([period], { firstDate, lastDate }) {
+  const dayCount = countPeriodDays(createRange(period?.startDate ?? firstDate, period?.endDate ?? lastDate));
+  return Object.keys(MAX_DAYS_BY_TREND_GRAIN).find((grain) => dayCount <= MAX_DAYS_BY_TREND_GRAIN[grain]);
+}
+
+function completeGroups(plan, { trend, comparedField, hasImpliedGrain }, catalog) {
+  const { groupBy, periods } = plan;
+  const spansYears =
+    plan.change?.step === 'year' && periods.length === 1 && selectTrendGrain(periods, catalog) === 'year';
+  const stepsThroughYear = ['quarter', 'month'].includes(plan.change?.step) && periods[0]?.unit === 'year';
+  if (groupBy.length === 0 && (spansYears || stepsThroughYear)) return { groupBy: [plan.change.step] };
+  if (trend && !groupBy.some(isTimeGrain)) {
+    if (groupBy.length > 0) return { operation: 'comparison', change: { unit: null, step: null } };
+    return {
+      groupBy: [...(comparedField ? [comparedField] : []), trend.value ?? selectTrendGrain(periods, catalog)],
+      summary: null,
+    };
+  }
+  // "Jahresumsatz 2026" is one figure, not a series of one year.
+  const isRedundant = (field) => hasImpliedGrain && periods.length === 1 && periods[0].unit === field;
+  const fields = groupBy.filter((field) => !isRedundant(field));
+  const addsComparedField =
+    comparedField && fields.length === 0 && !(plan.operation === 'share' && plan.summary === 'total');
+  return { groupBy: addsComparedField ? [comparedField] : fields };
+}
+
+function completeThresholds({ thresholds, operation, measures }, { changeSign }) {
+  if (operation !== 'change' || (!changeSign && thresholds.every(({ measure }) => measure))) {
+    return thresholds.map((threshold) => ({ ...threshold, measure: threshold.measure ?? measures[0] }));
+  }
+  const limits = thresholds.map((threshold) => ({
+    ...threshold,
+    measure: threshold.measure === 'percent' ? 'percent' : 'change',
+  }));
+  return [...limits, { measure: 'change', operator: 'gt', value: 0 }].map((limit) =>
+    changeSign === 'down' ? mirrorThreshold(limit) : limit,
+  );
+}
+
+function completeShare(plan, { countsShareOfRows }) {
+  const selectsRows = plan.thresholds.length + plan.conditions.length > 0;
+  const countMeasure = countsShareOfRows && COUNT_MEASURES[plan.groupBy[0]];
+  const groupBy = countMeasure && !selectsRows ? [] : plan.groupBy;
+  const needsPart = groupBy.length === 0 && plan.shareFields.length === 0 && plan.periods.length < 2;
+  const finest = plan.filters.reduce(
+    (part, filter) => (part && isChildField(part.field, filter.field) ? part : filter),
+    null,
+  );
+  if (needsPart && !finest) throw new Refusal('needsSharePart');
+  return {
+    groupBy,
+    measures: countMeasure ? [countMeasure] : plan.measures,
+    shareFields: needsPart ? [finest.field] : plan.shareFields,
+  };
+}
+
+function assertFieldsExist(plan, { fields }) {
+  const measures = [...plan.measures, ...plan.thresholds.map(({ measure }) => measure)];
+  const requiredFields = [
+    ...measures.flatMap((measure) => MEASURES[measure]?.fields ?? []),
+    ...plan.groupBy,
+    plan.averagePer,
+  ];
+  const field = requiredFields.find((candidate) => candidate && !isTimeGrain(candidate) && !fields.includes(candidate));
+  if (field) throw new Refusal('missingField', { field });
+}
+
+/** True when every part of `plan` has an effect in its operation. */
+export function isExecutablePlan({
+  operation,
+  measures,
+  groupBy,
+  periods,
+  ranking,
+  thresholds,
+  conditions,
+  averagePer,
+  change,
+  order,
+}) {
+  const selectsRows = Boolean(ranking) || thresholds.length + conditions.length > 0;
+  const isChangeLimit = ({ measure }) => !MEASURES[measure];
+  const comparesPeriods = operation === 'change' || operation === 'comparison';
+  const violations = [
+    selectsRows && groupBy.length === 0,
+    comparesPeriods !== Boolean(change),
+    (operation === 'order') !== Boolean(order),
+    groupBy.length > 1 && (operation !== 'aggregate' || conditions.length > 0 || groupBy.includes('orderId')),
+    groupBy.includes('orderId') &&
+      (comparesPeriods ||
+        operation === 'share' ||
+        !['revenue', 'profit', 'quantity', 'productCount'].includes(measures[0])),
+    conditions.length > 0 && (isTimeGrain(groupBy[0]) || groupBy[0] === 'orderId' || comparesPeriods),
+    !comparesPeriods && thresholds.some(isChangeLimit),
+    comparesPeriods &&
+      (measures.some((measure) => MEASURES[measure].format === 'date') ||
+        !periods.every((period) => period.startDate && period.endDate)),
+    comparesPeriods && groupBy.length > 0 && (measures.length > 1 || !thresholds.every(isChangeLimit)),
+    comparesPeriods &&
+      (isTimeGrain(groupBy[0])
+        ? periods.length > 1 || !change?.step
+        : periods.length < 2 || (groupBy.length > 0 && periods.length > 2)),
+    !comparesPeriods &&
+      periods.length > 1 &&
+      !(operation === 'share' ? periods.length === 2 && groupBy.length === 0 : groupBy.some(isTimeGrain)),
+    operation === 'count' && groupBy.length !== 1,
+    operation === 'share' && (measures.length > 1 || !isTotalMeasure(measures[0]) || averagePer),
+    operation === 'order' && (groupBy.length > 0 || averagePer || measures.includes('newCustomerCount')),
+    averagePer && (!measures.every(isTotalMeasure) || groupBy.includes(averagePer) || groupBy.includes('orderId')),
+    measures.includes('newCustomerCount') &&
+      (measures.length > 1 ||
+        averagePer ||
+        thresholds.length > 0 ||
+        groupBy.some((field) => field === 'orderId' || field === 'customer')),
+    new Set(groupBy).size < groupBy.length,
+  ];
+  return !violations.some(Boolean);
+}
+
+/** Applies the defaults to a request and returns a valid `QueryPlan`. Throws a `Refusal` when there is none. */
+export function completePlan({ wording, ...request }, environment) {
+  let plan = {
+    ...EMPTY_PLAN,
+    ...Object.fromEntries(Object.entries(request).filter(([, value]) => value !== undefined)),
+  };
+  Object.assign(plan, completeGroups(plan, wording, environment.catalog));
+  if (plan.order && plan.groupBy.length > 0)
+    Object.assign(plan, {
+      operation: 'aggregate',
+      measures: [`${plan.order.edge}Date`],
+      order: plan.order.detail === 'date' ? null : plan.order,
+    });
+  if (plan.operation === 'aggregate' && plan.periods.length > 1 && !plan.groupBy.some(isTimeGrain)) {
+    Object.assign(plan, { operation: 'comparison', change: { unit: null, step: null }, summary: 'total' });
+  }
+  if (plan.change) plan = completeComparedPeriods(plan, wording, environment);
+  plan.thresholds = completeThresholds(plan, plan.groupBy.length > 0 ? wording : {});
+  if (plan.operation === 'share') Object.assign(plan, completeShare(plan, wording));
+  if (wording.isCount && plan.operation === 'aggregate') plan.operation = 'count';
+  if (wording.isCount && plan.change) plan.summary = 'count';
+  if (plan.measures[0] === 'newCustomerCount' && plan.periods.length === 0 && !plan.groupBy.some(isTimeGrain)) {
+    plan.periods = [createTrailingPeriod(environment.today, 1, 'year')];
+  }
+  assertFieldsExist(plan, environment.catalog);
+  if (plan.ranking && plan.groupBy.length === 0) throw new Refusal('needsRows');
+  const { data } = queryPlanSchema.safeParse(plan);
+  if (!data || !isExecutablePlan(data)) throw new Refusal('tooComplex');
+  return data;
+}

@@ -1,0 +1,125 @@
+import { createTrailingPeriod, joinPeriods } from '../../language/periods/index.js';
+import { isProductField } from '../queryPlan.js';
+import { Refusal } from '../refusal.js';
+import { createFilters } from './filters.js';
+import { isSpan } from './SpanList.js';
+
+const DEFAULT_LAPSED_MONTHS = 6;
+const DEFAULT_NEW_MONTHS = 12;
+
+/** Consumes `items`, which are name and period spans, as one condition. */
+function takeCondition(spans, type, items) {
+  spans.consume(...items);
+  const periods = items.flatMap((item) => item.periods ?? []).filter(({ startDate, endDate }) => startDate || endDate);
+  const period = periods.length > 1 ? joinPeriods(periods) : (periods[0] ?? null);
+  if (periods.length > 1 && !period) throw new Refusal('tooComplex');
+  return { type, filters: createFilters(items.filter((item) => item.type === 'name')), period };
+}
+
+/** Splits the items of "bought X last year but not Y" into what was ordered and what was not. */
+function splitItems(spans, items, negation, subjectNoun) {
+  const precedes = (item) => spans.isBefore(item, negation);
+  const clauseEnd = spans.listBetween(negation, null).find((span) => isSpan(span, 'but'));
+  const trailingItems = clauseEnd ? items.filter((item) => spans.isBefore(clauseEnd, item)) : [];
+  const clauseItems = items.filter((item) => !trailingItems.includes(item));
+  const isClauseStart = (span) =>
+    isSpan(span, 'but and boundary') &&
+    (isSpan(span, 'but') || spans.listBetween(null, span).some((other) => isSpan(other, 'verb:buy verb:sell'))) &&
+    clauseItems.some((item) => spans.isBefore(item, span)) &&
+    clauseItems.some((item) => spans.isBefore(span, item));
+  const separators = spans.listBetween(null, negation).reverse().filter(isClauseStart);
+  const clauseStart = separators.find((span) => isSpan(span, 'but')) ?? separators[0];
+  const isPositive = (item) => {
+    if (clauseStart) return spans.isBefore(item, clauseStart);
+    const isAttribute =
+      subjectNoun &&
+      (item.endIndex === subjectNoun.startIndex ||
+        (isSpan(spans.getPrevious(item), 'preposition:of') &&
+          spans.getPrevious(item, 'preposition verb') === subjectNoun));
+    const hasCounterpart = clauseItems.some(
+      (other) =>
+        other.type === item.type &&
+        spans.isBefore(item, other) &&
+        !isSpan(spans.getPrevious(other, 'preposition'), 'or and'),
+    );
+    const precedesContrast = spans.listBetween(item, negation).some((span) => isSpan(span, 'but'));
+    return precedes(item) && (isAttribute || hasCounterpart || precedesContrast);
+  };
+  return {
+    positiveItems: [...clauseItems.filter(isPositive), ...trailingItems],
+    negativeItems: clauseItems.filter((item) => !isPositive(item)),
+  };
+}
+
+function takeNegatedConditions(spans, items, { negation, subjectNoun, today }) {
+  const { positiveItems, negativeItems } = splitItems(spans, items, negation, subjectNoun);
+  const negative = takeCondition(spans, 'notOrdered', negativeItems);
+  const positive = takeCondition(spans, 'ordered', positiveItems);
+  const words = spans.tokens.map(({ value }) => value).join(' ');
+  const hasStopped = spans.has('lapsed') || /\b(no longer|any ?more|mehr)\b/.test(words);
+  const isNever = spans.has('negation:never') || /\b(ever|jemals)\b/.test(words);
+  if (positive.period && !negative.period && negative.filters.length === 0) {
+    if (!/\b(since|again|after|seitdem|seither|danach|wieder|mehr)\b/.test(words) || !(positive.period.endDate < today))
+      throw new Refusal('tooComplex');
+    negative.period = { ...createTrailingPeriod(positive.period.endDate, 0, 'day'), endDate: today };
+  } else if (positive.filters.length > 0 && negative.filters.length > 0) {
+    if (!isNever)
+      [positive.period, negative.period] = [positive.period ?? negative.period, negative.period ?? positive.period];
+  } else if (positive.period && negative.period && !spans.has('anything') && !/\b(nothing|nichts|nix)\b/.test(words)) {
+    if (negative.filters.length === 0) negative.filters = positive.filters;
+  } else if (!negative.period && (hasStopped || negative.filters.length === 0) && !isNever) {
+    negative.period = createTrailingPeriod(today, DEFAULT_LAPSED_MONTHS, 'month');
+  }
+  // Whoever has stopped buying something has bought it before.
+  if (hasStopped && positiveItems.length === 0) positive.filters = negative.filters;
+  return positive.period || positive.filters.length > 0 ? [positive, negative] : [negative];
+}
+
+function takeAffirmativeConditions(spans, items) {
+  const names = items.filter((item) => item.type === 'name' && !item.isExcluded);
+  const periods = items.filter((item) => item.type === 'period');
+  if (!spans.has('verb:buy') || spans.has('rank total versus measure') || names.length === 0) return [];
+  if (
+    names.length > 1 &&
+    spans.listBetween(names[0], names.at(-1)).some((span) => !isSpan(span, 'or name boundary preposition'))
+  ) {
+    return names.map((name) => takeCondition(spans, 'ordered', [name, ...periods]));
+  }
+  const isExclusive = spans
+    .filter('only')
+    .some((span) => !span.value && spans.indexOf(span) > 0 && spans.getNext(span, 'verb preposition') === names[0]);
+  if (!isExclusive) return [];
+  const ordered = takeCondition(spans, 'ordered', [...names, ...periods]);
+  return [
+    ordered,
+    { ...ordered, type: 'notOrdered', filters: ordered.filters.map((filter) => ({ ...filter, isExcluded: true })) },
+  ];
+}
+
+/**
+ * Consumes what selects rows by their orders: new, lapsed, "bought X but never Y" and "both X and Y". A name that
+ * describes the row itself, such as a customer's country, stays a filter of the plan.
+ */
+export function takeConditions(spans, { field, noun }, { today, conditionType }) {
+  const isActivity = (name) =>
+    field === 'salesRep' ? name.field !== field : isProductField(name.field) !== isProductField(field);
+  const listItems = () => spans.filter('name period').filter((span) => span.type === 'period' || isActivity(span));
+  const negation = spans.find('negation') ?? spans.find('lapsed');
+  const conditions = [];
+  if (spans.take('new').length > 0 || conditionType) {
+    const periods = spans.filter('period').filter((period) => !negation || spans.isBefore(period, negation));
+    const condition = takeCondition(spans, conditionType ?? 'firstOrder', periods);
+    conditions.push({
+      ...condition,
+      period: condition.period ?? createTrailingPeriod(today, DEFAULT_NEW_MONTHS, 'month'),
+    });
+  }
+  if (!negation) return [...conditions, ...takeAffirmativeConditions(spans, listItems())];
+  spans.take('negation lapsed');
+  // In "no revenue" and "keinen Umsatz" the measure only stands for orders.
+  const negated = spans.getNext(negation);
+  if (isSpan(negated, 'measure hint') && !['revenue', 'quantity', 'orderCount'].includes(negated.value))
+    throw new Refusal('tooComplex');
+  if (isSpan(negated, 'number') && negated.value === 1) spans.consume(negated);
+  return [...conditions, ...takeNegatedConditions(spans, listItems(), { negation, subjectNoun: noun, today })];
+}

@@ -1,0 +1,255 @@
+import { getDateParts } from '../../language/dates/index.js';
+import { isClosedPeriod, parsePeriodKey, shiftPeriod } from '../../language/periods/index.js';
+import { isChildField, isProductField, isTimeGrain } from '../queryPlan.js';
+import { findComparedField } from './grouping.js';
+import { isSpan } from './SpanList.js';
+
+const COUNTED_FIELDS = {
+  customerCount: 'customer',
+  newCustomerCount: 'customer',
+  productCount: 'product',
+  orderCount: 'orderId',
+};
+const NO_ROWS = { groupBy: [], ranking: null, thresholds: [], conditions: [], summary: null };
+const NO_OPERATION = { operation: 'aggregate', shareFields: [], change: null, order: null, averagePer: null };
+
+/** Returns a pronoun that nothing earlier in the same question explains. */
+export function findOpenReference(spans) {
+  return spans
+    .filter('reference:entity')
+    .find(
+      (reference) =>
+        !spans
+          .listBetween(null, reference)
+          .some((span) => isSpan(span, 'name boundary:sentence') || isAntecedent(spans, span, reference)),
+    );
+}
+
+function isAntecedent(spans, span, reference) {
+  const isPossessive = /^(their|his|her|its|ihre?[mnrs]?|seine[mnrs]?)$/.test(spans.getWord(reference));
+  const isInSubclause = spans
+    .listBetween(span, reference)
+    .some((other) => isSpan(other, 'boundary and but than by wh'));
+  return (
+    isSpan(span, 'dimension wh:who') &&
+    span.value !== 'orderId' &&
+    (isPossessive ? !spans.has('wh:who verb:be') || isInSubclause || !spans.has('verb:be') : isInSubclause)
+  );
+}
+
+/** Decides whether a question continues the previous one or stands alone. */
+export function isFollowUp(spans, previousPlan) {
+  const firstSpan = spans.spans.find((span) => !isSpan(span, 'boundary smallTalk confirmation'));
+  if (
+    isSpan(firstSpan, 'and but or correction') ||
+    spans.filter('followUp').some(({ value }) => !value) ||
+    findOpenReference(spans)
+  )
+    return true;
+  if (
+    isSpan(firstSpan, 'only exclusion opener') &&
+    !spans.has('wh we') &&
+    !(spans.has('measure') && spans.has('name period by'))
+  )
+    return true;
+  const nouns = spans.filter('dimension');
+  const hasSubject =
+    spans.has('measure hint edge new lapsed verb:buy verb:sell') ||
+    nouns.some((noun) => !isSpan(spans.getPrevious(noun), 'by')) ||
+    (spans.has('wh:who wh:where') && spans.has('rank'));
+  if (!hasSubject) {
+    const isWholeQuestion =
+      (spans.has('we wh:howMuch wh:howMany') || /^(how|hows|wie)$/.test(spans.tokens[0].value)) &&
+      spans.has('name period');
+    return spans.has('reference') || !(isWholeQuestion || (findComparedField(spans) && spans.has('versus')));
+  }
+  if (spans.has('name period we total')) return false;
+  const ranksPreviousRows =
+    !previousPlan.ranking &&
+    spans.has('wh') &&
+    nouns.length > 0 &&
+    nouns.every(({ value }) => previousPlan.groupBy.includes(value));
+  return (
+    ranksPreviousRows ||
+    spans.has('reference:weak opener') ||
+    !(spans.has('by rank sort lapsed new negation number change loss') && spans.has('dimension wh:who wh:where'))
+  );
+}
+
+/** A new value replaces the old one of its field, and a new place or product replaces one on another level. */
+function mergeFilters(previousFilters, filters, spans) {
+  const isNarrowing =
+    spans.has('only share percent') || spans.tokens.some(({ value }) => /^(davon|dort|there)$/.test(value));
+  const isAdding =
+    spans.has('followUp:additive versus than') ||
+    /^(plus|add)$/.test(spans.tokens[0].value) ||
+    /^(dazu|auch)$/.test(spans.tokens.findLast(({ type }) => type === 'word')?.value);
+  const areRelated = (left, right) =>
+    left !== 'customer' && right !== 'customer' && (isChildField(left, right) || isChildField(right, left));
+  const mergedFilters = filters.map((filter) => ({ ...filter }));
+  const keptFilters = previousFilters.flatMap((previous) => {
+    const sameKind = mergedFilters.find(
+      ({ field, isExcluded }) => field === previous.field && isExcluded === previous.isExcluded,
+    );
+    if (sameKind && (isAdding || previous.isExcluded))
+      sameKind.values = [...new Set([...previous.values, ...sameKind.values])];
+    const isReplaced = filters.some(
+      ({ field, isExcluded }) =>
+        !isExcluded &&
+        (field === previous.field || (!isNarrowing && !previous.isExcluded && areRelated(field, previous.field))),
+    );
+    return sameKind || isReplaced ? [] : previous;
+  });
+  return [...keptFilters, ...mergedFilters];
+}
+
+/** Replaces the rows of the previous plan by the values that it found: "Who buys that one most?" */
+function focusOnResult(plan, { field, values }, request) {
+  const base = {
+    ...plan,
+    ...NO_ROWS,
+    ...NO_OPERATION,
+    periods: plan.periods.slice(-1),
+    measures: plan.order ? ['revenue'] : plan.measures,
+  };
+  if (isTimeGrain(field)) return { ...base, periods: [parsePeriodKey(values[0], field)] };
+  const filters = [...plan.filters.filter((filter) => filter.field !== field), { field, values, isExcluded: false }];
+  return { ...base, filters, groupBy: values.length > 1 && !request.groupBy ? [field] : [] };
+}
+
+/** Moves a follow-up's period and names into the last condition: "no order in 90 days", "and in 60?". */
+function updateConditions(plan, request) {
+  const condition = plan.conditions.at(-1);
+  const isReplacing = ({ field }) =>
+    condition.filters.some((filter) => isProductField(filter.field) === isProductField(field));
+  const conditionFilters = request.filters.filter(isReplacing);
+  const updated = {
+    ...condition,
+    filters: conditionFilters.length > 0 ? conditionFilters : condition.filters,
+    period: request.periods ? (request.periods[0] ?? null) : condition.period,
+  };
+  return {
+    ...request,
+    conditions: [...plan.conditions.slice(0, -1), updated],
+    filters: request.filters.filter((filter) => !isReplacing(filter)),
+    periods: request.periods?.length > 1 ? request.periods : undefined,
+  };
+}
+
+function selectBasePlan({ plan, result }, request, spans) {
+  const hasOtherRows = request.groupBy && !request.groupBy.includes(plan.groupBy.at(-1));
+  const isOneResult = result?.values.length === 1 && (plan.ranking?.count === 1 || plan.order);
+  const asksForFigure =
+    spans.has('wh:howMuch wh:howMany wh:when') && Boolean(request.measures || request.order || spans.has('verb:buy'));
+  const namesResultField = request.filters.some(({ field }) => field === result?.field);
+  const refersToResult =
+    (findOpenReference(spans) && (hasOtherRows || !plan.conditions.length || asksForFigure || plan.ranking)) ||
+    (isOneResult &&
+      !plan.order &&
+      (request.order ||
+        (request.operation === 'share' && !request.groupBy) ||
+        (asksForFigure && !spans.has('we')) ||
+        (hasOtherRows &&
+          (request.wording.isBreakdown ||
+            spans.has('reference') ||
+            spans.filter('opener').some((span) => spans.indexOf(span) > 1)))));
+  if (result && refersToResult && !namesResultField && !(isTimeGrain(result.field) && !isOneResult))
+    return focusOnResult(plan, result, request);
+  const rowsPlan =
+    request.order || (asksForFigure && !spans.has('reference followUp split') && spans.has('we name period'))
+      ? { ...plan, ...NO_ROWS }
+      : plan;
+  const isNewOperation = request.operation
+    ? request.operation !== plan.operation
+    : asksForFigure || (plan.order && request.groupBy) || (plan.operation === 'share' && request.groupBy);
+  if (!isNewOperation || (plan.order && spans.has('reference:weak') && !request.periods && !request.groupBy))
+    return rowsPlan;
+  const keepsComparedPeriods = plan.change && request.change;
+  return { ...rowsPlan, ...NO_OPERATION, periods: keepsComparedPeriods ? plan.periods : plan.periods.slice(-1) };
+}
+
+function mergePeriods(plan, { periods, wording }) {
+  const current = plan.periods.at(-1);
+  if (!periods || !wording.isBaseOnly || !isClosedPeriod(current)) return periods ?? plan.periods;
+  const [base] = periods;
+  const yearOffset =
+    base.unit === 'year' ? getDateParts(base.startDate).year - getDateParts(current.startDate).year : 0;
+  return [
+    base.unit === 'year' && current.unit !== 'year' ? shiftPeriod(current, yearOffset || -1, 'year') : base,
+    current,
+  ];
+}
+
+/** "Which ones?" lists what was counted, "How many?" counts what was listed, and "In total?" drops the rows or the period. */
+function switchPresentation(plan, request, spans) {
+  if (request.measures || request.order || request.ranking) return plan;
+  const countedField = plan.groupBy.length === 0 && COUNTED_FIELDS[plan.measures[0]];
+  const asksForRows =
+    spans.has('wh:who wh:which list') || spans.tokens.some(({ value }) => /^(show|zeige?)$/.test(value));
+  if (asksForRows && !request.wording.isBreakdown && request.filters.length === 0 && !request.periods) {
+    if (plan.operation === 'count') return { ...plan, operation: 'aggregate' };
+    if (plan.measures[0] === 'newCustomerCount') {
+      return {
+        ...plan,
+        measures: ['revenue'],
+        groupBy: ['customer'],
+        periods: [],
+        conditions: [{ type: 'firstOrder', filters: [], period: plan.periods[0] ?? null }],
+      };
+    }
+    if (countedField) return { ...plan, measures: ['revenue'], groupBy: [countedField] };
+  }
+  if (request.groupBy) return plan;
+  if (spans.has('wh:howMany') && plan.groupBy.length === 1) return { ...plan, operation: 'count' };
+  if (!spans.has('total') || request.filters.length > 0 || request.periods) return plan;
+  if (
+    plan.groupBy.length > 0 &&
+    !(plan.periods.length > 0 && spans.tokens.some(({ value }) => /^(overall|insgesamt)$/.test(value)) && plan.ranking)
+  )
+    return { ...plan, summary: 'total' };
+  return plan.periods.length > 0 ? { ...plan, periods: [] } : { ...plan, filters: [] };
+}
+
+/** Fills the parts that a follow-up leaves open from `previous`, which is `{ plan, result }`. */
+export function mergeFollowUp(statedRequest, previous, spans) {
+  let plan = switchPresentation(selectBasePlan(previous, statedRequest, spans), statedRequest, spans);
+  if (statedRequest.groupBy && !statedRequest.groupBy.includes(plan.groupBy.at(-1))) {
+    const ranking = statedRequest.wording.isBreakdown || spans.has('wh verb:buy') ? null : plan.ranking;
+    plan = { ...plan, ...NO_ROWS, ranking, operation: plan.operation === 'count' ? 'aggregate' : plan.operation };
+  }
+  const request =
+    plan.conditions.length > 0 && !statedRequest.conditions ? updateConditions(plan, statedRequest) : statedRequest;
+  const filters = mergeFilters(plan.filters, request.filters, spans);
+  const comparedField = spans.has('versus than')
+    ? request.filters.find(({ isExcluded }) => !isExcluded)?.field
+    : undefined;
+  const namesOneRow =
+    !request.groupBy &&
+    !comparedField &&
+    filters.some(
+      ({ field, values, isExcluded }) => field === plan.groupBy.at(-1) && values.length === 1 && !isExcluded,
+    );
+  const changesDirection = request.ranking && plan.ranking && request.ranking.direction !== plan.ranking.direction;
+  const partFields = request.filters.map(({ field }) => field);
+  return {
+    ...plan,
+    ...(namesOneRow && NO_ROWS),
+    ...((changesDirection || request.wording.changeSign) && {
+      thresholds: plan.thresholds.filter(({ value }) => value !== 0),
+    }),
+    ...Object.fromEntries(Object.entries(request).filter(([, value]) => value !== undefined)),
+    ...(request.ranking && {
+      ranking: {
+        ...request.ranking,
+        count: request.ranking.count === undefined ? (plan.ranking?.count ?? 1) : request.ranking.count,
+      },
+    }),
+    ...(plan.operation === 'share' &&
+      !plan.shareFields.every((field) => filters.some((filter) => filter.field === field)) && {
+        shareFields: partFields,
+      }),
+    filters,
+    periods: mergePeriods(plan, request),
+    wording: { ...request.wording, comparedField: request.wording.comparedField ?? comparedField },
+  };
+}

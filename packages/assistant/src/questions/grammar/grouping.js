@@ -1,0 +1,141 @@
+import { COUNT_MEASURES } from '../measures.js';
+import { isTimeGrain } from '../queryPlan.js';
+import { isSpan } from './SpanList.js';
+import { convertToCount } from './wordSenses.js';
+
+const ATTRIBUTE =
+  'number ordinal name period new lapsed loss profitable verb:sell verb:buy hint measure percent change money';
+
+/** Returns how a noun is introduced: `by`, `rank`, `question` or null. */
+function getIntroduction(spans, noun) {
+  const marker = spans.getPrevious(noun, 'name preposition:of number');
+  if (isSpan(marker, 'by')) return 'by';
+  if (isSpan(marker, 'and') && isSpan(spans.getPrevious(marker), 'dimension'))
+    return getIntroduction(spans, spans.getPrevious(marker));
+  if (isSpan(spans.getPrevious(noun, ATTRIBUTE), 'rank')) return 'rank';
+  return isSpan(spans.getPrevious(noun, `${ATTRIBUTE} preposition:of`), 'wh:which wh:what list sort')
+    ? 'question'
+    : null;
+}
+
+/** Orders are rows only when they are ranked, listed or limited; otherwise the noun counts them or means nothing. */
+function resolveOrderNouns(spans) {
+  for (const noun of spans.filter('dimension:orderId')) {
+    const introduction = getIntroduction(spans, noun);
+    const isRows =
+      noun.isLimited ||
+      introduction === 'rank' ||
+      introduction === 'question' ||
+      (introduction === 'by' && noun.form === 'singular');
+    if (isRows) continue;
+    const isListed =
+      [spans.getPrevious(noun), spans.getNext(noun)].some((span) => isSpan(span, 'and')) && spans.has('measure hint');
+    const isCount =
+      noun.form === 'plural' &&
+      !spans.has('negation lapsed') &&
+      (introduction === 'by' || isListed || !spans.has('measure hint wh:howMuch'));
+    if (isCount) convertToCount(spans, noun);
+    else Object.assign(noun, { type: 'verb', value: 'buy' });
+  }
+}
+
+/** "Revenue from customers in Spain" and "across all regions" mention a noun without asking for its rows. */
+function isGenericNoun(spans, noun, hasRowSelection) {
+  if (hasRowSelection || noun.isCounted || spans.has('rank sort split versus list wh:who')) return false;
+  if (!spans.has('measure hint wh:howMuch')) return false;
+  if (noun.value !== 'customer' && noun.value !== 'product')
+    return spans.has('total') && /^alle?n?$/.test(spans.getWord(noun, -1));
+  return spans.has('name total wh:howMuch') || /^(company|firm|firma|unternehmen)$/.test(spans.getWord(noun));
+}
+
+/** Returns the field that "who", "where", "when" or "what" stands for. */
+function inferField(spans, catalog, hasRowSelection) {
+  const hasName = (field) => spans.filter('name').some((name) => name.field === field && !name.isExcluded);
+  const isSelecting = hasRowSelection || spans.has('rank change');
+  if (spans.has('wh:who')) {
+    const isSeller =
+      spans.has('verb:sell') &&
+      !spans.has('verb:buy') &&
+      !hasName('salesRep') &&
+      !/^(wem|wen|whom)$/.test(spans.getWord(spans.find('wh:who')));
+    const hasOwnSubject = spans.filter('we').some((span) => /^(we|i|wir|ich)$/.test(spans.getWord(span)));
+    return isSeller && !hasOwnSubject ? 'salesRep' : 'customer';
+  }
+  if (
+    spans.has('wh:where') &&
+    (isSelecting || spans.has('verb:sell verb:buy verb:link') || (hasName('customer') && !spans.has('measure hint we')))
+  ) {
+    const placeFields = hasName('customer') || hasName('country') ? ['city'] : ['country', 'region', 'city'];
+    return placeFields.find((field) => catalog.values[field].length > 1 && !hasName(field)) ?? 'city';
+  }
+  if (spans.has('wh:when') && isSelecting) return 'month';
+  if (!spans.has('wh:what') || hasName('product')) return null;
+  const asksForGoods = spans.has('verb:buy verb:sell') && !spans.has('measure hint total wh:howMuch share percent');
+  const asksForRanking = spans.has('rank') && (spans.has('verb:buy verb:sell') || !spans.has('followUp verb:be'));
+  return (asksForGoods && (spans.has('verb:buy') || isSelecting)) || asksForRanking ? 'product' : null;
+}
+
+/** Returns the field of which the question names several values side by side. */
+export function findComparedField(spans) {
+  const names = spans.filter('name').filter(({ isExcluded }) => !isExcluded);
+  return names.find((name) => names.some(({ field, value }) => field === name.field && value !== name.value))?.field;
+}
+
+/**
+ * Consumes the nouns that say what the rows are. Returns them as `{ field, noun, introduction }`, with the ranked or
+ * asked-for one last.
+ */
+export function takeGroups(spans, { catalog, hasRowSelection, isFollowUp }) {
+  resolveOrderNouns(spans);
+  const groups = [];
+  for (const noun of spans.filter('dimension')) {
+    const introduction = getIntroduction(spans, noun);
+    // "Top regions by customers" ranks by their number.
+    const isRankingCriterion =
+      introduction === 'by' &&
+      noun.form === 'plural' &&
+      spans.getWord(noun, -1) === 'by' &&
+      groups.length > 0 &&
+      spans.has('rank sort');
+    if (isRankingCriterion && COUNT_MEASURES[noun.value]) {
+      convertToCount(spans, noun);
+      continue;
+    }
+    if (
+      !introduction &&
+      isTimeGrain(noun.value) &&
+      !noun.isCounted &&
+      !hasRowSelection &&
+      !spans.has('rank sort split versus trend')
+    )
+      continue;
+    spans.consume(noun);
+    const isRepeated = groups.some(({ field }) => field === noun.value);
+    if (!isRepeated && (introduction || !isGenericNoun(spans, noun, hasRowSelection)))
+      groups.push({ field: noun.value, noun, introduction });
+  }
+  // Beside an introduced noun, a bare one is descriptive: "which products do customers in Spain buy".
+  const isDescriptive = ({ field, noun, introduction }) =>
+    !introduction && !noun.isCounted && (field === 'customer' || field === 'product');
+  const hasAskedGroup = groups.some(({ introduction }) => introduction === 'rank' || introduction === 'question');
+  const keptGroups = groups.filter(
+    (group) =>
+      !(
+        isDescriptive(group) &&
+        (hasAskedGroup || (groups.length > 1 && spans.has('measure hint') && !hasRowSelection && !spans.has('rank')))
+      ),
+  );
+  const asksAmongNames =
+    findComparedField(spans) &&
+    spans.has('or versus comparative') &&
+    !spans.has('negation') &&
+    (spans.has('comparative versus') || !spans.has('verb:buy'));
+  const isBareFollowUp = isFollowUp && !spans.has('wh:who wh:where wh:when verb:buy verb:sell');
+  if (keptGroups.every(({ introduction }) => introduction === 'by') && !asksAmongNames && !isBareFollowUp) {
+    const field = keptGroups.length === 0 || spans.has('rank') ? inferField(spans, catalog, hasRowSelection) : null;
+    if (field && keptGroups.every((group) => group.field !== field))
+      keptGroups.push({ field, introduction: 'question' });
+  }
+  const getOrder = ({ field, introduction }) => (introduction === 'by' ? Number(isTimeGrain(field)) : 2);
+  return keptGroups.sort((left, right) => getOrder(left) - getOrder(right));
+}

@@ -1,0 +1,116 @@
+import { COUNT_MEASURES } from '../measures.js';
+import { isProductField, isTimeGrain } from '../queryPlan.js';
+import { isSpan } from './SpanList.js';
+import { convertToCount } from './wordSenses.js';
+
+const RATIO_MEASURES = 'measure:margin measure:averageOrderValue measure:averagePrice';
+const AVERAGED_FIELDS = ['orderId', 'customer', 'product', 'salesRep'];
+
+function findAverageNoun(spans, average) {
+  const nouns = spans.filter('dimension').filter(({ value }) => isTimeGrain(value) || AVERAGED_FIELDS.includes(value));
+  const followsPer = (noun) => /^(per|pro|je)$/.test(spans.getWord(noun, -1));
+  const perOrder = nouns.find((noun) => noun.value === 'orderId' && followsPer(noun));
+  if (perOrder || !average || spans.has(RATIO_MEASURES)) return perOrder;
+  const isIndefinite = (noun) => /^(a|an|ein|eine|einer|eines|einem|im|am|each|jeder)$/.test(spans.getWord(noun, -1));
+  return (
+    nouns.find((noun) => noun.value === 'orderId' && noun.form === 'singular') ??
+    nouns.find(followsPer) ??
+    nouns.find((noun) => isIndefinite(noun) || (isTimeGrain(noun.value) && spans.getSibling(noun, 'by'))) ??
+    nouns.find((noun) => spans.getPrevious(noun, 'name') === average) ??
+    nouns.find((noun) => noun.value === 'orderId')
+  );
+}
+
+/** Consumes "on average per customer" and returns the field to divide by. Revenue per order becomes its own measure. */
+export function takeAverage(spans) {
+  const average = spans.find('average');
+  const noun = findAverageNoun(spans, average);
+  const orderValue =
+    average &&
+    !spans.has(RATIO_MEASURES) &&
+    spans
+      .filter('hint:revenue')
+      .find((hint) => /^(order|purchase|auftrags|bestell|einkaufs)/.test(spans.getWord(hint)));
+  if (noun || orderValue || spans.has(RATIO_MEASURES)) spans.take('average');
+  if (orderValue && noun?.value !== 'orderId') {
+    Object.assign(orderValue, { type: 'measure', value: 'averageOrderValue' });
+    return undefined;
+  }
+  if (!noun) return undefined;
+  const marker = spans.getPrevious(noun);
+  if (isSpan(marker, 'by')) spans.remove(marker);
+  for (const counted of spans.filter('dimension')) {
+    const isDividend =
+      counted.isCounted ||
+      (spans.getNext(counted) === noun && counted.form !== 'singular' && isSpan(spans.getPrevious(counted), 'average'));
+    if (counted !== noun && isDividend && COUNT_MEASURES[counted.value]) convertToCount(spans, counted);
+  }
+  const measures = spans.filter('measure');
+  if (noun.value === 'orderId' && measures.every(({ value }) => value === 'revenue' || value === 'averageOrderValue')) {
+    spans.remove(...measures);
+    Object.assign(noun, { type: 'measure', value: 'averageOrderValue' });
+    return undefined;
+  }
+  spans.remove(noun);
+  return noun.value;
+}
+
+/** A hint such as "sales" or "spent" names a measure only if no measure noun does, or if it is listed with one. */
+function isListedHint(spans, hint) {
+  return ['getNext', 'getPrevious'].some((step) => {
+    const separator = spans[step](hint, 'money');
+    return isSpan(separator, 'and versus') && isSpan(spans[step](separator), 'measure');
+  });
+}
+
+function inferMeasures(spans, catalog) {
+  const hints = spans
+    .filter('hint')
+    .filter(({ value, form }) => value !== 'profit' || form === 'strict' || catalog.fields.includes('profit'));
+  const findHint = (value) => hints.find((hint) => hint.value === value);
+  const hint =
+    findHint('profit') ??
+    (spans.has('money') ? findHint('revenue') : null) ??
+    findHint('orderCount') ??
+    findHint('revenue') ??
+    hints[0];
+  if (spans.has('loss profitable')) return ['profit'];
+  if (hint) return [hint.value];
+  const nextToQuestionWord = (selector) => spans.filter(selector).map((span) => spans.getNext(span, 'preposition:of'));
+  const isProductName = (span) => isSpan(span, 'name') && isProductField(span.field);
+  const isCountingRows = spans.spans.some(({ isCounted }) => isCounted);
+  if (
+    spans.has('wh:howMany') &&
+    !isCountingRows &&
+    (spans.has('verb:sell verb:buy') || spans.spans.some(isProductName))
+  )
+    return ['quantity'];
+  // "How much coffee did we sell" can mean either, so the answer states both.
+  const asksAmountOfProduct = nextToQuestionWord('wh:howMuch').some(isProductName) && spans.has('verb:sell verb:buy');
+  return asksAmountOfProduct && catalog.fields.includes('quantity') ? ['revenue', 'quantity'] : undefined;
+}
+
+/** Consumes the measures, the one that ranks first. Returns undefined when the question names none. */
+export function takeMeasures(spans, catalog) {
+  const listedHints = spans.filter('hint').filter((hint) => isListedHint(spans, hint));
+  const measures = [...spans.take('measure'), ...listedHints].sort(
+    (left, right) => spans.indexOf(left) - spans.indexOf(right),
+  );
+  if (measures.length === 0) return inferMeasures(spans, catalog);
+  const getPriority = (span) => {
+    const previous = spans.getPrevious(span, 'countOf');
+    if (span.isThresholdUnit) return 3;
+    if (isSpan(previous, 'by preposition:in preposition:whole')) return 0;
+    return isSpan(previous, 'rank') ? 1 : 2;
+  };
+  const rankedMeasures =
+    spans.has('rank') && measures.every(({ isThresholdUnit }) => isThresholdUnit)
+      ? (inferMeasures(spans, catalog) ?? ['revenue'])
+      : [];
+  return [
+    ...new Set([
+      ...rankedMeasures,
+      ...measures.sort((left, right) => getPriority(left) - getPriority(right)).map(({ value }) => value),
+    ]),
+  ];
+}

@@ -1,0 +1,120 @@
+import { selectPlausibleMatches } from '../../language/names/index.js';
+import { INFLECTION_SIMILARITY } from '../../language/names/nameIndex.js';
+import { Refusal } from '../refusal.js';
+import { PERSON_FIELDS } from '../spans/nameCandidates.js';
+import { isSpan } from './SpanList.js';
+
+const PLACE_FIELDS = ['country', 'city', 'region'];
+const MIN_SUGGESTION_SIMILARITY = 0.72;
+
+const narrowMatches = (matches, isKept) => (matches.some(isKept) ? matches.filter(isKept) : matches);
+
+/** Returns the noun that says which field a name belongs to: "the customer X", "the X region", "the city of X". */
+function findFieldNoun(spans, name) {
+  const isFieldNoun = (span) => isSpan(span, 'dimension') && name.matches.some(({ field }) => field === span.value);
+  const isGrouped = (noun) => isSpan(spans.getPrevious(noun, 'number'), 'by rank wh:which wh:howMany countOf');
+  const previous = spans.getPrevious(name, spans.getWord(name, -1) === 'of' ? 'preposition' : '');
+  const isSingular =
+    previous?.form === 'singular' ||
+    (previous && /^(vom|beim|zum|de[mnrs]|von|mit|fuer|bei|hat|unserem)?$/.test(spans.getWord(previous, -1)));
+  const [bestMatch] = selectPlausibleMatches(name.matches);
+  if (isFieldNoun(previous) && !isGrouped(previous) && (isSingular || bestMatch.field === previous.value))
+    return previous;
+  const next = spans.getNext(name);
+  const isComplete = ({ field, isVerbatim }) => field === next.value && (isVerbatim || !bestMatch.isComplete);
+  return isFieldNoun(next) && next.startIndex === name.endIndex && name.matches.some(isComplete) ? next : null;
+}
+
+function selectMatches(spans, name, { isSpoken }) {
+  const noun = findFieldNoun(spans, name);
+  let matches = noun ? name.matches.filter(({ field }) => field === noun.value) : name.matches;
+  spans.remove(noun);
+  if (isSpan(spans.spans[spans.indexOf(name) - 1], 'title')) {
+    matches = narrowMatches(matches, ({ field, isSuffix }) => PERSON_FIELDS.includes(field) && isSuffix);
+  }
+  const isClassName = ({ field }) => field !== 'customer' && field !== 'product' && field !== 'salesRep';
+  matches = narrowMatches(
+    matches,
+    (match) => isClassName(match) && match.isComplete && match.similarity >= INFLECTION_SIMILARITY,
+  );
+  matches = selectPlausibleMatches(matches, { isSpoken });
+  if (!isSpoken) matches = narrowMatches(matches, ({ value }) => value === spans.getText(name));
+  matches = narrowMatches(matches, ({ field }) => field === 'category');
+  const placeField = PLACE_FIELDS.find((field) => matches.some((match) => match.field === field && match.isComplete));
+  return matches.every(({ field }) => PLACE_FIELDS.includes(field))
+    ? narrowMatches(matches, ({ field }) => field === placeField)
+    : matches;
+}
+
+/** "Meier in Kassel": the town selects the customer and is no filter of its own. */
+function narrowByTown(spans, name, catalog) {
+  const town = spans.getNext(name, 'preposition boundary:clause');
+  if (name.matches.length === 1 || !isSpan(town, 'name') || town.matches[0].field !== 'city') return;
+  const isInTown = ({ field, value }) =>
+    field === 'customer' && catalog.customerCities.get(value)?.includes(town.matches[0].value);
+  name.matches = narrowMatches(name.matches, isInTown);
+  if (name.matches.length === 1) spans.remove(town);
+}
+
+function describeRange(spans, first, last) {
+  const { start, end } = spans.getTextRange(first, last);
+  return { phrase: spans.text.slice(start, end), prefix: spans.text.slice(0, start), suffix: spans.text.slice(end) };
+}
+
+const isPartialName = (span) =>
+  isSpan(span, 'name') && !span.matches.some(({ isComplete, isCredible }) => isComplete && isCredible);
+const areAdjacent = (left, right) => Boolean(left && right) && left.endIndex === right.startIndex;
+
+/** Refuses a question with a word outside the vocabulary and the catalog, and suggests the names that resemble it. */
+export function assertKnownWords(spans, nameCandidates) {
+  // Two adjacent parts of different customers' names, as in "John Miller", are one unknown name.
+  for (const name of spans.filter('name')) {
+    const next = spans.getNext(name);
+    const isSameField =
+      isPartialName(name) && isPartialName(next) && name.matches.some(({ field }) => field === next.matches[0].field);
+    if (isSameField && areAdjacent(name, next)) name.type = 'unknown';
+  }
+  const unknownSpans = spans.filter('unknown');
+  if (unknownSpans.length === 0) return;
+  const run = [unknownSpans[0]];
+  const isRunMember = (span) => isSpan(span, 'unknown') || isPartialName(span);
+  for (
+    let span = spans.getPrevious(run[0]);
+    isRunMember(span) && areAdjacent(span, run[0]);
+    span = spans.getPrevious(span)
+  )
+    run.unshift(span);
+  for (
+    let span = spans.getNext(run.at(-1));
+    isRunMember(span) && areAdjacent(run.at(-1), span);
+    span = spans.getNext(span)
+  )
+    run.push(span);
+  const candidate = nameCandidates.find(
+    ({ startIndex, endIndex }) => startIndex === run[0].startIndex && endIndex === run.at(-1).endIndex,
+  );
+  const isSuggestible = ({ similarity, isComplete, matchedWordCount }) =>
+    similarity >= (isComplete || matchedWordCount > 1 ? MIN_SUGGESTION_SIMILARITY : INFLECTION_SIMILARITY);
+  throw new Refusal('unknownWords', {
+    ...describeRange(spans, run[0], run.at(-1)),
+    matches: selectPlausibleMatches(candidate?.matches.filter(isSuggestible) ?? []),
+    isSalesQuestion: spans.has('measure hint dimension verb:buy verb:sell followUp') || isSpan(spans.spans[0], 'and'),
+  });
+}
+
+/** Gives each name span its `field` and `value`, or asks which of several is meant. */
+export function resolveNames(spans, environment) {
+  for (const name of spans.filter('name')) name.matches = selectMatches(spans, name, environment);
+  for (const name of spans.filter('name')) narrowByTown(spans, name, environment.catalog);
+  for (const name of spans.filter('name')) {
+    // In "A versus B" a clear name says which field the other one belongs to.
+    const partners = [spans.getPrevious(name, 'and or versus'), spans.getNext(name, 'and or versus')];
+    const partner = partners.find(
+      (span) =>
+        isSpan(span, 'name') && span.matches.length === 1 && !areAdjacent(span, name) && !areAdjacent(name, span),
+    );
+    const matches = narrowMatches(name.matches, ({ field }) => field === partner?.matches[0].field);
+    if (matches.length > 1) throw new Refusal('ambiguousName', { ...describeRange(spans, name), matches });
+    Object.assign(name, { field: matches[0].field, value: matches[0].value });
+  }
+}

@@ -1,0 +1,52 @@
+import { isSpan } from './SpanList.js';
+
+function selectDetail(spans) {
+  const days = spans.find('dimension:day');
+  spans.consume(days);
+  if (days?.form === 'plural') return 'age';
+  if (spans.has('measure hint wh:howMuch wh:howMany') && !spans.has('dimension:product dimension:category'))
+    return 'value';
+  const asksForContents =
+    spans.has('wh:what') && !spans.has('wh:when') && (spans.has('verb:buy') || spans.has('preposition:in'));
+  return spans.take('dimension:product').length > 0 || asksForContents ? 'items' : 'date';
+}
+
+/**
+ * Consumes "last order" or "first order". Returns `{ order }` for a question about that order, `{ dateMeasure }` for
+ * its date in each row, or `{ conditionType }` when a period says in which rows it must lie.
+ */
+export function takeOrderEdge(spans) {
+  const edge = spans.find('edge');
+  const longest = spans.has('negation lapsed') && spans.find('longest');
+  const asksWhen = spans.has('wh:when') && spans.has('verb:buy verb:sell dimension:orderId') && !spans.has('rank');
+  if (!edge && !longest && !asksWhen) return {};
+  const edgeValue = edge?.value ?? 'last';
+  spans.take(`edge:${edgeValue} longest`);
+  const nouns = spans.take('dimension:orderId');
+  const subject =
+    spans.find('dimension:customer wh:who') ??
+    spans.filter('dimension').find((span) => isSpan(spans.getPrevious(span), 'by'));
+  const isLongAgo = spans.has('longest') || (edgeValue === 'first' && spans.take('edge:last').length > 0);
+  if (isLongAgo) {
+    spans.take('negation lapsed');
+    return { dateMeasure: 'lastDate', direction: 'asc' };
+  }
+  if (subject && spans.has('period') && !spans.has('wh:when')) return { conditionType: `${edgeValue}Order` };
+  if (subject)
+    return {
+      dateMeasure: `${edgeValue}Date`,
+      direction: spans.has('wh:when by') ? null : { first: 'asc', last: 'desc' }[edgeValue],
+    };
+  // "Seit wann hat X nicht bestellt" asks for the last order.
+  const isNegated = spans.has('wh:when') && spans.take('negation').length > 0;
+  const number = edge && [spans.getNext(edge), spans.getPrevious(edge)].find((span) => isSpan(span, 'number'));
+  spans.consume(number);
+  const isPlural = nouns.some(({ form }) => form === 'plural') || (!edge && !isNegated);
+  return {
+    order: {
+      edge: isNegated ? 'last' : edgeValue,
+      count: number?.value ?? (isPlural ? 5 : 1),
+      detail: selectDetail(spans),
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { isSpan } from './SpanList.js';
+
+const CORRECTABLE = 'name period number measure hint dimension rank';
+const CONNECTIVE = 'preposition boundary hesitation correction by';
+
+const getKind = (span) => (isSpan(span, 'hint') ? 'measure' : span.type);
+
+function haveSameKind(left, right) {
+  if (!isSpan(left, CORRECTABLE) || !isSpan(right, CORRECTABLE) || getKind(left) !== getKind(right)) return false;
+  const listFields = ({ matches }) => matches.filter(({ isCredible }) => isCredible).map(({ field }) => field);
+  return left.type !== 'name' || listFields(left).some((field) => listFields(right).includes(field));
+}
+
+/** "In Austria, no sorry, in Germany": the later span replaces the nearest earlier one of its kind. */
+function applyCorrections(spans) {
+  for (const marker of spans.filter('correction hesitation negation')) {
+    if (isSpan(marker, 'negation') && spans.getWord(marker) !== 'no') continue;
+    const replacement = spans.getNext(marker, CONNECTIVE);
+    const earlierSpans = isSpan(marker, 'correction')
+      ? spans.listBetween(null, marker).reverse()
+      : [spans.getPrevious(marker, 'boundary hesitation')];
+    const original = earlierSpans.find((span) => haveSameKind(span, replacement));
+    if (original) spans.remove(original, marker);
+  }
+  spans.remove(...spans.filter('hesitation'));
+}
+
+/** "Instead of X", "nicht X, sondern Y" and "profit, not revenue" all withdraw X. */
+function applyReplacements(spans) {
+  for (const marker of spans.filter('replacement negation')) {
+    const withdrawn = spans.getNext(marker, 'preposition by');
+    if (!isSpan(withdrawn, `${CORRECTABLE} percent absolute`)) continue;
+    const isContrast = isSpan(spans.getNext(withdrawn, 'boundary money'), 'but:instead');
+    const previous = spans.getPrevious(marker, 'boundary money and');
+    const isAfterthought =
+      [withdrawn, previous].every((span) => isSpan(span, 'measure hint percent absolute')) &&
+      /^(not|nicht)$/.test(spans.getWord(marker));
+    if (!isSpan(marker, 'replacement') && !isContrast && !isAfterthought) continue;
+    spans.remove(withdrawn, spans.getSibling(withdrawn, 'money'));
+    marker.type = isAfterthought ? 'opener' : 'followUp';
+  }
+}
+
+/** "I'm in Leeds today. Who …": the day of the visit does not limit the figures. */
+function removeVisitDates(spans, today) {
+  for (const marker of spans.filter('situation')) {
+    const clauseStart = spans
+      .listBetween(null, marker)
+      .reverse()
+      .find((span) => isSpan(span, 'boundary wh'));
+    const clauseEnd = spans
+      .listBetween(marker, null)
+      .find((span) => isSpan(span, 'boundary:sentence wh list measure rank'));
+    const isVisitDate = ({ expression }) =>
+      expression && (expression.isWeekday || expression.resolve()?.endDate >= today);
+    if (isSpan(clauseStart, 'wh') || !clauseEnd) {
+      if (
+        /^(visit|meeting|appointment|besuch|termin|kunden|gespraech)/.test(spans.getWord(marker)) &&
+        !spans.has('name')
+      )
+        marker.type = 'unknown';
+      continue;
+    }
+    spans.remove(
+      ...spans.listBetween(clauseStart, clauseEnd).filter((span) => isVisitDate(span) || isSpan(span, 'by')),
+    );
+  }
+}
+
+/** Removes the spans that the speaker took back or that describe the situation and not the question. */
+export function applySpeechRepairs(spans, { today }) {
+  applyCorrections(spans);
+  applyReplacements(spans);
+  removeVisitDates(spans, today);
+}

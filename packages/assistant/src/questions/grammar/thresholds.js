@@ -1,0 +1,116 @@
+import { COUNT_MEASURES } from '../measures.js';
+import { isSpan } from './SpanList.js';
+import { convertToCount } from './wordSenses.js';
+
+const CURRENCY = 'money hint:revenue';
+
+/** Returns the operator that applies to `number`, with the spans that express it. */
+function findOperator(spans, number) {
+  const previous = spans.getPrevious(number, `${CURRENCY} preposition`);
+  if (isSpan(previous, 'bound')) return { operator: previous.value, operatorSpans: [previous] };
+  if (isSpan(previous, 'than')) {
+    const comparative = spans
+      .listBetween(null, previous)
+      .reverse()
+      .find((span) => isSpan(span, 'comparative'));
+    return comparative && { operator: comparative.value, operatorSpans: [comparative, previous] };
+  }
+  const trailing = spans.getNext(number, `${CURRENCY} measure dimension percent times`);
+  if (isSpan(trailing, 'trailingBound')) return { operator: trailing.value, operatorSpans: [trailing] };
+  const next = spans.getNext(number);
+  const isExactCount =
+    isSpan(next, 'times') ||
+    (isSpan(next, 'dimension:orderId dimension:product') &&
+      /^(only|just|nur|lediglich)$/.test(spans.getWord(number, -1)) &&
+      spans.has('dimension:customer wh:who'));
+  return isExactCount &&
+    spans.has('dimension wh:who') &&
+    spans.has('verb:buy verb:sell dimension:orderId') &&
+    !spans.has('rank negation')
+    ? { operator: 'eq', operatorSpans: [] }
+    : null;
+}
+
+/** Returns the measure that a threshold limits: its unit, else the measure before it; null leaves it to the main measure. */
+function readThresholdMeasure(spans, firstSpan, number) {
+  const unit = spans.getNext(number, 'trailingBound');
+  if (isSpan(unit, 'times')) return 'orderCount';
+  if (isSpan(unit, 'percent')) {
+    if (!spans.has('measure:margin')) return 'percent';
+    spans.consume(unit);
+    return 'margin';
+  }
+  const hasCurrency = isSpan(unit, CURRENCY) || isSpan(spans.getPrevious(number), 'money');
+  const following = spans.getNext(number, `${CURRENCY} trailingBound preposition:in preposition:of preposition:whole`);
+  if (following === unit && isSpan(unit, 'dimension') && COUNT_MEASURES[unit.value] && !hasCurrency)
+    convertToCount(spans, unit);
+  const preceding = spans.getPrevious(firstSpan, 'preposition verb period name');
+  const between = spans.listBetween(firstSpan, number).find((span) => isSpan(span, 'measure'));
+  const measure = [following, between, preceding].find((span) => isSpan(span, 'measure'));
+  if (measure && !(hasCurrency && /Count$/.test(measure.value))) {
+    measure.isThresholdUnit = true;
+    return measure.value;
+  }
+  return hasCurrency && !spans.has('measure:profit measure:averageOrderValue loss hint:profit') ? 'revenue' : null;
+}
+
+function readNumericThresholds(spans, number) {
+  const { operator, operatorSpans } = (!number.isConsumed && findOperator(spans, number)) || {};
+  if (!operator) return [];
+  const upperNumber = operator === 'between' ? spans.getNext(number, `${CURRENCY} and percent`) : number;
+  if (!isSpan(upperNumber, 'number')) return [];
+  const firstSpan = spans.isBefore(operatorSpans[0], number) ? operatorSpans[0] : number;
+  const measure = readThresholdMeasure(spans, firstSpan, upperNumber);
+  const subject = spans.getPrevious(firstSpan, 'preposition verb hint period name measure:revenue');
+  if (measure !== 'orderCount' && isSpan(subject, 'dimension:orderId measure:orderCount')) {
+    Object.assign(subject, {
+      type: 'dimension',
+      value: 'orderId',
+      isCounted: subject.type === 'measure',
+      isLimited: true,
+    });
+  }
+  spans.consume(number, upperNumber);
+  spans.remove(...operatorSpans);
+  if (operator !== 'between') return [{ measure, operator, value: number.value }];
+  // "Between five and ten thousand" shares the scale word.
+  const scale = [1e6, 1e3].find(
+    (factor) =>
+      upperNumber.value % factor === 0 &&
+      number.value * factor < upperNumber.value &&
+      /[a-z]/.test(spans.getText(upperNumber)),
+  );
+  return [
+    { measure, operator: 'gte', value: number.value * (number.value < 100 ? (scale ?? 1) : 1) },
+    { measure, operator: 'lte', value: upperNumber.value },
+  ];
+}
+
+const MIRRORED_OPERATORS = { gt: 'lt', gte: 'lte', lt: 'gt', lte: 'gte', eq: 'eq' };
+
+/** Turns a limit on the size of a loss or a decline into the limit on its signed value. */
+export const mirrorThreshold = ({ measure, operator, value }) => ({
+  measure,
+  operator: MIRRORED_OPERATORS[operator],
+  value: 0 - value,
+});
+
+/** Consumes limits such as "more than 5,000 euros", "only once" and "at a loss". */
+export function takeThresholds(spans) {
+  for (const number of spans.filter('number')) {
+    const sign = spans.tokens[number.startIndex - (/^[$€£]$/.test(spans.getWord(number, -1)) ? 2 : 1)];
+    const isSigned =
+      /^[-−]$/.test(sign?.value) && /\s/.test(spans.text[sign.start - 1]) && !/\s/.test(spans.text[sign.end]);
+    if (isSigned) number.value *= -1;
+  }
+  const thresholds = spans.filter('number').flatMap((number) => readNumericThresholds(spans, number));
+  // "Once" and "einmal" are otherwise particles.
+  spans.remove(...spans.filter('number').filter((number) => number.value === 1 && spans.getSibling(number, 'times')));
+  if (spans.take('profitable').length > 0) return [...thresholds, { measure: 'profit', operator: 'gt', value: 0 }];
+  if (spans.take('loss').length === 0) return thresholds;
+  const mirrorLoss = (threshold) => mirrorThreshold({ ...threshold, measure: 'profit' });
+  return [
+    ...thresholds.map((threshold) => (threshold.measure ? threshold : mirrorLoss(threshold))),
+    { measure: 'profit', operator: 'lt', value: 0 },
+  ];
+}

@@ -1,0 +1,117 @@
+// Rules that give a word with several senses the type that its neighbours call for.
+import { COUNT_MEASURES } from '../measures.js';
+import { isSpan } from './SpanList.js';
+
+const retypeSpan = (span, type, value) => Object.assign(span, { type, value });
+
+/** "Who orders most", "when did they last order": the noun "order" as a verb. */
+function resolveOrderVerbs(spans) {
+  for (const span of spans.filter('dimension:orderId')) {
+    if (!/^(order|purchase)s?$/.test(spans.getWord(span))) continue;
+    const isPlural = span.form === 'plural';
+    const previousWord = spans.getWord(span, -1);
+    const previous = spans.getPrevious(span);
+    const followsSubject = isSpan(previous, 'wh:who dimension:customer') && previous.endIndex === span.startIndex;
+    const hasAuxiliary = spans.tokens.slice(0, span.startIndex).some(({ value }) => /^(do|does|did)(nt)?$/.test(value));
+    const followsName =
+      isSpan(previous, 'name') &&
+      previous.endIndex === span.startIndex &&
+      !spans.tokens[span.startIndex - 1].nameValue.endsWith("'s");
+    const isInfinitive =
+      !isPlural &&
+      hasAuxiliary &&
+      (followsName || /^(they|he|she|not|ever|never|usually|only|also|.+nt)$/.test(previousWord));
+    if (followsSubject || isInfinitive || /^(never|only|also)$/.test(previousWord)) retypeSpan(span, 'verb', 'buy');
+  }
+}
+
+/** "We lost customers", "we lose money" and "Spain lost revenue"; likewise for "gain". */
+function resolveGainAndLoss(spans) {
+  const namesMeasure = spans.has('measure') || spans.filter('hint').some((hint) => !spans.getSibling(hint, 'money'));
+  const comparesPeriods =
+    spans.filter('period').length > 1 ||
+    spans.has('versus step than') ||
+    spans.filter('period').some(({ expression }) => expression.link);
+  const isAboutCustomers =
+    spans.has('dimension:customer wh:who') && !spans.has('measure hint') && !(spans.has('rank') && comparesPeriods);
+  for (const span of spans.filter('lose')) {
+    if (isAboutCustomers && !spans.has('rank')) retypeSpan(span, 'lapsed');
+    else if (comparesPeriods || namesMeasure) retypeSpan(span, 'change', 'down');
+    else retypeSpan(span, 'loss');
+  }
+  for (const span of spans.filter('gain')) {
+    const isAddition = /^add/.test(spans.getWord(span)) && !comparesPeriods && !spans.has('rank dimension:customer');
+    if (isAddition) retypeSpan(span, 'total');
+    else if (spans.has('new') || (!comparesPeriods && spans.has('dimension:orderId'))) spans.remove(span);
+    else if (isAboutCustomers) retypeSpan(span, 'new');
+    else retypeSpan(span, 'change', 'up');
+  }
+  for (const span of spans.filter('particle')) {
+    const verb = spans.getPrevious(span, 'name measure hint period dimension preposition percent');
+    const isChange =
+      (isSpan(verb, 'verb:be wh:who') || comparesPeriods) &&
+      !spans.has('split') &&
+      !/^(add|sum|total)$/.test(spans.tokens[0].value);
+    if (isChange) retypeSpan(span, 'change', span.value);
+    else spans.remove(span);
+  }
+  // "Abgenommen" means both "bought" and "decreased".
+  const decrease = spans.filter('verb:buy').find((span) => spans.getWord(span) === 'abgenommen');
+  if (decrease && spans.has('measure:revenue measure:profit')) retypeSpan(decrease, 'change', 'down');
+}
+
+/** Returns the plural noun that a counting word refers to: "how many German customers". */
+function findCountedNoun(spans, counter) {
+  const isLoose = isSpan(counter, 'wh:howMany countOf');
+  const noun = spans.getNext(
+    counter,
+    isLoose
+      ? 'name preposition:of new lapsed loss profitable period verb:buy comparative bound number times'
+      : 'new name',
+  );
+  const isAdjacent = isLoose || (noun && spans.tokens.slice(counter.endIndex, noun.startIndex).length <= 1);
+  if (isSpan(noun, 'dimension') && isAdjacent && (noun.form !== 'singular' || isLoose)) return noun;
+  const isTrailing = isSpan(counter, 'wh:howMany') && !isSpan(noun, 'name measure hint');
+  return isTrailing
+    ? spans
+        .listBetween(null, counter)
+        .find((span) => isSpan(span, 'dimension') && !isSpan(spans.getPrevious(span), 'by'))
+    : null;
+}
+
+/** Marks counted nouns, and turns them into measures where they cannot be the rows: "the most orders". */
+function resolveCountedNouns(spans) {
+  for (const counter of spans.filter('wh:howMany wh:howMuch countOf rank comparative')) {
+    if (isSpan(counter, 'rank') && counter.form !== 'quantifier') continue;
+    const noun = findCountedNoun(spans, counter);
+    if (!noun) continue;
+    if (isSpan(counter, 'wh countOf') && noun.value !== 'orderId' && !spans.has('rank')) noun.isCounted = true;
+    else if (COUNT_MEASURES[noun.value]) convertToCount(spans, noun);
+  }
+}
+
+/** Turns the noun for customers, products or orders into the measure that counts them. "Items" are units unless distinct. */
+export function convertToCount(spans, noun) {
+  const isUnits = spans.getSibling(noun, 'items') && !spans.has('distinct');
+  spans.remove(spans.getSibling(noun, 'hint'));
+  retypeSpan(noun, 'measure', isUnits ? 'quantity' : COUNT_MEASURES[noun.value]);
+}
+
+function resolveProfitability(spans) {
+  for (const span of spans.filter('profitable')) {
+    const previous = spans.getPrevious(span);
+    if (isSpan(previous, 'negation')) {
+      spans.remove(previous);
+      retypeSpan(span, 'loss');
+    } else if (spans.has('rank comparative') || !spans.has('dimension wh:who')) {
+      Object.assign(span, { type: 'hint', value: 'profit', form: 'strict' });
+    }
+  }
+}
+
+export function resolveWordSenses(spans) {
+  resolveOrderVerbs(spans);
+  resolveGainAndLoss(spans);
+  resolveProfitability(spans);
+  resolveCountedNouns(spans);
+}

@@ -1,0 +1,33 @@
+import { MONTH_NUMBERS } from '../../language/dates/index.js';
+import { tokenizeText } from '../../language/tokens.js';
+
+const ABBREVIATION_PATTERN = /^(mr|mrs|ms|dr|vs|ca|bzw|ggue|excl|avg|nr|stk)$/;
+
+function isWordHyphen(token, previous, next) {
+  const joinsWords =
+    previous?.end === token.start && next?.start === token.end && next.type === 'word' && previous.type === 'word';
+  return token.value === '-' && joinsWords && !(MONTH_NUMBERS.has(previous.value) && MONTH_NUMBERS.has(next.value));
+}
+
+/** Tokenizes a question. `value` has no apostrophe or possessive ending; `nameValue` keeps both for name matching. */
+export function tokenizeQuestion(text) {
+  return tokenizeText(text)
+    .filter((token, index, tokens) => !isWordHyphen(token, tokens[index - 1], tokens[index + 1]))
+    .filter(({ value }, index, tokens) => value !== '.' || !ABBREVIATION_PATTERN.test(tokens[index - 1]?.value))
+    .map((token) => ({
+      ...token,
+      nameValue: token.value,
+      value: token.type === 'word' ? token.value.replace(/'(s|d|re|ve)$|'/g, '') : token.value,
+    }));
+}
+
+/** True for a capital letter inside a sentence that has words in lower case. */
+export function isCapitalized(tokens, index) {
+  const isLowerCase = ({ raw }) => raw === raw.toLowerCase();
+  const isInsideSentence = index > 0 && !/^[.?!:]$/.test(tokens[index - 1].value);
+  return (
+    isInsideSentence &&
+    !isLowerCase(tokens[index]) &&
+    tokens.some((token) => token.type === 'word' && isLowerCase(token))
+  );
+}

@@ -1,0 +1,132 @@
+/** English words that say what to compute. lexicon.js explains the notation. */
+export const OPERATORS = {
+  'wh:who': 'who, whom, whos, anyone, anybody, everyone, everybody, someone',
+  'wh:which': 'which, whose',
+  'wh:which grammaticalNumber:singular': 'which one',
+  'wh:which grammaticalNumber:plural': 'which ones',
+  'wh:what': 'what, whats, whatd',
+  'wh:when': 'when, whens, date(|s), how long (|ago|has it been), how recently',
+  'wh:when edge:first verb:buy': 'since when, (been|become|became) (a|our) (customer|client), customer since',
+  'wh:where': 'where, wheres',
+  'wh:howMuch': 'how (much|big|large|high)',
+  'wh:howMany': 'how many, count (|up)',
+  countOf: '(number|numbers|count|no|amount) of, headcount',
+  list: 'list(|ing), name(|s), enumerate, rundown, overview',
+  by: 'by, per, each, every, (each|every) (single|one), individual, grouped by',
+  split: `break(|s|ing), broken, breakdown, split(|s), divide(|d), distribution, distributed, spread, separate(|ly)
+    respectively, individually, apiece, group(|ed), slice(|d), drill, itemi(s|z)e(|d), mix, segmented`,
+  'sort:desc': `rank(|s|ed|ing|ings), sort(|ed), in order (|of), descending (|order), league table, leaderboard
+    (|from) (best|highest|biggest|largest|top|most|high) to (worst|lowest|smallest|bottom|least|low)
+    (best|highest|biggest|largest) first`,
+  'sort:asc': `ascending (|order), (|from) (worst|lowest|smallest|least|low) to (best|highest|biggest|largest|most|high)
+    (worst|lowest|smallest|weakest) first`,
+  'rank:desc': `top, best, biggest, largest, highest, greatest, strongest, leading, lead(|s), led, leader(|s), tops, topped
+    number (one|1), no 1, first place, main, major, key, maximum, max, peak(|ed), record, winner(|s), star, heaviest, fattest
+    most (important|valuable|successful|popular), favo(|u)rite(|s), (come|comes|came) (first|out on top), sharpest, steepest
+    hardest, dominant, dominates, healthiest, champion, hottest`,
+  'rank:desc:quantifier': 'most',
+  'rank:desc percent': 'fastest, quickest',
+  'rank:desc hint:orderCount': 'busiest, most active',
+  'rank:asc': `bottom, worst, smallest, lowest, weakest, poorest, slowest, minimum, last place, laggard(|s), flop(|s)
+    (come|comes|came|ranks|ranked) (|in) last, dead last, (bring|brings|bringing|brought) up the rear, thinnest, quietest
+    least (important|valuable|successful|popular), trails, slimmest, tiniest, leanest`,
+  'rank:asc:quantifier': 'least, fewest',
+  'edge:last': 'last (|time), latest, most recent(|ly), newest',
+  'edge:first': '(|very) first, earliest, oldest',
+  'edge:first verb:buy': '(start|started|began|begin) (buying|ordering|purchasing)',
+  longest: 'longest',
+  new: `new(|ly), brand new, first time(|rs), newcomers, acquire(|d), onboard(|ed), sign(|ed) up, (came|come) on board
+    joined, became customers`,
+  lapsed: `lapsed, inactive, dormant, churn(|ed), (gone|went|go|been|fallen|fell) (quiet|silent|cold|dark), silent, quiet
+    (stop|stopped|quit) (ordering|buying|purchasing), sleeping, dropped off the radar, idle`,
+  gain: 'gain(|s|ed|ing), add(|s|ed|ing), win, won, pick(|ed) up, put on, land(|ed), gainer(|s)',
+  lose: 'lose(|s), lost, losing, loser(|s), shed, bleed(|s|ing)',
+  'change:up': `grow(|s|n|th|ing), grew, grower(|s), increas(e|es|ed|ing), rise(|s|n), rose, rising, improv(e|es|ed|ing|ement)
+    (go|goes|going|gone|went) up, jump(|s|ed), climb(|s|ed|er|ers), uplift, boost(|ed), expand(|ed), riser(|s), ramped up`,
+  'change:down': `declin(e|es|ed|ing|er|ers), decreas(e|es|ed|ing), drop(|s|ped|ping) (|off), (fall|falls|fallen|falling|fell) (|off)
+    shrink(|s|ing), shrank, shrunk, (go|goes|going|gone|went) (down|backwards), slip(|s|ped|ping), slump(|ed), dip(|ped)
+    cut (|back), reduc(e|ed|tion), slid(|e)`,
+  change:
+    'change(|s|d), delta, variance, swing, (|go|gone|went) up or down, (grow|grew|grown) or (shrink|shrank|shrunk|decline|fall)',
+  'change step:year': 'year (over|on) year, yoy',
+  'change step:quarter': 'quarter (over|on) quarter, qoq',
+  'change step:month': 'month (over|on) month, mom',
+  'change step:week': 'week (over|on) week',
+  likeForLike: 'like for like',
+  'particle:up': 'up, ahead',
+  'particle:down': 'down, behind',
+  trend:
+    'trend(|s|ed|ing), over time, develop(|s|ed|ing|ment), evolv(e|ed|ing), evolution, history, timeline, trajectory, progression, curve',
+  versus: `versus, vs, v, against, compar(e|es|ed|ing|ison), relative to, side by side, head to head, stack(|s|ed) up
+    next to, as opposed to, contrast, alongside, beat(|s), outsell, outsold, outperform(|ed)`,
+  'versus difference': 'difference, gap, differ(|s|ed)',
+  'comparative:gt': 'more, higher, greater, bigger, larger, better, stronger',
+  'comparative:lt': 'less, fewer, lower, smaller, worse, weaker',
+  than: 'than',
+  'bound:gt':
+    'over, above, exceed(|s|ed|ing), in excess of, beyond, north of, upwards of, pass(|ed), surpass(|ed), cross(|ed), crack(|ed), clear(ed), broke, past',
+  'bound:gte': 'at least, (no|not) (less|fewer) than, (|a) minimum of, reach(|ed), hit',
+  'bound:lt': 'under, below, beneath, south of, short of',
+  'bound:lte': 'at most, (no|not) more than, up to, (|a) maximum of',
+  'bound:eq': 'exactly, precisely',
+  'bound:between': 'between',
+  'trailingBound:gte': '(or|and) (more|above|over|up|higher|better)',
+  'trailingBound:lte': '(or|and) (less|fewer|below|under|lower)',
+  share: 'share(|s), proportion, portion, fraction, (what|which) part, chunk, slice of, contribution',
+  'wh:howMuch share preposition:of': 'how much of (our|the|all|my|its|their|total|that|this|it)',
+  percent: 'percent(|age|ages), per cent, pct, relative(|ly), rate',
+  absolute: 'absolute(|ly)',
+  average: 'averag(e|es|ed|ing), avg, mean, typical',
+  distinct: 'different, distinct, unique, various',
+  total: `total(|s|ed|led), overall, altogether, all together, together, combined, sum(|med) (|up), (add|added|adds) (up|together)
+    all (in|told|up), in all, grand total, cumulative, aggregate, (across|over) all, as a whole, between them, company wide
+    across the board, (whole|entire) (company|business), worldwide, globally`,
+  whole: 'whole, entire, full, all of',
+  negation: `not, no, none, nothing, zero, (have|has|had|did|does|do|is|are|was|were)nt, no longer, yet to, neither, nor, non
+    fail(|ed) to`,
+  'negation:never': 'never, not (once|ever)',
+  anything: 'anything, at all',
+  exclusion: `without (|counting|including), exclud(e|es|ing), excl, ex, except (|for), (apart|aside) from, other than, outside (|of), besides, minus
+    (not|dont) (counting|including|count|include), (leave|leaving|take|taking|strip|stripping|filter|filtering|cut|throw|back|knock) out
+    ignor(e|ing), omit(|ting), remov(e|ing), skip(|ping), bar(|ring), net of, with the exception of, disregard(|ing)
+    (everything|everywhere|everyone|anything|anywhere|all) but`,
+  trailingExclusion: 'excluded, (left|taken|stripped|filtered) out, aside, removed, omitted, not (included|counted)',
+  exclusionVerb: 'leav(e|ing), strip(|ping)',
+  exclusionParticle: 'out',
+  only: 'only, exclusively, solely, nothing but, alone, purely, (limit|limited|restrict|restricted|narrow|narrowed|filter|filtered)',
+  'only:weak': 'just',
+  both: 'both',
+  and: 'and, plus, as well as, along with, together with',
+  or: 'or',
+  but: 'but, though, although, however, while, whereas',
+  'verb:buy': `buy(|s|ing), bought, ordered, ordering, purchas(ed|ing), reorder(|ed), shop(|s|ped), plac(e|es|ed|ing), active
+    heard from, tried, touched, (come|came|been) back`,
+  'verb:buy exclusionVerb': 'take(|s|n), took, taking',
+  'verb:sell': 'sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written',
+  'verb:link': `(come|comes|came|coming) (from|out of|through), account(|s|ed|ing) for, (make|makes|made|making) up, represent(|s|ed)
+    contribut(e|es|ed|ing), (go|goes|went) to, (generated|driven|made|brought in) by, (due|down|attributable) to, belongs to`,
+  'verb:be grammaticalNumber:singular': 'is, was',
+  'verb:be grammaticalNumber:plural': 'are, were',
+  'grammaticalNumber:plural': 'ones, performers, earners, contributors, drivers',
+  'preposition:of': 'of, out of',
+  'preposition:in': 'in, within, inside, among(|st), across, throughout, during',
+  'preposition:to': 'to',
+  preposition: 'from, for, with, at, on, into, via, through',
+  we: 'we, weve, wed, our(|s), i, my, ive',
+  'reference:entity': `they, them, their(|s), theyve, theyre, he, him, his, she, her(|s), its, those, these, (that|this) one`,
+  'reference:weak': 'that, it, this, there, thats',
+  'followUp reference:weak': `(is|was|does|did|has|of|make|do|show|put|break|split|for|in) that, in (there|it)`,
+  followUp: `(what|how) about, same (|thing|again|question|but|for|list), instead, what if, likewise`,
+  'followUp:additive': 'also, too, as well, includ(e|ing)',
+  opener: 'now, then',
+  correction: `(|no|oh) (sorry|wait), i mean(|t), (|or) rather, correction, scratch that, no (actually|make that|make it|hang on), actually no`,
+  hesitation: 'uh, um, er, erm, uhm, umm, eh, ah, hmm, hm, actually',
+  replacement: 'instead of, rather than',
+  situation: `(im|i am|ill be|i will be), visit(|ing), meeting (|with), seeing, heading, driving, on (my|the) way, appointment
+    about to, walk(|ing), call(|ing) (with|on), parked, standing, sitting, travel(|l)ing, flying, prep(|ping|aring)`,
+  'smallTalk:greeting': 'hi, hello, hey, good (morning|afternoon|evening), morning, howdy',
+  'smallTalk:thanks': 'thanks (|a lot), thank you (|very much), cheers, bye, goodbye, never mind, cancel, forget it',
+  'smallTalk:help': `help, what (|else) (can|could|should) (i|you) (ask|do|say|answer), what (|kind of|sort of) questions, example(|s)
+    how does (this|it) work, who are you, what do you know, what data (do you have|is there)`,
+  'confirmation:yes': 'yes, yeah, yep, yup, correct, sure, thats (right|it)',
+};

@@ -1,0 +1,70 @@
+// The vocabulary maps tags to phrase patterns. A key lists one or more tags `type[:value[:form]]`, and each tag of a
+// matched phrase becomes one span: "umsatzstärkste" is `rank:desc` followed by `measure:revenue`.
+import { createPhraseTrie, listTriePhrases } from '../../language/phrasePatterns.js';
+import { NOUNS as GERMAN_NOUNS } from './de/nouns.js';
+import { OPERATORS as GERMAN_OPERATORS } from './de/operators.js';
+import { OTHER_WORDS as GERMAN_OTHER_WORDS } from './de/otherWords.js';
+import { NOUNS as ENGLISH_NOUNS } from './en/nouns.js';
+import { OPERATORS as ENGLISH_OPERATORS } from './en/operators.js';
+import { OTHER_WORDS as ENGLISH_OTHER_WORDS } from './en/otherWords.js';
+
+const VOCABULARIES = {
+  en: { ...ENGLISH_NOUNS, ...ENGLISH_OPERATORS, ...ENGLISH_OTHER_WORDS },
+  de: { ...GERMAN_NOUNS, ...GERMAN_OPERATORS, ...GERMAN_OTHER_WORDS },
+};
+
+const SYMBOL_TAGS = new Map([
+  ...[...'.?!;:'].map((symbol) => [symbol, 'boundary:sentence']),
+  ...[...',–—'].map((symbol) => [symbol, 'boundary:clause']),
+  ...[...'$€£'].map((symbol) => [symbol, 'hint:revenue money']),
+  ...[...'&+'].map((symbol) => [symbol, 'and']),
+  ['%', 'percent'],
+  ['>', 'bound:gt'],
+  ['<', 'bound:lt'],
+  ['≥', 'bound:gte'],
+  ['≤', 'bound:lte'],
+  ['=', 'bound:eq'],
+]);
+
+const triesByLanguage = {};
+
+function getTrie(lang) {
+  triesByLanguage[lang] ??= createPhraseTrie(VOCABULARIES[lang]);
+  return triesByLanguage[lang];
+}
+
+export function parseTags(tags) {
+  return tags.split(' ').map((tag) => {
+    const [type, value, form] = tag.split(':');
+    return { type, value: type === 'number' ? Number(value) : value, form };
+  });
+}
+
+/** Returns the phrases at `tokens[index]` as `{ value: tags, endIndex }`. Where both languages have one, `lang` wins. */
+export function listLexiconPhrases(tokens, index, lang) {
+  if (tokens[index]?.type === 'symbol') {
+    const isInclusive = /^[<>]$/.test(tokens[index].value) && tokens[index + 1]?.value === '=';
+    const tags = SYMBOL_TAGS.get(tokens[index].value) ?? 'filler';
+    return [isInclusive ? { value: `${tags}e`, endIndex: index + 2 } : { value: tags, endIndex: index + 1 }];
+  }
+  const ownPhrases = listTriePhrases(getTrie(lang), tokens, index);
+  const foreignPhrases = listTriePhrases(getTrie(lang === 'de' ? 'en' : 'de'), tokens, index);
+  return [
+    ...ownPhrases,
+    ...foreignPhrases.filter((phrase) => ownPhrases.every(({ endIndex }) => endIndex !== phrase.endIndex)),
+  ];
+}
+
+/** Returns the tags of a single folded word; an empty array for a word outside the vocabulary. */
+export function getWordTags(word, lang) {
+  const [phrase] = listLexiconPhrases([{ type: SYMBOL_TAGS.has(word) ? 'symbol' : 'word', value: word }], 0, lang);
+  return phrase ? parseTags(phrase.value) : [];
+}
+
+/** Returns the language whose vocabulary has more of `tokens`, or `defaultLang` on a tie. */
+export function detectLanguage(tokens, defaultLang) {
+  const countWords = (lang) => tokens.filter(({ value }) => getTrie(lang).children.has(value)).length;
+  const difference = countWords('de') - countWords('en');
+  if (difference === 0) return defaultLang;
+  return difference > 0 ? 'de' : 'en';
+}
