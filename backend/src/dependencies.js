@@ -19,7 +19,7 @@ export async function openDependencies({
   const dependencies = { config, clock, logger };
   dependencies.clients = {
     outbound: createOutboundClient(),
-    languageModel: config.languageModel && createLanguageModelClient({ ...dependencies, ...config.languageModel }),
+    languageModel: config.languageModel && createLanguageModelClient({ ...config.languageModel, logger }),
     transcription: createTranscriptionClient(dependencies),
     ...clients,
   };

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { RoadlarkError, parseInput } from '@roadlark/protocol';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
@@ -18,7 +19,7 @@ function isPublicOrigin(value) {
 }
 
 const isHostName = (value) => /^([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?$/.test(value);
-const isProxyRange = (value) => PROXY_RANGE_NAMES.includes(value) || ipaddr.isValid(value) || ipaddr.isValidCIDR(value);
+const isProxyRange = (value) => PROXY_RANGE_NAMES.includes(value) || isIP(value) > 0 || ipaddr.isValidCIDR(value);
 
 const defineList = (isValidItem, message) =>
   z

@@ -31,7 +31,5 @@ export function createRateLimiter({ database }) {
 
     /** Reverses one `consume`, for limits that count only failures. */
     refund: (limit, key) => getLimiter(limit).reward(computeHash(key)),
-
-    reset: (limit, key) => getLimiter(limit).delete(computeHash(key)),
   };
 }

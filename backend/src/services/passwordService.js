@@ -14,12 +14,20 @@ import { getWorkspace } from '../repositories/workspaceRepository.js';
 const INVITATION = { path: '/invitation', lifetimeHours: 7 * 24 };
 const PASSWORD_RESET = { path: '/reset-password', lifetimeHours: 24 };
 
-/** Counts wrong passwords per email address. */
-export const PASSWORD_ATTEMPT_LIMIT = { name: 'passwordAttempts', points: 10, durationSeconds: 15 * 60 };
+const PASSWORD_ATTEMPT_LIMIT = { name: 'passwordAttempts', points: 10, durationSeconds: 15 * 60 };
 
 function assertValidLink(result) {
   if (!result) throw createHttpError(410, 'LINK_EXPIRED', 'token is expired, used or unknown');
   return result;
+}
+
+/** Checks `password` and counts a failure against `passwordHash`, so a password reset also lifts the limit. */
+export async function verifyPasswordAttempt({ rateLimiter }, { email, passwordHash }, password) {
+  const key = passwordHash ?? email;
+  await rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, key);
+  const isValid = await verifyPassword(password, passwordHash);
+  if (isValid) await rateLimiter.refund(PASSWORD_ATTEMPT_LIMIT, key);
+  return isValid;
 }
 
 export async function issuePasswordLink({ config, clock }, transaction, member) {
@@ -59,7 +67,7 @@ export async function setMemberPassword({ database }, { workspaceId, memberId },
 
 /** Sets the password through an invitation or reset link. Returns `{ workspaceId, memberId }`. */
 export async function redeemPasswordLink(dependencies, { token, password, name }) {
-  const { database, clock, rateLimiter } = dependencies;
+  const { database, clock } = dependencies;
   // Rejects an invalid token before the expensive hash.
   await describePasswordLink(dependencies, token);
   const passwordHash = await hashPassword(password);
@@ -67,17 +75,14 @@ export async function redeemPasswordLink(dependencies, { token, password, name }
     const { memberId } = assertValidLink(await consumePasswordLink(transaction, hash, clock.now()));
     return storePassword(transaction, memberId, { passwordHash, name });
   });
-  await rateLimiter.reset(PASSWORD_ATTEMPT_LIMIT, member.email);
   return { workspaceId: member.workspaceId, memberId: member.id };
 }
 
 export async function changePassword(dependencies, auth, { currentPassword, password }) {
-  const { database, rateLimiter } = dependencies;
+  const { database } = dependencies;
   const member = await database.withWorkspace(auth.workspaceId, (transaction) => getMember(transaction, auth.memberId));
-  await rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, member.email);
-  if (!(await verifyPassword(currentPassword, member.passwordHash))) {
+  if (!(await verifyPasswordAttempt(dependencies, member, currentPassword))) {
     throw createHttpError(400, 'WRONG_PASSWORD', 'currentPassword is incorrect');
   }
-  await rateLimiter.refund(PASSWORD_ATTEMPT_LIMIT, member.email);
   await setMemberPassword(dependencies, auth, password);
 }

@@ -1,16 +1,26 @@
 import { addHours } from 'date-fns/addHours';
 import { createHttpError } from '../core/errors.js';
-import { verifyPassword } from '../core/passwords.js';
 import { createToken, withTokenWorkspace } from '../core/tokens.js';
 import { deleteWebSession, getWebSessionAuth, insertWebSession } from '../repositories/credentialRepository.js';
 import { getMember, listSignInCandidates } from '../repositories/memberRepository.js';
 import { getWorkspace } from '../repositories/workspaceRepository.js';
 import { requireActiveMember, serializeMember } from './memberService.js';
-import { PASSWORD_ATTEMPT_LIMIT } from './passwordService.js';
+import { verifyPasswordAttempt } from './passwordService.js';
 import { buildBranding, requireWorkspace } from './workspaceService.js';
 
 const SESSION_LIFETIME_HOURS = 7 * 24;
 const ADDRESS_ATTEMPT_LIMIT = { name: 'signInAttempts', points: 100, durationSeconds: 15 * 60 };
+
+/** Returns those `members` whose password is `password`. Throws when there is none. */
+async function filterByPassword(dependencies, members, password) {
+  const results = await Promise.allSettled(
+    members.map((member) => verifyPasswordAttempt(dependencies, member, password)),
+  );
+  const matches = members.filter((_member, index) => results[index].value);
+  if (matches.length > 0) return matches;
+  const rejection = results.find(({ status }) => status === 'rejected');
+  throw rejection?.reason ?? createHttpError(401, 'INVALID_CREDENTIALS', 'email or password is incorrect');
+}
 
 /**
  * Returns `{ workspaceId, memberId }` for valid credentials. When they are valid in several workspaces and
@@ -19,18 +29,11 @@ const ADDRESS_ATTEMPT_LIMIT = { name: 'signInAttempts', points: 100, durationSec
 export async function verifyCredentials(dependencies, { email, password, workspaceId }, clientAddress) {
   const { database, rateLimiter } = dependencies;
   await rateLimiter.consume(ADDRESS_ATTEMPT_LIMIT, clientAddress);
-  await rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, email);
   const allCandidates = await listSignInCandidates(database, email);
   const candidates = allCandidates.filter((member) => !workspaceId || member.workspaceId === workspaceId);
-  const matches = [];
-  for (const candidate of candidates.length > 0 ? candidates : [{ passwordHash: null }]) {
-    if (await verifyPassword(password, candidate.passwordHash)) matches.push(candidate);
-  }
-  if (matches.length === 0) throw createHttpError(401, 'INVALID_CREDENTIALS', 'email or password is incorrect');
-
+  // An unknown email takes as long and is throttled like a known one.
+  const matches = await filterByPassword(dependencies, candidates.length > 0 ? candidates : [{ email }], password);
   await rateLimiter.refund(ADDRESS_ATTEMPT_LIMIT, clientAddress);
-  // A password that fits only some workspaces is still a failed attempt against the others.
-  if (matches.length === candidates.length) await rateLimiter.refund(PASSWORD_ATTEMPT_LIMIT, email);
   if (matches.length === 1) return { workspaceId: matches[0].workspaceId, memberId: matches[0].id };
   const workspaces = await Promise.all(matches.map((member) => requireWorkspace(dependencies, member.workspaceId)));
   throw createHttpError(409, 'WORKSPACE_REQUIRED', 'workspaceId is required for a member of several workspaces', {

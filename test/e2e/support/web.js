@@ -1,22 +1,11 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import AxeBuilder from '@axe-core/playwright';
-import { test as baseTest, expect } from '@playwright/test';
 import { CSRF_HEADER } from '@roadlark/protocol';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { createTestWorkspace, ensureTestPassword } from '../../support/accounts.js';
-import { startTestBackend } from '../../support/backend.js';
+import { test as baseTest, expect } from './fixtures.js';
 
-export const DESKTOP_OPTIONS = { viewport: { width: 1360, height: 860 }, isMobile: false, hasTouch: false };
-
-export async function buildWebWorkspace(outputDirectory) {
-  const args = ['run', 'build', '--workspace', 'web', '--', '--outDir', outputDirectory, '--emptyOutDir'];
-  await promisify(execFile)('npm', args, { cwd: new URL('../../..', import.meta.url) });
-}
+export const DESKTOP_VIEWPORT = { width: 1360, height: 860 };
 
 /** Signs `member` in and opens `path` of the web workspace. */
 export async function openWebPage(page, backend, member, path = '/') {
@@ -41,27 +30,9 @@ export async function expectAccessiblePage(page) {
   expect(seriousViolations.map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }))).toEqual([]);
 }
 
-/** Gives each test its own `backend`, which serves a production build of the web workspace, and a `workspace`. */
+/** Runs in a desktop window and gives each test a `workspace` of its own. */
 export const test = baseTest.extend({
-  ...DESKTOP_OPTIONS,
-  backendOptions: [{}, { option: true }],
-
-  webDirectory: [
-    async ({}, use) => {
-      const outputDirectory = await mkdtemp(join(tmpdir(), 'roadlark-web-'));
-      await buildWebWorkspace(outputDirectory);
-      await use(outputDirectory);
-      await rm(outputDirectory, { recursive: true });
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
-
-  async backend({ webDirectory, backendOptions }, use) {
-    const backend = await startTestBackend({ webDirectory, ...backendOptions });
-    await use(backend);
-    await backend.stop();
-  },
-
+  viewport: DESKTOP_VIEWPORT,
   workspace: async ({ backend }, use) => use(await createTestWorkspace(backend)),
 });
 

@@ -9,6 +9,7 @@ import ErrorAlert from './ErrorAlert.jsx';
  */
 export default function FormModal({ title, submitText, namespace, width, onSubmit, onClose, children, ...formProps }) {
   const { t } = useTranslation();
+  const [hasInput, setHasInput] = useState(false);
   const [submission, setSubmission] = useState({});
 
   async function submitForm(values) {
@@ -23,8 +24,23 @@ export default function FormModal({ title, submitText, namespace, width, onSubmi
   }
 
   return (
-    <Modal open title={title} width={width} footer={null} mask={{ closable: false }} onCancel={onClose}>
-      <Form name="dialog" layout="vertical" className="!mt-5" onFinish={submitForm} {...formProps}>
+    <Modal
+      open
+      title={title}
+      width={width}
+      footer={null}
+      mask={{ closable: false }}
+      keyboard={!hasInput}
+      onCancel={onClose}
+    >
+      <Form
+        name="dialog"
+        layout="vertical"
+        className="!mt-5"
+        onInput={() => setHasInput(true)}
+        onFinish={submitForm}
+        {...formProps}
+      >
         {children}
         <ErrorAlert error={submission.error} namespace={namespace} className="mb-5" />
         <div className="flex justify-end gap-2">

@@ -23,5 +23,5 @@ export function RequireAdmin() {
 }
 
 export function HomeRedirect() {
-  return <Navigate to={useAccount().isAdmin ? '/overview' : '/records'} replace />;
+  return <Navigate to="/overview" replace />;
 }

@@ -17,7 +17,7 @@ const OPEN_TO_REPS = { isOpenToReps: true };
 
 /** The pages in sidebar order. Each is served at `/<name>/*` and is for admins unless it is open to reps. */
 export const PAGES = [
-  definePage('sales', 'overview', LayoutDashboard, () => import('../pages/overview/OverviewPage.jsx')),
+  definePage('sales', 'overview', LayoutDashboard, () => import('../pages/overview/OverviewPage.jsx'), OPEN_TO_REPS),
   definePage('sales', 'records', FileText, () => import('../pages/records/RecordsPage.jsx'), OPEN_TO_REPS),
   definePage('sales', 'watch', Radar, () => import('../pages/watch/WatchPage.jsx')),
   definePage('data', 'import', Upload, () => import('../pages/import/ImportPage.jsx')),

@@ -35,7 +35,7 @@ export const antdTheme = {
   },
   components: {
     Button: { fontWeight: 500, primaryShadow: 'none', defaultShadow: 'none', dangerShadow: 'none' },
-    Form: { itemMarginBottom: 22, verticalLabelPadding: '0 0 6px' },
+    Form: { itemMarginBottom: 24, verticalLabelPadding: '0 0 6px' },
     Modal: { titleFontSize: 18 },
     Segmented: { trackBg: NEUTRALS.fill, trackPadding: 3 },
     Table: {

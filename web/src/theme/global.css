@@ -15,3 +15,7 @@
 .ant-form-item-extra {
   @apply pt-1.5 !text-[13px];
 }
+
+.ant-form-item-explain-error {
+  @apply pb-2 pt-0.5 text-[13px];
+}

@@ -40,7 +40,7 @@ export default function LogoField({ id, value, onChange }) {
           <Button icon={<UploadIcon size={16} />}>{t('logo.choose')}</Button>
         </Upload>
         {value.url && (
-          <Button type="text" onClick={() => selectFile(null)}>
+          <Button type="text" className="!px-2" onClick={() => selectFile(null)}>
             {t('logo.remove')}
           </Button>
         )}

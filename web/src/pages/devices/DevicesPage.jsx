@@ -10,13 +10,16 @@ import { useFeedback } from '../../hooks/useFeedback.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useGetDevicesQuery, useRevokeDeviceMutation } from '../../services/deviceApi.js';
 
-function DeviceName({ name }) {
+function DeviceName({ device: { name, member } }) {
   return (
-    <div className="flex max-w-72 items-center gap-3 font-medium">
+    <div className="flex items-center gap-3">
       <Smartphone size={18} className="shrink-0 text-slate-500" />
-      <span className="truncate" title={name}>
-        {name}
-      </span>
+      <div className="min-w-0">
+        <div className="truncate font-medium" title={name}>
+          {name}
+        </div>
+        <div className="truncate text-[13px] text-slate-600 md:hidden">{member.name}</div>
+      </div>
     </div>
   );
 }
@@ -37,7 +40,7 @@ function RevokeButton({ device: { id, name, member } }) {
   }
 
   return (
-    <Button type="text" danger onClick={confirmRevocation}>
+    <Button type="text" className="!px-2" danger onClick={confirmRevocation}>
       {t('revoke.action')}
     </Button>
   );
@@ -49,12 +52,23 @@ export default function DevicesPage() {
   const { formatDateTime } = useFormat();
   const query = useGetDevicesQuery(undefined, { refetchOnFocus: true });
   const columns = [
-    { title: t('device'), render: ({ name }) => <DeviceName name={name} /> },
-    { title: t('labels.member'), render: ({ member }) => <MemberIdentity member={member} /> },
-    { title: t('connectedSince'), render: ({ createdAt }) => formatDateTime(createdAt) },
+    { title: t('device'), render: (device) => <DeviceName device={device} /> },
+    {
+      title: t('labels.member'),
+      width: '32%',
+      responsive: ['md'],
+      render: ({ member }) => <MemberIdentity member={member} />,
+    },
+    {
+      title: t('connectedSince'),
+      width: '20%',
+      responsive: ['md'],
+      render: ({ createdAt }) => formatDateTime(createdAt),
+    },
     {
       title: <span className="sr-only">{t('actions.label')}</span>,
       align: 'right',
+      width: 176,
       render: (device) => <RevokeButton device={device} />,
     },
   ];
@@ -73,7 +87,6 @@ export default function DevicesPage() {
         query={query}
         namespace="devices"
         columns={columns}
-        minWidth={760}
         getSearchTexts={({ name, member }) => [name, member.name, member.email]}
         emptyState={
           <EmptyState

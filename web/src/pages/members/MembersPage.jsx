@@ -20,6 +20,17 @@ function MemberStatus({ member: { isActive, hasPassword } }) {
   );
 }
 
+function MemberCell({ member }) {
+  return (
+    <>
+      <MemberIdentity member={member} />
+      <div className="ml-11 mt-1 min-[576px]:hidden">
+        <MemberStatus member={member} />
+      </div>
+    </>
+  );
+}
+
 function SalesScope({ scope: { type, values } }) {
   const { t } = useTranslation('members');
   if (type === 'all') return t('scope.types.all');
@@ -39,14 +50,18 @@ export default function MembersPage() {
   const [editedMember, setEditedMember] = useState(null);
   const [passwordLink, setPasswordLink] = useState(null);
   const columns = [
-    { title: t('labels.member'), render: (member) => <MemberIdentity member={member} /> },
-    { title: t('role.label'), render: ({ role }) => t(`role.names.${role}`) },
-    { title: t('scope.label'), render: ({ salesScope }) => <SalesScope scope={salesScope} /> },
-    { title: t('status.label'), render: (member) => <MemberStatus member={member} /> },
+    { title: t('labels.member'), render: (member) => <MemberCell member={member} /> },
+    { title: t('role.label'), width: '15%', responsive: ['md'], render: ({ role }) => t(`role.names.${role}`) },
+    {
+      title: t('scope.label'),
+      width: '24%',
+      responsive: ['md'],
+      render: ({ salesScope }) => <SalesScope scope={salesScope} />,
+    },
+    { title: t('status.label'), width: 124, responsive: ['sm'], render: (member) => <MemberStatus member={member} /> },
     {
       title: <span className="sr-only">{t('actions.label')}</span>,
-      width: 72,
-      fixed: 'end',
+      width: 78,
       render: (member) => <MemberActions member={member} onEdit={setEditedMember} onLinkCreated={setPasswordLink} />,
     },
   ];
@@ -61,7 +76,6 @@ export default function MembersPage() {
         query={query}
         namespace="members"
         columns={columns}
-        minWidth={760}
         getSearchTexts={({ name, email, salesScope }) => [name, email, ...(salesScope.values ?? [])]}
       />
       {editedMember && (

@@ -51,11 +51,10 @@ export default function SynonymsPage() {
   const columns = [
     { title: t('term'), render: ({ term }) => <span className="font-medium">{term}</span> },
     { title: t('value'), render: getMeaning },
-    { title: t('field'), render: ({ field }) => <Tag>{t(`salesFields.${field}`)}</Tag> },
+    { title: t('field'), responsive: ['md'], render: ({ field }) => <Tag>{t(`salesFields.${field}`)}</Tag> },
     {
       title: <span className="sr-only">{t('actions.label')}</span>,
       width: 116,
-      fixed: 'end',
       render: (synonym) => <SynonymActions synonym={synonym} onEdit={setEditedSynonym} />,
     },
   ];
