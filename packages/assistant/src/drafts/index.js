@@ -1,3 +1,5 @@
-export { computeLineTotal, computeOfferBreakdown, computeOfferTotal } from './offers/offerTotals.js';
-export const handleDraftCommand = () => null;
+export { handleDraftCommand } from './commands/handleDraftCommand.js';
+export { isDraftCommand } from './commands/readCommand.js';
 export { handleDraftTurn } from './handleDraftTurn.js';
+export { computeLineTotal, computeOfferBreakdown, computeOfferTotal } from './offers/offerTotals.js';
+export { extractTaskSuggestions } from './tasks/taskSuggestions.js';

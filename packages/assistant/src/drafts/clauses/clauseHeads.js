@@ -1,0 +1,49 @@
+const MAX_APPOINTMENT_LENGTH = 6;
+
+/** Returns `speaker`, `team` or `other` for a subject pronoun, else null. */
+export function getSubject(token, { speakerPronouns, teamPronouns, otherPronouns }) {
+  if (speakerPronouns.has(token)) return 'speaker';
+  if (teamPronouns.has(token)) return 'team';
+  return otherPronouns.has(token) ? 'other' : null;
+}
+
+/** Reads "remind me", "to do" and the like, but not the noun of "send a reminder" or "no action". */
+export function readReminderHead(tokens, index, clause, vocabulary) {
+  const endIndex = vocabulary.reminderLeads.matchAt(tokens, index);
+  if (!endIndex) return null;
+  const previous = tokens[index - 1];
+  const { determiners, negations, prepositions, auxiliaries, reminderRequests } = vocabulary;
+  const isGoverned =
+    [determiners, negations, prepositions, auxiliaries].some((words) => words.has(previous)) ||
+    /^(further|corrective|take|took|taken|payment)$/.test(previous?.value ?? '');
+  const continuesClause = clause.expectsVerb && clause.subject === 'speaker' && clause.form !== 'reminder';
+  if (
+    (isGoverned || continuesClause) &&
+    !reminderRequests.matchAt(tokens, index) &&
+    (endIndex - index < 3 || continuesClause)
+  )
+    return null;
+  return {
+    startIndex: index,
+    endIndex,
+    floorIndex: endIndex,
+    form: 'reminder',
+    subject: 'speaker',
+    leadTokens: tokens.slice(index, endIndex),
+  };
+}
+
+/** Reads the start of a verbless note such as "next visit on Monday" that follows another clause without a pause. */
+export function readAppointmentHead(tokens, index, clause, vocabulary) {
+  const { appointmentCues, appointmentModifiers, determiners, prepositions, adjectives, auxiliaries } = vocabulary;
+  const nounIndex = appointmentModifiers.matchAt(tokens, index) || index;
+  const endIndex = appointmentCues.has(tokens[nounIndex]) && !auxiliaries.has(tokens[nounIndex]) ? nounIndex + 1 : 0;
+  if (!endIndex || !clause.verb || (index === clause.floorIndex && !clause.isClosed) || clause.expectsVerb) return null;
+  const isGoverned =
+    [determiners, prepositions, adjectives, vocabulary.conjunctions].some((words) => words.has(tokens[index - 1])) ||
+    (determiners.has(tokens[index - 2]) && nounIndex === index);
+  const followingTokens = tokens.slice(endIndex, endIndex + MAX_APPOINTMENT_LENGTH);
+  const hasDate = followingTokens.find((token) => token.time || auxiliaries.has(token) || getSubject(token, vocabulary))
+    ?.time?.futureDate;
+  return hasDate && !isGoverned ? { startIndex: index, endIndex, form: 'fragment' } : null;
+}

@@ -1,0 +1,123 @@
+import { isCapitalized, isPunctuation } from '../../text/tokenLists.js';
+import * as vocabulary from '../../vocabulary/de/index.js';
+import { isFunctionWord } from '../../vocabulary/index.js';
+import * as forms from './verbForms.js';
+
+const isSubjectPronoun = (token) => /^(ich|wir|er|sie|es|man)$/.test(token?.value ?? '');
+const endsPhrase = (token) =>
+  !token || isPunctuation(token) || vocabulary.conjunctions.has(token) || vocabulary.subordinators.has(token);
+const isOpenSubordinate = (clause) => clause.isSubordinate && !clause.verb;
+
+function isUsedAsNoun(tokens, index) {
+  const previous = tokens[index - 1];
+  if (!previous || isPunctuation(previous)) return false;
+  const isArticle =
+    vocabulary.determiners.has(previous) &&
+    !/^(der|die|das|den|dem|ihr|alle|beide|welche|einen?)$/.test(previous.value);
+  const isPreposition = vocabulary.prepositions.has(previous) && !vocabulary.particles.has(previous);
+  return (
+    isCapitalized(tokens[index]) ||
+    isArticle ||
+    isPreposition ||
+    (vocabulary.adjectives.has(previous) && !/er$/.test(previous.value))
+  );
+}
+
+function classifyPluralForm(tokens, index, clause, kind) {
+  const [previous, next, afterNext] = [tokens[index - 1], tokens[index + 1], tokens[index + 2]];
+  const isOwnSubject = index - 1 >= clause.floorIndex && !isOpenSubordinate(clause);
+  if (previous?.value === 'die' && forms.getInfinitiveKind(next) && next.value !== 'lassen') return null;
+  if (kind === 'separable' || previous?.value === 'zu') return 'infinitive';
+  if (
+    isOwnSubject &&
+    (previous?.value === 'wir' ||
+      (/^(sie|die)$/.test(previous?.value ?? '') && !clause.expectsVerb && !endsPhrase(next)))
+  )
+    return 'finite';
+  const isNextSubject = !forms.isFiniteForm(afterNext) && !forms.getInfinitiveKind(afterNext);
+  if (isNextSubject && (next?.value === 'wir' || (next?.value === 'sie' && !clause.expectsVerb))) return 'finite';
+  if (clause.expectsVerb || isOpenSubordinate(clause) || (index === clause.floorIndex && clause.isClosed))
+    return 'infinitive';
+  if (kind === 'other')
+    return endsPhrase(next) && /^(lassen|nehmen|setzen|stellen|legen|suchen|kaufen|gehen)$/.test(tokens[index].value)
+      ? 'infinitive'
+      : 'finite';
+  if (endsPhrase(next)) return 'infinitive';
+  const isVerbFirst =
+    (!previous || isPunctuation(previous)) && next.type !== 'time' && !vocabulary.prepositions.has(next);
+  const continuesStatement =
+    vocabulary.conjunctions.has(previous) && clause.subject === 'other' && /n$|sind/.test(clause.verb?.value ?? '');
+  const hasPluralSubject = vocabulary.measureWords.has(previous) && tokens[index - 2]?.value === 'die';
+  return isVerbFirst || continuesStatement || hasPluralSubject || /^(sich|uns|mir)$/.test(next.value)
+    ? 'finite'
+    : 'infinitive';
+}
+
+function isFirstPersonVerb(tokens, index, clause) {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const isKnownForm = forms.isFirstPersonForm(token) && !isFunctionWord(token, vocabulary);
+  if (isOpenSubordinate(clause)) {
+    return (
+      clause.subject === 'speaker' &&
+      !vocabulary.determiners.has(previous) &&
+      (isKnownForm || forms.isJoinedFirstPersonForm(token))
+    );
+  }
+  const isCandidate =
+    !isFunctionWord(token, vocabulary) && !vocabulary.predicateAdjectives.has(token) && !forms.isVerbForm(token);
+  if (previous?.value === 'ich' && index - 1 >= clause.floorIndex) return isKnownForm || isCandidate;
+  if (next?.value === 'ich')
+    return (
+      (isKnownForm || isCandidate) &&
+      !forms.isFiniteForm(tokens[index + 2]) &&
+      (isKnownForm || tokens[index + 2]?.type !== 'word' || isFunctionWord(tokens[index + 2], vocabulary))
+    );
+  if (!isKnownForm || vocabulary.commonNouns.has(token) || vocabulary.determiners.has(previous)) return false;
+  const opensClause = !previous || isPunctuation(previous) || vocabulary.conjunctions.has(previous);
+  return (
+    /^(ihm|ihr|ihn|ihnen|denen|mich)$/.test(next?.value ?? '') ||
+    ((opensClause || !clause.expectsVerb) &&
+      next?.type === 'time' &&
+      /^(schick|bring|ruf|meld|fahr|send|schreib)/.test(token.value)) ||
+    (opensClause &&
+      (next?.type === 'time' ||
+        vocabulary.determiners.has(next) ||
+        vocabulary.adverbs.has(next) ||
+        clause.subject === 'speaker'))
+  );
+}
+
+/** Returns the role of `tokens[index]` within `clause`: `finite`, `infinitive`, `participle` or null. */
+export function classifyVerb(tokens, index, clause) {
+  const token = tokens[index];
+  if (token.type !== 'word') return null;
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (forms.isModal(token) || vocabulary.auxiliaries.has(token)) {
+    const continuesVerbGroup =
+      index === clause.floorIndex &&
+      clause.isClosed &&
+      (clause.isSubordinate
+        ? !isSubjectPronoun(next) || forms.isFiniteForm(tokens[index + 2])
+        : /en$/.test(token.value) && !/^(wir|sie)$/.test(next?.value ?? ''));
+    return continuesVerbGroup ? 'infinitive' : 'finite';
+  }
+  if (isUsedAsNoun(tokens, index)) return null;
+  if (isFirstPersonVerb(tokens, index, clause)) return 'finite';
+  const kind = forms.getInfinitiveKind(token);
+  const awaitsParticiple = vocabulary.auxiliaries.has(clause.verb) && !clause.isClosed;
+  if (kind && !(awaitsParticiple && /^(uebergeben|bekommen|erhalten|lassen)$/.test(token.value)))
+    return classifyPluralForm(tokens, index, clause, kind);
+  if (kind || forms.isParticiple(token)) return 'participle';
+  const hasSubject =
+    (isSubjectPronoun(previous) && index - 1 >= clause.floorIndex) ||
+    (/^(er|sie|es|man)$/.test(next?.value ?? '') && !forms.isFiniteForm(tokens[index + 2]));
+  if (
+    forms.isInseparableParticiple(token) &&
+    !hasSubject &&
+    (awaitsParticiple || (forms.isThirdPersonForm(token) && (endsPhrase(next) || vocabulary.agreementCues.has(token))))
+  )
+    return 'participle';
+  const isUnknownVerb =
+    hasSubject && /t$/.test(token.value) && !isFunctionWord(token, vocabulary) && !vocabulary.verbLookalikes.has(token);
+  return forms.isThirdPersonForm(token) || isUnknownVerb ? 'finite' : null;
+}

@@ -1,0 +1,73 @@
+import { getCatalogNameIndex, isLegalForm, matchName } from '../../language/names/index.js';
+import { readNumber } from '../../language/numbers/index.js';
+import { isVerbForm } from '../clauses/de/verbForms.js';
+import { capitalizeText, isCapitalized, joinTokens } from '../text/tokenLists.js';
+import { isCommonWord, isFunctionWord } from '../vocabulary/index.js';
+import { isCompanyWord, isTradeWord } from './catalogMentions.js';
+
+const MAX_NAME_TOKEN_COUNT = 7;
+const LEGAL_FORM_SPELLINGS = new Map(
+  'GmbH gGmbH AG KG OHG GbR UG SE eG LLC LLP plc und and of'.split(' ').map((word) => [word.toLowerCase(), word]),
+);
+
+/** Returns the text of `tokens` with the capitals that a speech recogniser omits. */
+export function formatName(tokens) {
+  if (tokens.some((token) => token.raw !== token.raw.toLowerCase())) return joinTokens(tokens);
+  const formatWord = ({ raw }) => LEGAL_FORM_SPELLINGS.get(raw) ?? raw.split('-').map(capitalizeText).join('-');
+  return joinTokens(tokens.map((token) => ({ ...token, raw: formatWord(token) })));
+}
+
+function findCapitalizedEnd(tokens, index, vocabulary) {
+  const isNameWord = (token) =>
+    (isCapitalized(token) && !isFunctionWord(token, vocabulary) && !/day$|tag$|^mittwoch$/.test(token.value)) ||
+    isLegalForm(token?.value);
+  let endIndex = index;
+  while (endIndex < index + MAX_NAME_TOKEN_COUNT && (endIndex === index || !tokens[endIndex]?.isLineStart)) {
+    const isJoined = endIndex > index && /^(&|and|und)$/.test(tokens[endIndex]?.value ?? '');
+    if (!isNameWord(tokens[endIndex + Number(isJoined)])) break;
+    endIndex += 1 + Number(isJoined);
+  }
+  return endIndex;
+}
+
+/** Without capitals, a name is a few unknown words before a line of business, or one unknown word after it or alone. */
+function findLowercaseEnd(tokens, index, vocabulary) {
+  const isProperWord = (tokenIndex) =>
+    tokens[tokenIndex]?.type === 'word' &&
+    !isCommonWord(tokens[tokenIndex], vocabulary) &&
+    !readNumber(tokens, tokenIndex) &&
+    !(vocabulary.lang === 'de' && isVerbForm(tokens[tokenIndex]));
+  const skipCompanyWords = (startIndex) => {
+    let endIndex = startIndex;
+    while (endIndex < index + MAX_NAME_TOKEN_COUNT) {
+      const nextIndex = endIndex + Number(/^(&|and|und)$/.test(tokens[endIndex]?.value ?? ''));
+      if (!isCompanyWord(tokens[nextIndex]) || isFunctionWord(tokens[nextIndex], vocabulary)) break;
+      endIndex = nextIndex + 1;
+    }
+    return endIndex;
+  };
+  if (isTradeWord(tokens[index]) && vocabulary.lang === 'de') {
+    const nameIndex = skipCompanyWords(index);
+    return isProperWord(nameIndex) ? skipCompanyWords(nameIndex + 1) : nameIndex;
+  }
+  for (let endIndex = index + 1; endIndex <= index + 3; endIndex += 1) {
+    const token = tokens[endIndex - 1];
+    const isJoined = endIndex === index + 2 && /^(&|and|und)$/.test(token?.value ?? '');
+    if (!isProperWord(endIndex - 1) && !isJoined) break;
+    if (!isJoined && skipCompanyWords(endIndex) > endIndex) return skipCompanyWords(endIndex);
+  }
+  return isProperWord(index) ? index + 1 : index;
+}
+
+/** Reads a name that need not be in the catalog. Returns `{ endIndex, spokenName, isCompanyName }` or null. */
+export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
+  const endIndex = (isCased ? findCapitalizedEnd : findLowercaseEnd)(tokens, index, vocabulary);
+  const words = tokens.slice(index, endIndex);
+  const isProperWord = (word) => word.type === 'word' && !isCompanyWord(word) && !isCommonWord(word, vocabulary);
+  const isCompanyName = words.length > 1 && words.some(isCompanyWord);
+  if (!words.some(isProperWord) && !(isCased && isCompanyName)) return null;
+  if (vocabulary.commonNouns.has(words[0]) && !isTradeWord(words[0])) return null;
+  const spokenName = formatName(words);
+  const isProduct = () => matchName(getCatalogNameIndex(catalog, 'product'), spokenName)[0]?.similarity > 0.95;
+  return !isCompanyName && isProduct() ? null : { endIndex, spokenName, isCompanyName };
+}

@@ -1,0 +1,46 @@
+import { formatSentence, groupSentences } from '../text/buildSentences.js';
+import { mentionsCompetitor } from '../text/reportBody.js';
+import { skipPhrases } from '../text/tokenLists.js';
+import { isContentWord } from './findItems.js';
+
+/** Returns what `clause` says beyond the customer, the lines and the discounts. */
+function extractRemark(clause, sourceTokens, vocabulary) {
+  const lastIndex = clause.tokens.findLastIndex(
+    (token) => sourceTokens.has(token) || token.isAside || (token.type === 'customer' && clause.subject !== 'other'),
+  );
+  const tokens = clause.tokens.slice(
+    lastIndex < 0 ? 0 : skipPhrases(clause.tokens, lastIndex + 1, [vocabulary.conjunctions]),
+  );
+  const isInformative = (token) =>
+    token.type === 'time' ||
+    token.amount !== undefined ||
+    (isContentWord(token, vocabulary) &&
+      !vocabulary.wholeOfferCues.has(token) &&
+      !/^(laufzeit|term|contract)$/.test(token.value));
+  return tokens.some(isInformative) ? { ...clause, tokens } : null;
+}
+
+/**
+ * Returns `body` with the remarks of an analysed dictation. The customer reads an offer's body below its lines, so it
+ * leaves out the lines, the speaker's tasks and sentences about competitors; they stay in the dictated text.
+ */
+export function extendOfferBody(body, { clauses, tasks, vocabulary }, sourceTokens) {
+  const taskClauses = new Set(tasks.flatMap((task) => task.clauses));
+  const sentences = groupSentences(clauses, vocabulary).flatMap((sentence) => {
+    const remarks = [];
+    let isDropping = false;
+    for (const clause of sentence) {
+      const isInternal =
+        taskClauses.has(clause) ||
+        mentionsCompetitor(clause, vocabulary) ||
+        (isDropping &&
+          clause.isSubordinate &&
+          vocabulary.reasonSubordinators.has({ value: clause.subordinator ?? '' }));
+      const remark = isInternal ? null : extractRemark(clause, sourceTokens, vocabulary);
+      isDropping = !remark;
+      if (remark) remarks.push(remark);
+    }
+    return remarks.length > 0 ? formatSentence(remarks, vocabulary) : [];
+  });
+  return [body, ...sentences].filter(Boolean).join(' ');
+}

@@ -1,0 +1,61 @@
+import { isDueDay } from '../tasks/dueTimes.js';
+import { isPunctuation, takeNeighbors } from '../text/tokenLists.js';
+import { addDuration, readDuration } from '../time/readDayParts.js';
+import { matchKey } from '../vocabulary/index.js';
+
+const MONTHS_PER_UNIT = { month: 1, quarter: 3, year: 12 };
+const WEEKS_PER_YEAR = 52;
+const YEAR_COUNTS_BY_PREFIX = { ein: 1, zwei: 2, drei: 3, vier: 4, fuenf: 5 };
+const MAX_TERM_DISTANCE = 30;
+
+function readTerm(tokens, index, vocabulary) {
+  const compound = /^(ein|zwei|drei|vier|fuenf)?jahres.*vertrag$/.exec(tokens[index].value);
+  if (compound) return { count: YEAR_COUNTS_BY_PREFIX[compound[1] ?? 'ein'], unit: 'year' };
+  const isIntroduced = /^(for|over|fuer|auf|ueber|laufzeit|von|bei|mit)$/.test(tokens[index - 1]?.value ?? '');
+  const duration = tokens[index].duration ?? (isIntroduced && readDuration(tokens, index, { vocabulary }));
+  const neighbors = [-1, 1].flatMap((step) =>
+    takeNeighbors(tokens, index, { step, maxCount: 2, isBoundary: isPunctuation }),
+  );
+  return duration && !vocabulary.otherDurationCues.occursIn(neighbors) ? duration : null;
+}
+
+/** Returns the `{ periodCount, index }` of the term that belongs to the recurring `price`, or null. */
+export function findTerm(tokens, price, vocabulary) {
+  for (let distance = 1; distance <= MAX_TERM_DISTANCE; distance += 1) {
+    for (const index of [price.index + distance, price.index - distance]) {
+      const { count, unit } = (tokens[index] && readTerm(tokens, index, vocabulary)) ?? {};
+      const weeksPerUnit = { week: 1, year: WEEKS_PER_YEAR }[unit];
+      const periodCount =
+        price.period === 'week'
+          ? count * weeksPerUnit
+          : (count * MONTHS_PER_UNIT[unit]) / MONTHS_PER_UNIT[price.period];
+      if (periodCount > 0 && periodCount <= 1000) return { periodCount, index };
+    }
+  }
+  return null;
+}
+
+/** Returns the `{ validUntil, tokens }` of "valid for 30 days" or "gilt bis Ende Mai", or null. */
+export function findValidity(tokens, { vocabulary, today }) {
+  const cue = vocabulary.validityCues.findIn(tokens);
+  if (!cue) return null;
+  for (const offset of [1, 2, -1, -2, 3, 4]) {
+    const index = cue.startIndex + offset;
+    const token = tokens[index];
+    const duration = token && (token.duration ?? readDuration(tokens, index, { vocabulary }));
+    if (duration || (token && isDueDay(token))) {
+      const span = tokens.slice(Math.min(index, cue.startIndex), Math.max(index + (duration ? 2 : 1), cue.endIndex));
+      return { validUntil: duration ? addDuration(today, duration) : token.time.futureDate, tokens: span };
+    }
+  }
+  return null;
+}
+
+/** Returns the currency of "in francs", or null. */
+export function findNamedCurrency(tokens, vocabulary) {
+  const matches = tokens.map(
+    ({ value }, index) =>
+      /^(in|to|auf|currency|waehrung)$/.test(value) && matchKey(vocabulary.currencies, tokens, index + 1),
+  );
+  return matches.findLast(Boolean)?.key ?? null;
+}

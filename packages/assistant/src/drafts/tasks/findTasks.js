@@ -1,0 +1,180 @@
+import { isPunctuation, omitPhrases, omitPunctuation, skipPhrases } from '../text/tokenLists.js';
+import { detectAction } from './detectAction.js';
+import { isDueDay, selectDueTokens } from './dueTimes.js';
+import { hasObject } from './taskTitle.js';
+
+const MAX_RELATIVE_CLAUSE_LENGTH = 6;
+
+/** Returns whether `clause` only says when the preceding task is due: "deadline is Friday", "und zwar heute". */
+function isDueDateClause(clause, action, vocabulary) {
+  const { tokens } = clause;
+  if (selectDueTokens(tokens).length === 0 || (action && !action.isImplied && hasObject(action, vocabulary)))
+    return false;
+  const leadIndex = skipPhrases(tokens, 0, [vocabulary.conjunctions, vocabulary.titleNoise]);
+  const isBareTime = omitPunctuation(omitPhrases(tokens, [vocabulary.titleNoise, vocabulary.adverbs])).every(
+    ({ type }) => type === 'time',
+  );
+  return isBareTime || [0, leadIndex, leadIndex + 1].some((index) => vocabulary.dueDateLeads.matchAt(tokens, index));
+}
+
+/** Returns whether `clause` is a relative clause without a pronoun, as in "the samples she asked for". */
+function isContactClause(clause, previousClause, vocabulary) {
+  const isAttached =
+    !clause.opensSentence &&
+    previousClause.tokens.at(-1).type === 'word' &&
+    !vocabulary.conjunctions.has(clause.tokens[0]);
+  const words = omitPunctuation(clause.tokens).filter(({ type }) => type !== 'time');
+  const lacksObject = words.at(-1) === clause.verb || vocabulary.prepositions.has(words.at(-1));
+  return (
+    vocabulary.lang === 'en' &&
+    isAttached &&
+    clause.form === 'finite' &&
+    lacksObject &&
+    !clause.isProspective &&
+    words.length <= MAX_RELATIVE_CLAUSE_LENGTH
+  );
+}
+
+/** Returns whether `action` continues `task`, as in "call him and ask" or "write the letter and post it". */
+function continuesTask(task, action, clause, vocabulary) {
+  const joiner = clause.tokens[0];
+  if (
+    !clause.isCoordinated ||
+    !vocabulary.conjunctions.has(joiner) ||
+    (task.dueTokens.some(isDueDay) && action.dueTokens.some(isDueDay))
+  )
+    return false;
+  const isPurpose =
+    vocabulary.contactVerbs.has({ value: task.verb ?? '' }) &&
+    vocabulary.purposeVerbs.has({ value: action.verb ?? '' });
+  const refersBack = !hasObject(action, vocabulary) && !vocabulary.contactVerbs.has({ value: action.verb ?? '' });
+  return isPurpose || refersBack || (task.titleTokens.length === 1 && task.dueTokens.length === 0);
+}
+
+/** A date before the first of two coordinated actions covers both. */
+function sharesDueDate(task, clause, vocabulary) {
+  const [{ tokens, verb, infinitive }] = task.clauses;
+  const isFronted = tokens.indexOf(task.dueTokens[0]) < tokens.indexOf(infinitive ?? verb);
+  return (
+    clause.isCoordinated &&
+    isFronted &&
+    vocabulary.conjunctions.has(clause.tokens[0]) &&
+    !vocabulary.undatedCues.occursIn(clause.tokens) &&
+    !vocabulary.discourseMarkers.has(clause.tokens[1])
+  );
+}
+
+/** Adds `clause` to the directly preceding `task` if it belongs to it. Returns whether it did. */
+function extendTask(task, clause, action, vocabulary) {
+  const dueTokens = selectDueTokens(clause.tokens);
+  const isUndated = !task.dueTokens.some(isDueDay);
+  const adoptDueDate = () =>
+    Object.assign(task, {
+      dueTokens: selectDueTokens([...dueTokens, ...task.dueTokens.filter((token) => !isDueDay(token))]),
+    });
+  const isEmptyReminder = task.clauses[0].form === 'reminder' && omitPunctuation(task.titleTokens).length === 0;
+  if (action && (isEmptyReminder || task.isTentative)) {
+    const context = task.isTentative ? task.titleTokens : task.contextTokens;
+    Object.assign(task, { isTentative: false, needsObject: false, isImplied: false }, action, {
+      contextTokens: context,
+      dueTokens: dueTokens.length > 0 && (isUndated || task.isTentative) ? dueTokens : task.dueTokens,
+    });
+  } else if (isDueDateClause(clause, action, vocabulary)) {
+    if (isUndated || action) adoptDueDate();
+  } else if (clause.isSubordinate || (!action && isContactClause(clause, task.clauses.at(-1), vocabulary))) {
+    const isReason = vocabulary.reasonSubordinators.has({ value: clause.subordinator ?? '' });
+    if (isUndated && !isReason) adoptDueDate();
+    task.titleTokens.push(...clause.tokens.filter((token) => !task.dueTokens.includes(token)));
+  } else if (action && continuesTask(task, action, clause, vocabulary)) {
+    if (isUndated) adoptDueDate();
+    task.titleTokens.push(clause.tokens[0], ...action.titleTokens.filter((token) => token !== clause.tokens[0]));
+  } else {
+    return false;
+  }
+  task.clauses.push(clause);
+  return true;
+}
+
+/** Without punctuation, the date of "she liked it tomorrow I'll call" ends up in the first clause. */
+function findStrandedDueTokens(clause, previousClause) {
+  const token = previousClause?.tokens.at(-1);
+  if (
+    !token ||
+    clause.opensSentence ||
+    !isDueDay(token) ||
+    clause.isSubordinate ||
+    /^(so|and|but|also|und)$/.test(clause.tokens[0].value)
+  )
+    return [];
+  const hasOwnDate = previousClause.tokens.filter(({ time }) => time?.hasDay).length > 1;
+  const cannotBeOwn = !token.time.pastDate && (previousClause.isPast || previousClause.form === 'fragment');
+  return hasOwnDate || cannotBeOwn ? [token] : [];
+}
+
+/** Splits "send the samples on Monday and the contract by Friday" into one task for each date. */
+function splitByDueDates(task, vocabulary) {
+  const [{ tokens }] = task.clauses;
+  const days = tokens.filter((token) => isDueDay(token) && token.time.role !== 'purpose');
+  const between = tokens.slice(tokens.indexOf(days[0]) + 1, tokens.indexOf(days[1]));
+  const joiner = days.length === 2 && between.find((token) => /^(and|und|,)$/.test(token.value));
+  const splitIndex = task.titleTokens.indexOf(joiner);
+  if (splitIndex < 0) return task;
+  const verb = task.titleTokens.find(({ value }) => value === task.verb);
+  const parts = [task.titleTokens.slice(0, splitIndex), task.titleTokens.slice(splitIndex + 1)].map((part, index) => {
+    const words = part.filter((token) => !days.includes(token) && !isPunctuation(token));
+    const withVerb = vocabulary.lang === 'de' ? [...words, verb] : [verb, ...words];
+    return { ...task, titleTokens: !verb || words.includes(verb) ? words : withVerb, dueTokens: [days[index]] };
+  });
+  return parts.every((part) => hasObject(part, vocabulary)) ? parts : task;
+}
+
+/** Returns the speaker's open actions in `clauses` as `{ clauses, titleTokens, contextTokens, dueTokens }`. */
+export function findTasks(clauses, { vocabulary, type }) {
+  const tasks = [];
+  clauses.forEach((clause, index) => {
+    const previousClause = clauses[index - 1];
+    const lastTask = tasks.at(-1);
+    const adjacentTask = lastTask && lastTask.clauses.at(-1) === previousClause ? lastTask : null;
+    const continuesNonTask =
+      clause.form === 'imperative' &&
+      clause.isCoordinated &&
+      !adjacentTask &&
+      vocabulary.negations.occursIn(previousClause?.tokens ?? []) &&
+      clause.tokens[0].value.match(/^(or|oder|and)$/);
+    const inheritsRequest =
+      adjacentTask &&
+      clause.isCoordinated &&
+      clause.form === 'imperative' &&
+      !previousClause.isSubordinate &&
+      !adjacentTask.isImplied;
+    const action = continuesNonTask
+      ? null
+      : detectAction(inheritsRequest ? { ...clause, subject: 'speaker' } : clause, previousClause, {
+          vocabulary,
+          type,
+        });
+    const cancellation = vocabulary.cancellations.findIn(clause.tokens);
+    if (cancellation) {
+      if (adjacentTask && (!action || cancellation.startIndex < 2)) tasks.pop();
+      return;
+    }
+    if ((adjacentTask && extendTask(adjacentTask, clause, action, vocabulary)) || !action) return;
+    const task = {
+      ...action,
+      titleTokens: [...action.titleTokens],
+      clauses: [clause],
+      contextTokens: adjacentTask?.titleTokens ?? previousClause?.tokens,
+    };
+    if (task.dueTokens.length === 0) {
+      const isShared = adjacentTask && sharesDueDate(adjacentTask, clause, vocabulary);
+      task.dueTokens = isShared
+        ? adjacentTask.dueTokens.filter(isDueDay)
+        : findStrandedDueTokens(clause, previousClause).filter((token) => !adjacentTask?.dueTokens.includes(token));
+    }
+    if (lastTask?.isTentative && lastTask.clauses.at(-1) === clauses[index - 2] && !task.isImplied) tasks.pop();
+    tasks.push(task);
+  });
+  return tasks
+    .filter((task) => !task.needsObject || hasObject(task, vocabulary))
+    .flatMap((task) => splitByDueDates(task, vocabulary));
+}

@@ -1,0 +1,65 @@
+import { isBaseVerb, isNominal } from '../clauses/en/wordClasses.js';
+import { skipPhrases } from '../text/tokenLists.js';
+import * as vocabulary from '../vocabulary/en/index.js';
+
+const LEAD_WORDS = [vocabulary.conjunctions, vocabulary.discourseMarkers, vocabulary.subordinators];
+const INDEPENDENT_SUBORDINATORS = /^(that|which|because|cos|as|since|though|although|who)$/;
+
+function findBaseForm({ value }) {
+  const stem = value.replace(/ing$/, '');
+  return stem === value ? null : [stem, `${stem}e`, stem.slice(0, -1)].find((word) => isBaseVerb({ value: word }));
+}
+
+/** Returns the index after the words that express the speaker's intent, or -1. */
+function findIntentEnd(clause, tokens) {
+  if (clause.form === 'reminder') return tokens.indexOf(clause.leadTokens.at(-1)) + 1;
+  const request = vocabulary.requestLeads.findIn(tokens);
+  if (request) return request.endIndex;
+  if (clause.subject === 'other' || (clause.isSubordinate && !INDEPENDENT_SUBORDINATORS.test(clause.subordinator)))
+    return -1;
+  if (clause.form === 'imperative') {
+    const verbIndex = tokens.indexOf(clause.verb);
+    const isDirectedAtSpeaker = tokens
+      .slice(verbIndex, verbIndex + 4)
+      .some(({ value }) => value === 'me' || value === 'us');
+    return isDirectedAtSpeaker && vocabulary.conjunctions.has(tokens[0]) ? -1 : verbIndex;
+  }
+  const subjectIndex = skipPhrases(tokens, 0, LEAD_WORDS);
+  const reportedEndIndex = clause.isSubordinate && vocabulary.reportedIntentLeads.matchAt(tokens, subjectIndex);
+  return vocabulary.intentLeads.matchAt(tokens, subjectIndex) || reportedEndIndex || -1;
+}
+
+/** Reads "I'm seeing her" as "see her". */
+function readArrangement(clause, tokens) {
+  const verb = clause.subject !== 'other' && !clause.isPast && clause.verb && findBaseForm(clause.verb);
+  if (
+    !verb ||
+    clause.hasInfinitive ||
+    vocabulary.negations.occursIn(tokens) ||
+    tokens.some(({ value }) => /^(was|were|been)$/.test(value))
+  )
+    return null;
+  const objectTokens = tokens.slice(tokens.indexOf(clause.verb) + 1);
+  return { verb, titleTokens: [{ ...clause.verb, raw: verb, value: verb }, ...objectTokens], needsDueDate: true };
+}
+
+/** Returns the open action of the speaker in `clause`, whose `tokens` lack the due date, as `{ verb, titleTokens }`. */
+export function readEnglishAction(clause, tokens) {
+  const intentEndIndex = findIntentEnd(clause, tokens);
+  if (intentEndIndex < 0) return readArrangement(clause, tokens);
+  const verbIndex = skipPhrases(tokens, intentEndIndex, [vocabulary.adverbs, vocabulary.actionPrefixes]);
+  const titleTokens = tokens.slice(verbIndex);
+  const [verb] = titleTokens;
+  const isNegated =
+    vocabulary.negations.has(verb) ||
+    (clause.form !== 'reminder' && vocabulary.negations.occursIn(tokens.slice(0, intentEndIndex)));
+  if (isNegated) return null;
+  if (clause.form === 'reminder') return { verb: verb?.value, titleTokens };
+  if (!verb || vocabulary.nonActions.matchAt(tokens, verbIndex) || !(isNominal(verb) || isBaseVerb(verb))) return null;
+  const isUncertain = verb.value === 'be' || (!isBaseVerb(verb) && (clause.subject === 'team' || clause.isElided));
+  const isForecast =
+    isUncertain &&
+    verb.value === 'be' &&
+    !/^(back|there|in|on|at|seeing|going|visiting|calling|sending)$/.test(titleTokens[1]?.value ?? '');
+  return isForecast ? null : { verb: verb.value, titleTokens, needsDueDate: isUncertain };
+}

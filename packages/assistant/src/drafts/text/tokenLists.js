@@ -1,0 +1,88 @@
+// A dictation token is a token of `tokenizeText` with `hasSpaceBefore` and `isLineStart`. A run of tokens that
+// names one value is merged into a token of type `customer`, `time`, `money`, `percent` or `number`.
+const SENTENCE_END_PATTERN = /^[.!?;]$/;
+const PUNCTUATION_PATTERN = /^[.!?;,:–—()•*-]$/;
+
+export const isSentenceEnd = (token) => SENTENCE_END_PATTERN.test(token?.value ?? '');
+export const isPunctuation = (token) => PUNCTUATION_PATTERN.test(token?.value ?? '');
+export const isCapitalized = (token) => token?.type === 'word' && token.raw[0] !== token.raw[0].toLowerCase();
+export const capitalizeText = (text) => text.replace(/^[a-zà-öø-þ]/, (letter) => letter.toUpperCase());
+export const omitPunctuation = (tokens) => tokens.filter((token) => !isPunctuation(token));
+export const filterByType = (tokens, type) => tokens.filter((token) => token.type === type);
+
+export function joinTokens(tokens) {
+  return tokens.map(({ raw, hasSpaceBefore }, index) => (index > 0 && hasSpaceBefore ? ` ${raw}` : raw)).join('');
+}
+
+/** Returns one token of `type` that stands for `parts`. Phrase patterns match it as `<type>`. */
+export function mergeTokens(parts, type, fields) {
+  return { ...parts[0], end: parts.at(-1).end, type, value: `<${type}>`, raw: joinTokens(parts), parts, ...fields };
+}
+
+/**
+ * Replaces runs of `tokens` from left to right. `readSpan(index, outputTokens)` returns
+ * `{ type, endIndex, ...fields }` for a run that starts at `index`, or null.
+ */
+export function mergeSpans(tokens, readSpan) {
+  const outputTokens = [];
+  for (let index = 0; index < tokens.length;) {
+    const { type, endIndex = index + 1, ...fields } = readSpan(index, outputTokens) ?? {};
+    outputTokens.push(type ? mergeTokens(tokens.slice(index, endIndex), type, fields) : tokens[index]);
+    index = endIndex;
+  }
+  return outputTokens;
+}
+
+/** Returns the first index from `index` on that is neither punctuation nor part of an entry of `phraseSets`. */
+export function skipPhrases(tokens, index, phraseSets) {
+  let nextIndex = index;
+  for (;;) {
+    const endIndexes = phraseSets.map((phraseSet) => phraseSet.matchAt(tokens, nextIndex));
+    const endIndex = isPunctuation(tokens[nextIndex]) ? nextIndex + 1 : Math.max(0, ...endIndexes);
+    if (!endIndex) return nextIndex;
+    nextIndex = endIndex;
+  }
+}
+
+/** Removes punctuation and entries of `phraseSets` from both ends of `tokens`. */
+export function trimPhrases(tokens, phraseSets) {
+  const startIndex = skipPhrases(tokens, 0, phraseSets);
+  let endIndex = tokens.length;
+  while (endIndex > startIndex) {
+    const lengths = phraseSets.map((phraseSet) => phraseSet.measureBefore(tokens, endIndex));
+    const length =
+      isPunctuation(tokens[endIndex - 1]) && tokens[endIndex - 1].value !== ')' ? 1 : Math.max(0, ...lengths);
+    if (!length) break;
+    endIndex -= length;
+  }
+  return tokens.slice(startIndex, endIndex);
+}
+
+/** Removes every entry of `phraseSets` from `tokens`. */
+export function omitPhrases(tokens, phraseSets) {
+  let endIndex = 0;
+  return tokens.filter((_, index) => {
+    if (index >= endIndex) endIndex = Math.max(...phraseSets.map((phraseSet) => phraseSet.matchAt(tokens, index)));
+    return index >= endIndex;
+  });
+}
+
+/** Returns up to `maxCount` tokens next to `index`, in text order, ending before the first that `isBoundary`. */
+export function takeNeighbors(tokens, index, { step, maxCount, isBoundary = isSentenceEnd }) {
+  const neighbors = [];
+  for (
+    let next = index + step;
+    tokens[next] && neighbors.length < maxCount && !isBoundary(tokens[next]);
+    next += step
+  ) {
+    neighbors.push(tokens[next]);
+  }
+  return step < 0 ? neighbors.reverse() : neighbors;
+}
+
+/** Shortens `text` to `maxLength` characters at a word boundary. */
+export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) return text;
+  const spaceIndex = text.lastIndexOf(' ', maxLength - 1);
+  return `${text.slice(0, spaceIndex > 0 ? spaceIndex : maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}

@@ -1,0 +1,55 @@
+import { countDaysBetween } from '../../language/dates/index.js';
+import { omitPunctuation } from '../text/tokenLists.js';
+
+const OPENING_CLAUSE_COUNT = 2;
+// A day without a year that lies further back is more likely a future one.
+const MAX_AMBIGUOUS_AGE_DAYS = 62;
+
+function isVisitDay({ time }, today) {
+  if (!time?.pastDate || time.role === 'deadline') return false;
+  return !time.futureDate || countDaysBetween(time.pastDate, today) <= MAX_AMBIGUOUS_AGE_DAYS;
+}
+
+function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
+  const tokens = omitPunctuation(clause.tokens);
+  const dayIndex = tokens.indexOf(day);
+  if (/^(since|seit|ab|after|nach)$/.test(day.parts[0].value) || vocabulary.otherVisitCues.occursIn(tokens))
+    return false;
+  const isAttribute = day.time.role === 'origin' || /'s$/.test(day.raw);
+  const owner = /'s$/.test(day.raw)
+    ? tokens.slice(dayIndex + 1, dayIndex + 3)
+    : tokens.slice(Math.max(0, dayIndex - 2), dayIndex);
+  if (isAttribute)
+    return (
+      vocabulary.visitCues.occursIn(owner) ||
+      owner.includes(customerToken) ||
+      (isOpening && /^(is|one's|was|ist|noch|war)$/.test(owner.at(-1)?.value ?? 'is'))
+    );
+  if (vocabulary.presenceCues.occursIn(tokens) && (isOpening || tokens.length <= 6)) return true;
+  const customerDistance = Math.abs(tokens.indexOf(customerToken) - dayIndex);
+  const hasCustomer = tokens.includes(customerToken);
+  const isHeading =
+    !clause.verb &&
+    (isOpening ? dayIndex < 3 || (hasCustomer && customerDistance <= 3) : hasCustomer && customerDistance <= 2);
+  return (
+    isHeading ||
+    ((isOpening || hasCustomer) &&
+      vocabulary.visitCues.occursIn(tokens) &&
+      (clause.subject !== 'other' || hasCustomer || clause.isElided || vocabulary.appointmentCues.occursIn(tokens)) &&
+      (clause.isPast || !clause.verb || !day.time.futureDate))
+  );
+}
+
+/** Returns the day on which the reported visit took place, or null if the dictation does not say. */
+export function findVisitDate({ clauses, tasks, vocabulary }, { today, customerToken }) {
+  const taskClauses = new Set(tasks.flatMap((task) => task.clauses));
+  const customerIndex = clauses.findIndex(({ tokens }) => tokens.includes(customerToken));
+  for (const [index, clause] of clauses.entries()) {
+    const isOpening =
+      index < OPENING_CLAUSE_COUNT || (customerIndex <= OPENING_CLAUSE_COUNT && index <= customerIndex + 1);
+    const days = taskClauses.has(clause) ? [] : clause.tokens.filter((token) => isVisitDay(token, today));
+    const day = days.find((token) => datesVisit(token, clause, isOpening, { vocabulary, customerToken }));
+    if (day) return day.time.pastDate;
+  }
+  return null;
+}

@@ -1,0 +1,79 @@
+import { definePhrases, defineWords } from '../phraseSets.js';
+
+export const fillers = defineWords('äh ähm ähh ähem öh öhm ehm hm hmm mh mhm');
+
+export const speakerPronouns = defineWords('ich');
+export const teamPronouns = defineWords('wir');
+export const otherPronouns = defineWords('er sie es man keiner niemand jemand');
+export const objectPronouns = defineWords('ihm ihn ihr ihnen denen mir mich uns sich dir dich');
+export const speakerObjects = defineWords('mir mich uns');
+/** An action with only such an object needs the preceding statement in its title. */
+export const anaphors = defineWords('das es die den sie darum drum dazu welche eins einen');
+
+const inflectWords = (stems, endings) =>
+  stems
+    .trim()
+    .split(/\s+/)
+    .flatMap((stem) => endings.map((ending) => stem + ending))
+    .join(' ');
+const ENDINGS = ['e', 'en', 'er', 'es', 'em'];
+
+export const determiners = defineWords(`der die das den dem des deren ne nen ner nem paar
+  ${inflectWords('ein kein mein sein ihr unser dies jed welch', ['', ...ENDINGS])} alle allen beide beiden`);
+export const subjectDeterminers = defineWords('der die das ein eine sein seine ihr ihre unser unsere deren herr frau');
+export const dativeDeterminers = defineWords('dem der herrn frau seinem ihrem meinem unserem seiner ihrer unserer');
+export const prepositions = defineWords(`an am ans auf aufs aus bei beim bis durch für fürs gegen hinter in im ins mit
+  nach neben ohne seit über um unter von vom vor wegen zu zum zur zwischen ab pro per laut trotz bezüglich als`);
+/** Prepositions whose phrase usually belongs to the preceding noun. */
+export const attributivePrepositions = defineWords('für fürs von vom zu zum zur über mit an wegen');
+export const conjunctions = defineWords('und oder aber sondern sowie denn plus &');
+export const subordinators = defineWords(`dass weil ob wenn damit sobald bevor falls obwohl nachdem solange wann warum
+  wieso wo wie was wer sodass wieviel`);
+export const discourseMarkers = definePhrases(`also|so|okay|ok|ja|naja|tja|übrigens|jedenfalls|außerdem|ansonsten|
+  dann|danach|anschließend|zusätzlich|erstens|zweitens|drittens|bitte|deshalb|deswegen|daher|ach|genau,
+  ach ja|so, na ja|gut, und zwar, im gegenzug, auf jeden fall, bei gelegenheit, irgendwann, das heißt, heißt`);
+export const adverbs = defineWords(`noch auch mal nochmal nochmals einmal unbedingt dringend gleich sofort schon
+  bereits wieder nur doch eh sowieso wohl halt eben gerade grad jetzt nun erst erstmal zuerst vorher einfach
+  vielleicht eventuell wahrscheinlich natürlich leider eigentlich immer oft sehr ganz ziemlich etwas bisschen
+  mehr gern gerne lieber selbst selber da dort hier dafür dazu davon darauf darüber darum drum daran dran dabei
+  trotzdem sonst bisher soweit zeitnah spätestens endlich wirklich etwa circa ca alles viel eher allerdings
+  inzwischen momentan aktuell derzeit kurz schnell direkt persönlich telefonisch schriftlich nie`);
+/** Adverbs that can open a main clause. */
+export const frontedAdverbs = defineWords(`da dort hier jetzt dafür dazu davon darauf darüber darum drum dabei trotzdem
+  sonst bisher leider vielleicht eventuell eigentlich vorher zuerst erst allerdings inzwischen momentan aktuell alles`);
+export const negations = defineWords(`nicht nichts nix nie niemals weder unnötig entfällt erübrigt
+  ${inflectWords('kein', ['', ...ENDINGS])}`);
+
+const ADJECTIVE_STEMS = `neu alt groß klein gut schlecht ander weiter nächst letzt ganz voll leer frei offen kurz lang
+  schnell dick dicker dünn dünner größer besser schwer leicht teuer teur kaputt defekt falsch fertig aktuell genau
+  zufrieden unzufrieden sauer nett super prima klar knapp spät früh hoch hoh blau rot grün gelb schwarz bereit
+  erst zweit dritt eigen fest stark gleich komplett gesamt okay top begeistert interessiert einverstanden`;
+const ADJECTIVE_SUFFIXES = '*ig *lich *isch *bar *los *frei *bereit *sicher *iv';
+export const predicateAdjectives = defineWords(`${ADJECTIVE_STEMS} ${ADJECTIVE_SUFFIXES} ordnung`);
+export const adjectives = defineWords(
+  inflectWords(`${ADJECTIVE_STEMS} ${ADJECTIVE_SUFFIXES} *iert passend fehlend überarbeitet geändert`, ENDINGS),
+);
+
+/** Frequent nouns of a dictation, which are never taken for a name. */
+export const commonNouns = defineWords(`kunde kunden kundin kundennamen kundenname neukunde neukunden interessent firma
+  betrieb büro lager halle hof werk werkstatt empfang kantine baustelle messe auto chef chefin inhaber inhaberin
+  einkauf einkäufer einkäuferin geschäftsführer geschäftsführerin *leiter *leiterin meister junior senior technik
+  innendienst buchhaltung produktion instandhaltung leute mitarbeiter mann name namen *termin *besuch *bericht
+  *gespräch notiz angebot offerte muster lieferung rechnung vertrag auftrag bestellung preis preise zeit tag woche
+  monat jahr mittag mittagessen essen kaffee thema ort haus bedarf abnahme gelegenheit interesse fragen ende anfang
+  stopp nachtrag ergebnis wettbewerb konkurrenz lieferant problem rabatt service umbau neubau anbau einbau aufbau
+  ausbau abbau stück moment position vorbereitung`);
+
+export const personTitles = defineWords('herr herrn frau dr doktor prof professor hr fr familie');
+
+export const correctionMarkers = definePhrases(`quatsch|blödsinn|unsinn|korrektur|korrigiere|pardon|ups,
+  nein|nee|ne stopp|stop|halt|warte|moment|doch|sorry|falsch|lieber|besser,
+  moment|halt|stopp|warte|ach|oder nein|nee|ne|falsch|stopp, ich meine|mein|meinte|korrigiere, besser gesagt,
+  oder besser|lieber, sagen wir, mach|machen_wir lieber|besser|doch, doch lieber|besser|eher, stimmt nicht,
+  streich das, was sag|rede|red ich, falscher kunde, hab mich versprochen|vertan, entschuldigung`);
+/** These mark a correction only directly between two values of one kind. */
+export const weakCorrectionMarkers = defineWords(`nein nee ne sorry stopp halt moment warte falsch doch lieber besser
+  beziehungsweise bzw`);
+export const retractionPrefixes = definePhrases('nicht|statt|anstatt, anstelle von?');
+export const cancellations = definePhrases(`streich|vergiss das|es, nee|nein|ach doch nicht, hat sich erledigt,
+  lass mal|das`);

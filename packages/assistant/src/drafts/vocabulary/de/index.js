@@ -1,0 +1,9 @@
+export * from './commands.js';
+export * from './grammar.js';
+export * from './offers.js';
+export * from './tasks.js';
+export * from './time.js';
+export * from './verbs.js';
+export * from './visits.js';
+
+export const lang = 'de';

@@ -1,0 +1,106 @@
+import { definePhrases, defineWords } from '../phraseSets.js';
+
+export const currencies = {
+  EUR: definePhrases('€|eur|euro|euros'),
+  GBP: definePhrases('£|gbp, britische|britischen? pfund sterling?'),
+  USD: definePhrases('$|usd|usdollar, us? dollar'),
+  CHF: definePhrases('chf|sfr|stutz, schweizer? franken'),
+};
+/** The key `any` is a hundredth of whichever currency the offer has. */
+export const minorUnits = { CHF: defineWords('rappen'), GBP: defineWords('pence'), any: defineWords('cent cents ct') };
+export const percentWords = definePhrases('%|prozent');
+
+export const units = defineWords(`stück stk st einheit einheiten karton kartons box boxen paar rolle rollen fass fässer
+  fässern kanister kanistern dose dosen liter litern feld felder feldern packung packungen pack packs päckchen paket
+  pakete palette paletten kiste kisten sack säcke flasche flaschen satz sätze set sets eimer gebinde meter metern
+  quadratmeter kilo kilogramm kg tonne tonnen schachtel schachteln tube tuben beutel bund lizenz lizenzen stunde
+  stunden tag tage tagen manntage ve mal x`);
+/** A number before one of these describes an item or its setting and is no quantity. */
+export const measureWords = defineWords(`mm cm m millimeter zentimeter my mü zoll watt w volt v kw ampere bar gramm g ml
+  grad newtonmeter nm lumen er leute mann mitarbeiter mitarbeitern personen teilnehmer azubis monteure fahrer
+  standorte standorten filialen schichten sachen dinge positionen posten punkte varianten woche wochen monat monate
+  monaten jahr jahre jahren minuten`);
+/** A number after one of these is a label. */
+export const labelWords =
+  defineWords(`position pos posten punkt *nummer nr größe größen typ modell version *klasse stufe
+  iso din en hlp halle werk gebäude tor linie bauabschnitt variante artikel serie ausschreibung anfrage`);
+
+export const unitPricePrefixes = definePhrases(`zu|à|a|je|jeweils|@|x|mal, zu|für je|jeweils,
+  zum? stückpreis|einzelpreis|paarpreis|literpreis|rollenpreis|kartonpreis|tagessatz|stundensatz von|ist?,
+  das|die|der|pro|je stück|rolle|paar|fass|karton|liter|kanister|feld|box|packung|tag für|zu|kostet?`);
+export const pricePrefixes = definePhrases(`für|kostet|kosten|preis|macht,
+  preis|festpreis|pauschalpreis|sonderpreis|paketpreis|gesamtpreis|komplettpreis|aktionspreis|pauschale von|ist|auf?,
+  kommt|kommen auf, liegt|liegen bei`);
+export const priceHedges = defineWords('nur etwa rund ca circa genau glatt glatte netto dann noch nochmal : ,');
+export const unitPriceSuffixes = definePhrases('jeweils|stückpreis|einzelpreis');
+export const perWords = defineWords('pro je per / das die der den');
+export const totalCues = definePhrases(`zusammen|insgesamt|gesamt|pauschal|pauschale|festpreis|pauschalpreis|paketpreis|
+  gesamtpreis|komplettpreis|komplett|einmalig|summe|gesamtsumme|fixpreis|komplettpaket|gesamtpaket|endpreis,
+  alles in allem, für alle|alles|beide, das|im|als paket`);
+/** Introduces a price that replaces the sum of the lines. */
+export const finalPriceCues = definePhrases(`glatt|glatte|abgerundet|runden|paketpreis|sonderpreis|endpreis|hauspreis,
+  sagen wir, das|im|als paket, für alles, alles zusammen für`);
+export const sumCues = definePhrases(
+  'macht|ergibt|sind|wären|also|summe|gesamt|insgesamt|zusammen|gesamtsumme|gesamtwert',
+);
+
+/** A price or percentage after one of these is not a term of the offer. */
+export const referenceCues =
+  definePhrases(`liste|listenpreis|katalogpreis|normalerweise|normal|normalpreis|regulär|sonst|
+  eigentlich|uvp|budget|bisher|früher|zuletzt|aktuell|zahlen|zahlt|gezahlt|bezahlt|statt|anstatt|wettbewerb|wettbewerber|
+  konkurrenz|verlangt|bietet|nimmt|anzahlung|mindestbestellwert|spart|sparen|ersparnis|umsatz|wollte|wollten|gefordert|waren,
+  letztes|letzten mal|jahr, alter|alte preis, mehr|weniger als, liegt bei, frei haus? ab`);
+/** Cancels a preceding reference cue. */
+export const offerCues = definePhrases(`aber|jetzt|diesmal|wir|ich|unser|angebot|anbieten|sonderpreis|kriegt|kriegen|
+  bekommt|bekommen|geeinigt|also, zum listenpreis, für ihn|sie|die`);
+
+const DISCOUNT_NOUNS = '*rabatt *nachlass abzug *gutschrift *bonus abschlag inzahlungnahme kulanz';
+export const discountCues = defineWords(`${DISCOUNT_NOUNS} abzüglich abzgl minus weniger runter abziehen ab`);
+export const discountPrefixes = definePhrases(`abzüglich|abzgl|minus|weniger,
+  rabatt|nachlass|abzug|gutschrift|abschlag von|ist|auf|in_höhe_von?`);
+export const discountSuffixes = defineWords(`${DISCOUNT_NOUNS} runter abziehen abgezogen weniger nachlassen`);
+export const grantCues = definePhrases('geben|geb|gebe|gibt|kriegt|kriegen|bekommt|bekommen|gewähren|geeinigt|machen');
+export const otherPercentCues = definePhrases(`mehrwertsteuer|mwst|umsatzsteuer|ust|steuer|skonto|anzahlung|vorkasse|
+  luftfeuchtigkeit|marge|baumwolle|recycling|billiger|teurer|mehr|zinsen|provision, bei auftrag|lieferung|abnahme|zahlung`);
+export const surchargeCues = defineWords('*zuschlag *aufschlag aufpreis');
+export const wholeOfferCues =
+  definePhrases(`alles|ganze|gesamt|gesamte|gesamten|gesamtsumme|summe|beides|beide|komplett|
+  insgesamt|auftrag|obendrauf`);
+
+/** Services that are priced as one sum. */
+export const serviceWords = defineWords(`*lieferung versand *kosten fracht porto transport *montage installation aufbau
+  einbau einrichtung inbetriebnahme einweisung schulung entsorgung anfahrt verpackung *gebühr kalibrierung
+  frachtpauschale anfahrtspauschale versandpauschale montagepauschale lieferpauschale`);
+export const freeCues = definePhrases(
+  'gratis|kostenlos|kostenfrei|umsonst|geschenkt, ohne berechnung|aufpreis, aufs haus',
+);
+export const additionCues = defineWords('plus und sowie dazu zuzüglich zzgl außerdem dann noch');
+export const recurringPeriods = {
+  week: definePhrases('wöchentlich|wochenmiete, pro|je|die|in_der|/ woche'),
+  month: definePhrases(
+    'monatlich|monatliche|monatlichen|monatsmiete|monatsrate|monatspauschale|mtl, pro|je|im|den|/ monat',
+  ),
+  quarter: definePhrases('vierteljährlich|quartalsweise, pro|je|im|das|/ quartal'),
+  year: definePhrases('jährlich|jährliche|jahrespreis|jahresgebühr|jahrespauschale, pro|je|im|das|/ jahr'),
+};
+export const validityCues = definePhrases(
+  'gültig|gültigkeit|gilt|gelten|bindefrist|befristet|angebotsfrist|preisbindung',
+);
+/** A duration beside one of these is not the term of a contract. */
+export const otherDurationCues = definePhrases(`garantie|gewährleistung|kündigungsfrist|zahlungsziel|zahlung|zahlbar|
+  lieferzeit|lieferung|gültig|gültigkeit|gilt|bindefrist|gratis|kostenlos|netto|ziel|skonto`);
+
+/** Words that are dropped from both ends of an item description. */
+export const descriptionNoise = defineWords(`angebot angebotsentwurf offerte kostenvoranschlag entwurf neues *preis
+  kostet kosten pauschal pauschale zusammen insgesamt gesamt glatt position posten x mal je jeweils à will wollen
+  möchte möchten braucht brauchen anbieten bieten ist sind wären macht mach kommt kommen kriegt kriegen bekommt
+  bekommen nehmen nimmt zuzüglich zzgl netto einmalig erstellen schreib hätte hätten @ tagessatz stundensatz`);
+/** Verbs that, in an offer, state its terms or instruct the assistant. */
+export const termVerbs = defineWords(`anbieten bieten geben machen rechnen berechnen abziehen ausweisen aufnehmen
+  erstellen schreiben reinschreiben dazuschreiben vermerken erwähnen liefern ausliefern montieren aufbauen
+  einbauen nehmen lassen nachlassen gewähren ansetzen kalkulieren aufführen packen legen gehen runtergehen runden
+  einrechnen sagen aufsetzen anlegen übernehmen fertigmachen bleiben halten setzen mitnehmen hinweisen angeben`);
+/** Verbs that name a term of an offer even with a date. */
+export const deliveryVerbs = defineWords(
+  'liefern ausliefern anliefern montieren aufbauen einbauen halten anbieten bieten',
+);

@@ -1,0 +1,77 @@
+import { definePhrases, defineWords } from '../phraseSets.js';
+
+const REMINDER_REQUESTS = `erinner|erinnere|erinnre|erinnern_sie mich, neue aufgabe|erinnerung,
+  notiz an|für mich selbst?, erstell|erstelle|leg|lege|setz|setze|mach|mache|stell|stelle mir? bitte? eine|ne neue?
+    aufgabe|erinnerung|wiedervorlage an?`;
+
+/** Requests for a task, which are commands at the start of a turn. */
+export const reminderRequests = definePhrases(`${REMINDER_REQUESTS}, kannst|könntest du mich`);
+
+/** Phrases that introduce a task within a dictation. */
+export const reminderLeads = definePhrases(`${REMINDER_REQUESTS}, kannst|könntest du mich|mir,
+  trag|trage|notier|notiere|setz|setze|schreib|leg mir, ich_darf? nicht vergessen, dran|daran denken,
+  erste|zweite|dritte|weitere|meine|einzige|noch_eine? aufgabe|aufgaben|todo|todos|to_do|to_dos|hausaufgabe <number>? für_mich?,
+  erinnerung|merker|merken|wiedervorlage, mein|der|die? nächster|nächste schritt|schritte ist|sind?,
+  was ich ~ muss|soll|werde|mache ist`);
+
+/** Another person's request; the speaker's action follows. */
+export const requestLeads = definePhrases(`will|wollen|möchte|möchten|erwartet|erwarten|wünscht|bittet ~ dass ich,
+  hat|haben mich ~ gebeten, bat|bittet|baten mich, fragt|fragte|gefragt ~ ob ich,
+  vereinbart|abgemacht|ausgemacht|verblieben ~ dass ich`);
+
+/** Phrases that make a clause an obligation of the speaker whatever its subject is. */
+export const obligationCues = definePhrases(`ich schulde|schuld, schulde ich|ihm|ihr|ihnen|denen, bin ~ schuldig,
+  muss|müssen|soll|sollen|sollte|geht|gehen ~ raus|rausgehen,
+  muss|müssen ~ geschickt|verschickt|erstellt|angelegt|geändert|aktualisiert|eingereicht|abgegeben|geschrieben|
+    nachgereicht|angepasst|korrigiert werden|sein,
+  kriegt|kriegen|bekommt|bekommen|erwartet|erwarten|braucht|brauchen|will|wollen|möchte|hört|hören ~ von mir,
+  liegt bei mir, ist meine aufgabe|sache|baustelle`);
+export const promiseCues = definePhrases('hab|habe ~ versprochen|zugesagt|zugesichert');
+
+/** A customer's wish that is a task when it has a deadline and no explicit action follows. */
+export const deliverableRequests = definePhrases(`will|wollen|möchte|möchten|braucht|brauchen|erwartet|erwarten|
+  wünscht|hätte|hätten|bittet|benötigt ~ angebot|muster|rückruf|anruf|antwort|preis|preise|preisliste|rückmeldung|
+  datenblatt|unterlagen|zeichnung|katalog|zertifikat|bescheid|kostenvoranschlag`);
+
+export const appointmentCues = defineWords(`*termin *besuch *gespräch treffen meeting *vorführung demo präsentation
+  *begehung aufmaß *schulung einweisung rückruf anruf telefonat telko videocall mittagessen *besichtigung anprobe
+  bin nachfassaktion`);
+export const followUpCues = defineWords(`nächster nächste nächsten nächstes folgetermin folgebesuch folgegespräch
+  rückruf wieder nochmal neuer neuen zweiter zweittermin anschlusstermin`);
+export const agreementCues = defineWords(`vereinbart ausgemacht abgemacht gemacht festgelegt festgemacht angesetzt
+  geplant eingetragen gebucht verschoben verabredet steht fix zugesagt`);
+/** Marks an event as one that the speaker does not attend. */
+export const foreignEventCues = definePhrases(`intern|interne|internen|internes|abgesagt|urlaub|seinem|ihrem|seiner,
+  er|sie|die|der hat|haben, hat|haben er|sie|die, liefertermin|zahlungstermin|abgabetermin|starttermin|eröffnungstermin|wunschtermin|montagetermin|fertigstellungstermin`);
+export const participationCues = definePhrases('mir|mich|uns|wir|ich|unserem|unserer');
+
+/** A clause that only supplies the date of the preceding task. */
+export const dueDateLeads = definePhrases(`frist|deadline|fällig|stichtag|abgabe, und zwar, am besten|liebsten,
+  möglichst|idealerweise|spätestens|sagen_wir <time>, das|die|es|beides muss|müssen|soll|sollte ~ <time>,
+  mach|mache|erledige|erledig ich, ich mach|mache|erledige das, erinner|erinnere mich <time>,
+  braucht|brauchen|will|wollen er|sie|die|es|das ~ <time>, hat zeit <time>`);
+export const undatedCues =
+  definePhrases(`irgendwann|gelegentlich|demnächst|außerdem|ach|noch, bei gelegenheit, eilt nicht,
+  ohne termin|datum|frist, keine eile`);
+
+export const contactVerbs = defineWords(`anrufen zurückrufen hinfahren vorbeifahren vorbeischauen vorbeikommen fahren
+  vorbeigehen hingehen telefonieren melden besuchen sprechen reden kontaktieren rausfahren durchklingeln nachfassen`);
+/** After a contact verb and "und", these give the purpose of the same task. */
+export const purposeVerbs = defineWords(`fragen nachfragen schauen gucken sehen klären besprechen sagen zeigen hören
+  nachhaken erklären prüfen anschauen ansehen angucken durchgehen vereinbaren ausmachen abstimmen messen ausmessen
+  vorstellen vorführen machen durchgeben geben abholen`);
+/** Words that are dropped from a task title. */
+export const titleNoise = definePhrases(`aber|also|dann|noch|auch|mal|bitte|unbedingt|halt|eben|ja|ach|okay|übrigens|
+  außerdem|jedenfalls|daran|dran|deshalb|deswegen|erstens|zweitens|drittens|ansonsten|danke|irgendwann|gleich,
+  und zwar, auf jeden fall, im gegenzug, nicht vergessen, bei gelegenheit, das war's|wars, am besten`);
+
+export const necessityCues = defineWords('muss müsste soll sollte');
+/** Shows that the left-out subject of a clause is not the speaker. */
+export const otherSubjectCues = definePhrases('sich|uns|werden|sein|seinem|seinen|seiner|ihrem|intern, bei mir');
+/** A date after one of these is the date of the reason, not of the task. */
+export const reasonSubordinators = defineWords('weil damit bevor obwohl sodass ob der die das');
+/** After "erinnere mich", these ask for a fact and not for a task. */
+export const recallCues = definePhrases(
+  'bitte|mal|kurz|nochmal? daran|dran? was|wer|wie|wieviel|wann|wo|welche|welcher|welches',
+);
+export const appointmentModifiers = defineWords('nächster nächstes nächste neuer zweiter');

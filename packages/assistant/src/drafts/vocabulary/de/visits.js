@@ -1,0 +1,52 @@
+import { definePhrases, defineWords } from '../phraseSets.js';
+
+const ARTICLE = 'der|die|das|den|dem';
+
+/** Phrases after which any name is the customer's. */
+export const customerLeads = definePhrases(`firma|fa,
+  besuch|kaltbesuch|erstbesuch|termin|ersttermin|stopp|gespräch|kaltakquise|war|gerade|eben|grad bei ${ARTICLE}?,
+  bericht|besuchsbericht|notiz|nachtrag|angebot|angebotsentwurf|offerte|kostenvoranschlag für|an|zu|zur|zum|über|fürs? ${ARTICLE}?,
+  kunde|kundin|kunden|neukunde|neukunden|neukundin|interessent|interessenten ist|war|heißt? ${ARTICLE}?,
+  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?`);
+/** Phrases after which a name is the customer's if it is known or looks like a company's. */
+export const weakCustomerLeads = definePhrases(`bei|für|mit|von|an|in|zu|war|ist|besuch|termin|auf ${ARTICLE}?,
+  beim|im|vom|zur|zum|fürs|ans`);
+/** Near the start of a dictation these count as `customerLeads`. */
+export const openingCustomerLeads = definePhrases('bei|für');
+export const newCustomerCues = definePhrases(`neukunde|neukunden|neukundin|interessent|interessenten|kaltbesuch|
+  kaltakquise|erstbesuch|erstkontakt, neuer|neuen|kein kunde|kunden, ein neuer, nicht im system, nicht angelegt`);
+
+/** Phrases after which a company is a third party. */
+export const thirdPartyLeads =
+  definePhrases(`empfehlung|tipp|angebot|preis|preise|empfohlen|gegenüber von|vom|durch ${ARTICLE}?,
+  wettbewerber|konkurrent|konkurrenz|mitbewerber|lieferant|lieferanten ist|war|heißt?,
+  kaufen|kauft|beziehen|bezieht|bestellen|bestellt ~ bei|von|beim, wie|als bei|beim|für? ${ARTICLE}?,
+  früher|vorher bei|beim ${ARTICLE}?, neben|beliefern|beliefert|gegen ${ARTICLE}?, weg zu|zum|zur, zulieferer von|für,
+  kam|kommt über ${ARTICLE}?`);
+export const competitorCues = definePhrases(`wettbewerb|wettbewerber|wettbewerbers|konkurrenz|konkurrent|konkurrenten|
+  mitbewerber|konkurrenzangebot|gegenangebot|vergleichsangebot|wechselbereit|unterboten|unterbietet|fremdfabrikat,
+  kaufen|kauft|beziehen|bezieht|bestellen ~ bei|von|woanders, anderen|anderer|bisherigen|bisheriger|jetzigen
+    lieferant|lieferanten|anbieter, ist|sind|liegt|liegen ~ billiger|günstiger|drunter, auch mit drin|im_rennen`);
+export const ownCompanyCues = definePhrases('bei|von uns, wir sind|liegen');
+
+/** Words that name a line of business, so that they belong to a company name without identifying it. */
+export const tradeWords =
+  defineWords(`*bau *technik *erei *werke *werk *handel *handlung *service *logistik *haus *markt
+  *zentrum *center *klinik klinikum *hotel *hof *betrieb *betriebe *dienst *dienste *systeme *transporte *verpackungen
+  *praxis *apotheke *heim *schule *fabrik *manufaktur *mühle *werft *reinigung *werkstatt *werkstätten *verarbeitung
+  *bearbeitung *fertigung *beschichtung *veredelung *entsorgung *genossenschaft *studio *labor *waren *möbel
+  elektro reifen spedition druck gebrüder gebr söhne sohn partner gruppe sanitär heizung metall stahl holz glas
+  kunststoff kunststoffe getränke restaurant café weingut gemeinde stadt maler dachdecker bäcker metzger schreiner
+  transport recycling chemie pharma textil fenster küchen fliesen baustoffe maschinen werkzeuge hydraulik
+  elektronik automotive catering solar energie kfz verpackung bedachungen`);
+
+/** Phrases that date the visit wherever they stand. */
+export const presenceCues = definePhrases(`ich war ~ dort|da|vor_ort|bei_denen, war ich ~ dort|da|vor_ort|bei_denen,
+  war <time> dort|da|vor_ort, besuch|termin|gespräch|treffen|das selbst? war|fand|ist_von|ist_noch_von, besuchsdatum|besuchstag`);
+/** Phrases that date the visit at the start of a report or beside the customer's name. */
+export const visitCues =
+  defineWords(`*besuch besucht *termin *gespräch *bericht gesprochen getroffen treffen gewesen war
+  waren vorbeigeschaut reingeschaut vorbeigefahren nachtrag nachgetragen notiz stopp vorführung meeting bei beim
+  geredet zusammengesessen vorgestellt`);
+export const otherVisitCues = definePhrases(`letzter|letzten|letztes|letzte|vorigen|nächster|nächsten|nächstes
+  besuch|termin|mal|gespräch|treffen, folgetermin|zuletzt|abgesagt|verschoben`);

@@ -1,0 +1,99 @@
+import { definePhrases, defineWords } from '../phraseSets.js';
+
+export const currencies = {
+  EUR: definePhrases('€|eur|euro|euros'),
+  GBP: definePhrases('£|gbp|quid|sterling, british? pound|pounds sterling?'),
+  USD: definePhrases('$|usd|bucks, us? dollar|dollars'),
+  CHF: definePhrases('chf, swiss? franc|francs|franks'),
+};
+/** The key `any` is a hundredth of whichever currency the offer has. */
+export const minorUnits = { GBP: defineWords('p pence penny pee'), any: defineWords('cent cents centimes') };
+export const percentWords = definePhrases('%|percent|per_cent|pct');
+
+export const units = defineWords(`piece pieces pcs pc unit units box boxes pair pairs roll rolls drum drums can cans
+  canister canisters litre litres liter liters bay bays pack packs packet packets pallet pallets case cases carton
+  cartons bag bags bottle bottles set sets tub tubs tin tins barrel barrels sheet sheets metre metres meter meters
+  kilo kilos kg tonne tonnes ton tons gallon gallons crate crates tube tubes sack sacks reel reels bundle bundles
+  licence licences license licenses seat seats hour hours day days session sessions off x lengths`);
+/** A number before one of these describes an item or its setting and is no quantity. */
+export const measureWords = defineWords(`mm cm m millimetre millimetres mil micron microns inch inches foot feet ft watt
+  watts w volt volts v kw amp bar gram grams g ml degrees newton nm lumen lumens ply litre liter metre meter kilo
+  tonne ton gallon people staff employees men lads guys workers fitters apprentices starters pickers operators
+  drivers sites locations branches shifts times things items lines positions options week weeks month months year
+  years minutes`);
+/** A number after one of these is a label. */
+export const labelWords = defineWords(`line item position number no nr size sizes type model version ref reference
+  tender rfq po class grade level iso din en hall building gate floor phase option article code sku mark series net`);
+
+export const unitPricePrefixes = definePhrases(
+  'at|@|x|times|each, unit price of|is?, price per ~ of|is, each at|for|costs',
+);
+export const pricePrefixes = definePhrases(`for|costs|cost|costing|price|priced|charge|fee|rate,
+  price|cost|charge|fee|rate|sum|total of|is|to|will_be|would_be, comes|come to, call it, can do`);
+export const priceHedges = defineWords('just only about around roughly exactly a an the special net even round : ,');
+export const unitPriceSuffixes = definePhrases('each|apiece|ea, a pop|go|piece|throw|head|time');
+export const perWords = defineWords('per a an / the every each');
+export const totalCues = definePhrases(`altogether|total|flat|lump|lumpsum|package|bundle|together|overall|complete|
+  allin|oneoff|fixedprice|combined, all in, fixed price|fee|at|sum, one off, the lot|pair|set, for all|both|everything,
+  whole job|thing|lot|project, job lot`);
+/** Introduces a price that replaces the sum of the lines. */
+export const finalPriceCues = definePhrases(`call it, round|rounded it|that? down|off|to, package|bundle|special|final
+  price|deal, do|have|offer ~ the lot|whole|package, for the lot, for everything`);
+export const sumCues = definePhrases(`that's|thats|makes|total|totals|totalling|altogether|so|is|be|equals|subtotal,
+  comes|come to, works out`);
+
+/** A price or percentage after one of these is not a term of the offer. */
+export const referenceCues =
+  definePhrases(`list|normally|usually|rrp|budget|previously|currently|were|was|paid|paying|pay|
+  pays|quoted|charges|charging|competitor|competition|worth|deposit|minimum|saves|saving|save|spend|spent|turnover|
+  limit|owe|owes|outstanding|wanted|asked|asking|pushing|catalogue, instead of, rather than, down|reduced from,
+  last time|year|order, orders? over|above, more|less than, normal|usual|regular|old|their price, are|is at|offering|doing`);
+/** Cancels a preceding reference cue. */
+export const offerCues = definePhrases(`but|now|so|we|we'll|we're|i'll|i'm|i|our|ours|offer|quote|give|make|special,
+  this time, for them|him|her, they get, they can have, agreed|settled, at the? list, same as last time|year`);
+
+export const discountCues = definePhrases(`discount|discounted|rebate|reduction|off|less|minus|knock|deduct|reduce|
+  reduced|goodwill|credit|tradein|trade_in|allowance|voucher`);
+export const discountPrefixes = definePhrases(`less|minus|deduct|subtract a|an|the|another?, knock|take|taking off?,
+  discount|rebate|reduction|credit|allowance of|is|to?, reduce|reduced it|that? by`);
+export const discountSuffixes = definePhrases(`off|discount|rebate|reduction|goodwill|credit|tradein|trade_in|voucher,
+  loyalty|volume|bulk|introductory|project|special|trade|customer discount|rebate|bonus`);
+export const grantCues = definePhrases('give|giving|gave|get|gets|do|allow|grant|agreed|settled|offer|apply|go');
+export const otherPercentCues = definePhrases(`vat|tax|deposit|upfront|up_front|advance|humidity|margin|cotton|
+  recycled|cheaper|dearer|more|interest|settlement|commission, down payment, on order|delivery|signing|completion,
+  if they pay, if paid, for early|prompt payment, early|prompt payment`);
+export const surchargeCues = definePhrases('surcharge|uplift|markup|premium|supplement');
+export const wholeOfferCues = definePhrases(`everything|total|overall|whole|lot|all|both|entire|order,
+  across the board, on top`);
+
+/** Services that are priced as one sum. */
+export const serviceWords = defineWords(`delivery shipping carriage freight postage transport installation install
+  fitting assembly setup commissioning labour labor training disposal removal handling callout travel printing
+  calibration inspection`);
+export const freeCues = definePhrases(`free|foc|complimentary|gratis, no charge|cost, throw|thrown|throwing|chuck in,
+  on the house`);
+export const additionCues = defineWords('plus and also add then with');
+export const recurringPeriods = {
+  week: definePhrases('weekly, a|per|each|every|/ week'),
+  month: definePhrases('monthly|pcm, a|per|each|every|/ month'),
+  quarter: definePhrases('quarterly, a|per|each|every|/ quarter'),
+  year: definePhrases('yearly|annually|annual, a|per|each|every|/ year|annum'),
+};
+export const validityCues =
+  definePhrases(`valid|validity|expires|expiry|expiring, good|open|stands|holds|firm|held for|until|<time>,
+  hold the|that|this price`);
+/** A duration beside one of these is not the term of a contract. */
+export const otherDurationCues = definePhrases(`warranty|guarantee|notice|payment|terms|invoice|delivery|lead|valid|
+  validity|free|net|credit`);
+
+/** Words that are dropped from both ends of an item description. */
+export const descriptionNoise = defineWords(`offer quote quotation proposal draft estimate new price priced prices cost
+  costs costing fixed flat lump sum fee rate charge total altogether line item unit x times want wants need needs
+  add include is are was be would will can do get give take like after make said first second third next @ worth
+  please too well more supply`);
+/** Verbs that, in an offer, state its terms or instruct the assistant. */
+export const termVerbs = defineWords(`offer quote price give knock take add include apply make put do deliver ship
+  install supply throw charge invoice draft create prepare write note show leave keep let round hold go say call
+  mention set start stick waive match honour fit collect remove have come work line order cost be use attach`);
+/** Verbs that name a term of an offer even with a date. */
+export const deliveryVerbs = defineWords('deliver ship install supply invoice fit hold start dispatch offer keep make');

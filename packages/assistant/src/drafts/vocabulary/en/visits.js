@@ -1,0 +1,54 @@
+import { definePhrases, defineWords } from '../phraseSets.js';
+
+/** Phrases after which any name is the customer's. */
+export const customerLeads = definePhrases(`visited|visiting, visit|trip to|at|with,
+  report|note|notes|offer|quote|quotation|proposal|estimate|pricing|one|one's|this is? for|to|on,
+  called|call|popped|dropped|stopped|looked|swung|went|been|was in|round|over? at|into|by|on|to|to_see,
+  meeting|appointment|stop|demo at, just left, leaving, out of, back from,
+  new? customer|client|prospect|account|company|lead|firm|outfit is|was|called|name_is?`);
+/** Phrases after which a name is the customer's if it is known or looks like a company's. */
+export const weakCustomerLeads = definePhrases('at|for|with|from|to|saw|met|see|seen|quote|offer|was|is|of|left|into');
+/** Near the start of a dictation these count as `customerLeads`. */
+export const openingCustomerLeads = definePhrases('at|for');
+export const newCustomerCues =
+  definePhrases(`new customer|client|prospect|account|lead|one, prospect, cold call|called|visit,
+  not a customer, not in|on the system|list, not on our books, first visit|contact, no account, never bought`);
+
+/** Phrases after which a company is a third party. */
+export const thirdPartyLeads = definePhrases(`recommended|referred|supplied|owned|beaten|undercut to_us? by,
+  referral|recommendation|tip|lead|quote|offer|price|prices from, competitor|competitors|rival|supplier is|was|called?,
+  buy|buys|buying|bought|get|gets|getting|order|ordering|sourcing ~ from|off, switch|switched|switching|moved|lost ~ to,
+  like|unlike|than|as at|for|with?, same as ~ for|at, used to work|be at|for|with, came|joined over? from,
+  next door? to, opposite|near|behind|against|supplies|supply, road|corner|across from, way to|back_from, did|gave for?`);
+export const competitorCues = definePhrases(`competitor|competitors|competitor's|competition|rival|rivals|undercut|
+  undercutting|undercuts|incumbent, sniffing around|round, current|other|another|existing|cheaper supplier|vendor,
+  buy|buys|buying|bought|sourcing ~ from|off|elsewhere, invited to tender|quote|bid, had ~ in offering|quoting,
+  cheaper|rival|competing quote|offer, quoted|offered|offering them, switch|switched|switching to, is|are ~ cheaper`);
+export const ownCompanyCues = definePhrases("from|off|to us, i|we|i've|we've quoted|offered, we are ~ cheaper");
+
+/** Words that name a line of business, so that they belong to a company name without identifying it. */
+export const tradeWords = defineWords(`engineering engineers electrical electrics electric electronics foods food
+  logistics marine services service packaging plant hire care home homes plastics brewing brewery breweries
+  fabrications fabrication dairies dairy aerospace print printing printers group joinery brothers bros sons daughters
+  wholesale recycling storage motors garage garages autos tyres tires bakery bakeries bakers farm farms hotel hotels
+  construction builders building contractors roofing plumbing heating scaffolding haulage transport freight couriers
+  steel metals metalwork tools tooling machining manufacturing industries industrial systems solutions technologies
+  technology supplies trading partners associates holdings international interiors furniture kitchens glass glazing
+  timber textiles chemicals coatings pharma pharmacy labs laboratories medical dental clinic hospital surgery school
+  college academy university council nurseries nursery garden centre center landscapes landscaping cleaning catering
+  restaurant cafe inn distillery distribution warehousing foundry castings forge mill mills works quarry aggregates
+  concrete components precision automotive coachworks coaches bodyshop boatyard boats shipping energy utilities
+  welding windows flooring signs studios media retail stores market meats butchers fisheries seafoods produce
+  vets veterinary leisure estates properties facilities hydraulics pumps cycles removals laundry ceramics sawmill
+  agricultural machinery equipment repairs trailers crafts cabinets carpentry shopfitters roasters drinks paper`);
+
+/** Phrases that date the visit wherever they stand. */
+export const presenceCues = definePhrases(`was|were there|in_there|on_site|round_there|with_them|over_there,
+  visit|meeting|call|appointment|this|that|one|report itself|actually? was|took_place|happened|is_from|is_for,
+  this|one|one's is? from, visit date, date of the? visit, saw|visited|met them, went there|in|round`);
+/** Phrases that date the visit at the start of a report or beside the customer's name. */
+export const visitCues = definePhrases(`visit|visited|visiting|saw|met|meeting|appointment|popped|called|call|dropped|
+  stopped|swung|went|spoke|talked|chat|conversation|review|demo|report|notes|note|entry|lunch|seen|spent|looked_in|
+  caught_up|catchup|sat_down|writeup|logging, was|were|been at|in|with|to|over|out|round|down|up`);
+export const otherVisitCues = definePhrases(`last|previous|next|earlier visit|meeting|time|call, last saw|visited|met,
+  supposed|meant to, cancelled|postponed`);

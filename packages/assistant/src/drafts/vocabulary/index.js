@@ -1,0 +1,40 @@
+import { MONTH_NUMBERS, RELATIVE_DAY_OFFSETS, WEEKDAY_NUMBERS } from '../../language/dates/index.js';
+import * as de from './de/index.js';
+import * as en from './en/index.js';
+
+export const VOCABULARIES = { en: { ...en }, de: { ...de } };
+
+const FUNCTION_WORD_SETS = `speakerPronouns teamPronouns otherPronouns objectPronouns determiners prepositions
+  conjunctions subordinators discourseMarkers adverbs negations auxiliaries particles personTitles neutralPronouns
+  intentModals otherModals`.split(/\s+/);
+const CONTENT_WORD_SETS = `commonNouns adjectives predicateAdjectives actionVerbs ambiguousVerbs otherVerbs presentVerbs
+  pastVerbs irregularVerbs units weakCorrectionMarkers`.split(/\s+/);
+
+const isInSets = (setNames, token, vocabulary) => setNames.some((setName) => vocabulary[setName]?.has(token));
+
+export const isFunctionWord = (token, vocabulary) => isInSets(FUNCTION_WORD_SETS, token, vocabulary);
+
+/** Returns whether `token` is an everyday word of the language, and therefore unlikely to be a name. */
+export function isCommonWord(token, vocabulary) {
+  const isDateWord = [MONTH_NUMBERS, WEEKDAY_NUMBERS, RELATIVE_DAY_OFFSETS].some((words) => words.has(token.value));
+  return isDateWord || isFunctionWord(token, vocabulary) || isInSets(CONTENT_WORD_SETS, token, vocabulary);
+}
+
+/** Returns the vocabulary of the language that `tokens` are in; `preferredLang` wins unless the other clearly leads. */
+export function detectVocabulary(tokens, preferredLang) {
+  const sample = tokens.slice(0, 200);
+  const countWords = (vocabulary) => sample.filter((token) => isCommonWord(token, vocabulary)).length;
+  const preferred = VOCABULARIES[preferredLang];
+  const other = VOCABULARIES[preferredLang === 'de' ? 'en' : 'de'];
+  return countWords(other) >= countWords(preferred) + 2 ? other : preferred;
+}
+
+/** Returns `{ key, endIndex }` for the longest match at `index` among the values of `phraseSetsByKey`, or null. */
+export function matchKey(phraseSetsByKey, tokens, index) {
+  let longestMatch = null;
+  for (const key in phraseSetsByKey) {
+    const endIndex = phraseSetsByKey[key].matchAt(tokens, index);
+    if (endIndex > (longestMatch?.endIndex ?? 0)) longestMatch = { key, endIndex };
+  }
+  return longestMatch;
+}
