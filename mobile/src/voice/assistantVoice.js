@@ -1,3 +1,4 @@
+import { DEMO_CUSTOMERS, DEMO_PRODUCTS } from '@roadlark/assistant';
 import { RoadlarkError } from '@roadlark/protocol';
 import { translateError } from '../i18n/translateError';
 import { selectComposerText, selectScenario, setComposerText } from '../redux/slices/conversationSlice';
@@ -14,9 +15,14 @@ export const selectHasTranscriptionServer = (state) => selectWorkspace(state)?.c
 export const selectAllowsOfflineDictation = (state) =>
   selectSettings(state).isOfflineDictationEnabled && isDictation(selectScenario(state));
 
-async function loadContextualStrings({ vocabulary }) {
+async function loadContextualStrings({ vocabulary, select }) {
   const { values } = await vocabulary.getCatalog();
-  return buildContextualStrings(values);
+  // The demo dataset answers only questions, so its names must not bias a dictation.
+  if (select(selectWorkspace) || isDictation(select(selectScenario))) return buildContextualStrings(values);
+  return buildContextualStrings({
+    customer: [...values.customer, ...DEMO_CUSTOMERS.map(({ fields }) => fields.customer)],
+    product: DEMO_PRODUCTS.map(({ product }) => product),
+  });
 }
 
 /** A driver does not look at the screen, so a failed turn is spoken too. */

@@ -5,6 +5,9 @@ import { computeOverlap, extractSpokenWords, removeLeadingWords } from './spoken
 const CERTAIN_ECHO_WORD_COUNT = 3;
 const MIN_DISTINCTIVE_LENGTH = 4;
 const MAX_MISHEARD_WORD_COUNT = 4;
+const NUMBER_PARTS = 'and und eine hundred hundert thousand tausend millionen euros percent prozent point komma'.split(
+  ' ',
+);
 
 /**
  * The reference against which results are compared: the words played so far, the index of the first one that has
@@ -25,11 +28,20 @@ function matchesWord(heard, spoken, isNextWord) {
   return longer.includes(shorter) || computePhoneticKey(heard.value) === computePhoneticKey(spoken.value);
 }
 
+/** "two hundred and" or "1.2 mill": only the next result shows whether the last word belongs to a spoken number. */
+function mayContinueNumber(heard, spokenWords, nextIndex) {
+  const isAtNumber = spokenWords[nextIndex - 1]?.isNumber || spokenWords[nextIndex]?.isNumber;
+  return isAtNumber && NUMBER_PARTS.some((part) => part.startsWith(heard.value));
+}
+
 /** Counts the leading `heardWords` that occur in the reference in order; the microphone may miss any of them. */
 function alignWords(heardWords, { spokenWords, nextIndex: startIndex }) {
   let nextIndex = startIndex;
   let matchCount = 0;
   for (const heard of heardWords) {
+    if (heard === heardWords.at(-1) && mayContinueNumber(heard, spokenWords, nextIndex)) {
+      return { matchCount: matchCount + 1, nextIndex };
+    }
     const index = spokenWords.findIndex(
       (spoken, spokenIndex) => spokenIndex >= nextIndex && matchesWord(heard, spoken, spokenIndex === nextIndex),
     );

@@ -3,7 +3,7 @@ import { readNumber } from '@roadlark/assistant/language/numbers';
 
 /** Words that a recogniser may write as a symbol, and hesitation sounds. Neither identifies a speaker. */
 const IGNORED_WORD_PATTERN =
-  /^(eur|euros?|dollars?|pounds?|pfund|percent|prozent|uh+m*|um+m|erm|aeh+m*|oeh+m*|ah+|hm+|mh+m*|mmm+)$/;
+  /^(eur|euros?|dollars?|pounds?|pfund|cents?|percent|prozent|point|komma|uh+m*|um+m|erm|aeh+m*|oeh+m*|ah+|hm+|mh+m*|mmm+)$/;
 
 const getSignificantDigits = (value) =>
   String(value)
