@@ -1,0 +1,146 @@
+/** Lines that all personas share. Together the two lists of prompts have a line for every possible turn, so that none is ever repeated. */
+export const customer = {
+  openings: {
+    bookMeeting: 'Worum geht es?',
+    discoverNeeds: 'Sie wollten mehr über uns wissen, also bitte.',
+    defendPrice: 'Ihr Angebot habe ich gesehen, und es ist zu teuer.',
+    closeDeal: 'Ihr Angebot habe ich gelesen, aber entschieden ist noch nichts.',
+  },
+  priceObjection: {
+    statement: 'Ihr Angebot ist mir immer noch zu hoch.',
+    insistence: 'Das erklärt nicht, warum ich mehr zahlen soll.',
+    concession: 'So betrachtet sieht der Preis etwas anders aus.',
+  },
+  agreements: {
+    bookMeeting: 'In Ordnung, der Termin passt. Ich trage ihn ein, und bringen Sie bitte die Zahlen mit.',
+    discoverNeeds: 'Ja, genau das ist unsere Lage. Sie haben sie besser verstanden als die meisten.',
+    defendPrice: 'Also gut, das haben Sie begründet. Wir machen zu Ihrem Preis weiter.',
+    closeDeal: 'In Ordnung, machen wir es. Schicken Sie mir heute noch die Bestätigung.',
+  },
+  refusals: {
+    notUnderstood: [
+      'Das geht mir zu schnell. Sie wissen doch kaum etwas über uns.',
+      'Wozu? Sie haben nicht gefragt, was wir eigentlich brauchen.',
+      'Nicht, bevor Sie verstanden haben, wie es hier läuft.',
+    ],
+    objectionOpen: [
+      'Bevor wir etwas planen, schulden Sie mir noch eine Antwort.',
+      'Nicht, solange mein Einwand im Raum steht.',
+      'Sie übergehen, was ich gesagt habe, also nein.',
+    ],
+    noValue: [
+      'Mein Problem kennen Sie jetzt, aber was habe ich von Ihnen?',
+      'Erst möchte ich hören, was uns das bringt.',
+    ],
+    noRapport: [
+      'Dafür ist mir bei der Sache noch nicht wohl genug.',
+      'Noch nicht. Ich brauche ein besseres Gefühl für die Zusammenarbeit.',
+    ],
+    noSummary: [
+      'Sagen Sie mir erst, was Sie aus all dem mitnehmen.',
+      'Fassen Sie vorher bitte zusammen, was wir Ihrer Ansicht nach brauchen.',
+    ],
+  },
+  faults: {
+    insult: ['Wie bitte? So lasse ich nicht mit mir reden.', 'Noch so eine Bemerkung, und wir sind fertig.'],
+    keywordList: [
+      'Das waren lauter Schlagworte. Was wollen Sie mir sagen?',
+      'Geht das auch in einem ganzen Satz?',
+      'Mit einer Liste von Begriffen kann ich nichts anfangen.',
+    ],
+    repetition: [
+      'Das sagten Sie bereits.',
+      'Ich habe Sie schon beim ersten Mal verstanden.',
+      'Durch Wiederholen wird es nicht überzeugender.',
+    ],
+    blame: [
+      'Jetzt bin also ich schuld?',
+      'Ich weiß schon selbst, was in meinem Betrieb los ist.',
+      'Sie nehmen das nicht ernst.',
+    ],
+    pressure: ['Drängen lasse ich mich nicht.', 'Das ist Ihre Frist, nicht meine.'],
+    disparagement: [
+      'Andere schlechtzumachen, macht Sie nicht besser.',
+      'Ich würde lieber etwas über Sie hören als über die anderen.',
+    ],
+    monologue: [
+      'Auf halber Strecke bin ich ausgestiegen. Was davon ist für mich wichtig?',
+      'Das war ja ein Vortrag. Komme ich auch mal dran?',
+    ],
+    overclaim: [
+      'Das klingt zu schön, um wahr zu sein.',
+      'Das kann niemand versprechen.',
+      'Je größer die Worte, desto weniger glaube ich sie.',
+    ],
+    discount: [
+      'Das ging ja leicht. Wie viel ist denn noch drin?',
+      'Wenn der Preis so schnell fällt, war er vorher zu hoch.',
+    ],
+    deflection: ['Sie haben gerade weggewischt, was ich gesagt habe.', 'Ich glaube, Sie hören mir nicht zu.'],
+    interrogation: [
+      'Das ist ja wie ein Fragebogen. Eins nach dem anderen, bitte.',
+      'So viele Fragen. Welche ist Ihnen wirklich wichtig?',
+    ],
+    boasting: ['Schön für Sie, aber was hat das mit uns zu tun?', 'Das kann ich alles auf Ihrer Website nachlesen.'],
+    stockPhrase: ['Das könnten Sie jedem sagen. Was heißt das für uns?', 'Das klingt auswendig gelernt.'],
+    resignation: ['Wenn Sie selbst nicht überzeugt sind, warum sollte ich es sein?', 'Sie geben aber schnell auf.'],
+    vagueStep: [
+      'Ja, irgendwann. Sie wissen, wie das meistens ausgeht.',
+      'Das landet dann nur auf dem Stapel bei den anderen.',
+    ],
+    offTopic: ['Nett von Ihnen, aber bleiben wir beim Geschäft.', 'Zum Plaudern fehlt mir leider die Zeit.'],
+  },
+  reactions: {
+    digression: [
+      'Ich sage Ihnen, was mich eigentlich beschäftigt.',
+      'Da steckt noch etwas anderes dahinter.',
+      'Das bringt mich auf einen weiteren Punkt.',
+    ],
+    closedQuestion: [
+      'Teilweise. Warum fragen Sie?',
+      'Manchmal, das kommt darauf an.',
+      'Mit Ja oder Nein lässt sich das nicht beantworten.',
+    ],
+    reflection: ['Ja, so ungefähr ist es.', 'Genau. Sie haben zugehört.', 'So kann man es sagen.'],
+    ownership: ['Danke. Es tut gut, das zu hören.', 'Immerhin reden Sie sich nicht heraus.'],
+    honesty: ['Das ist erfrischend ehrlich.', 'Das ist mir lieber als ein Versprechen.'],
+    reference: ['Das würde ich gern von denen selbst hören.', 'Ein vergleichbarer Fall zählt schon etwas.'],
+    trial: ['Es selbst zu sehen, würde helfen.', 'Ein kleiner Test lässt sich leichter begründen.'],
+    benefit: ['Das wäre nützlich, wenn es stimmt.', 'Ich sehe, wo das helfen könnte.'],
+    guarded: [
+      'So wie das Gespräch bisher lief, möchte ich darauf nicht eingehen.',
+      'Ich weiß nicht, ob ich Ihnen das erzählen will.',
+    ],
+    nothingMore: ['Das Wichtigste haben Sie jetzt gehört.', 'Mehr gibt es dazu nicht. Was schließen Sie daraus?'],
+    askForTime: ['Im Prinzip ja. Wann genau?', 'Dann nennen Sie mir Tag und Uhrzeit.'],
+    farewell: ['Gut, dann sind wir uns einig.', 'Danke Ihnen. Bis bald.', 'Fürs Erste habe ich alles.'],
+  },
+  prompts: [
+    'Bitte, ich höre.',
+    'Und was genau kann ich für Sie tun?',
+    'Worauf wollen Sie hinaus?',
+    'Inwiefern betrifft uns das?',
+    'Ich kann Ihnen nicht ganz folgen.',
+    'Wollten Sie etwas Bestimmtes fragen?',
+    'Da müssen Sie konkreter werden.',
+    'Was schlagen Sie also vor?',
+  ],
+  impatientPrompts: [
+    'Ich warte noch auf den springenden Punkt.',
+    'Wohin soll das führen?',
+    'Was möchten Sie von mir wissen?',
+    'Erklären Sie mir, warum das wichtig ist.',
+    'Bisher habe ich nichts Neues gehört.',
+    'Kommen wir zum Kern.',
+    'Was brauchen Sie heute von mir?',
+    'Mein nächster Termin rückt näher.',
+    'Sagen Sie es einmal anders.',
+    'Steckt noch mehr dahinter?',
+    'Ich hätte gern etwas Greifbares.',
+    'Wir drehen uns im Kreis.',
+    'Nennen Sie mir einen Grund weiterzureden.',
+    'Was soll ich daraus mitnehmen?',
+    'Wir müssen gleich zum Ende kommen.',
+  ],
+  lastLine: 'Ich muss jetzt los. Auf Wiederhören.',
+};
