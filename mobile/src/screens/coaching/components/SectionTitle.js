@@ -1,0 +1,9 @@
+import AppText from '../../../components/AppText';
+
+export default function SectionTitle({ text }) {
+  return (
+    <AppText role="heading" variant="heading" className="px-1 pt-1">
+      {text}
+    </AppText>
+  );
+}
