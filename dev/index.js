@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from '../mobile/App';
 import DevelopmentFrame from './panel/DevelopmentFrame';
+import SingleTabGuard from './panel/SingleTabGuard';
 import { createBrowserServices } from './standIns/createBrowserServices';
 
 const services = createBrowserServices();
@@ -9,6 +10,8 @@ window.roadlarkServices = services;
 
 registerRootComponent(() => (
   <DevelopmentFrame services={services}>
-    <App services={services} />
+    <SingleTabGuard>
+      <App services={services} />
+    </SingleTabGuard>
   </DevelopmentFrame>
 ));

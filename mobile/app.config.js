@@ -39,10 +39,13 @@ module.exports = {
       { microphonePermission, speechRecognitionPermission: usageTexts.NSSpeechRecognitionUsageDescription },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    // Mods run in reverse order, so this one follows the notifications plugin and can undo its push set-up.
+    './plugins/withoutRemotePush',
     ['expo-notifications', { icon: './assets/notification-icon.png' }],
     'expo-sqlite',
     'expo-font',
     './plugins/withBackupExclusion',
+    './plugins/withSpeechPatchCheck',
     './plugins/withoutUsageMetrics',
   ],
 };

@@ -5,9 +5,10 @@ import CameraPanel from './CameraPanel';
 import SharingPanel from './SharingPanel';
 import TaskPanel from './TaskPanel';
 import VoicePanel from './VoicePanel';
+import WorkspacePanel from './WorkspacePanel';
 
 const MIN_FRAMED_WIDTH = 840;
-const PANELS = [VoicePanel, TaskPanel, CameraPanel, SharingPanel];
+const PANELS = [WorkspacePanel, VoicePanel, TaskPanel, CameraPanel, SharingPanel];
 
 /** Shows the app in a phone-sized frame beside the stand-ins' controls, or alone on a narrow window. */
 export default function DevelopmentFrame({ services, children }) {

@@ -2,6 +2,8 @@ import { createPortableServices } from '../../mobile/src/device/services/portabl
 import { createTokenStore } from '../../mobile/src/device/tokenStore';
 import { showToast } from '../../mobile/src/components/toasts';
 import { createCameraStandIns } from './cameraStandIns';
+import { createNetworkStandIns } from './networkStandIns';
+import { createObservableState } from './observableState';
 import { createSharingStandIns } from './sharingStandIns';
 import { createTaskStandIns } from './taskStandIns';
 import { createVoiceStandIns } from './voiceStandIns';
@@ -14,18 +16,21 @@ const browserSecureStore = {
 
 export function createBrowserServices() {
   const portableServices = createPortableServices();
+  const incomingLink = createObservableState({ url: null });
   return {
     ...portableServices,
     ...createCameraStandIns(),
+    ...createNetworkStandIns(portableServices),
     ...createSharingStandIns(),
     ...createTaskStandIns(),
     ...createVoiceStandIns(),
     allowedProtocols: ['https:', 'http:'],
     deviceName: 'Browser',
     tokenStore: createTokenStore(browserSecureStore),
-    createSocket: (url, token) => new WebSocket(url, ['bearer', token]),
     linking: {
       ...portableServices.linking,
+      simulation: incomingLink,
+      subscribe: (listener) => incomingLink.subscribe(() => listener(incomingLink.getState().url)),
       openUrl: async (url) => window.open(url, '_blank', 'noopener'),
       openSettings: async () => showToast('A phone opens its system settings here.', { type: 'info' }),
     },
