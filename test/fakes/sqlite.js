@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
+import initSqlJs from 'sql.js';
 
 /** An in-memory SQLite that keeps its content across `close` and `open`, as a file does. */
 export function createFakeSqlite(initialBytes) {
