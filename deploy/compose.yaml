@@ -1,0 +1,52 @@
+name: roadlark
+
+services:
+  database:
+    image: postgres:15-bookworm
+    restart: unless-stopped
+    shm_size: 256mb
+    environment:
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set POSTGRES_PASSWORD in deploy/.env}
+      ROADLARK_DATABASE_PASSWORD: ${ROADLARK_DATABASE_PASSWORD:?set ROADLARK_DATABASE_PASSWORD in deploy/.env}
+    volumes:
+      - database:/var/lib/postgresql/data
+      - ./create-database.sql:/docker-entrypoint-initdb.d/create-database.sql:ro
+    healthcheck:
+      test: [CMD, pg_isready, --host=127.0.0.1, --username=roadlark]
+      interval: 5s
+      retries: 20
+
+  backend:
+    build:
+      context: ..
+      dockerfile: deploy/Dockerfile
+    restart: unless-stopped
+    stop_grace_period: 30s
+    depends_on:
+      database:
+        condition: service_healthy
+    environment:
+      DATABASE_URL: postgres://roadlark:${ROADLARK_DATABASE_PASSWORD}@database/roadlark
+      PUBLIC_URL: https://${DOMAIN:?set DOMAIN in deploy/.env}
+      TRUSTED_PROXIES: uniquelocal
+      OUTBOUND_ALLOWED_HOSTS:
+      LLM_BASE_URL:
+      LLM_MODEL:
+      LLM_API_KEY:
+      TRANSCRIPTION_BASE_URL:
+      TRANSCRIPTION_MODEL:
+      TRANSCRIPTION_API_KEY:
+
+  proxy:
+    image: caddy:2
+    restart: unless-stopped
+    ports: ['80:80', '443:443']
+    environment:
+      DOMAIN: ${DOMAIN}
+    volumes:
+      - ./Caddyfile:/etc/caddy/Caddyfile:ro
+      - certificates:/data
+
+volumes:
+  database:
+  certificates:
