@@ -38,6 +38,12 @@ describe('the generated native projects', () => {
     expect(moduleSource).toContain('documentDirectory?.appendingPathComponent("SQLite")');
   });
 
+  it('do not register for remote push', async () => {
+    const manifest = await readProjectFile('android/app/src/main/AndroidManifest.xml');
+    expect(manifest).toContain('android:name="firebase_messaging_auto_init_enabled" android:value="false"');
+    expect(await readProjectFile('ios/Roadlark/Roadlark.entitlements')).not.toContain('aps-environment');
+  });
+
   it('disable Android backups and declare exact alarms', async () => {
     const manifest = await readProjectFile('android/app/src/main/AndroidManifest.xml');
     expect(manifest).toContain('android:allowBackup="false"');

@@ -6,7 +6,7 @@ const GRANTED_PERMISSION = { isGranted: true, canAskAgain: true };
 
 /**
  * A `Notifier` that records its `calls` and delivers a reminder once `clock` has passed its time. Like iOS, it holds
- * 64 pending reminders. Like Android, it fixes the next daily reminder in the time zone of the `schedule` call.
+ * 64 pending reminders. Like Android, it keeps a daily reminder in the time zone of the `schedule` call.
  */
 export function createFakeNotifier(clock) {
   const pendingById = new Map();
@@ -15,8 +15,7 @@ export function createFakeNotifier(clock) {
   const listeners = new Set();
   let permission = GRANTED_PERMISSION;
 
-  function computeNextDailyInstant(time, afterInstant) {
-    const timeZone = clock.getTimeZone();
+  function computeNextDailyInstant(time, afterInstant, timeZone) {
     const { date } = toLocalDateTime(afterInstant, timeZone);
     const instant = toInstant({ date, time }, timeZone);
     return instant > afterInstant ? instant : toInstant({ date: addDays(date, 1), time }, timeZone);
@@ -31,7 +30,7 @@ export function createFakeNotifier(clock) {
           visibleById.set(id, entry.request);
         }
         if (entry.request.dailyTime)
-          entry.deliverAt = computeNextDailyInstant(entry.request.dailyTime, entry.deliverAt);
+          entry.deliverAt = computeNextDailyInstant(entry.request.dailyTime, entry.deliverAt, entry.timeZone);
         else pendingById.delete(id);
       }
     }
@@ -53,8 +52,10 @@ export function createFakeNotifier(clock) {
       if (!pendingById.has(request.id) && pendingById.size >= IOS_PENDING_LIMIT) {
         throw new Error(`at most ${IOS_PENDING_LIMIT} reminders can be pending`);
       }
-      const deliverAt = request.fireAt ?? computeNextDailyInstant(request.dailyTime, clock.now().toISOString());
-      pendingById.set(request.id, { request, deliverAt });
+      const timeZone = clock.getTimeZone();
+      const deliverAt =
+        request.fireAt ?? computeNextDailyInstant(request.dailyTime, clock.now().toISOString(), timeZone);
+      pendingById.set(request.id, { request, deliverAt, timeZone });
     }),
     cancel: recordCalls('cancel', (id) => pendingById.delete(id)),
     cancelAll: recordCalls('cancelAll', () => [pendingById, visibleById].forEach((collection) => collection.clear())),

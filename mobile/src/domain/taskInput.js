@@ -18,7 +18,12 @@ const createOptionalTextSchema = (maxLength) =>
     .transform((text) => text || null);
 
 export const taskInputSchema = z.object({
-  title: z.string().trim().min(1, 'tasks:form.titleRequired').max(TASK_LIMITS.title, 'tasks:form.titleTooLong'),
+  title: z
+    .string()
+    .trim()
+    .min(1, 'tasks:form.titleRequired')
+    .max(TASK_LIMITS.title, 'tasks:form.titleTooLong')
+    .transform((title) => title.replace(/\s+/g, ' ')),
   dueAt: dateTimeSchema
     .transform((instant) => new Date(instant).toISOString())
     .nullable()

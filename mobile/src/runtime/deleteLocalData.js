@@ -13,7 +13,7 @@ async function runSteps(steps) {
 
 /** Deletes everything that the app stored and restarts it. Failed steps repeat while `shouldRetry()` resolves true. */
 export async function deleteLocalData(runtime, { shouldRetry }) {
-  const { notifier, sqlite, keyValueStorage, fileCache } = runtime.services;
+  const { notifier, sqlite, keyValueStorage, sharing, fileCache } = runtime.services;
   let failedSteps = await runSteps([
     () => runtime.session.disconnect(),
     // Stopping first keeps background work from writing or scheduling anything after its deletion.
@@ -21,6 +21,7 @@ export async function deleteLocalData(runtime, { shouldRetry }) {
     () => notifier.cancelAll(),
     () => sqlite.deleteDatabase(),
     () => keyValueStorage.clear(),
+    () => sharing.deleteSharedFiles(),
     () => fileCache.clear(),
   ]);
   while (failedSteps.length > 0 && (await shouldRetry())) failedSteps = await runSteps(failedSteps);

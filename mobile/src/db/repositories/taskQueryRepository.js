@@ -1,4 +1,5 @@
 import { and, count, desc, eq, gt, gte, isNotNull, isNull, lt, sql } from 'drizzle-orm/sql';
+import { coachingSessions } from '../tables/coachingSessions';
 import { conversations } from '../tables/conversations';
 import { records } from '../tables/records';
 import { tasks, toughCompletions } from '../tables/tasks';
@@ -6,7 +7,7 @@ import { tasks, toughCompletions } from '../tables/tasks';
 const IS_OPEN = eq(tasks.status, 'open');
 // SQLite chooses the partial index at compile time, which needs a literal instead of a parameter.
 const IS_TOUGH = sql`${tasks.isTough} = 1`;
-const SOURCE_TABLES = { report: records, conversation: conversations };
+const SOURCE_TABLES = { report: records, conversation: conversations, coaching: coachingSessions };
 const DUE_ORDER = [tasks.dueAt, tasks.createdAt];
 
 const selectTasks = (database, condition) => database.select().from(tasks).where(condition);
@@ -57,7 +58,6 @@ export async function listTasks(database, { status, isTough, startAt, endAt, inc
 
 export async function findTaskSource(database, { source, sourceId }) {
   const table = SOURCE_TABLES[source];
-  if (!table) return {};
   return (await database.select().from(table).where(eq(table.id, sourceId)))[0] ?? null;
 }
 

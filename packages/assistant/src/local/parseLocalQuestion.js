@@ -1,3 +1,4 @@
+import { addDays } from '../language/dates/index.js';
 import { tokenizeText } from '../language/tokens.js';
 import { readLocalTerms } from './readLocalTerms.js';
 
@@ -5,7 +6,7 @@ const MAX_QUESTION_LENGTH = 160;
 const MAX_SEARCH_TERM_COUNT = 5;
 const METRIC_TAGS = ['visits', 'reports', 'offers'];
 const PAST_TAGS = ['done', 'goal', 'weeklyGoal', 'progress', ...METRIC_TAGS];
-const QUESTION_TAGS = ['questionWord', 'auxiliary', 'count', 'taskHint', 'progress'];
+const QUESTION_TAGS = ['questionWord', 'request', 'auxiliary', 'count', 'taskHint', 'progress'];
 const FOLLOW_UP_TAGS = ['period', 'until', 'filler', 'searchPrefix', 'questionWord', 'auxiliary'];
 
 /** Returns the words after "for" or "bei" if they hold every unknown word: "tasks for Hotel am See". */
@@ -21,22 +22,28 @@ function readSearchText(text, tokens, terms) {
   return searchText.includes(':') ? null : searchText;
 }
 
-function isTaskQuestion({ hasTag, isQuestion, period, tags }) {
+const isWeek = (period) => Boolean(period?.name?.endsWith('Week'));
+
+function isTaskQuestion({ hasTag, isQuestion, isFuture, period, tags }) {
   if (hasTag('taskNoun', 'overdue')) return true;
   if (hasTag('taskState')) return isQuestion || period !== null;
-  if (!isQuestion) return false;
-  return hasTag('taskHint', 'openState', 'next', 'done') || tags.at(-1) === 'finalParticle';
+  // The remaining words are ambiguous, so each needs a second sign.
+  if (!isQuestion || (tags[0] === 'request' && !hasTag('questionWord'))) return false;
+  if (hasTag('done')) return hasTag('questionWord', 'firstPerson');
+  if (hasTag('taskHint')) return period !== null || hasTag('taskVerb', 'openState', 'next');
+  if (tags.at(-1) === 'finalParticle') return hasTag('auxiliary');
+  return hasTag('openState', 'next') || (isFuture && !hasTag('searchPrefix', 'count'));
 }
 
-function isActivityQuestion({ hasTag, period }) {
-  if (hasTag('taskState', 'overdue', 'late', 'next', 'openState')) return false;
+function isActivityQuestion({ hasTag, period, tags, isFuture }) {
+  if (isFuture || hasTag('overdue', 'late', 'next', 'openState')) return false;
   if (hasTag('weeklyGoal')) return true;
-  if (hasTag(...METRIC_TAGS)) return hasTag('count', 'goal', 'progress');
+  if (hasTag('taskState') && !hasTag('firstPerson')) return false;
+  if (hasTag(...METRIC_TAGS))
+    return hasTag('count', 'goal', 'progress') || (tags[0] === 'possessive' && isWeek(period));
   // Goals are weekly, so "my target this month" is about revenue.
-  const isWeek = Boolean(period?.name?.endsWith('Week'));
-  return hasTag('goal')
-    ? isWeek || (period === null && hasTag('firstPerson', 'progress'))
-    : hasTag('progress') && isWeek;
+  if (hasTag('goal')) return isWeek(period) || (period === null && hasTag('firstPerson', 'possessive', 'progress'));
+  return isWeek(period) && (hasTag('progress') || tags.join(' ') === 'questionWord auxiliary possessive period');
 }
 
 function getTaskFilter({ hasTag }) {
@@ -49,6 +56,7 @@ function classifyQuestion(features) {
   const { hasTag, period, searchText } = features;
   if (searchText === null) {
     if (hasTag('streak')) return { topic: 'streak' };
+    if (hasTag('streakDetail')) return null;
     if (hasTag('tough') && !hasTag('commandVerb')) return { topic: 'toughJob' };
     if (!hasTag('taskNoun') && isActivityQuestion(features)) {
       const metrics = METRIC_TAGS.filter((metric) => hasTag(metric));
@@ -57,6 +65,22 @@ function classifyQuestion(features) {
   } else if (!hasTag('taskNoun', 'taskState', 'overdue') && features.tags.at(-1) !== 'finalParticle') return null;
   if (hasTag('commandVerb', 'goal', ...METRIC_TAGS) || !isTaskQuestion(features)) return null;
   return { topic: 'tasks', filter: getTaskFilter(features), period, searchText };
+}
+
+/** Combines the time expressions: "Friday next week" is one day, "today and tomorrow" or "by Friday" a span. */
+function combinePeriods(terms, today) {
+  const periodTerms = terms.filter(({ period }) => period);
+  if (periodTerms.length === 0) return terms.find(({ defaultPeriod }) => defaultPeriod)?.defaultPeriod ?? null;
+  const week = periodTerms.find(({ period }) => isWeek(period))?.period;
+  const weekdays = periodTerms.flatMap(({ weekday }) => weekday ?? []);
+  const dates =
+    week && weekdays.length > 0
+      ? weekdays.map((weekday) => addDays(week.startDate, weekday - 1))
+      : periodTerms.flatMap(({ period }) => [period.startDate, period.endDate]);
+  const startsToday = terms.some(({ tag, startIndex }) => tag === 'until' && startIndex < periodTerms[0].startIndex);
+  if (periodTerms.length === 1 && !startsToday) return periodTerms[0].period;
+  const sortedDates = (startsToday ? [today, ...dates] : dates).sort();
+  return { startDate: sortedDates[0], endDate: sortedDates.at(-1) };
 }
 
 function readFeatures(text, { lang, today }, isPast) {
@@ -68,14 +92,11 @@ function readFeatures(text, { lang, today }, isPast) {
 
   const searchText = hasTag('unknown') ? readSearchText(text, tokens, terms) : null;
   if ((hasTag('unknown') && searchText === null) || hasTag('lastDays', 'dayUnit')) return null;
-  const periods = terms.filter(({ tag }) => tag === 'period').map((term) => term.period);
-  const dates = [
-    ...periods.flatMap(({ startDate, endDate }) => [startDate, endDate]),
-    ...(hasTag('until') ? [today] : []),
-  ].sort();
-  const isSpan = periods.length > 1 || (periods.length === 1 && hasTag('until'));
-  const period = isSpan ? { startDate: dates[0], endDate: dates.at(-1) } : (periods[0] ?? null);
-  return { tags, hasTag, period, searchText, isQuestion: QUESTION_TAGS.includes(tags[0]) };
+  // "I have a task for tomorrow" is a statement.
+  if (tags[0] === 'firstPerson') return null;
+  const period = combinePeriods(terms, today);
+  const isFuture = period !== null && period.startDate > today;
+  return { tags, hasTag, period, isFuture, searchText, isQuestion: QUESTION_TAGS.includes(tags[0]) };
 }
 
 /**
@@ -97,7 +118,7 @@ export function parseLocalQuestion(text, { lang, today, scenario = 'question', p
   if (scenario !== 'question') {
     // A dictation may contain "What is still open?" or "Tasks for tomorrow", so it takes an unmistakable question.
     const isUnmistakable =
-      ['questionWord', 'count'].includes(tags[0]) && (period !== null || hasTag('weeklyGoal', 'tough'));
+      ['questionWord', 'request', 'count'].includes(tags[0]) && (period !== null || hasTag('weeklyGoal', 'tough'));
     return isUnmistakable && searchText === null ? classifyQuestion(features) : null;
   }
   if (period && previousQuestion?.period !== undefined && tags.every((tag) => FOLLOW_UP_TAGS.includes(tag))) {

@@ -49,14 +49,28 @@ function readPhrase(tokens, index) {
   return { tag: 'unknown', endIndex: index + 1 };
 }
 
+function readDayCount(tokens, index, { lang }) {
+  const count = index < tokens.length && readNumber(tokens, index, { lang });
+  const isDayCount = count && Number.isInteger(count.value) && count.value >= 1 && count.value <= MAX_DAY_COUNT;
+  if (!isDayCount || readPhrase(tokens, count.endIndex).tag !== 'dayUnit') return null;
+  return { dayCount: count.value, endIndex: count.endIndex + 1 };
+}
+
+/** Reads "in three days" or "in drei Tagen". */
+function readDayOffset(tokens, index, options) {
+  const offset = tokens[index].value === 'in' ? readDayCount(tokens, index + 1, options) : null;
+  return offset && { date: addDays(options.today, offset.dayCount), endIndex: offset.endIndex };
+}
+
 function readSingleDay(tokens, index, options) {
   const { today, direction } = options;
   const weekday = WEEKDAY_NUMBERS.get(tokens[index].value);
   const day = weekday
     ? { date: getNextWeekday(addDays(today, direction === 'past' ? -7 : -1), weekday), endIndex: index + 1 }
     : (readRelativeDay(tokens, index, options) ??
+      readDayOffset(tokens, index, options) ??
       readCalendarDate(tokens, index, { ...options, allowDayOnly: tokens[index].type === 'number' }));
-  return day && !day.isAmbiguous ? createPeriodTerm(day.date, day.date, day.endIndex) : null;
+  return day && !day.isAmbiguous ? { ...createPeriodTerm(day.date, day.date, day.endIndex), weekday } : null;
 }
 
 /** Reads what follows "next" or "last": a weekday, or a number of days. */
@@ -66,17 +80,20 @@ function readOffsetPeriod(tokens, index, isFuture, { lang, today }) {
     const date = isFuture ? getNextWeekday(today, weekday) : getPreviousWeekday(today, weekday);
     return createPeriodTerm(date, date, index + 1);
   }
-  const count = index < tokens.length && readNumber(tokens, index, { lang });
-  const isDayCount = count && Number.isInteger(count.value) && count.value >= 1 && count.value <= MAX_DAY_COUNT;
-  if (!isDayCount || readPhrase(tokens, count.endIndex).tag !== 'dayUnit') return null;
+  const { dayCount, endIndex } = readDayCount(tokens, index, { lang }) ?? {};
+  if (!dayCount) return null;
   return isFuture
-    ? createPeriodTerm(today, addDays(today, count.value), count.endIndex + 1)
-    : createPeriodTerm(addDays(today, 1 - count.value), today, count.endIndex + 1);
+    ? createPeriodTerm(today, addDays(today, dayCount), endIndex)
+    : createPeriodTerm(addDays(today, 1 - dayCount), today, endIndex);
 }
 
 function resolvePeriod(tokens, { tag, endIndex }, options) {
   const { today } = options;
   if (tag === 'next' || tag === 'lastDays') return readOffsetPeriod(tokens, endIndex, tag === 'next', options);
+  if (tag === 'dayPlan' || tag === 'weekPlan') {
+    const { period } = resolvePeriod(tokens, { tag: tag === 'dayPlan' ? 'today' : 'thisWeek', endIndex }, options);
+    return { tag: 'taskNoun', defaultPeriod: period, endIndex };
+  }
   if (tag === 'today') return createPeriodTerm(today, today, endIndex);
   if (tag === 'soon') return createPeriodTerm(today, addDays(today, SOON_DAY_COUNT), endIndex);
   if (tag === 'weekend') {

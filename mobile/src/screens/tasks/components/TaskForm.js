@@ -14,6 +14,8 @@ import { useTaskForm } from '../hooks/useTaskForm';
 import DueDateField from './DueDateField';
 import TaskSourceRow from './TaskSourceRow';
 
+const TITLE_STYLE = { minHeight: 68 };
+
 export default function TaskForm({ task, initialCustomer }) {
   const { t } = useTranslation('tasks');
   const { control, isSubmitting, saveForm, saveAndToggle, deleteAndClose } = useTaskForm(task, initialCustomer);
@@ -49,7 +51,10 @@ export default function TaskForm({ task, initialCustomer }) {
         label={t('form.title')}
         placeholder={t('form.titlePlaceholder')}
         autoFocus={!task}
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        style={TITLE_STYLE}
       />
       <DueDateField control={control} isDone={isDone} />
       <CustomerField control={control} />
