@@ -220,7 +220,7 @@ it('shares the PDF of a filed offer, but none that lacks an unsent change', asyn
   const offer = buildOffer({ customer: 'A/B' });
   const { sharing } = phone.services;
   await actions.createRecord(phone, offer);
-  for (const lang of ['en', 'de']) await actions.shareOfferPdf(phone, offer.id, lang);
+  for (const lang of ['en', 'de']) await actions.shareOfferPdf(phone, offer.id, { lang });
   expect(sharing.sharedItems[1].uri).toBe('file:///cache/shared-documents/Angebot%20A%20B%202027-03-16.pdf');
   expect(Buffer.from(sharing.sharedItems[1].bytes).toString()).toMatch(/^%PDF.*%%EOF\n$/s);
   sharing.deleteSharedFiles();
@@ -228,5 +228,7 @@ it('shares the PDF of a filed offer, but none that lacks an unsent change', asyn
 
   phone.services.interceptRequest = (_sendRequest, { method }) => (method === 'POST' ? dropRequest() : null);
   await actions.updateRecord(phone, offer.id, { body: 'New terms' });
-  await expect(actions.shareOfferPdf(phone, offer.id, 'en')).rejects.toMatchObject({ code: 'RECORD_NOT_FILED' });
+  await expect(actions.shareOfferPdf(phone, offer.id, { lang: 'en' })).rejects.toMatchObject({
+    code: 'RECORD_NOT_FILED',
+  });
 });

@@ -1,9 +1,10 @@
+import { EXCERPT_LENGTH } from '@roadlark/assistant/records';
 import { and, count, desc, eq, getTableColumns, gt, gte, like, lte, sql } from 'drizzle-orm';
 import { members } from '../models/members.js';
 import { recordTombstones, records } from '../models/records.js';
 
 const { workspaceId, memberId, changeId, searchText, ...RECORD_COLUMNS } = getTableColumns(records);
-const { body, lineItems, ...SUMMARY_COLUMNS } = RECORD_COLUMNS;
+const SUMMARY_COLUMNS = { ...RECORD_COLUMNS, body: sql`left(${records.body}, ${EXCERPT_LENGTH})` };
 const NEWEST_FIRST = [desc(records.date), desc(records.createdAt), desc(records.remoteId)];
 
 const matchKey = (transaction, table, key) =>

@@ -35,6 +35,9 @@ async function acceptSuggestions(transaction, suggestions, taskIds, createdAt) {
 
 /** Keeps the unsaved drafts in SQLite. Closing a draft commits together with the record and tasks that it yields. */
 export function createDraftSession({ database, select, observe, reportError, recordSync, tasks: taskService }) {
+  // A reply applies to the draft that its turn carried, even if the user has closed that one in the meantime.
+  let sentDraft;
+
   function updateState(computeState) {
     return recordSync.commitChange(async (transaction, change) => {
       const state = await computeState(await readDraftState(transaction), transaction, change);
@@ -52,18 +55,26 @@ export function createDraftSession({ database, select, observe, reportError, rec
   }
 
   function applyClientAction(state, actionType, transaction, change) {
-    const draft = draftState.findCurrentDraft(state, select(selectOwnerKey));
-    if (actionType === 'discardDraft') return draftState.markDraftDiscarded(state, draft?.record.id);
+    if (actionType === 'discardDraft') return draftState.markDraftDiscarded(state, sentDraft?.record.id);
     if (actionType !== 'saveDraft') return state;
-    if (!draft) throw new RoadlarkError('NOT_FOUND', 'saveDraft requires an open draft');
-    return fileDraft(state, draft, {}, transaction, change);
+    if (!sentDraft) throw new RoadlarkError('NOT_FOUND', 'saveDraft requires an open draft');
+    const draft = draftState.findDraft(state, sentDraft.record.id);
+    return draft ? fileDraft(state, draft, {}, transaction, change) : state;
   }
 
   async function applyTurn({ events, sessionId }) {
     const { replyTo: turnId, context, clientAction } = events.at(-1);
     const record = events.filter(({ type }) => type === 'draft_record').at(-1)?.record;
     const tasks = events.filter(({ type }) => type === 'task_suggestion').map(({ task }) => task);
-    const turn = { turnId, record, tasks, context: context.draft, ownerKey: select(selectOwnerKey), sessionId };
+    const turn = {
+      turnId,
+      draftId: sentDraft?.record.id,
+      record,
+      tasks,
+      context: context.draft,
+      ownerKey: select(selectOwnerKey),
+      sessionId,
+    };
     const changedTasks = [];
     await updateState(async (previousState, transaction, change) => {
       // A turn is sent again when the app stopped before its reply was stored.
@@ -81,8 +92,8 @@ export function createDraftSession({ database, select, observe, reportError, rec
   }
 
   async function getContext() {
-    const state = await readDraftState(database);
-    return (draftState.findCurrentDraft(state, select(selectOwnerKey)) ?? state.followUp)?.context ?? null;
+    sentDraft = draftState.findCurrentDraft(await readDraftState(database), select(selectOwnerKey));
+    return sentDraft?.context ?? null;
   }
 
   /** Files `draft` with `fields` applied. Its id becomes the record's id, so a double tap files one record. */

@@ -1,7 +1,7 @@
 /**
  * `drafts` holds every unsaved draft as `{ record, tasks, context, ownerKey }`, oldest first, so that starting an offer
  * never discards an open report. `followUp` is what the last action left on screen until the next turn:
- * `{ tasks, source, sourceId }` with an optional `savedRecordId` or `context`, or `{ discardedDraft }`.
+ * `{ tasks, source, sourceId }` with an optional `savedRecordId`, or `{ discardedDraft }`.
  */
 export const EMPTY_DRAFT_STATE = { drafts: [], followUp: null, lastTurnId: null };
 
@@ -14,16 +14,15 @@ export function findCurrentDraft(state, ownerKey) {
   return state.drafts.filter((draft) => !ownerKey || !draft.ownerKey || draft.ownerKey === ownerKey).at(-1);
 }
 
-/** Returns `state` after a turn that produced `record` (if any), `tasks` and the engine's `context`. */
-export function mergeTurn(state, { turnId, record, tasks, context, ownerKey, sessionId }) {
+/** Returns `state` after a turn on draft `draftId` that produced `record` (if any), `tasks` and `context`. */
+export function mergeTurn(state, { turnId, draftId, record, tasks, context, ownerKey, sessionId }) {
   if (record) {
     const draft = { record, tasks, context, ownerKey: findDraft(state, record.id)?.ownerKey ?? ownerKey };
     return { drafts: [...omitDraft(state, record.id), draft], followUp: null, lastTurnId: turnId };
   }
-  const currentDraft = findCurrentDraft(state, ownerKey);
   return {
-    drafts: state.drafts.map((draft) => (draft === currentDraft && context ? { ...draft, context } : draft)),
-    followUp: { tasks, source: 'conversation', sourceId: sessionId, context: currentDraft ? null : context },
+    drafts: state.drafts.map((draft) => (draft.record.id === draftId && context ? { ...draft, context } : draft)),
+    followUp: tasks.length > 0 ? { tasks, source: 'conversation', sourceId: sessionId } : null,
     lastTurnId: turnId,
   };
 }

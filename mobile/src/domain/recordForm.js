@@ -1,10 +1,11 @@
 import { computeLineTotal, computeOfferTotal, parseDigits } from '@roadlark/assistant';
-import { RECORD_LABELS } from '@roadlark/assistant/records';
+import { formatDefaultTitle, getCustomTitle } from '@roadlark/assistant/records';
 import { currencySchema, lineItemSchema, recordContentSchema } from '@roadlark/protocol';
 import { z } from 'zod';
 
 const OFFER_NUMBER_FIELDS = ['amount', 'discountPercent', 'discountAmount'];
 const LINE_NUMBER_FIELDS = ['quantity', 'unitPrice', 'periodCount', 'discountPercent'];
+const MONEY_FIELDS = ['amount', 'discountAmount', 'unitPrice'];
 const ERROR_KEYS = { quantity: 'positive', periodCount: 'positive', discountPercent: 'percent' };
 
 const mapFields = (fields, getValue) => Object.fromEntries(fields.map((field) => [field, getValue(field)]));
@@ -16,8 +17,13 @@ function parseNumberText(text, lang) {
   return (sign ? -1 : 1) * (parseDigits(digits.replace(/^[.,]/, '0$&'), lang) ?? NaN);
 }
 
-const formatNumberFields = (source, fields, lang) =>
-  mapFields(fields, (field) => String(source[field] ?? '').replace('.', lang === 'de' ? ',' : '.'));
+function formatNumberFields(source, fields, lang) {
+  return mapFields(fields, (field) => {
+    const digits = String(source[field] ?? '');
+    const padding = MONEY_FIELDS.includes(field) && /\.\d$/.test(digits) ? '0' : '';
+    return digits.replace('.', lang === 'de' ? ',' : '.') + padding;
+  });
+}
 
 export function toLineItemValues(lineItem, lang) {
   return {
@@ -30,7 +36,9 @@ export function toLineItemValues(lineItem, lang) {
 /** Returns the form's values for `record`, with numbers as text in the notation of `lang`. */
 export function toFormValues(record, lang) {
   return {
-    ...mapFields(['type', 'customer', 'date', 'title', 'body', 'currency'], (field) => record[field] ?? ''),
+    ...mapFields(['type', 'customer', 'date', 'body', 'currency'], (field) => record[field] ?? ''),
+    // A default title is left empty, so that it follows a change of customer.
+    title: getCustomTitle(record),
     ...formatNumberFields(record, OFFER_NUMBER_FIELDS, lang),
     ...(record.lineItems?.length > 0 && { amount: '' }),
     validUntil: record.validUntil ?? null,
@@ -80,13 +88,9 @@ export function createOfferFiguresSchema(lang, otherFields) {
   return z.preprocess(clearHiddenFigures, valuesSchema).transform(computeTotals);
 }
 
-/** Returns the schema that converts the form's values to the content of a record of `type`. */
-export function createRecordFormSchema(type, lang) {
+function createContentSchema(type, lang) {
   const { shape } = recordContentSchema;
-  const commonFields = {
-    ...mapFields(['type', 'customer', 'date', 'body'], (field) => shape[field]),
-    title: z.preprocess((title) => title.trim() || RECORD_LABELS[lang][type], shape.title),
-  };
+  const commonFields = mapFields(['type', 'customer', 'date', 'title', 'body'], (field) => shape[field]);
   if (type === 'report') return z.object(commonFields);
   return createOfferFiguresSchema(lang, { ...commonFields, validUntil: shape.validUntil })
     .refine(({ amount, discountAmount }) => !(discountAmount > 0 && amount < 0), {
@@ -97,4 +101,15 @@ export function createRecordFormSchema(type, lang) {
       path: ['validUntil'],
       error: 'records:validation.validUntil',
     });
+}
+
+/** Returns the schema that converts the form's values to the content of a record of `type`. */
+export function createRecordFormSchema(type, lang) {
+  function fillTitle(values) {
+    return {
+      ...values,
+      title: values.title.trim() || formatDefaultTitle({ type, customer: values.customer.trim() }, lang),
+    };
+  }
+  return z.preprocess(fillTitle, createContentSchema(type, lang));
 }

@@ -47,13 +47,9 @@ it.each([
   ]);
 });
 
-it('gives a report a default title and none of the figures of an offer', () => {
-  const { type, customer, date, body } = buildReport();
-  expect(parseForm(buildReport(), { title: ' ', amount: '5' }, 'de').data).toEqual({
-    type,
-    customer,
-    date,
-    body,
-    title: 'Besuchsbericht',
-  });
+it('renews a default title with the customer and gives a report no figures', () => {
+  const report = buildReport({ customer: 'Meier', title: 'Visit to Meier' });
+  const { type, date, body } = report;
+  const { data } = parseForm(report, { customer: 'Mayer ', amount: '5' });
+  expect(data).toEqual({ type, date, body, customer: 'Mayer', title: 'Visit to Mayer' });
 });

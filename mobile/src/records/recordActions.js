@@ -37,12 +37,12 @@ export function keepPhoneVersion({ recordSync, services }, id) {
 }
 
 /** The workspace renders the PDF from its own copy, so an offer with an unsent change is refused, not shared outdated. */
-export async function shareOfferPdf({ database, recordSync, session, services }, id, lang) {
+export async function shareOfferPdf({ database, recordSync, session, services }, id, { lang, includesNotes = false }) {
   if ((await requireRecord(database, id)).status !== 'filed') await recordSync.retryNow();
   const offer = await requireRecord(database, id);
   if (offer.status !== 'filed') throw new RoadlarkError('RECORD_NOT_FILED', `record ${id} has an unsent change`);
   const options = { ownerKey: offer.ownerKey, responseType: 'bytes' };
-  const bytes = await session.request('GET', `/records/${id}/pdf?lang=${lang}`, options);
+  const bytes = await session.request('GET', `/records/${id}/pdf?lang=${lang}&includesNotes=${includesNotes}`, options);
   if (String.fromCharCode(...bytes.subarray(0, 4)) !== '%PDF')
     throw new RoadlarkError('OFFLINE', 'response is not a PDF');
   await services.sharing.sharePdf({ fileName: getOfferFileName(offer, lang), bytes });

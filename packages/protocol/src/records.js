@@ -26,15 +26,23 @@ export function pickRecordContent(record) {
   return { ...Object.fromEntries(entries), lineItems: record.lineItems ?? [] };
 }
 
-const CONTENT_KEYS = [...Object.keys(recordContentSchema.shape), ...Object.keys(lineItemSchema.shape)];
-const omitNull = (_key, value) => value ?? undefined;
+const LINE_ITEM_FIELDS = Object.keys(lineItemSchema.shape);
 
-function serializeContent(record) {
-  return JSON.stringify(JSON.parse(JSON.stringify(pickRecordContent(record), omitNull)), CONTENT_KEYS);
+function toComparableContent(record) {
+  const { lineItems, ...fields } = pickRecordContent(record);
+  return {
+    ...fields,
+    lineItems: JSON.stringify(lineItems.map((line) => LINE_ITEM_FIELDS.map((field) => line[field]))),
+  };
 }
 
-/** Compares the editable fields of two records, ignoring key order and the difference between null and absent. */
-export const isSameRecordContent = (left, right) => serializeContent(left) === serializeContent(right);
+/** Returns the editable fields in which two records differ. Null equals absent. */
+export function listChangedFields(left, right) {
+  const [leftContent, rightContent] = [left, right].map(toComparableContent);
+  return Object.keys(leftContent).filter((field) => leftContent[field] !== rightContent[field]);
+}
+
+export const isSameRecordContent = (left, right) => listChangedFields(left, right).length === 0;
 
 const revisedRecordSchema = recordContentSchema.extend({
   id: idSchema,
@@ -73,5 +81,10 @@ export const RECORD_LIST_PAGE_SIZE = 25;
 export const recordListQuerySchema = recordFilterSchema.extend({
   page: z.coerce.number().int().min(1).max(1_000_000).default(1),
 });
-export const recordDocumentQuerySchema = z.object({ lang: languageSchema.default('en') });
-export const recordExportQuerySchema = recordFilterSchema.extend(recordDocumentQuerySchema.shape);
+export const recordExportQuerySchema = recordFilterSchema.extend({ lang: languageSchema.default('en') });
+
+/** Dictated notes can hold remarks that are not meant for the customer, so a PDF has them only on request. */
+export const offerDocumentQuerySchema = z.object({
+  lang: languageSchema.default('en'),
+  includesNotes: z.stringbool().default(false),
+});

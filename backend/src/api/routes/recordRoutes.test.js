@@ -1,4 +1,5 @@
 import { recordPageSchema } from '@roadlark/protocol';
+import { extractText } from 'unpdf';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestMember, createTestWorkspace, pairTestPhone } from '../../../../test/support/accounts.js';
 import { startTestBackend } from '../../../../test/support/backend.js';
@@ -105,4 +106,15 @@ it('serves the PDF of an own offer only', async () => {
   );
   await phone.api.get(`/records/${report.id}/pdf`).expect(404);
   await (await pairTestPhone(backend, workspace.admin)).api.get(`/records/${offer.id}/pdf`).expect(404);
+});
+
+it('prints the notes of an offer only on request', async () => {
+  const offer = buildOffer({ body: 'Could go lower' });
+  await postRecord(offer).expect(200);
+  async function readPdfText(query) {
+    const { body } = await phone.api.get(`/records/${offer.id}/pdf`).query(query).expect(200);
+    return (await extractText(new Uint8Array(body), { mergePages: true })).text;
+  }
+  expect(await readPdfText({})).not.toContain(offer.body);
+  expect(await readPdfText({ includesNotes: true })).toContain(offer.body);
 });

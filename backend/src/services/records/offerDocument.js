@@ -3,7 +3,7 @@ import { getLogo, getWorkspace } from '../../repositories/workspaceRepository.js
 import { requireRecord } from './recordQueries.js';
 
 /** Returns `{ fileName, content }`, the branded PDF of the offer that `filter` identifies. */
-export async function createOfferDocument(dependencies, auth, { lang, ...filter }) {
+export async function createOfferDocument(dependencies, auth, filter, { lang, includesNotes }) {
   const offer = await requireRecord(dependencies, auth, { ...filter, type: 'offer' });
   const letterhead = await dependencies.database.withWorkspace(auth.workspaceId, async (transaction) => {
     const { name, brandPrimary } = await getWorkspace(transaction);
@@ -11,5 +11,6 @@ export async function createOfferDocument(dependencies, auth, { lang, ...filter 
   });
   // PDFKit and sharp load on first use, which keeps them out of the start-up time of every process.
   const { renderOfferPdf } = await import('./offerPdf/renderOfferPdf.js');
-  return { fileName: getOfferFileName(offer, lang), content: await renderOfferPdf(offer, { lang, ...letterhead }) };
+  const content = await renderOfferPdf({ ...offer, body: includesNotes ? offer.body : '' }, { lang, ...letterhead });
+  return { fileName: getOfferFileName(offer, lang), content };
 }

@@ -1,4 +1,4 @@
-import { parseSearchTerms } from '@roadlark/assistant/records';
+import { EXCERPT_LENGTH, parseSearchTerms } from '@roadlark/assistant/records';
 import { RoadlarkError } from '@roadlark/protocol';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm/sql';
 import { getTableColumns } from 'drizzle-orm/utils';
@@ -11,7 +11,8 @@ const DETAIL_COLUMNS = {
   refusal,
   refusalDetails: outboxEntries.refusalDetails,
 };
-const { lineItems, body, dictatedText, refusalDetails, searchText, ...SUMMARY_COLUMNS } = DETAIL_COLUMNS;
+const { dictatedText, refusalDetails, searchText, ...LIST_COLUMNS } = DETAIL_COLUMNS;
+const SUMMARY_COLUMNS = { ...LIST_COLUMNS, body: sql`substr(${records.body}, 1, ${EXCERPT_LENGTH})` };
 
 const selectRecords = (database, columns) =>
   database.select(columns).from(records).leftJoin(outboxEntries, eq(outboxEntries.recordId, records.id));
@@ -28,7 +29,7 @@ export async function requireRecord(database, id) {
   return record;
 }
 
-/** Returns records without their long fields, newest first. `search` matches customer and title. */
+/** Returns records with only the start of their text, newest first. `search` matches customer and title. */
 export function listRecords(database, { type, customer, search = '', limit, offset = 0 }) {
   const conditions = [
     type ? eq(records.type, type) : undefined,

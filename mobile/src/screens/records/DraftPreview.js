@@ -20,14 +20,13 @@ function useHasJustClosed(draftCount) {
 export default function DraftPreview() {
   const { drafts = [], followUp } = useGetDraftStateQuery().data ?? {};
   const hasJustClosed = useHasJustClosed(drafts.length);
-  const hasFollowUp = Boolean(followUp?.savedRecordId || followUp?.discardedDraft || followUp?.tasks.length);
-  if (drafts.length === 0 && !hasFollowUp) return null;
+  if (drafts.length === 0 && !followUp) return null;
   return (
     <View className="gap-3 py-2" style={{ pointerEvents: hasJustClosed ? 'none' : 'auto' }}>
       {drafts.map((draft) => (
         <DraftCard key={draft.record.id} draft={draft} />
       ))}
-      {hasFollowUp && <FollowUpCard followUp={followUp} />}
+      {followUp && <FollowUpCard followUp={followUp} />}
     </View>
   );
 }

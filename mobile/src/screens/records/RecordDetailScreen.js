@@ -1,4 +1,5 @@
 import { formatDate } from '@roadlark/assistant';
+import { getCustomTitle } from '@roadlark/assistant/records';
 import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -77,7 +78,7 @@ export default function RecordDetailScreen({ navigation, route }) {
     <Screen title={labels[record.type]} actions={actions}>
       <View className="gap-1 px-1 pb-1">
         <CustomerLink customer={record.customer} variant="title" style={CUSTOMER_STYLE} />
-        {record.title !== labels[record.type] && <AppText variant="strong">{record.title}</AppText>}
+        {getCustomTitle(record) !== '' && <AppText variant="strong">{record.title}</AppText>}
         <View testID="record-status" className="mt-1 flex-row flex-wrap items-center justify-between gap-2">
           <AppText variant="label" tone="textSecondary">
             {formatDate(record.date, { lang, isLong: true })}

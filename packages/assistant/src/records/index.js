@@ -1,3 +1,4 @@
 export * from './recordLabels.js';
 export * from './recordPresentation.js';
 export * from './recordSearch.js';
+export * from './recordTitles.js';

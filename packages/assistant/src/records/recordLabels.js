@@ -43,3 +43,8 @@ export const RECORD_LABELS = {
     priceOpen: 'Preis offen',
   },
 };
+
+/** Returns the labels of those `fields` of a record that a user can edit. */
+export function listFieldLabels(fields, lang) {
+  return fields.map((field) => RECORD_LABELS[lang][field === 'amount' ? 'netTotal' : field]).filter(Boolean);
+}

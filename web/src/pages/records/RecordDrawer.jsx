@@ -1,11 +1,27 @@
-import { RECORD_LABELS } from '@roadlark/assistant/records';
-import { Drawer } from 'antd';
+import { RECORD_LABELS, getCustomTitle } from '@roadlark/assistant/records';
+import { Checkbox, Drawer } from 'antd';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryState from '../../components/QueryState.jsx';
 import { useFormat } from '../../hooks/useFormat.js';
 import { getOfferPdfUrl, useGetRecordQuery } from '../../services/recordApi.js';
 import DownloadMenu from './DownloadMenu.jsx';
 import OfferFigures from './OfferFigures.jsx';
+
+function PdfDownload({ offer }) {
+  const { t } = useTranslation('records');
+  const [includesNotes, setIncludesNotes] = useState(false);
+  return (
+    <div className="flex flex-wrap items-center justify-end gap-4 py-1">
+      {offer.body && (
+        <Checkbox checked={includesNotes} onChange={({ target }) => setIncludesNotes(target.checked)}>
+          {t('download.includeNotes')}
+        </Checkbox>
+      )}
+      <DownloadMenu format="pdf" getUrl={(lang) => getOfferPdfUrl(offer.remoteId, { lang, includesNotes })} />
+    </div>
+  );
+}
 
 function RecordContent({ record }) {
   const { t, i18n } = useTranslation('records');
@@ -22,7 +38,7 @@ function RecordContent({ record }) {
     <article className="flex flex-col gap-6 break-words">
       <header>
         <h2 className="text-xl font-semibold tracking-tight">{record.customer}</h2>
-        <p className="mt-1 text-base text-slate-600">{record.title}</p>
+        <p className="mt-1 text-base text-slate-600">{getCustomTitle(record)}</p>
       </header>
       <dl className="grid grid-cols-2 gap-4 rounded-xl bg-slate-50 p-4">
         {facts.map(([label, value]) => (
@@ -48,7 +64,7 @@ export default function RecordDrawer({ remoteId, onClose }) {
       size={600}
       onClose={onClose}
       title={RECORD_LABELS[i18n.language][type] ?? t('record')}
-      extra={type === 'offer' && <DownloadMenu format="pdf" getUrl={(lang) => getOfferPdfUrl(remoteId, lang)} />}
+      footer={type === 'offer' && <PdfDownload offer={query.data} />}
     >
       <QueryState query={query} namespace="records">
         {(record) => <RecordContent record={record} />}

@@ -4,14 +4,14 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import SearchInput from '../../components/SearchInput.jsx';
 import { useAccount } from '../../hooks/useAccount.js';
-import { useListAuthorsQuery } from '../../services/recordApi.js';
+import { useGetMembersQuery } from '../../services/memberApi.js';
 
 const toIsoDate = (day) => day?.format('YYYY-MM-DD');
 
 export default function RecordFilters({ values, onChange }) {
   const { t } = useTranslation('records');
   const { isAdmin } = useAccount();
-  const { data: members = [] } = useListAuthorsQuery(undefined, { skip: !isAdmin });
+  const members = useGetMembersQuery(undefined, { skip: !isAdmin }).data?.items ?? [];
   const typeOptions = ['', ...RECORD_TYPES].map((type) => ({
     value: type,
     label: t(`filters.types.${type || 'all'}`),

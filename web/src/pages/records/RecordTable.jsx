@@ -1,4 +1,4 @@
-import { RECORD_LABELS, formatRecordAmount } from '@roadlark/assistant/records';
+import { RECORD_LABELS, formatRecordAmount, summarizeRecord } from '@roadlark/assistant/records';
 import { RECORD_LIST_PAGE_SIZE } from '@roadlark/protocol';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
@@ -12,7 +12,7 @@ function RecordLink({ record }) {
   return (
     <Link to={`/records/${record.remoteId}`} className="block" onClick={(event) => event.stopPropagation()}>
       <div className="truncate font-medium text-slate-900">{record.customer}</div>
-      <div className="truncate text-[13px] text-slate-600">{record.title}</div>
+      <div className="truncate text-[13px] text-slate-600">{summarizeRecord(record)}</div>
     </Link>
   );
 }

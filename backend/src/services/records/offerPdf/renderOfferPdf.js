@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { formatDate } from '@roadlark/assistant/language';
-import { RECORD_LABELS, presentOffer } from '@roadlark/assistant/records';
+import { RECORD_LABELS, getCustomTitle, presentOffer } from '@roadlark/assistant/records';
 import { DEFAULT_BRAND_COLOR } from '@roadlark/protocol';
 import PdfDocument from 'pdfkit';
 import sharp from 'sharp';
@@ -84,7 +84,7 @@ function drawSummary(pdf, offer, { labels, lang, startY }) {
     writeText(pdf, label, { y: y + 1, offset: FACTS_OFFSET, style: TEXT_STYLES.label });
     y = writeText(pdf, value, { y, offset: FACTS_OFFSET + 62, align: 'right' }) + 3;
   }
-  return writeText(pdf, offer.title, { y: Math.max(y, customerEndY) + 26, style: TEXT_STYLES.heading });
+  return writeText(pdf, getCustomTitle(offer), { y: Math.max(y, customerEndY) + 26, style: TEXT_STYLES.heading });
 }
 
 function drawPageFrames(pdf, { companyName, brandColor, labels }) {

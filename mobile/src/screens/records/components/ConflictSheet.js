@@ -1,31 +1,53 @@
 import { formatDate } from '@roadlark/assistant';
+import { listFieldLabels } from '@roadlark/assistant/records';
+import { listChangedFields } from '@roadlark/protocol';
+import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import SegmentedControl from '../../../components/SegmentedControl';
 import Sheet from '../../../components/Sheet';
 import { acceptWorkspaceVersion, keepPhoneVersion } from '../../../records/recordActions';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useRecordTranslation } from '../hooks/useRecordTranslation';
 import RecordContent from './RecordContent';
 
-function VersionCard({ heading, record, children }) {
+function VersionCard({ record }) {
   const { lang } = useRecordTranslation();
   return (
     <Card className="gap-3">
       <View className="gap-0.5">
-        <AppText role="heading" variant="label" tone="brandText">
-          {heading}
-        </AppText>
         <AppText variant="strong">{record.customer}</AppText>
         <AppText
-          variant="caption"
+          variant="label"
           tone="textSecondary"
         >{`${record.title} · ${formatDate(record.date, { lang })}`}</AppText>
       </View>
       <RecordContent record={record} />
-      {children}
     </Card>
+  );
+}
+
+function VersionComparison({ versions }) {
+  const { t, lang } = useRecordTranslation();
+  const [shownVersion, setShownVersion] = useState('workspace');
+  const fields = listFieldLabels(listChangedFields(versions.phone, versions.workspace), lang).join(', ');
+  return (
+    <>
+      {fields !== '' && (
+        <AppText variant="label" tone="warning" className="mt-2">
+          {t('conflict.differences', { fields })}
+        </AppText>
+      )}
+      <SegmentedControl
+        label={t('conflict.version')}
+        options={Object.keys(versions).map((value) => ({ value, label: t(`conflict.${value}`) }))}
+        value={shownVersion}
+        onChange={setShownVersion}
+      />
+      <VersionCard record={versions[shownVersion]} />
+    </>
   );
 }
 
@@ -40,26 +62,19 @@ export default function ConflictSheet({ record, onClose, onResolved }) {
     resolveConflict(runtime, record.id).then(onResolved, runtime.reportError);
   }
 
-  const acceptButton = (
-    <Button
-      variant={refusal === 'gone' ? 'danger' : 'secondary'}
-      label={t(`${refusal}.accept`)}
-      onPress={() => resolveWith(acceptWorkspaceVersion)}
-    />
-  );
-
   return (
     <Sheet isOpen title={t(`${refusal}.title`)} onClose={onClose}>
       <AppText tone="textSecondary">{t(`sync.${refusal}`)}</AppText>
-      <VersionCard heading={t('conflict.phoneVersion')} record={record}>
-        <Button label={t(`${refusal}.keep`)} onPress={() => resolveWith(keepPhoneVersion)} />
-      </VersionCard>
+      <Button label={t(`${refusal}.keep`)} onPress={() => resolveWith(keepPhoneVersion)} />
+      <Button
+        variant={refusal === 'gone' ? 'danger' : 'secondary'}
+        label={t(`${refusal}.accept`)}
+        onPress={() => resolveWith(acceptWorkspaceVersion)}
+      />
       {refusal === 'gone' ? (
-        acceptButton
+        <VersionCard record={record} />
       ) : (
-        <VersionCard heading={t('conflict.workspaceVersion')} record={record.refusalDetails}>
-          {acceptButton}
-        </VersionCard>
+        <VersionComparison versions={{ phone: record, workspace: record.refusalDetails }} />
       )}
     </Sheet>
   );

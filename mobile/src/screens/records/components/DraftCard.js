@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@roadlark/assistant';
+import { getCustomTitle } from '@roadlark/assistant/records';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -32,9 +33,11 @@ export default function DraftCard({ draft }) {
         <AppText role="heading" variant="heading" tone={record.customer ? 'textPrimary' : 'warning'}>
           {record.customer ?? t('draft.noCustomer')}
         </AppText>
-        <AppText variant="label" tone="textSecondary">
-          {record.title}
-        </AppText>
+        {getCustomTitle(record) !== '' && (
+          <AppText variant="label" tone="textSecondary">
+            {record.title}
+          </AppText>
+        )}
       </View>
       <RecordContent record={record} />
       <TaskChips tasks={tasks} source="report" sourceId={record.id} />

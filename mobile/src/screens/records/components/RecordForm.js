@@ -55,7 +55,7 @@ export default function RecordForm({ record, isNew = false, onSave }) {
       )}
       <CustomerField control={control} />
       <ControlledDateField control={control} name="date" label={labels.date} />
-      <TextField control={control} name="title" label={labels.title} placeholder={labels[type]} />
+      <TextField control={control} name="title" label={labels.title} placeholder={t('form.optional')} />
       {type === 'offer' && <OfferFields control={control} getValues={getValues} />}
       <TextField
         control={control}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@roadlark/assistant';
-import { formatRecordAmount } from '@roadlark/assistant/records';
+import { formatRecordAmount, summarizeRecord } from '@roadlark/assistant/records';
 import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -14,6 +14,7 @@ import SyncBadge from './SyncBadge';
 function RecordRow({ record, showsStatus = false }) {
   const { lang, labels } = useRecordTranslation();
   const navigation = useNavigation();
+  const summary = summarizeRecord(record);
   return (
     <Card
       testID="record-row"
@@ -25,9 +26,9 @@ function RecordRow({ record, showsStatus = false }) {
         <AppText variant="strong" numberOfLines={1}>
           {record.customer}
         </AppText>
-        {record.title !== labels[record.type] && (
+        {summary !== '' && (
           <AppText variant="label" tone="textSecondary" numberOfLines={1}>
-            {record.title}
+            {summary}
           </AppText>
         )}
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -1,11 +1,13 @@
 import { formatRecordAsText } from '@roadlark/assistant/records';
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
+import SwitchRow from '../../../components/SwitchRow';
 import { showErrorToast } from '../../../components/toasts';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { shareOfferPdf } from '../../../records/recordActions';
@@ -18,10 +20,11 @@ function SharePdfRow({ offer }) {
   const runtime = useRuntime();
   const ownerKey = useSelector(selectOwnerKey);
   const [isPreparing, setIsPreparing] = useState(false);
+  const [includesNotes, setIncludesNotes] = useState(false);
 
   async function sharePdf() {
     setIsPreparing(true);
-    await shareOfferPdf(runtime, offer.id, lang).catch((error) => showErrorToast(t, error));
+    await shareOfferPdf(runtime, offer.id, { lang, includesNotes }).catch((error) => showErrorToast(t, error));
     setIsPreparing(false);
   }
 
@@ -29,13 +32,23 @@ function SharePdfRow({ offer }) {
     return <ListRow icon={FileDown} tone="textSecondary" title={t('share.pdf')} subtitle={t('share.pdfUnavailable')} />;
   }
   return (
-    <ListRow
-      icon={FileDown}
-      title={t(isPreparing ? 'share.pdfPreparing' : 'share.pdf')}
-      trailing={null}
-      disabled={isPreparing}
-      onPress={sharePdf}
-    />
+    <>
+      <ListRow
+        icon={FileDown}
+        title={t(isPreparing ? 'share.pdfPreparing' : 'share.pdf')}
+        trailing={null}
+        disabled={isPreparing}
+        onPress={sharePdf}
+      />
+      {offer.body !== '' && (
+        <SwitchRow
+          icon={NotebookPen}
+          title={t('share.includeNotes')}
+          value={includesNotes}
+          onValueChange={setIncludesNotes}
+        />
+      )}
+    </>
   );
 }
 

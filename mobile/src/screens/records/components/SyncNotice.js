@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { listFieldLabels } from '@roadlark/assistant/records';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
@@ -10,8 +11,8 @@ import { useSyncState } from '../hooks/useSyncState';
 import { SYNC_APPEARANCE } from '../recordAppearance';
 import ConflictSheet from './ConflictSheet';
 
-function describeRejection({ code, fields }, { t, labels }) {
-  const fieldNames = fields.map((field) => labels[field === 'amount' ? 'netTotal' : field]).filter(Boolean);
+function describeRejection({ code, fields }, { t, lang }) {
+  const fieldNames = listFieldLabels(fields, lang);
   const reason =
     fieldNames.length > 0
       ? t('rejection.fields', { fields: fieldNames.join(', ') })
@@ -21,7 +22,7 @@ function describeRejection({ code, fields }, { t, labels }) {
 
 /** Says why `record` is not in the workspace, and offers the next step. */
 export default function SyncNotice({ record }) {
-  const { t, labels } = useRecordTranslation();
+  const { t, lang } = useRecordTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
   const workspace = useSelector(selectWorkspace);
@@ -43,7 +44,7 @@ export default function SyncNotice({ record }) {
   if (!action) return null;
 
   const text =
-    syncState === 'rejected' ? describeRejection(record.refusalDetails, { t, labels }) : t(`sync.${syncState}`);
+    syncState === 'rejected' ? describeRejection(record.refusalDetails, { t, lang }) : t(`sync.${syncState}`);
   return (
     <>
       <Banner {...SYNC_APPEARANCE[syncState]} text={text} {...action} />
