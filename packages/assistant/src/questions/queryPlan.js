@@ -65,6 +65,8 @@ export const queryPlanSchema = z.object({
       detail: z.enum(['date', 'age', 'value', 'items']),
     })
     .nullable(),
+  // In a table of orders, the customer is the first column.
+  leadsWithCustomer: z.boolean(),
   // A figure that is stated beside the rows.
   summary: z.enum(['total', 'difference', 'count']).nullable(),
 });
@@ -82,6 +84,7 @@ export const EMPTY_PLAN = Object.freeze({
   shareFields: [],
   change: null,
   order: null,
+  leadsWithCustomer: false,
   summary: null,
 });
 

@@ -71,7 +71,7 @@ function buildTrigramIndex(wordsByTerm) {
   return { terms, termIdsByTrigram };
 }
 
-const computeSimilarity = (left, right) => 1 - distance(left, right) / Math.max(left.length, right.length);
+export const computeSimilarity = (left, right) => 1 - distance(left, right) / Math.max(left.length, right.length);
 const extractDigits = (text) => text.replace(/\D/g, '');
 
 function findFuzzyTerms(index, words) {

@@ -42,10 +42,10 @@ export const readOffsetWord = createPhraseReader({
 
 /** Values are `kind unit [count] [anchorUnit]`; see `readIdiom`. */
 export const readIdiomWords = createPhraseReader({
-  'toDate year': 'ytd, (|this) year to date, year so far, so far this year, this year so far',
-  'toDate quarter': 'qtd, (|this) quarter to date, quarter so far',
-  'toDate month': 'mtd, (|this) month to date, month so far',
-  'toDate week': 'wtd, (|this) week to date, week so far',
+  'toDate year': 'ytd, (|this) year to date, the year so far, so far this year, this year so far',
+  'toDate quarter': 'qtd, (|this) quarter to date, the quarter so far',
+  'toDate month': 'mtd, (|this) month to date, the month so far',
+  'toDate week': 'wtd, (|this) week to date, the week so far',
   'calendar year 0': 'heuer, diesjährig~',
   'calendar year -1': 'letztjährig~',
   'calendar day 0': 'heutig~',
@@ -88,9 +88,9 @@ export const readSeason = createPhraseReader({
 });
 
 export const readIndexedUnit = createPhraseReader({
-  quarter: 'q, quarter, Quartal',
+  quarter: 'q, quarter(|s), Quartal(|e|en)',
   halfYear: 'h, hj, Halbjahr',
-  week: 'w, cw, (|calendar|iso) week (|number), KW, k w, (|Kalender)woche',
+  week: 'w, cw, (|calendar|iso) week(|s) (|number), KW, k w, (|Kalender)woche(|n)',
 });
 
 export const readHalfWord = createPhraseReader({ halfYear: 'half, Hälfte' });
@@ -118,6 +118,11 @@ export const readRangeLink = createPhraseReader({
     bis (|zum|zur|zu|einschließlich|inklusive|einschließlich zum|ins|in den)`,
   onto: 'auf, aufs, zu, zum',
   and: 'and, und',
+});
+
+export const readListLink = createPhraseReader({
+  link: `(and|or|to|through|versus|vs|against|than|than in|with|compared to|compared with) (|the)
+    (und|oder|bis|auf|aufs|zum|gegen|gegenüber|als|mit|im Vergleich zum|verglichen mit) (|das|die|dem|der|im|zum)`,
 });
 
 export const readRangeEnd = createPhraseReader({

@@ -18,6 +18,7 @@ import { createCalendarPeriod, createRange } from './periodMath.js';
 import * as words from './periodWords.js';
 
 const MONTHS_BY_UNIT = { month: 1, quarter: 3, halfYear: 6 };
+const MAX_ELLIPSIS_DISTANCE = 8;
 const YEAR_OFFSETS = { current: 0, previous: -1, preceding: -1, secondPrevious: -2, next: 1 };
 
 /** Reads "ninety seven", "oh four" or "'04" as a year between `firstYear` and today's. */
@@ -85,7 +86,7 @@ function readDay(tokens, index, options) {
   if (relativeDay) return createFixedExpression(createCalendarPeriod(relativeDay.date, 'day'), relativeDay.endIndex);
   const weekdayIndex = words.readPosition(tokens, index)?.value === 'previous' ? index + 1 : index;
   const weekday = WEEKDAY_NUMBERS.get(tokens[weekdayIndex]?.value);
-  if (weekday) {
+  if (weekday && !/^(a|any|every|each|einem|jeden)$/.test(tokens[index - 1]?.value)) {
     const period = createCalendarPeriod(getPreviousWeekday(options.today, weekday), 'day');
     return { ...createFixedExpression(period, weekdayIndex + 1), isWeekday: true };
   }
@@ -121,8 +122,8 @@ function readNumericMonth(tokens, index, { today }) {
   return createYearPartExpression({ createPeriod, year: Number(year), today }, index + length);
 }
 
-/** Reads "Q3", "week 12" and "second half". */
-function readIndexedPeriod(tokens, index, options) {
+/** Reads "Q3", "week 12" and "second half" as `{ unit, position, isOrdinal, endIndex }`. */
+function readUnitPosition(tokens, index, options) {
   const prefix = words.readIndexedUnit(tokens, index);
   const number = readNumber(tokens, prefix?.endIndex ?? index, options);
   if (!number || number.isOrdinal === Boolean(prefix) || number.value > 53) return null;
@@ -131,8 +132,32 @@ function readIndexedPeriod(tokens, index, options) {
     : (words.readSingularUnit(tokens, number.endIndex) ?? words.readHalfWord(tokens, number.endIndex));
   const unit = (prefix ?? suffix)?.value;
   if (!['week', 'quarter', 'halfYear'].includes(unit)) return null;
-  const createPeriod = (year) => createIndexedPeriod(year, unit, number.value);
-  return readYearPart(tokens, (suffix ?? number).endIndex, createPeriod, options);
+  return { unit, position: number.value, isOrdinal: number.isOrdinal, endIndex: (suffix ?? number).endIndex };
+}
+
+/** Reads a number that borrows its unit from the one listed with it: "first and second quarter", "week 10 versus 11". */
+function readEllipticPosition(tokens, index, options) {
+  const number = readNumber(tokens, index, options);
+  if (!number || number.value > 53) return null;
+  const link = words.readListLink(tokens, number.endIndex);
+  const following = number.isOrdinal && link && readUnitPosition(tokens, link.endIndex, options);
+  const preceding = Array.from({ length: Math.min(index, MAX_ELLIPSIS_DISTANCE) }, (_, offset) =>
+    readUnitPosition(tokens, index - offset - 1, options),
+  ).find(
+    (sibling) =>
+      sibling &&
+      words.readListLink(tokens, readYearSuffix(tokens, sibling.endIndex, options).endIndex)?.endIndex === index,
+  );
+  const sibling = following || preceding;
+  return sibling?.isOrdinal === number.isOrdinal
+    ? { unit: sibling.unit, position: number.value, endIndex: number.endIndex }
+    : null;
+}
+
+function readIndexedPeriod(tokens, index, options) {
+  const { unit, position, endIndex } =
+    readUnitPosition(tokens, index, options) ?? readEllipticPosition(tokens, index, options) ?? {};
+  return unit ? readYearPart(tokens, endIndex, (year) => createIndexedPeriod(year, unit, position), options) : null;
 }
 
 function readSeason(tokens, index, options) {

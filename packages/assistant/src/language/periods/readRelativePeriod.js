@@ -17,8 +17,8 @@ import * as words from './periodWords.js';
 import { readYearPart, readYearSuffix } from './readNamedPeriod.js';
 
 const MAX_COUNTS = { day: 36_500, week: 5200, month: 1200, quarter: 400, halfYear: 200, year: 100 };
-const CALENDAR_OFFSETS = { current: 0, previous: -1, complete: -1, secondPrevious: -2, next: 1 };
-const ANCHORED_OFFSETS = { preceding: -1, following: 1 };
+const CALENDAR_OFFSETS = { current: 0, previous: -1, complete: -1, secondPrevious: -2 };
+const ANCHORED_OFFSETS = { preceding: -1, following: 1, next: 1 };
 
 /** Reads "six months", "a year" or "half a year" as `{ count, unit, endIndex, hasNumber }`. */
 function readDuration(tokens, index, { lang }) {

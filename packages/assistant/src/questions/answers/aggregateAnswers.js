@@ -67,7 +67,11 @@ export async function answerWithTable(plan, environment, labels) {
     ...measures.map((measure) => createMeasureColumn(labels, measure, plan.averagePer)),
     ...(plan.groupBy[0] === 'orderId' ? listOrderColumns(labels, environment.catalog) : []),
   ];
-  const chartType = format === 'date' || plan.conditions.length > 0 ? null : selectChartType(plan, visibleRows);
+  if (plan.leadsWithCustomer && columns.at(-1).field === 'customer') columns.unshift(columns.pop());
+  const chartType =
+    plan.leadsWithCustomer || format === 'date' || plan.conditions.length > 0
+      ? null
+      : selectChartType(plan, visibleRows);
   return {
     rows,
     attachments: [

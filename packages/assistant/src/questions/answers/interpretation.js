@@ -13,11 +13,15 @@ export function listPlanParts(plan, writer) {
     const names = values.map((value) => writer.escape(value)).join(', ');
     return `${writer.getFieldLabel(field, values.length)}: ${isExcluded ? messages.exclusion(names) : names}`;
   };
+  const partNames = filters
+    .filter(({ field }) => filters.length > 1 && plan.shareFields.includes(field))
+    .map(({ values }) => writer.escape(values.join(', ')));
   const dates = periods.map((period) => writer.formatDates(period));
   const hasConditionDates = plan.conditions.some(({ period }) => period);
   return [
     order && writer.getMeasure(`${order.edge}Date`).label,
-    (operation === 'share' || operation === 'change' || operation === 'count') && messages.labels[operation],
+    (operation === 'share' || operation === 'change' || operation === 'count') &&
+      [messages.labels[operation], ...partNames].join(': '),
     operation === 'count' ? writer.getFieldLabel(groupBy[0], 2) : measureLabels + groups,
     ranking && messages.ranking(ranking),
     ...writer.listCriteria(plan),

@@ -60,9 +60,7 @@ function createNameQuestion(reason, { phrase, prefix, suffix, matches }, environ
   const options = matches.slice(0, MAX_PENDING_OPTIONS).map(({ field, value }) => ({
     field,
     value,
-    text: matches.some((other) => other.value === value && other.field !== field)
-      ? `${labels.getFieldNoun(field)} ${value}`
-      : value,
+    text: hasSeveralFields ? `${labels.getFieldNoun(field)} ${value}` : value,
   }));
   const getLabel = ({ field, value }) => {
     const cities = field === 'customer' ? environment.catalog.customerCities.get(value) : null;

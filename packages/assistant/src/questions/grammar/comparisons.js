@@ -13,12 +13,12 @@ function takeChangeUnit(spans) {
 /** "How did the top five customers grow" ranks by revenue; "top five customers by growth" ranks by the change. */
 function ranksByLevel(spans) {
   const ranks = spans.filter('rank');
-  const previous =
-    spans.find('change') && spans.getPrevious(spans.find('change'), 'measure hint money percent absolute');
+  if (ranks.length !== 1 || !isSpan(spans.getNext(ranks[0], 'number name'), 'dimension')) return false;
+  const change = spans.find('change');
+  if (!change || spans.getSibling(change, 'step')) return true;
   return (
-    ranks.length === 1 &&
-    isSpan(spans.getNext(ranks[0], 'number name'), 'dimension') &&
-    !isSpan(previous, 'by preposition')
+    spans.isBefore(change, ranks[0]) ||
+    spans.tokens.slice(0, ranks[0].startIndex).some(({ value }) => value === 'how' || value === 'wie')
   );
 }
 

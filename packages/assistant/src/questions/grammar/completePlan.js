@@ -1,4 +1,5 @@
-import { countPeriodDays, createRange, createTrailingPeriod } from '../../language/periods/index.js';
+import { getPeriodEnd } from '../../language/dates/index.js';
+import { countPeriodDays, createRange, createTrailingPeriod, isClosedPeriod } from '../../language/periods/index.js';
 import { COUNT_MEASURES, MEASURES, isTotalMeasure } from '../measures.js';
 import { EMPTY_PLAN, isChildField, isTimeGrain, queryPlanSchema } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
@@ -14,10 +15,13 @@ function selectTrendGrain([period], { firstDate, lastDate }) {
 
 function completeGroups(plan, { trend, comparedField, hasImpliedGrain }, catalog) {
   const { groupBy, periods } = plan;
-  const spansYears =
-    plan.change?.step === 'year' && periods.length === 1 && selectTrendGrain(periods, catalog) === 'year';
-  const stepsThroughYear = ['quarter', 'month'].includes(plan.change?.step) && periods[0]?.unit === 'year';
-  if (groupBy.length === 0 && (spansYears || stepsThroughYear)) return { groupBy: [plan.change.step] };
+  const step = plan.change?.step;
+  const spansSeveralSteps =
+    step &&
+    periods.length === 1 &&
+    isClosedPeriod(periods[0]) &&
+    getPeriodEnd(periods[0].startDate, step) < periods[0].endDate;
+  if (groupBy.length === 0 && spansSeveralSteps) return { groupBy: [step] };
   if (trend && !groupBy.some(isTimeGrain)) {
     if (groupBy.length > 0) return { operation: 'comparison', change: { unit: null, step: null } };
     return {

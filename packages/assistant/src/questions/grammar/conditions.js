@@ -22,9 +22,12 @@ function splitItems(spans, items, negation, subjectNoun) {
   const clauseEnd = spans.listBetween(negation, null).find((span) => isSpan(span, 'but'));
   const trailingItems = clauseEnd ? items.filter((item) => spans.isBefore(clauseEnd, item)) : [];
   const clauseItems = items.filter((item) => !trailingItems.includes(item));
+  const isSeparator = (span) =>
+    isSpan(span, 'but') ||
+    (isSpan(span, 'and boundary') &&
+      spans.listBetween(null, span).some((other) => isSpan(other, 'verb:buy verb:sell')));
   const isClauseStart = (span) =>
-    isSpan(span, 'but and boundary') &&
-    (isSpan(span, 'but') || spans.listBetween(null, span).some((other) => isSpan(other, 'verb:buy verb:sell'))) &&
+    isSeparator(span) &&
     clauseItems.some((item) => spans.isBefore(item, span)) &&
     clauseItems.some((item) => spans.isBefore(span, item));
   const separators = spans.listBetween(null, negation).reverse().filter(isClauseStart);
@@ -42,7 +45,8 @@ function splitItems(spans, items, negation, subjectNoun) {
         spans.isBefore(item, other) &&
         !isSpan(spans.getPrevious(other, 'preposition'), 'or and'),
     );
-    const precedesContrast = spans.listBetween(item, negation).some((span) => isSpan(span, 'but'));
+    const isSecond = clauseItems.some((other) => other.type === item.type && spans.isBefore(other, item));
+    const precedesContrast = !isSecond && spans.listBetween(item, negation).some(isSeparator);
     return precedes(item) && (isAttribute || hasCounterpart || precedesContrast);
   };
   return {

@@ -38,9 +38,13 @@ function isExcludingNegation(spans, negation) {
 /** Sets `isExcluded` on the names that the question leaves out. */
 export function markExclusions(spans) {
   for (const marker of spans.filter('exclusion')) {
+    const object = spans.getNext(marker);
+    const followsSubject = isSpan(
+      spans.getPrevious(marker, 'preposition name period verb lapsed boundary'),
+      'dimension wh:who',
+    );
     const isWithoutOrders =
-      isSpan(spans.getNext(marker), 'dimension:orderId measure hint verb:buy') &&
-      isSpan(spans.getPrevious(marker, 'preposition name period verb'), 'dimension wh:who');
+      isSpan(object, 'dimension:orderId measure hint verb:buy') && (followsSubject || !spans.has('name'));
     if (isWithoutOrders) marker.type = 'negation';
     else if (
       !excludeNames(spans, marker, 'getNext', 'preposition dimension measure hint') &&
@@ -49,8 +53,9 @@ export function markExclusions(spans) {
       excludeNames(spans, marker, 'getPrevious', '');
     }
   }
-  const trailingSelector = spans.has('exclusionVerb') ? 'trailingExclusion exclusionParticle' : 'trailingExclusion';
-  for (const marker of spans.filter(trailingSelector)) {
+  const verb = spans.find('exclusionVerb');
+  spans.remove(...spans.filter('exclusionParticle').filter((particle) => !verb || spans.isBefore(particle, verb)));
+  for (const marker of spans.filter('trailingExclusion exclusionParticle')) {
     marker.type = 'trailingExclusion';
     excludeNames(spans, marker, 'getPrevious', 'measure hint');
   }

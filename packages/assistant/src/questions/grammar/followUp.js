@@ -52,6 +52,14 @@ export function isFollowUp(spans, previousPlan) {
     !(spans.has('measure') && spans.has('name period by'))
   )
     return true;
+  const periodSpans = spans.filter('period');
+  if (
+    periodSpans.length === 1 &&
+    periodSpans[0].expression.isRelative &&
+    previousPlan.periods.length > 0 &&
+    !spans.has('we')
+  )
+    return true;
   const nouns = spans.filter('dimension');
   const hasSubject =
     spans.has('measure hint edge new lapsed verb:buy verb:sell') ||
@@ -64,15 +72,15 @@ export function isFollowUp(spans, previousPlan) {
     return spans.has('reference') || !(isWholeQuestion || (findComparedField(spans) && spans.has('versus')));
   }
   if (spans.has('name period we total')) return false;
-  const ranksPreviousRows =
-    !previousPlan.ranking &&
-    spans.has('wh') &&
-    nouns.length > 0 &&
-    nouns.every(({ value }) => previousPlan.groupBy.includes(value));
+  const isDefinite = spans
+    .filter('rank')
+    .some((rank) => [-1, -2].some((offset) => /^(the|der|die|das|den)$/.test(spans.getWord(rank, offset))));
+  const standsAlone =
+    spans.has('by rank sort lapsed new negation number change loss') && spans.has('dimension wh:who wh:where');
   return (
-    ranksPreviousRows ||
+    !standsAlone ||
     spans.has('reference:weak opener') ||
-    !(spans.has('by rank sort lapsed new negation number change loss') && spans.has('dimension wh:who wh:where'))
+    (spans.has('rank') && (spans.has('wh') || isDefinite) && !previousPlan.ranking)
   );
 }
 
@@ -215,7 +223,16 @@ export function mergeFollowUp(statedRequest, previous, spans) {
   let plan = switchPresentation(selectBasePlan(previous, statedRequest, spans), statedRequest, spans);
   if (statedRequest.groupBy && !statedRequest.groupBy.includes(plan.groupBy.at(-1))) {
     const ranking = statedRequest.wording.isBreakdown || spans.has('wh verb:buy') ? null : plan.ranking;
-    plan = { ...plan, ...NO_ROWS, ranking, operation: plan.operation === 'count' ? 'aggregate' : plan.operation };
+    const filters = plan.filters.filter(
+      ({ field, values, isExcluded }) => isExcluded || values.length > 1 || !statedRequest.groupBy.includes(field),
+    );
+    plan = {
+      ...plan,
+      ...NO_ROWS,
+      ranking,
+      filters,
+      operation: plan.operation === 'count' ? 'aggregate' : plan.operation,
+    };
   }
   const request =
     plan.conditions.length > 0 && !statedRequest.conditions ? updateConditions(plan, statedRequest) : statedRequest;

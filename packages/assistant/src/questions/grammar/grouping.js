@@ -13,9 +13,9 @@ function getIntroduction(spans, noun) {
   if (isSpan(marker, 'and') && isSpan(spans.getPrevious(marker), 'dimension'))
     return getIntroduction(spans, spans.getPrevious(marker));
   if (isSpan(spans.getPrevious(noun, ATTRIBUTE), 'rank')) return 'rank';
-  return isSpan(spans.getPrevious(noun, `${ATTRIBUTE} preposition:of`), 'wh:which wh:what list sort')
-    ? 'question'
-    : null;
+  const questionWord = spans.getPrevious(noun, `${ATTRIBUTE} preposition:of`);
+  const asksForFigure = spans.listBetween(questionWord, noun).some((span) => isSpan(span, 'percent measure hint'));
+  return isSpan(questionWord, 'wh:which wh:what list sort') && !asksForFigure ? 'question' : null;
 }
 
 /** Orders are rows only when they are ranked, listed or limited; otherwise the noun counts them or means nothing. */

@@ -57,6 +57,9 @@ export function takeAverage(spans) {
 
 /** A hint such as "sales" or "spent" names a measure only if no measure noun does, or if it is listed with one. */
 function isListedHint(spans, hint) {
+  const isCriterion = isSpan(spans.getPrevious(hint), 'by rank') && !spans.getSibling(hint, 'money rank');
+  if ((isCriterion || hint.form === 'strict') && !isSpan(spans.getNext(hint, 'preposition:in dimension by'), 'measure'))
+    return true;
   return ['getNext', 'getPrevious'].some((step) => {
     const separator = spans[step](hint, 'money');
     return isSpan(separator, 'and versus') && isSpan(spans[step](separator), 'measure');
@@ -90,6 +93,19 @@ function inferMeasures(spans, catalog) {
   return asksAmountOfProduct && catalog.fields.includes('quantity') ? ['revenue', 'quantity'] : undefined;
 }
 
+/** True for a measure that is shown and does not rank: "the margin of our top customers", "with their order counts". */
+function isAccompanyingMeasure(spans, measure) {
+  const rank = spans.spans.find(
+    (span) => isSpan(span, 'rank') && isSpan(spans.getNext(span, 'number name'), 'dimension'),
+  );
+  const previous = spans.getPrevious(measure, 'countOf');
+  if (!rank || isSpan(previous, 'by rank')) return false;
+  if (spans.isBefore(rank, measure)) return /^(and|und|with|mit|samt)$/.test(previous ? spans.getWord(previous) : '');
+  return (
+    isSpan(previous, 'wh:howMany wh:howMuch verb:be') || isSpan(spans.getPrevious(rank, 'number'), 'preposition:of')
+  );
+}
+
 /** Consumes the measures, the one that ranks first. Returns undefined when the question names none. */
 export function takeMeasures(spans, catalog) {
   const listedHints = spans.filter('hint').filter((hint) => isListedHint(spans, hint));
@@ -97,14 +113,23 @@ export function takeMeasures(spans, catalog) {
     (left, right) => spans.indexOf(left) - spans.indexOf(right),
   );
   if (measures.length === 0) return inferMeasures(spans, catalog);
+  // "How many products did we sell" can mean kinds or units, so the answer states both.
+  const countsProducts =
+    measures.length === 1 && measures[0].value === 'productCount' && spans.has('verb:sell verb:buy');
+  if (
+    countsProducts &&
+    !spans.has('distinct dimension average share percent change wh:who') &&
+    catalog.fields.includes('quantity')
+  )
+    return ['productCount', 'quantity'];
   const getPriority = (span) => {
     const previous = spans.getPrevious(span, 'countOf');
-    if (span.isThresholdUnit) return 3;
+    if (span.isThresholdUnit || isAccompanyingMeasure(spans, span)) return 3;
     if (isSpan(previous, 'by preposition:in preposition:whole')) return 0;
     return isSpan(previous, 'rank') ? 1 : 2;
   };
   const rankedMeasures =
-    spans.has('rank') && measures.every(({ isThresholdUnit }) => isThresholdUnit)
+    spans.has('rank') && measures.every((span) => getPriority(span) === 3)
       ? (inferMeasures(spans, catalog) ?? ['revenue'])
       : [];
   return [

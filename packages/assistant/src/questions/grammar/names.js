@@ -33,10 +33,21 @@ function selectMatches(spans, name, { isSpoken }) {
     matches = narrowMatches(matches, ({ field, isSuffix }) => PERSON_FIELDS.includes(field) && isSuffix);
   }
   const isClassName = ({ field }) => field !== 'customer' && field !== 'product' && field !== 'salesRep';
+  const surnameMatches = matches.filter(
+    (match) => PERSON_FIELDS.includes(match.field) && match.isSuffix && match.similarity === 1 && match.wordCount === 2,
+  );
   matches = narrowMatches(
     matches,
     (match) => isClassName(match) && match.isComplete && match.similarity >= INFLECTION_SIMILARITY,
   );
+  // A town that is also somebody's surname is the town only after "in".
+  if (
+    matches[0].field === 'city' &&
+    surnameMatches.length > 0 &&
+    !/^(in|aus|outside|nach)$/.test(spans.getWord(name, -1))
+  ) {
+    return [matches[0], ...surnameMatches];
+  }
   matches = selectPlausibleMatches(matches, { isSpoken });
   if (!isSpoken) matches = narrowMatches(matches, ({ value }) => value === spans.getText(name));
   matches = narrowMatches(matches, ({ field }) => field === 'category');
@@ -93,8 +104,10 @@ export function assertKnownWords(spans, nameCandidates) {
   const candidate = nameCandidates.find(
     ({ startIndex, endIndex }) => startIndex === run[0].startIndex && endIndex === run.at(-1).endIndex,
   );
+  const isOnlyUnknown = unknownSpans.every((span) => run.includes(span));
   const isSuggestible = ({ similarity, isComplete, matchedWordCount }) =>
-    similarity >= (isComplete || matchedWordCount > 1 ? MIN_SUGGESTION_SIMILARITY : INFLECTION_SIMILARITY);
+    similarity >= (isComplete || matchedWordCount > 1 ? MIN_SUGGESTION_SIMILARITY : INFLECTION_SIMILARITY) &&
+    isOnlyUnknown;
   throw new Refusal('unknownWords', {
     ...describeRange(spans, run[0], run.at(-1)),
     matches: selectPlausibleMatches(candidate?.matches.filter(isSuggestible) ?? []),

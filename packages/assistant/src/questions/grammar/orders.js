@@ -15,8 +15,11 @@ function selectDetail(spans) {
  * Consumes "last order" or "first order". Returns `{ order }` for a question about that order, `{ dateMeasure }` for
  * its date in each row, or `{ conditionType }` when a period says in which rows it must lie.
  */
-export function takeOrderEdge(spans) {
-  const edge = spans.find('edge');
+export function takeOrderEdge(spans, previousPlan) {
+  const isAboutOrders = spans.has('verb:buy verb:sell dimension:orderId wh:when') || Boolean(previousPlan?.order);
+  const edge = spans
+    .filter('edge')
+    .find((span) => isAboutOrders || isSpan(spans.getNext(span), 'hint:revenue measure:revenue'));
   const longest = spans.has('negation lapsed') && spans.find('longest');
   const asksWhen = spans.has('wh:when') && spans.has('verb:buy verb:sell dimension:orderId') && !spans.has('rank');
   if (!edge && !longest && !asksWhen) return {};
@@ -31,7 +34,8 @@ export function takeOrderEdge(spans) {
     spans.take('negation lapsed');
     return { dateMeasure: 'lastDate', direction: 'asc' };
   }
-  if (subject && spans.has('period') && !spans.has('wh:when')) return { conditionType: `${edgeValue}Order` };
+  if (subject && spans.has('period') && (edgeValue === 'first' || !spans.has('wh:when')))
+    return { conditionType: `${edgeValue}Order` };
   if (subject)
     return {
       dateMeasure: `${edgeValue}Date`,

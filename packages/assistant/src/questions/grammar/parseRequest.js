@@ -10,6 +10,7 @@ import { takeAverage, takeMeasures } from './measures.js';
 import { takeOrderEdge } from './orders.js';
 import { resolvePeriods, takePeriods } from './periods.js';
 import { takeRanking } from './ranking.js';
+import { isSpan } from './SpanList.js';
 import { takeThresholds } from './thresholds.js';
 import { convertToCount, resolveWordSenses } from './wordSenses.js';
 
@@ -60,7 +61,18 @@ function takeRowSelection(spans, environment, { thresholds, orderEdge }) {
   const conditions = canSelect
     ? takeConditions(spans, subject, { today, conditionType: orderEdge.conditionType })
     : purchaseConditions;
-  return { groups, isCount, conditions };
+  // "Who placed the biggest order" ranks orders and names their customers.
+  const orderGroup = groups.find(({ field, introduction }) => field === 'orderId' && introduction === 'rank');
+  const leadsWithCustomer =
+    orderGroup &&
+    (spans.has('wh:who') ||
+      groups.some(({ field, introduction }) => field === 'customer' && introduction === 'question'));
+  return {
+    groups: groups.filter(({ field }) => !leadsWithCustomer || field !== 'customer'),
+    isCount,
+    conditions,
+    leadsWithCustomer,
+  };
 }
 
 /** Periods that are listed with "and" form one range where the question wants one figure or one ranking. */
@@ -77,7 +89,9 @@ function selectSummary(spans, { groups, comparedField, hasSelection, ranking }) 
     return comparedField && !spans.has('versus or comparative split by rank') ? 'total' : undefined;
   const asksForAmount =
     spans.has('wh:howMuch total') ||
-    (spans.has('measure hint') && !spans.has('wh:who wh:which list') && !groups[0].introduction);
+    (spans.listBetween(null, groups[0].noun).some((span) => isSpan(span, 'measure hint')) &&
+      !spans.has('list') &&
+      !groups[0].introduction);
   return asksForAmount && !spans.has('wh:who wh:which by') && (hasSelection || ranking?.count > 1)
     ? 'total'
     : undefined;
@@ -98,8 +112,11 @@ export function parseRequest(spans, environment) {
   const averagePer = takeAverage(spans);
   const thresholds = takeThresholds(spans);
   if (spans.has('measure:margin') && !spans.has('share')) spans.take('percent');
-  const orderEdge = takeOrderEdge(spans);
-  const { groups, isCount, conditions } = takeRowSelection(spans, environment, { thresholds, orderEdge });
+  const orderEdge = takeOrderEdge(spans, previousPlan);
+  const { groups, isCount, conditions, leadsWithCustomer } = takeRowSelection(spans, environment, {
+    thresholds,
+    orderEdge,
+  });
   const groupBy = groups.map(({ field }) => field);
   const comparedField = findComparedField(spans);
   const comparesNames = Boolean(comparedField) && groups.length === 0;
@@ -110,8 +127,14 @@ export function parseRequest(spans, environment) {
   });
   const shareFields = change || (comparedField && spans.has('than')) ? undefined : takeShare(spans, groupBy);
   const asksWhichName = comparesNames && !previousPlan && spans.take('rank').length > 0;
-  const ranking = asksWhichName ? undefined : takeRanking(spans, groups.at(-1), orderEdge.direction);
+  const ranking = asksWhichName
+    ? undefined
+    : takeRanking(spans, groups.at(-1), {
+        impliedDirection: orderEdge.direction,
+        previousRanking: previousPlan?.ranking,
+      });
   if (comparedField) spans.take('comparative');
+  if (spans.has('reverse') && (!ranking || previousPlan?.conditions.length > 0)) throw new Refusal('tooComplex');
   const trend = spans.take('trend')[0];
   const measures = takeMeasures(spans, catalog);
   const periods = takePeriods(spans);
@@ -127,6 +150,7 @@ export function parseRequest(spans, environment) {
     thresholds: thresholds.length > 0 ? thresholds : undefined,
     conditions: conditions.length > 0 ? conditions : undefined,
     averagePer,
+    leadsWithCustomer,
     shareFields,
     change: change?.change,
     order: orderEdge.order,
@@ -160,6 +184,22 @@ export function parseRequest(spans, environment) {
   const leftover =
     spans.find(QUALIFIERS) ??
     (!comparedField && groups.length === 0 && !previousPlan && !(measures?.length > 1) ? spans.find('versus') : null);
+  if (groups.length > 1 && ranking?.count && groups.filter(({ introduction }) => introduction === 'by').length !== 1)
+    throw new Refusal('tooComplex');
+  const hasRows =
+    groups.length > 0 ||
+    comparedField ||
+    periods?.length > 1 ||
+    measures?.length > 1 ||
+    trend ||
+    change ||
+    previousPlan;
+  if (
+    !hasRows &&
+    !shareFields &&
+    (spans.has('split') || (spans.has('wh:when') && !orderEdge.order && /^(when|wann)$/.test(spans.tokens[0].value)))
+  )
+    throw new Refusal('needsRows');
   if (leftover) throw new Refusal('unusedQualifier', { phrase: spans.getText(leftover) });
   return request;
 }

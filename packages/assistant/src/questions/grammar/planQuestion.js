@@ -1,27 +1,12 @@
 import { Refusal } from '../refusal.js';
 import { segmentQuestion } from '../spans/segmentQuestion.js';
 import { completePlan } from './completePlan.js';
+import { assertSalesQuestion, markRestrictiveFillers } from './fillers.js';
 import { findOpenReference, isFollowUp, mergeFollowUp } from './followUp.js';
 import { assertKnownWords, resolveNames } from './names.js';
 import { parseRequest } from './parseRequest.js';
 import { SpanList } from './SpanList.js';
 import { applySpeechRepairs } from './speechRepairs.js';
-
-const SUBJECTS = 'measure hint dimension name verb:buy verb:sell new lapsed loss profitable change trend lose gain';
-const FOLLOW_UP_SUBJECTS =
-  'period rank sort number edge share percent absolute total average list wh:who wh:which wh:howMany wh:howMuch versus exclusion';
-
-function assertSalesQuestion(spans, hasPreviousPlan) {
-  const asksHowWeDid = spans.has('period total rank') && spans.has('we wh:howMuch wh:who wh:where versus');
-  const asksForFigures =
-    spans.has('period rank') &&
-    spans.tokens.some(({ value }) =>
-      /^(numbers|figures|business|zahlen|geschaeft|lief|liefs|laeuft|geht)$/.test(value),
-    );
-  if (spans.has(SUBJECTS) || asksHowWeDid || asksForFigures || (hasPreviousPlan && spans.has(FOLLOW_UP_SUBJECTS)))
-    return;
-  throw new Refusal('smallTalk', { topic: spans.find('smallTalk')?.value ?? 'offTopic' });
-}
 
 /**
  * Returns the `QueryPlan` for `text`, or throws a `Refusal`. `environment` is `{ catalog, today, lang, isSpoken,
@@ -30,6 +15,7 @@ function assertSalesQuestion(spans, hasPreviousPlan) {
 export function planQuestion(text, environment) {
   const { previous } = environment;
   const segmentation = segmentQuestion(text, environment);
+  markRestrictiveFillers(segmentation);
   const spans = new SpanList(segmentation);
   if (spans.has('smallTalk:help') && !spans.has('name period measure'))
     throw new Refusal('smallTalk', { topic: 'help' });
@@ -38,7 +24,7 @@ export function planQuestion(text, environment) {
     throw new Refusal('unsupportedTopic', { topic: unsupported.value, phrase: spans.getText(unsupported) });
   applySpeechRepairs(spans, environment);
   assertKnownWords(spans, segmentation.nameCandidates);
-  assertSalesQuestion(spans, Boolean(previous?.plan));
+  assertSalesQuestion(spans, segmentation.spans, Boolean(previous?.plan));
   resolveNames(spans, environment);
   const previousPlan = previous?.plan && isFollowUp(spans, previous.plan) ? previous.plan : undefined;
   const reference = !previousPlan && !spans.has('name') && findOpenReference(spans);

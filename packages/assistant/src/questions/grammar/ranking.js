@@ -1,6 +1,18 @@
 import { isSpan } from './SpanList.js';
 
 const DEFAULT_TOP_COUNT = 10;
+const SMALL_AMOUNT_PATTERN = /^(least|smallest|lowest|wenigst|kleinst|geringst|niedrigst)/;
+const POSITION_WORD_PATTERN = /^(number|nummer|platz|rang)$/;
+
+/** True for "second biggest", "came second" and "an zweiter Stelle". */
+function isRankOrdinal(spans, ordinal) {
+  if (!ordinal) return false;
+  const phrase = `${spans.getWord(ordinal, -1)} ${spans.tokens[ordinal.endIndex]?.value}`;
+  return (
+    isSpan(spans.getNext(ordinal), 'rank') ||
+    /^(comes?|came|ranks|ranked|is|was|who) | (place|platz|stelle)$/.test(phrase)
+  );
+}
 
 /** Decides "der beste Kunde" against "die besten Kunden" where the noun alone does not. */
 function isSingularGroup(spans, noun) {
@@ -15,21 +27,31 @@ function isSingularGroup(spans, noun) {
 
 function takeDirection(spans) {
   const ranks = spans.filter('rank');
+  if (ranks.length > 0 && spans.has('loss change:down')) {
+    // The biggest loss and the worst loss are both the lowest value.
+    return spans.take('rank').some((rank) => SMALL_AMOUNT_PATTERN.test(spans.getWord(rank))) ? 'desc' : 'asc';
+  }
   // "Top three worst" is one ranking; "best and worst" are two and leave a span unconsumed.
   const specificRanks = ranks.filter((rank) => spans.getWord(rank) !== 'top');
   const direction = (specificRanks[0] ?? ranks[0])?.value;
   spans.consume(...ranks.filter((rank) => rank.value === direction || !specificRanks.includes(rank)));
-  const isInverted =
-    spans.has('loss change:down') &&
-    !(direction === 'asc' && /^(worst|schlechtest|bottom)/.test(spans.getWord(specificRanks[0])));
-  return direction && isInverted ? { asc: 'desc', desc: 'asc' }[direction] : direction;
+  return direction;
 }
 
 /**
  * Consumes "top five", "the worst" or "second biggest". `count` is undefined when a follow-up leaves it unchanged.
  * `impliedDirection` ranks without a ranking word.
  */
-export function takeRanking(spans, group, impliedDirection) {
+export function takeRanking(spans, group, { impliedDirection, previousRanking }) {
+  if (spans.has('reverse') && !spans.has('rank name') && !group) {
+    spans.take('reverse sort');
+    return {
+      count: null,
+      offset: 0,
+      ...previousRanking,
+      direction: previousRanking?.direction === 'asc' ? 'desc' : 'asc',
+    };
+  }
   const direction = takeDirection(spans) ?? impliedDirection;
   const sortDirection = spans
     .take('sort')
@@ -41,6 +63,23 @@ export function takeRanking(spans, group, impliedDirection) {
       isSpan(spans.getNext(span, 'name preposition'), 'rank dimension'));
   const number = spans.filter('number').find(isRowCount);
   const ordinal = spans.find('ordinal');
+  const newCount = !direction && previousRanking && spans.find('number ordinal');
+  if (newCount) {
+    spans.consume(newCount);
+    const isPosition = newCount === ordinal || POSITION_WORD_PATTERN.test(spans.getWord(newCount, -1));
+    return {
+      direction: previousRanking.direction,
+      count: isPosition ? 1 : newCount.value,
+      offset: isPosition ? newCount.value - 1 : 0,
+    };
+  }
+  const position =
+    spans.filter('number').find((span) => POSITION_WORD_PATTERN.test(spans.getWord(span, -1))) ??
+    (isRankOrdinal(spans, ordinal) && ordinal);
+  if (position) {
+    spans.consume(position);
+    return { direction: direction ?? 'desc', count: 1, offset: position.value - 1 };
+  }
   if (!direction) {
     // "All four regions" only says how many there are.
     if (
@@ -50,10 +89,6 @@ export function takeRanking(spans, group, impliedDirection) {
     )
       spans.consume(number);
     return sortDirection && { direction: sortDirection, count: null, offset: 0 };
-  }
-  if (ordinal && isSpan(spans.getNext(ordinal), 'rank')) {
-    spans.consume(ordinal);
-    return { direction, count: 1, offset: ordinal.value - 1 };
   }
   spans.consume(number);
   if (number || !group) return { direction, count: number?.value, offset: 0 };

@@ -11,16 +11,34 @@ function haveSameKind(left, right) {
   return left.type !== 'name' || listFields(left).some((field) => listFields(right).includes(field));
 }
 
-/** "In Austria, no sorry, in Germany": the later span replaces the nearest earlier one of its kind. */
+/** "No" and "um" correct only what stands directly before them, and "no" never corrects a noun. */
+function findHesitantOriginal(spans, marker, replacement) {
+  const original = spans.getPrevious(marker, 'boundary hesitation');
+  if (!haveSameKind(original, replacement)) return undefined;
+  const coveredSpans = [original, ...spans.listBetween(original, replacement)];
+  const skippedWords = spans.tokens.filter(
+    (_, index) =>
+      index >= original.startIndex &&
+      index < replacement.startIndex &&
+      !coveredSpans.some((span) => span.startIndex <= index && index < span.endIndex),
+  );
+  const isDirect = skippedWords.every(({ value }) => /^(the|de[mnr]|die|das)$/.test(value));
+  const isNegated = isSpan(marker, 'negation') && (spans.getWord(marker) !== 'no' || isSpan(original, 'dimension'));
+  return isDirect && !isNegated ? original : undefined;
+}
+
+/** "In Spain, no sorry, in Italy": the later span replaces the nearest earlier one of its kind. */
 function applyCorrections(spans) {
   for (const marker of spans.filter('correction hesitation negation')) {
-    if (isSpan(marker, 'negation') && spans.getWord(marker) !== 'no') continue;
+    if (spans.indexOf(marker) < 0) continue;
     const replacement = spans.getNext(marker, CONNECTIVE);
-    const earlierSpans = isSpan(marker, 'correction')
-      ? spans.listBetween(null, marker).reverse()
-      : [spans.getPrevious(marker, 'boundary hesitation')];
-    const original = earlierSpans.find((span) => haveSameKind(span, replacement));
-    if (original) spans.remove(original, marker);
+    const original = isSpan(marker, 'correction')
+      ? spans.listBetween(null, marker).findLast((span) => haveSameKind(span, replacement))
+      : findHesitantOriginal(spans, marker, replacement);
+    if (!original) continue;
+    // The replacement takes over the words around the original, such as "without".
+    spans.remove(marker, ...spans.listBetween(marker, replacement), replacement);
+    spans.spans[spans.indexOf(original)] = replacement;
   }
   spans.remove(...spans.filter('hesitation'));
 }
@@ -54,10 +72,7 @@ function removeVisitDates(spans, today) {
     const isVisitDate = ({ expression }) =>
       expression && (expression.isWeekday || expression.resolve()?.endDate >= today);
     if (isSpan(clauseStart, 'wh') || !clauseEnd) {
-      if (
-        /^(visit|meeting|appointment|besuch|termin|kunden|gespraech)/.test(spans.getWord(marker)) &&
-        !spans.has('name')
-      )
+      if (/^(visit|besuch|kundenbesuch)/.test(spans.getWord(marker)) && isSpan(clauseStart, 'wh'))
         marker.type = 'unknown';
       continue;
     }

@@ -107,7 +107,8 @@ export function takeThresholds(spans) {
   // "Once" and "einmal" are otherwise particles.
   spans.remove(...spans.filter('number').filter((number) => number.value === 1 && spans.getSibling(number, 'times')));
   if (spans.take('profitable').length > 0) return [...thresholds, { measure: 'profit', operator: 'gt', value: 0 }];
-  if (spans.take('loss').length === 0) return thresholds;
+  const hasRows = spans.has('dimension wh:who wh:where wh:which rank');
+  if (spans.take('loss').length === 0 || !hasRows) return thresholds;
   const mirrorLoss = (threshold) => mirrorThreshold({ ...threshold, measure: 'profit' });
   return [
     ...thresholds.map((threshold) => (threshold.measure ? threshold : mirrorLoss(threshold))),

@@ -16,7 +16,8 @@ function resolveOrderVerbs(spans) {
     const followsName =
       isSpan(previous, 'name') &&
       previous.endIndex === span.startIndex &&
-      !spans.tokens[span.startIndex - 1].nameValue.endsWith("'s");
+      !spans.tokens[span.startIndex - 1].nameValue.endsWith("'s") &&
+      !/^(an?|average|typical|last|first|biggest|largest)$/.test(spans.getWord(previous, -1));
     const isInfinitive =
       !isPlural &&
       hasAuxiliary &&
@@ -30,7 +31,8 @@ function resolveGainAndLoss(spans) {
   const namesMeasure = spans.has('measure') || spans.filter('hint').some((hint) => !spans.getSibling(hint, 'money'));
   const comparesPeriods =
     spans.filter('period').length > 1 ||
-    spans.has('versus step than') ||
+    spans.has('versus step') ||
+    spans.filter('than').some((span) => isSpan(spans.getNext(span, 'preposition'), 'period')) ||
     spans.filter('period').some(({ expression }) => expression.link);
   const isAboutCustomers =
     spans.has('dimension:customer wh:who') && !spans.has('measure hint') && !(spans.has('rank') && comparesPeriods);
@@ -43,7 +45,8 @@ function resolveGainAndLoss(spans) {
     const isAddition = /^add/.test(spans.getWord(span)) && !comparesPeriods && !spans.has('rank dimension:customer');
     if (isAddition) retypeSpan(span, 'total');
     else if (spans.has('new') || (!comparesPeriods && spans.has('dimension:orderId'))) spans.remove(span);
-    else if (isAboutCustomers) retypeSpan(span, 'new');
+    else if (isAboutCustomers && !spans.has('rank')) retypeSpan(span, 'new');
+    else if (!comparesPeriods && /^(win|won|land)/.test(spans.getWord(span))) retypeSpan(span, 'verb', 'sell');
     else retypeSpan(span, 'change', 'up');
   }
   for (const span of spans.filter('particle')) {
@@ -51,6 +54,7 @@ function resolveGainAndLoss(spans) {
     const isChange =
       (isSpan(verb, 'verb:be wh:who') || comparesPeriods) &&
       !spans.has('split') &&
+      !isSpan(spans.spans[spans.indexOf(span) + 1], 'reference name') &&
       !/^(add|sum|total)$/.test(spans.tokens[0].value);
     if (isChange) retypeSpan(span, 'change', span.value);
     else spans.remove(span);
@@ -109,7 +113,40 @@ function resolveProfitability(spans) {
   }
 }
 
+/** "Topped" and "beat" take an amount, or else rank and compare. */
+function resolveExceedingVerbs(spans) {
+  for (const span of spans.filter('bound:gt versus')) {
+    const hasAmount = isSpan(spans.getNext(span, 'money hint:revenue'), 'number');
+    if (/^topp/.test(spans.getWord(span)) && !hasAmount) retypeSpan(span, 'rank', 'desc');
+    else if (/^beat/.test(spans.getWord(span)) && hasAmount) retypeSpan(span, 'bound', 'gt');
+  }
+}
+
+/** "Drop Spain from that" is an instruction; "the drop in Spain" and "did Spain drop" are declines. */
+function resolveRemovalVerbs(spans) {
+  for (const span of spans.filter('change:down lose')) {
+    const hasObject = isSpan(spans.getNext(span), 'name');
+    if (hasObject && /^(drop|dropping|cut|lose)$/.test(spans.getWord(span))) retypeSpan(span, 'exclusion');
+  }
+}
+
+/** In "the first six" and "the last three" of a sorted list, the word ranks rows and names no order. */
+function resolveListEdges(spans) {
+  for (const edge of spans.filter('edge')) {
+    const number = [spans.getNext(edge), spans.getPrevious(edge)].find((span) => isSpan(span, 'number'));
+    const countsOrders = isSpan(spans.getNext(edge, 'number name'), 'dimension:orderId times') && !spans.has('sort');
+    const isListEnd = edge.value === 'first' ? !spans.has('verb:buy') : !spans.has('verb:buy verb:sell');
+    if (number && !countsOrders && (isListEnd || spans.has('sort rank'))) {
+      const isAscending = spans.has('sort:asc rank:asc') === (edge.value === 'first');
+      retypeSpan(edge, 'rank', isAscending ? 'asc' : 'desc');
+    }
+  }
+}
+
 export function resolveWordSenses(spans) {
+  resolveListEdges(spans);
+  resolveRemovalVerbs(spans);
+  resolveExceedingVerbs(spans);
   resolveOrderVerbs(spans);
   resolveGainAndLoss(spans);
   resolveProfitability(spans);

@@ -3,10 +3,28 @@ import { tokenizeText } from '../../language/tokens.js';
 
 const ABBREVIATION_PATTERN = /^(mr|mrs|ms|dr|vs|ca|bzw|ggue|excl|avg|nr|stk)$/;
 
+const OBJECT_VERB_PATTERN =
+  /^(give|gives|gave|show|tell|get|got|bring|brings|brought|make|makes|made|earns?|earned|cost|lost|won)$/;
+
 function isWordHyphen(token, previous, next) {
   const joinsWords =
     previous?.end === token.start && next?.start === token.end && next.type === 'word' && previous.type === 'word';
   return token.value === '-' && joinsWords && !(MONTH_NUMBERS.has(previous.value) && MONTH_NUMBERS.has(next.value));
+}
+
+/** Tells the country "US" from the pronoun. */
+function isCountryAbbreviation(tokens, index) {
+  if (tokens[index].value !== 'us') return false;
+  const [previous, next] = [tokens[index - 1]?.value ?? '', tokens[index + 1]?.value];
+  const modifiesNoun =
+    /^(customers?|clients?|accounts?|buyers?|cit(y|ies)|orders?|market|revenue|sales|business|only|vs|versus)$/.test(
+      next,
+    );
+  return (
+    isCapitalized(tokens, index) ||
+    /^(the|in|our|non|outside|vs|versus)$/.test(previous) ||
+    (modifiesNoun && !OBJECT_VERB_PATTERN.test(previous))
+  );
 }
 
 /** Tokenizes a question. `value` has no apostrophe or possessive ending; `nameValue` keeps both for name matching. */
@@ -14,11 +32,10 @@ export function tokenizeQuestion(text) {
   return tokenizeText(text)
     .filter((token, index, tokens) => !isWordHyphen(token, tokens[index - 1], tokens[index + 1]))
     .filter(({ value }, index, tokens) => value !== '.' || !ABBREVIATION_PATTERN.test(tokens[index - 1]?.value))
-    .map((token) => ({
-      ...token,
-      nameValue: token.value,
-      value: token.type === 'word' ? token.value.replace(/'(s|d|re|ve)$|'/g, '') : token.value,
-    }));
+    .map((token, index, tokens) => {
+      const value = token.type === 'word' ? token.value.replace(/'(s|d|re|ve)$|'/g, '') : token.value;
+      return { ...token, nameValue: token.value, value: isCountryAbbreviation(tokens, index) ? 'usa' : value };
+    });
 }
 
 /** True for a capital letter inside a sentence that has words in lower case. */

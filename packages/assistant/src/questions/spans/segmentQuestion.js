@@ -2,7 +2,7 @@ import { createNameIndex, findNameSpans } from '../../language/names/index.js';
 import { readNumber } from '../../language/numbers/index.js';
 import { readPeriod } from '../../language/periods/index.js';
 import { Refusal } from '../refusal.js';
-import { detectLanguage, getWordTags, listLexiconPhrases, parseTags } from '../vocabulary/lexicon.js';
+import { detectLanguage, findBaseForm, getWordTags, listLexiconPhrases, parseTags } from '../vocabulary/lexicon.js';
 import { splitCompound } from './compounds.js';
 import { listNameCandidates } from './nameCandidates.js';
 import { isCapitalized, tokenizeQuestion } from './questionTokens.js';
@@ -118,13 +118,13 @@ function selectSegments(segments, tokenCount) {
 }
 
 /** Ordinary words that are used as a name, as in "Frau Kurz" or "Best Value", are an unknown name and never fillers. */
-function isUnlistedName(segment, next, tokens, lang) {
+function isUnlistedName(segment, neighbour, tokens, lang) {
   const isPlainWord = (candidate) => candidate && !candidate.spans.some(({ type }) => NAMING_TYPES.includes(type));
   if (getWordTags(tokens[segment.startIndex - 1]?.value, lang)[0]?.type === 'title')
     return !['name', 'title'].includes(segment.spans[0].type);
   return (
     lang === 'en' &&
-    [segment, next].every((candidate) => isPlainWord(candidate) && isCapitalized(tokens, candidate.startIndex))
+    [segment, neighbour].every((candidate) => isPlainWord(candidate) && isCapitalized(tokens, candidate.startIndex))
   );
 }
 
@@ -136,7 +136,9 @@ function segmentTokens(tokens, environment) {
   const nameCandidates = listNameCandidates(tokens, isKnown, environment);
   const segments = selectSegments([...wordSegments, ...nameCandidates.flatMap(createNameSegments)], tokens.length);
   const spans = segments.flatMap((segment, index) => {
-    const tags = isUnlistedName(segment, segments[index + 1], tokens, environment.lang)
+    const tags = [segments[index - 1], segments[index + 1]].some((neighbour) =>
+      isUnlistedName(segment, neighbour, tokens, environment.lang),
+    )
       ? [{ type: 'unknown' }]
       : segment.spans;
     return tags.map((tag) => ({ ...tag, startIndex: segment.startIndex, endIndex: segment.endIndex }));
@@ -146,8 +148,12 @@ function segmentTokens(tokens, environment) {
 
 const ORDINAL_SUPERLATIVE_PATTERN = /^(zweit|dritt|viert|fuenft)(.+ste[mnrs]?|groesste[mnrs]?)$/;
 
-function splitToken(token, environment) {
+function simplifyToken(token, environment) {
   const [, ordinalStem, superlative] = ORDINAL_SUPERLATIVE_PATTERN.exec(token.value) ?? [];
+  // A capital letter can mark an unknown name that only looks like an inflected word.
+  const baseForm =
+    (token.start === 0 || token.raw === token.raw.toLowerCase()) && findBaseForm(token.value, environment.lang);
+  if (baseForm) return { ...token, value: baseForm, isInflected: true };
   const parts = ordinalStem ? [`${ordinalStem}e`, superlative] : splitCompound(token.value, environment);
   return parts?.map((value) => ({ ...token, value, nameValue: value })) ?? token;
 }
@@ -164,8 +170,13 @@ export function segmentQuestion(text, environment) {
   const isUnexplained = ({ type, matches, startIndex, endIndex }) =>
     type === 'unknown' || (type === 'name' && endIndex === startIndex + 1 && matches[0].similarity < 0.9);
   const unexplainedIndexes = new Set(result.spans.filter(isUnexplained).map(({ startIndex }) => startIndex));
-  const splitTokens = tokens.flatMap((token, index) =>
-    unexplainedIndexes.has(index) ? splitToken(token, textEnvironment) : token,
+  const simplifiedTokens = tokens.flatMap((token, index) =>
+    unexplainedIndexes.has(index) ? simplifyToken(token, textEnvironment) : token,
   );
-  return { text, ...(splitTokens.length > tokens.length ? segmentTokens(splitTokens, textEnvironment) : result) };
+  return {
+    text,
+    ...(simplifiedTokens.some((token, index) => token !== tokens[index])
+      ? segmentTokens(simplifiedTokens, textEnvironment)
+      : result),
+  };
 }

@@ -1,16 +1,18 @@
 // The vocabulary maps tags to phrase patterns. A key lists one or more tags `type[:value[:form]]`, and each tag of a
 // matched phrase becomes one span: "umsatzstärkste" is `rank:desc` followed by `measure:revenue`.
 import { createPhraseTrie, listTriePhrases } from '../../language/phrasePatterns.js';
+import { FILLERS as GERMAN_FILLERS } from './de/fillers.js';
 import { NOUNS as GERMAN_NOUNS } from './de/nouns.js';
 import { OPERATORS as GERMAN_OPERATORS } from './de/operators.js';
-import { OTHER_WORDS as GERMAN_OTHER_WORDS } from './de/otherWords.js';
+import { UNSUPPORTED_TOPICS as GERMAN_TOPICS } from './de/unsupportedTopics.js';
+import { FILLERS as ENGLISH_FILLERS } from './en/fillers.js';
 import { NOUNS as ENGLISH_NOUNS } from './en/nouns.js';
 import { OPERATORS as ENGLISH_OPERATORS } from './en/operators.js';
-import { OTHER_WORDS as ENGLISH_OTHER_WORDS } from './en/otherWords.js';
+import { UNSUPPORTED_TOPICS as ENGLISH_TOPICS } from './en/unsupportedTopics.js';
 
 const VOCABULARIES = {
-  en: { ...ENGLISH_NOUNS, ...ENGLISH_OPERATORS, ...ENGLISH_OTHER_WORDS },
-  de: { ...GERMAN_NOUNS, ...GERMAN_OPERATORS, ...GERMAN_OTHER_WORDS },
+  en: { ...ENGLISH_NOUNS, ...ENGLISH_OPERATORS, ...ENGLISH_TOPICS, ...ENGLISH_FILLERS },
+  de: { ...GERMAN_NOUNS, ...GERMAN_OPERATORS, ...GERMAN_TOPICS, ...GERMAN_FILLERS },
 };
 
 const SYMBOL_TAGS = new Map([
@@ -44,7 +46,7 @@ export function parseTags(tags) {
 export function listLexiconPhrases(tokens, index, lang) {
   if (tokens[index]?.type === 'symbol') {
     const isInclusive = /^[<>]$/.test(tokens[index].value) && tokens[index + 1]?.value === '=';
-    const tags = SYMBOL_TAGS.get(tokens[index].value) ?? 'filler';
+    const tags = SYMBOL_TAGS.get(tokens[index].value) ?? 'filler:plain';
     return [isInclusive ? { value: `${tags}e`, endIndex: index + 2 } : { value: tags, endIndex: index + 1 }];
   }
   const ownPhrases = listTriePhrases(getTrie(lang), tokens, index);
@@ -59,6 +61,37 @@ export function listLexiconPhrases(tokens, index, lang) {
 export function getWordTags(word, lang) {
   const [phrase] = listLexiconPhrases([{ type: SYMBOL_TAGS.has(word) ? 'symbol' : 'word', value: word }], 0, lang);
   return phrase ? parseTags(phrase.value) : [];
+}
+
+const INFLECTION_SUFFIXES = {
+  en: ['s', 'es', 'd', 'ed', 'ing', 'ly'],
+  de: ['e', 'n', 's', 't', 'en', 'es', 'em', 'st', 'te', 'ten'],
+};
+const STEM_ENDINGS = { en: ['', 'e'], de: ['', 'e', 'en', 't'] };
+const INFLECTABLE_TYPES = [
+  'filler',
+  'hint',
+  'verb',
+  'list',
+  'total',
+  'split',
+  'sort',
+  'unsupported',
+  'versus',
+  'trend',
+  'share',
+];
+const MIN_STEM_LENGTH = 4;
+
+/** Returns the listed form of a regularly inflected `word` whose ending carries no meaning here, or undefined. */
+export function findBaseForm(word, lang) {
+  return INFLECTION_SUFFIXES[lang]
+    .filter((suffix) => word.endsWith(suffix) && word.length - suffix.length >= MIN_STEM_LENGTH)
+    .flatMap((suffix) => STEM_ENDINGS[lang].map((ending) => word.slice(0, -suffix.length) + ending))
+    .find((form) => {
+      const tags = getTrie(lang).children.get(form)?.value;
+      return tags && parseTags(tags).every(({ type }) => INFLECTABLE_TYPES.includes(type));
+    });
 }
 
 /** Returns the language whose vocabulary has more of `tokens`, or `defaultLang` on a tie. */

@@ -3,7 +3,7 @@ export const NOUNS = {
   'measure:revenue':
     '(|Netto)umsatz(|es), (|Netto)umsätze(|n), (|Umsatz|Verkaufs)erlös(|e|en), Einnahmen, umsatzmäßig, Umsatzvolumen, umsatzseitig',
   'measure:profit': `(|Roh|Brutto)gewinn(|s|e|es), Profit(|s|e), (|Roh)ertrag(|s), Erträge, Deckungsbeitrag(|s), Deckungsbeiträge(|n), DB
-    gewinnmäßig, Marge in (Euro|Dollar)`,
+    gewinnmäßig, Marge in (Euro|Dollar), (Rein|Netto)(gewinn|ertrag), Überschuss, Gewinn oder Verlust`,
   'measure:margin': `(|Gewinn|Profit|Brutto|Handels)(marge|margen|spanne), (|Umsatz)(rendite|rentabilität), Profitabilität
     Gewinn in Prozent (vom|des) Umsatz(|es)`,
   'measure:quantity': `Stück(|e|zahl|zahlen), Stk, (|Absatz|Verkaufs|Bestell|Abnahme)menge(|n), Einheit(|en), Absatz(|es|zahlen), Absätze
@@ -17,7 +17,8 @@ export const NOUNS = {
   'measure:averagePrice': `(durchschnittlich~|mittler~) (|Verkaufs|Stück)preis(|e) (|pro Stück), Durchschnittspreis(|e) (|pro Stück)`,
   'hint:revenue': `umgesetzt, umsetzen, umsetzt, setz(t|te|ten|en), ausgegeben, ausgeben, ausgibt, Ausgaben, eingenommen, erlöst, Verkäufe(|n)
     Verkauf(|s), Verkaufszahlen, Wert(|e), wertmäßig, Betrag, Volumen, fakturiert, abgerechnet, gelassen, investiert
-    (Auftrags|Bestell|Einkaufs|Waren|Verkaufs)(wert|werts|werte|volumen|summe), Auftragseingang`,
+    (Auftrags|Bestell|Einkaufs|Waren|Verkaufs)(wert|werts|werte|volumen|summe), Auftragseingang
+    Beträge(|n), Summen, gezahlt, dagelassen, hingeblättert, Knete, Moneten, Umsatzzahlen, Verkaufsergebnis`,
   'hint:revenue money': 'Geld, Euro, (|US) Dollar, Franken, Pfund, Kohle',
   'measure:profit verb:earn': 'verdien(e|en|t|te|ten), Verdienst',
   'hint:quantity': 'abgesetzt, Flaschen, Packungen, Kisten',
@@ -36,7 +37,8 @@ export const NOUNS = {
   'rank:desc loss': 'verlustreichst~, (größt|meist|dickst|höchst)~ Minus',
   'dimension:customer:singular': 'Kunde, Kundin, Firma, Account',
   'dimension:customer:either': 'Kunden, Unternehmen',
-  'dimension:customer:plural': 'Firmen, Kundschaft, Kundinnen, Leute',
+  'dimension:customer:plural': `Firmen, Kundschaft, Kundinnen
+    Kundenliste, Geschäftspartner, Accounts, Betriebe`,
   'dimension:customer:either verb:buy': 'Käufer(|n), Abnehmer(|n), Besteller(|n), Auftraggeber(|n)',
   'new dimension:customer:plural': '(Neu|Erst)(kunde|kunden|käufer|besteller), Neuzugänge',
   'dimension:product:singular': 'Produkt(|s|es), Artikels, Modell, Artikelnummer',

@@ -12,15 +12,18 @@ export const OPERATORS = {
   'wh:howMany': 'wie viele(|n), wieviele(|n), zähl(|e|en)',
   countOf: 'Anzahl (|der|an|von), Zahl (der|an|von|unserer)',
   list: 'Liste, list, auflisten, Auflistung, nenn(|e|en), Namen, Übersicht, Überblick, Aufstellung, aufzählen, namentlich',
-  by: 'nach, pro, je, per, jed~, einzeln(e|en|er|es|em), je nach, jeweilig~',
+  by: 'nach, pro, je, per, jed~, einzeln(e|en|er|es|em), je nach, jeweilig~, eine (Zeile|Zahl|Summe) (pro|je)',
   split: `auf(geteilt|teilen|teilung|geschlüsselt|schlüsseln|schlüsselung|gegliedert|gliedern|gedröselt|dröseln|gesplittet|splitten)
     verteil(t|en|te|ten|ung), teil(|t), schlüss(el|le|ele), drösel, split(|te|ten), glieder(|e|n), gegliedert, getrennt, gruppier(|e|t|en)
-    jeweils, einzeln, separat, unterteilt, (he|)runter(gebrochen|brechen), brich`,
+    jeweils, einzeln, separat, unterteilt, (he|)runter(gebrochen|brechen), brich
+    nacheinander, der Reihe nach, im Einzelnen, für sich`,
   'sort:desc': 'Rang(liste|folge), Ranking, Reihenfolge, sortier(|e|t|en), geordnet, ordne, absteigend~, Hitliste',
   'sort:asc': 'aufsteigend~',
   'rank:desc': `top, (|aller)(best|größt|höchst|stärkst)~, (wichtigst|wertvollst|erfolgreichst|beliebtest|dickst|gefragtest|kräftigst|deutlichst)~, führend~
     führ(t|en|te), Spitze(|n), Spitzenreiter(|in), (|ganz) vorn(|e), ganz oben, (Nummer|Platz|Nr) (eins|1), Haupt, Lieblings, Rekord, Sieger, die Nase vorn
-    Zugpferd(|e), Maximum`,
+    Zugpferd(|e), Maximum
+    (fleißigst|fettest|oberst|bedeutendst|heftigst|massivst)~, Primus, Champion, Favorit(|en), Höhepunkt, Bestwert, dominier(t|te), Platzhirsch, erste(n|r) (Platz|Stelle)
+    am (tiefsten|weitesten|härtesten)`,
   'rank:desc:quantifier': 'meist~',
   'rank:desc percent': 'schnellst~',
   'rank:desc measure:revenue': 'umsatz(stärkst|best|größt|trächtigst)~',
@@ -36,22 +39,27 @@ export const OPERATORS = {
   'rank:asc hint:orderCount': 'seltenst~',
   'rank:desc change:up': 'wachstumsstärkst~',
   'rank:asc': `(schlechtest|schwächst|kleinst|niedrigst|geringst|miesest|magerst)~, Schlusslicht(|er), Flop(|s), (|ganz) hinten, ganz unten
-    letzte(|n|r) (Platz|Stelle), Minimum, rote Laterne`,
+    letzte(|n|r) (Platz|Stelle), Minimum, rote Laterne
+    hinkt, (abgeschlagen|mauest|dünnst|flauest|ruhigst|schlimmst)~, Sorgenkind(|er), Tiefpunkt, unterst~, hinterst~
+    tiefste(|n|r)`,
   'rank:asc:quantifier': 'wenigst(e|en)',
   'edge:last': '(|aller)letzt~ (|Mal), zuletzt, letztmal(s|ig), (neuest|neust|jüngst|aktuellst)~',
   'edge:first': '(|aller)erst(e|en|er|es|em) (|Mal), erstmal(s|ig), zuerst, (frühest|ältest)~',
   longest: 'am längsten',
-  new: 'neu~, akquiriert',
+  new: 'neu~, akquiriert, frisch~, angeworben, geworben, eingestiegen',
   lapsed: `inaktiv~, abgewandert~, abgesprungen~, eingeschlafen~, schlafend~, ruhend~, verloren(e|en), still, verstummt, Funkstille
-    aufgehört, weggeblieben, Karteileichen`,
+    aufgehört, weggeblieben, Karteileichen
+    abgetaucht, untergetaucht, verschwunden, weggefallen, passiv~, ruhig geworden, (sich|uns) verabschiedet, ferngeblieben`,
   gain: '(|dazu|hinzu)(gewonnen|gewinnen), (dazu|hinzu)(gekommen|kamen), hinzu, Gewinner, gewann(|en)',
   lose: 'verloren, verlier(e|en|t|er), verlor',
   'change:up': `Wachstum(|s), (|an)gewachsen, wachs(en|end|ende|enden), wächst, wuchs(|en), (|an)gestiegen, steig(t|en|ern|erte|erten), stieg(|en), gesteigert
     Steigerung(|en|s), Anstieg, Zuwachs, Zuwächse(|n), Zunahme, zugenommen, zugelegt, zulegen, legte(|n), erhöht, verbessert, Aufsteiger, nach oben
-    (hoch|rauf)gegangen, ausgebaut, Sprung, steigend~, (das|größte|größten|stärkste|höchste|ein) Plus`,
+    (hoch|rauf)gegangen, ausgebaut, Sprung, steigend~, (das|größte|größten|stärkste|höchste|ein) Plus
+    geklettert, kletterte, angezogen, aufgeholt, draufgepackt, Aufschwung, Verbesserung, Erhöhung, bergauf, hochgefahren, aufgestockt, legt`,
   'change:down': `Rückgang(|s), Rückgänge(|n), zurückgegangen, rückläufig~, gesunken, sink(t|en), sinkend~, sank(|en), (|ab)gefallen, fiel(|en), geschrumpft, schrumpf(t|en)
     eingebrochen, Einbruch, Einbrüche, Einbußen, eingebüßt, nachgelassen, abgebaut, verschlechtert, Absteiger, nach unten, runtergegangen, abgerutscht
-    abgesackt, reduziert, verringert, weggebrochen, zurückgefahren, abgestürzt`,
+    abgesackt, reduziert, verringert, weggebrochen, zurückgefahren, abgestürzt
+    eingeknickt, abgeflaut, nachgegeben, geschwächelt, schwächel(t|n), bergab, Delle, Abschwung, Verschlechterung, brach(|en), schrumpfte(|n), gekürzt`,
   'change:up measure:revenue': 'Umsatz(plus|gewinner), Mehrumsatz',
   'change:down measure:revenue': 'Umsatz(minus|verlust|verluste|verlierer)',
   change: `Veränderung(|en), verändert(|e), Änderung, geändert, Abweichung, (gestiegen|gewachsen) oder (gesunken|gefallen|geschrumpft)
@@ -65,7 +73,7 @@ export const OPERATORS = {
     'Trend(|s), Entwicklung, entwickel(t|te|n|ten), Verlauf, Zeitverlauf, verlief, über die Zeit, Historie, Kurve, Zeitreihe',
   'trend:month': 'Jahresverlauf, übers Jahr',
   versus: `gegen, gegenüber, ggü, versus, vs, Vergleich, vergleich(e|en|st), verglichen, gegenüberstell(en|ung), gegenübergestellt, nebeneinander
-    gegeneinander, kontra, contra`,
+    gegeneinander, kontra, contra, Duell, verhält, verhalten, (im|ins) Verhältnis, Relation, abgleichen`,
   'versus difference': 'Unterschied, Differenz, Abstand, unterscheide(t|n), Vorsprung',
   'comparative:gt': 'mehr, (höher|größer|besser|stärker)~',
   'comparative:lt': 'weniger, (niedriger|kleiner|geringer|schlechter|schwächer)~',
@@ -79,19 +87,22 @@ export const OPERATORS = {
   'trailingBound:gte': '(oder|und) (mehr|darüber|höher|öfter), aufwärts',
   'trailingBound:gt': 'geknackt, überschritten, übertroffen',
   'trailingBound:lte': '(oder|und) (weniger|darunter)',
-  share: 'Anteil(|e|en|s), anteilig, anteilsmäßig, (welcher|welchen) Teil',
+  share: `Anteil(|e|en|s), anteilig, anteilsmäßig, (welcher|welchen) Teil
+    Beitrag, abhängig, Abhängigkeit, Bruchteil`,
   'wh:howMuch share preposition:of': '(wie viel|wieviel) (vom|des|unseres|von unserem|von dem)',
   percent: 'Prozent(|e|en|satz), prozentual~, relativ~, Rate, Quote',
   absolute: 'absolut~',
   average: 'Durchschnitt(|s), durchschnittlich~, Schnitt, im Mittel, mittler~, typisch~, Mittelwert',
   distinct: 'verschieden~, unterschiedlich~, eindeutig~',
   total: `insgesamt, gesamt~, zusammen(|gerechnet|genommen|gezählt|rechnen), Summe, summier(e|t), addier(e|t), total, alles in allem, kumuliert~
-    über alle, gemeinsam, summa summarum, weltweit, aufsummiert`,
+    über alle, gemeinsam, summa summarum, weltweit, aufsummiert
+    zusammenaddiert, aufaddiert, zusammengefasst, zusammenzählen, im Ganzen, Gesamtsumme, global, (firmen|unternehmens|landes|bundes)weit, in einer Zahl`,
   whole: 'ganz(e|en|er|es), komplett~, voll(e|en|es)',
   negation: 'nicht (|mehr), kein~, nichts (|mehr), nix (|mehr), null, weder, kein~ einzig~ (|Mal)',
   'negation:never': 'nie, niemals',
   anything: 'gar, überhaupt',
-  exclusion: `ohne, außer, außerhalb (|von|der|des), exklusive, abzüglich, abgesehen (von|vom), mit Ausnahme (|von|der|des), bis auf, minus`,
+  exclusion: `ohne, außer, außerhalb (|von|der|des), exklusive, abzüglich, abgesehen (von|vom), mit Ausnahme (|von|der|des), bis auf, minus
+    streich(|e), entfern(|e), ignorier(|e)`,
   'exclusion:either': 'ausgenommen',
   trailingExclusion: `(raus|heraus)(gerechnet|rechnen|rechnet|rechne|genommen|nehmen|nimmt|nehme|lassen|lässt|gelassen), weg(gelassen|lassen|lässt|lasse)
     außen vor, aus(geklammert|klammern|klammert|geschlossen|schließen|blenden), nicht (mitgerechnet|mitgezählt|mitzählen|mitrechnen|mitzählt|eingerechnet|berücksichtigt)
@@ -106,18 +117,19 @@ export const OPERATORS = {
   but: 'aber, jedoch, allerdings, obwohl',
   'but:instead': 'sondern',
   'verb:buy': `(|ein)(kauft|kaufen|kaufte|kauften|gekauft), gekauft~, (|nach)bestell(t|en|te|ten), bestellt~, geordert, order(t|n|te|ten), bezieh(t|en), bezogen
-    abgenommen, abnehmen, abnimmt, aktiv~, gehört, gemeldet, probiert, aufgegeben, erteilt, platziert, getätigt, beauftragt`,
+    abgenommen, abnehmen, abnimmt, aktiv~, gehört, gemeldet, probiert, aufgegeben, erteilt, platziert, getätigt, beauftragt
+    zugeschlagen, geshoppt, angefordert, abgerufen, eingereicht, bestelle, nachgeordert, angerührt, ausprobiert, getestet, zugegriffen`,
   'verb:buy exclusionVerb': 'nehmen, nimmt, nahm(|en), genommen',
-  'verb:sell':
-    'verkauf(e|en|t), verkauft~, abgeschlossen, geschrieben, vertrieben, betreut, bearbeitet, (rein|herein)geholt, losgeworden, beliefer(n|t)',
-  'verb:link':
-    '(entfällt|entfallen|entfiel|entfielen|stammt|stammen|stammte|kommt|kommen|kam|kamen|geht|gehen|ging|gingen|macht|machen|machte|machten)',
+  'verb:sell': `verkauf(e|en|t), verkauft~, abgeschlossen, geschrieben, vertrieben, betreut, bearbeitet, (rein|herein)geholt, losgeworden, beliefer(n|t)
+    eingetütet, an Land gezogen, verkaufst, vertickt, bedien(t|en), vermittelt`,
+  'verb:link': `(entfällt|entfallen|entfiel|entfielen|stammt|stammen|stammte|kommt|kommen|kam|kamen|geht|gehen|ging|gingen|macht|machen|machte|machten)
+    besteh(t|en), bestand(en), bestand (der|die|das|unser)`,
   'verb:be grammaticalNumber:singular': 'ist, war, isses, wars',
   'verb:be grammaticalNumber:plural': 'sind, waren, warens',
   'preposition:of': 'von, vom, des',
   'preposition:in': 'in, im, innerhalb, während',
   'preposition:whole': 'an, am, zum',
-  preposition: 'mit, bei, beim, für, fürs, aus, auf, zu, zur, durch, ins',
+  preposition: 'mit, bei, beim, für, fürs, aus, auf, zu, zur, durch, ins, aufs, ans',
   we: 'wir, unser~, unsre(|m|n|r), ich, mein~',
   'reference:entity':
     'er, ihm, ihn, ihnen, ihr~, sein(e|en|er|em|es), sie, dafür, damit, dort, dorthin, davon, daran, dies(e|er|em|en|es), von denen, darunter',
@@ -136,4 +148,7 @@ export const OPERATORS = {
   'smallTalk:help': `Hilfe, was kannst du, was (kann|soll) ich (|dich|hier) (|alles|so|noch) (fragen|sagen|tun|machen), (welche|was für) Fragen, Beispiel(|e)
     wie funktioniert das, wer bist du, was weißt du, welche Daten (hast du|gibt es)`,
   'confirmation:yes': 'ja, jawohl, jo, jep, richtig, stimmt, korrekt',
+  'dimension:customer:plural vague': 'Leute(|n)',
+  'hint:profit': 'abgeworfen, wirft, werfen, warf(|en), abwirft, abwerfen',
+  reverse: 'umgekehrt, anders(| )(rum|herum), (am|das) andere(|n) Ende, Gegenteil',
 };

@@ -2,7 +2,9 @@
 export const NOUNS = {
   'measure:revenue': '(|net|sales) revenue(|s), turnover, takings, top line, proceeds, billings, revs',
   'measure:profit': `(|gross) profit(|s), bottom line, contribution margin, earnings, margin (dollars|euros)
-    margin in (dollars|euros)`,
+    margin in (dollars|euros)
+    net (profit|income), operating profit, surplus, profit made, (profit|margin) in absolute terms
+    (make|made|making) or (lose|lost|losing) money, profit (or|and) loss, p and l`,
   'measure:margin': `(|gross|profit|gross profit) margin(|s), profit (ratio|percentage|rate), return on sales, profitability
     profit as a (percentage|percent|share) of (sales|revenue)`,
   'measure:quantity': `unit(|s) (|volume|sales|count), quantit(y|ies), qty, piece(|s) (|count), pcs, (sales|order) quantity`,
@@ -13,7 +15,8 @@ export const NOUNS = {
     (average|avg|typical) (basket|ticket|sale), (basket|ticket) size`,
   'measure:averagePrice': '(average|avg|mean) (|unit|selling|sales) price(|s) (|per unit)',
   'hint:revenue': `sales, sale, spend(|s|ing), spent, worth, value, amount, income, (order|purchase|sales|dollar) (value|volume|total|amount)
-    order intake, invoiced, billed, turn(|s|ed) over, bookings, gross(ed)`,
+    order intake, invoiced, billed, turn(|s|ed) over, bookings, gross(ed)
+    paid (|us), pay(|s) (|us), outlay, intake, take home, invest(|ed), shell(|ed) out, fork(|ed) out, dough, sales figures`,
   'hint:revenue money': 'money, cash, dollar(|s), euro(|s), pounds, francs, bucks, usd, eur, gbp, chf, monetary',
   'hint:profit': 'earn(|s|ed|ing)',
   'hint:quantity': 'volume(|s), shift(|s|ed), move(|s|d), copies, cases, bottles, packs',
@@ -26,7 +29,9 @@ export const NOUNS = {
   profitable: 'profitable, lucrative, in the black',
   loss: `loss(|es), unprofitable, loss making, money losing, in the red, negative, under water, underwater, deficit`,
   'dimension:customer:singular': 'customer, client, account, company, firm',
-  'dimension:customer:plural': 'customers, clients, accounts, companies, firms, people, businesses',
+  'dimension:customer:plural': `customers, clients, accounts, companies, firms, businesses
+    customer list, outlets, partners, dealers, clientele`,
+  'dimension:customer:plural vague': 'people',
   'dimension:customer:singular verb:buy': 'buyer, purchaser, shopper, spender',
   'dimension:customer:plural verb:buy': 'buyers, purchasers, shoppers, spenders',
   'dimension:product:singular': 'product (|code), item, article, sku, model',
@@ -40,13 +45,14 @@ export const NOUNS = {
   'dimension:country:singular': 'country, nation, market',
   'dimension:country:plural': 'countries, nations, markets',
   'dimension:city:singular': 'city, town, location',
-  'dimension:city:plural': 'cities, towns, locations, places',
+  'dimension:city:plural': 'cities, towns, locations',
+  'dimension:city:plural vague': 'places',
   'dimension:segment:singular':
     '(|customer|market|client) segment, customer (group|type), (type|kind) of customer, sector, industry',
   'dimension:segment:plural':
     '(|customer|market|client) segments, customer (groups|types), types of customer(|s), sectors, industries',
   'dimension:salesRep:singular': `(|sales) (rep|representative|agent), sales(| )(person|man|woman), employee, colleague
-    account manager, team member, sales guy`,
+    account manager, team member, sales guy, seller`,
   'dimension:salesRep:plural': `(|sales) (reps|representatives|agents|staff), sales(| )(people|persons|men), employees, colleagues
     account managers, team members, sales guys`,
   'wh:which dimension:salesRep:either': 'who (on|in|from|of) (the|our|my) (|sales) team',

@@ -11,41 +11,48 @@ export const OPERATORS = {
   'wh:howMuch': 'how (much|big|large|high)',
   'wh:howMany': 'how many, count (|up)',
   countOf: '(number|numbers|count|no|amount) of, headcount',
-  list: 'list(|ing), name(|s), enumerate, rundown, overview',
-  by: 'by, per, each, every, (each|every) (single|one), individual, grouped by',
-  split: `break(|s|ing), broken, breakdown, split(|s), divide(|d), distribution, distributed, spread, separate(|ly)
-    respectively, individually, apiece, group(|ed), slice(|d), drill, itemi(s|z)e(|d), mix, segmented`,
+  list: 'list(|ing), name(|s), enumerate, rundown, overview, (call|hit|short) list, shortlist, roster',
+  by: `by, per, each, every, (each|every) (single|one), individual, grouped by
+    (one|a) (line|row|figure|number|total|bar|value) (per|for each|for every)`,
+  split: `break(|s|ing), broken, breakdown, split(|s), divide(|d), distribution, distributed, spread, separately
+    respectively, individually, apiece, group(|ed), slice(|d), drill, itemi(s|z)e(|d), mix, segmented
+    one by one, one at a time, one after (the other|another), (one|a) (line|row|figure|number) each`,
   'sort:desc': `rank(|s|ed|ing|ings), sort(|ed), in order (|of), descending (|order), league table, leaderboard
     (|from) (best|highest|biggest|largest|top|most|high) to (worst|lowest|smallest|bottom|least|low)
     (best|highest|biggest|largest) first`,
   'sort:asc': `ascending (|order), (|from) (worst|lowest|smallest|least|low) to (best|highest|biggest|largest|most|high)
     (worst|lowest|smallest|weakest) first`,
-  'rank:desc': `top, best, biggest, largest, highest, greatest, strongest, leading, lead(|s), led, leader(|s), tops, topped
+  'rank:desc': `top, best, biggest, largest, highest, greatest, strongest, leading, lead(|s), led, leader(|s), tops, topped the (list|table|ranking|charts)
     number (one|1), no 1, first place, main, major, key, maximum, max, peak(|ed), record, winner(|s), star, heaviest, fattest
     most (important|valuable|successful|popular), favo(|u)rite(|s), (come|comes|came) (first|out on top), sharpest, steepest
-    hardest, dominant, dominates, healthiest, champion, hottest`,
+    hardest, dominant, dominates, healthiest, champion, hottest
+    outsold (everyone|everything|all) (|else), front(| )runner, standout, stood out, stands out, dominated, flagship, richest, widest, deepest`,
   'rank:desc:quantifier': 'most',
   'rank:desc percent': 'fastest, quickest',
   'rank:desc hint:orderCount': 'busiest, most active',
   'rank:asc': `bottom, worst, smallest, lowest, weakest, poorest, slowest, minimum, last place, laggard(|s), flop(|s)
     (come|comes|came|ranks|ranked) (|in) last, dead last, (bring|brings|bringing|brought) up the rear, thinnest, quietest
-    least (important|valuable|successful|popular), trails, slimmest, tiniest, leanest`,
+    least (important|valuable|successful|popular), trails, slimmest, tiniest, leanest
+    trail(ed|ing), lag(|s|ged|ging) (|behind), at the bottom, underperform(|s|ed|ing|er|ers), struggl(e|es|ed|ing), softest, lightest, wooden spoon`,
   'rank:asc:quantifier': 'least, fewest',
   'edge:last': 'last (|time), latest, most recent(|ly), newest',
   'edge:first': '(|very) first, earliest, oldest',
   'edge:first verb:buy': '(start|started|began|begin) (buying|ordering|purchasing)',
   longest: 'longest',
   new: `new(|ly), brand new, first time(|rs), newcomers, acquire(|d), onboard(|ed), sign(|ed) up, (came|come) on board
-    joined, became customers`,
+    joined, became customers, debut(|s|ed), fresh, new logos, never ordered before`,
   lapsed: `lapsed, inactive, dormant, churn(|ed), (gone|went|go|been|fallen|fell) (quiet|silent|cold|dark), silent, quiet
-    (stop|stopped|quit) (ordering|buying|purchasing), sleeping, dropped off the radar, idle`,
+    (stop|stopped|quit) (ordering|buying|purchasing), sleeping, dropped off the radar, idle
+    drifted (away|off), (dropped|fallen|fell) off (the|our) (map|radar), disappeared, vanished, ghosted, (gone|went) (inactive|dormant|missing|awol), dried up, stale, stopped`,
   gain: 'gain(|s|ed|ing), add(|s|ed|ing), win, won, pick(|ed) up, put on, land(|ed), gainer(|s)',
-  lose: 'lose(|s), lost, losing, loser(|s), shed, bleed(|s|ing)',
+  lose: 'lose(|s), lost, losing, loser(|s), shed, bleed(|s|ing), cost(|s|ing) us',
   'change:up': `grow(|s|n|th|ing), grew, grower(|s), increas(e|es|ed|ing), rise(|s|n), rose, rising, improv(e|es|ed|ing|ement)
-    (go|goes|going|gone|went) up, jump(|s|ed), climb(|s|ed|er|ers), uplift, boost(|ed), expand(|ed), riser(|s), ramped up`,
+    (go|goes|going|gone|went) up, jump(|s|ed), climb(|s|ed|er|ers), uplift, boost(|ed), expand(|ed), riser(|s), ramped up
+    surg(e|ed), soar(|ed), (shot|stepped|moved) up, spik(e|ed), rebound(|ed), bump, upswing, progress(|ed), lift(|ed)`,
   'change:down': `declin(e|es|ed|ing|er|ers), decreas(e|es|ed|ing), drop(|s|ped|ping) (|off), (fall|falls|fallen|falling|fell) (|off)
     shrink(|s|ing), shrank, shrunk, (go|goes|going|gone|went) (down|backwards), slip(|s|ped|ping), slump(|ed), dip(|ped)
-    cut (|back), reduc(e|ed|tion), slid(|e)`,
+    cut (|back), reduc(e|ed|tion), slid(|e)
+    plung(e|ed), plummet(|ed), tank(|ed), sank, sunk, erod(e|ed), contract(ed|ion), collaps(e|ed), tumbl(e|ed), (scaled|pulled) back, downturn, dropoff, fallers`,
   change:
     'change(|s|d), delta, variance, swing, (|go|gone|went) up or down, (grow|grew|grown) or (shrink|shrank|shrunk|decline|fall)',
   'change step:year': 'year (over|on) year, yoy',
@@ -58,13 +65,14 @@ export const OPERATORS = {
   trend:
     'trend(|s|ed|ing), over time, develop(|s|ed|ing|ment), evolv(e|ed|ing), evolution, history, timeline, trajectory, progression, curve',
   versus: `versus, vs, v, against, compar(e|es|ed|ing|ison), relative to, side by side, head to head, stack(|s|ed) up
-    next to, as opposed to, contrast, alongside, beat(|s), outsell, outsold, outperform(|ed)`,
+    next to, as opposed to, contrast, alongside, beat(|s), outsell, outsold, outperform(|ed)
+    (measure|measures|measured|hold|holds|held|line|lines|match|matches) up, matchup, face off, set against, beside, benchmark(|ed), differences`,
   'versus difference': 'difference, gap, differ(|s|ed)',
   'comparative:gt': 'more, higher, greater, bigger, larger, better, stronger',
   'comparative:lt': 'less, fewer, lower, smaller, worse, weaker',
   than: 'than',
-  'bound:gt':
-    'over, above, exceed(|s|ed|ing), in excess of, beyond, north of, upwards of, pass(|ed), surpass(|ed), cross(|ed), crack(|ed), clear(ed), broke, past',
+  'bound:gt': `over, above, exceed(|s|ed|ing), in excess of, beyond, north of, upwards of, pass(|ed), surpass(|ed), cross(|ed), crack(|ed), clear(ed), broke, past
+    topp(ed|ing)`,
   'bound:gte': 'at least, (no|not) (less|fewer) than, (|a) minimum of, reach(|ed), hit',
   'bound:lt': 'under, below, beneath, south of, short of',
   'bound:lte': 'at most, (no|not) more than, up to, (|a) maximum of',
@@ -72,15 +80,18 @@ export const OPERATORS = {
   'bound:between': 'between',
   'trailingBound:gte': '(or|and) (more|above|over|up|higher|better)',
   'trailingBound:lte': '(or|and) (less|fewer|below|under|lower)',
-  share: 'share(|s), proportion, portion, fraction, (what|which) part, chunk, slice of, contribution',
-  'wh:howMuch share preposition:of': 'how much of (our|the|all|my|its|their|total|that|this|it)',
+  share: `share(|s), proportion, portion, fraction, (what|which) part, chunk, slice of, contribution
+    (dependent|reliant|depend|depends|rely|relies) (|on), cut of, (what|which) slice, dependence, dependency`,
+  'wh:howMuch share preposition:of': 'how much of (our|the|all|my|its|their|total)',
+  'wh:howMuch share followUp': 'how much of (that|this|it)',
   percent: 'percent(|age|ages), per cent, pct, relative(|ly), rate',
   absolute: 'absolute(|ly)',
   average: 'averag(e|es|ed|ing), avg, mean, typical',
-  distinct: 'different, distinct, unique, various',
+  distinct: 'different, distinct, unique, various, separate',
   total: `total(|s|ed|led), overall, altogether, all together, together, combined, sum(|med) (|up), (add|added|adds) (up|together)
     all (in|told|up), in all, grand total, cumulative, aggregate, (across|over) all, as a whole, between them, company wide
-    across the board, (whole|entire) (company|business), worldwide, globally`,
+    across the board, (whole|entire) (company|business), worldwide, globally
+    in sum, sum total, in aggregate, lumped together, put together, rolled up, taken together, jointly, collectively, one (figure|number|total), running total`,
   whole: 'whole, entire, full, all of',
   negation: `not, no, none, nothing, zero, (have|has|had|did|does|do|is|are|was|were)nt, no longer, yet to, neither, nor, non
     fail(|ed) to`,
@@ -89,7 +100,8 @@ export const OPERATORS = {
   exclusion: `without (|counting|including), exclud(e|es|ing), excl, ex, except (|for), (apart|aside) from, other than, outside (|of), besides, minus
     (not|dont) (counting|including|count|include), (leave|leaving|take|taking|strip|stripping|filter|filtering|cut|throw|back|knock) out
     ignor(e|ing), omit(|ting), remov(e|ing), skip(|ping), bar(|ring), net of, with the exception of, disregard(|ing)
-    (everything|everywhere|everyone|anything|anywhere|all) but`,
+    (everything|everywhere|everyone|anything|anywhere|all) but
+    (get|getting) rid of, ditch, forget (|about), subtract(|ing), save for, sans`,
   trailingExclusion: 'excluded, (left|taken|stripped|filtered) out, aside, removed, omitted, not (included|counted)',
   exclusionVerb: 'leav(e|ing), strip(|ping)',
   exclusionParticle: 'out',
@@ -100,7 +112,9 @@ export const OPERATORS = {
   or: 'or',
   but: 'but, though, although, however, while, whereas',
   'verb:buy': `buy(|s|ing), bought, ordered, ordering, purchas(ed|ing), reorder(|ed), shop(|s|ped), plac(e|es|ed|ing), active
-    heard from, tried, touched, (come|came|been) back`,
+    heard from, tried, touched, (come|came|been) back
+    picked, chosen, chose, opted for, go for, went for, (do|did|done|doing) business, (put|puts|sent|send|sends) in, submitted, stocked up on
+    hear from`,
   'verb:buy exclusionVerb': 'take(|s|n), took, taking',
   'verb:sell': 'sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written',
   'verb:link': `(come|comes|came|coming) (from|out of|through), account(|s|ed|ing) for, (make|makes|made|making) up, represent(|s|ed)
@@ -108,7 +122,7 @@ export const OPERATORS = {
   'verb:be grammaticalNumber:singular': 'is, was',
   'verb:be grammaticalNumber:plural': 'are, were',
   'grammaticalNumber:plural': 'ones, performers, earners, contributors, drivers',
-  'preposition:of': 'of, out of',
+  'preposition:of': 'of',
   'preposition:in': 'in, within, inside, among(|st), across, throughout, during',
   'preposition:to': 'to',
   preposition: 'from, for, with, at, on, into, via, through',
@@ -129,4 +143,7 @@ export const OPERATORS = {
   'smallTalk:help': `help, what (|else) (can|could|should) (i|you) (ask|do|say|answer), what (|kind of|sort of) questions, example(|s)
     how does (this|it) work, who are you, what do you know, what data (do you have|is there)`,
   'confirmation:yes': 'yes, yeah, yep, yup, correct, sure, thats (right|it)',
+  'rank:desc hint:revenue': 'most expensive, priciest',
+  'exclusionParticle preposition:of': 'out of',
+  reverse: '(|the) other way (round|around), reverse(|d), (|the) (opposite|other) end, opposite',
 };
