@@ -1,4 +1,4 @@
-import { DEMO_CUSTOMERS, DEMO_PRODUCTS } from '@roadlark/assistant';
+import { DEMO_CUSTOMERS, DEMO_PRODUCTS, isDraftCommand } from '@roadlark/assistant';
 import { RoadlarkError } from '@roadlark/protocol';
 import { translateError } from '../i18n/translateError';
 import { selectComposerText, selectScenario, setComposerText } from '../redux/slices/conversationSlice';
@@ -8,6 +8,7 @@ import { buildContextualStrings } from './contextualStrings';
 import { joinTexts } from './transcript';
 import { isDictation } from './turnRules';
 
+const MAX_COMMAND_LENGTH = 100;
 const SILENT_ERROR_CODES = ['CANCELLED', 'NO_SPEECH'];
 
 export const selectHasTranscriptionServer = (state) => selectWorkspace(state)?.capabilities.transcription ?? false;
@@ -52,7 +53,8 @@ export function createAssistantVoiceOptions(runtime, mode) {
   const { conversation, voice, i18n, store, select } = runtime;
   const recognizesOnDevice = voice.controller.getState().recognition === 'available';
   const isOfflineAllowed = mode === 'holdToTalk' && recognizesOnDevice && select(selectAllowsOfflineDictation);
-  const t = i18n.getFixedT(select(selectSettings).assistantLang, 'voice');
+  const lang = select(selectSettings).assistantLang;
+  const t = i18n.getFixedT(lang, 'voice');
   let offlineText = '';
 
   function storeUnsentText(text) {
@@ -75,6 +77,7 @@ export function createAssistantVoiceOptions(runtime, mode) {
     initialText: recognizesOnDevice ? select(selectComposerText) : '',
     contextualStrings: loadContextualStrings(runtime).catch(() => []),
     startAudioTurn: select(selectHasTranscriptionServer) ? (turnOptions) => startAudioTurn(runtime, turnOptions) : null,
+    isCommand: (text) => text.length <= MAX_COMMAND_LENGTH && isDraftCommand(text, { lang }),
     endAnnouncements: { offline: t('spoken.offline'), failed: t('ended.failed') },
     onTranscript: storeUnsentText,
     onEnd: ({ transcript }) => storeUnsentText(transcript),

@@ -1,74 +1,20 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import IconButton from '../../components/IconButton';
-import HoldToTalkButton from '../../components/voice/HoldToTalkButton';
-import LiveTranscript from '../../components/voice/LiveTranscript';
-import VoiceNotice from '../../components/voice/VoiceNotice';
-import VoiceStage from '../../components/voice/VoiceStage';
 import { selectComposerText } from '../../redux/slices/conversationSlice';
-import LoudModeToggle from './LoudModeToggle';
-import MicrophoneButton from './MicrophoneButton';
+import VoiceControls from './VoiceControls';
 import { useAssistantVoice } from './useAssistantVoice';
 
-const PANEL_CLASSES = 'mx-4 mb-1 mt-2 rounded-[28px] border bg-surface px-4';
-const SIDE_BUTTON_CLASSES = 'border border-border bg-surfaceRaised';
-
-function HandsFreePanel({ voice }) {
-  const { t } = useTranslation('voice');
-  const endButton = (
-    <IconButton icon={X} label={t('end')} onPress={() => voice.stop()} className={SIDE_BUTTON_CLASSES} />
-  );
-  const sendButton = (
-    <IconButton
-      icon={ArrowUp}
-      label={t('sendNow')}
-      disabled={!voice.state.transcript}
-      onPress={() => voice.interrupt()}
-      className={SIDE_BUTTON_CLASSES}
-    />
-  );
-  return (
-    <View className={`${PANEL_CLASSES} border-brand/40 pb-2.5 pt-1.5`}>
-      <VoiceStage voice={voice} leading={endButton} trailing={sendButton} />
-    </View>
-  );
-}
-
-/** The bottom of the Assistant tab. The hold button comes last, so that it stays in place while the rest changes. */
 export default function VoiceDock({ renderComposer }) {
   const { t } = useTranslation('voice');
-  const { voice, mode, holdReason, isUnavailable, startListening } = useAssistantVoice();
+  const { holdReason, ...input } = useAssistantVoice();
   const hasText = useSelector((state) => selectComposerText(state) !== '');
-  const isActive = voice.state.status !== 'idle';
-  const isHandsFree = mode === 'handsFree';
-  if (isActive && isHandsFree) return <HandsFreePanel voice={voice} />;
   return (
-    <View>
-      <VoiceNotice voice={voice} onRetry={isHandsFree ? startListening : undefined} className="mx-4 mt-2" />
-      {isActive ? (
-        <View className={`${PANEL_CLASSES} border-border py-2`}>
-          <LiveTranscript state={voice.state} isCentered />
-        </View>
-      ) : (
-        renderComposer({
-          leading: !hasText && <LoudModeToggle />,
-          trailing: isHandsFree && <MicrophoneButton isUnavailable={isUnavailable} onPress={startListening} />,
-        })
-      )}
-      {!isHandsFree && (
-        <View className="px-4 py-1">
-          <HoldToTalkButton
-            voice={voice}
-            isUnavailable={isUnavailable}
-            hint={t(`hold.${isUnavailable ? 'unavailable' : (holdReason ?? 'loud')}Hint`)}
-            releaseHint={holdReason === 'offline' ? t('hold.offlineHint') : undefined}
-            onPressIn={startListening}
-          />
-        </View>
-      )}
-    </View>
+    <VoiceControls
+      {...input}
+      hasText={hasText}
+      hint={t(`hold.${input.isUnavailable ? 'unavailable' : (holdReason ?? 'loud')}Hint`)}
+      releaseHint={holdReason === 'offline' ? t('hold.offlineHint') : undefined}
+      renderComposer={renderComposer}
+    />
   );
 }
