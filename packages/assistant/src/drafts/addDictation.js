@@ -44,7 +44,10 @@ function addOffer(draft, dictation, { catalog, today }) {
   }
   const fields = {
     lineItems,
-    body: extendOfferBody(record.body, dictation, offer.sourceTokens),
+    body: extendOfferBody(record.body, dictation, {
+      sourceTokens: offer.sourceTokens,
+      keepsAll: Boolean(record.dictatedText),
+    }),
     currency: (!isOtherCurrency && offer.currency) || record.currency,
     discountPercent: offer.discountPercent ?? record.discountPercent,
     discountAmount: offer.discountAmount ?? record.discountAmount,

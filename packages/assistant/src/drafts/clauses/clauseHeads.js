@@ -1,3 +1,5 @@
+import { isPunctuation } from '../text/tokenLists.js';
+
 const MAX_APPOINTMENT_LENGTH = 6;
 
 /** Returns `speaker`, `team` or `other` for a subject pronoun, else null. */
@@ -37,8 +39,20 @@ export function readReminderHead(tokens, index, clause, vocabulary) {
 export function readAppointmentHead(tokens, index, clause, vocabulary) {
   const { appointmentCues, appointmentModifiers, determiners, prepositions, adjectives, auxiliaries } = vocabulary;
   const nounIndex = appointmentModifiers.matchAt(tokens, index) || index;
-  const endIndex = appointmentCues.has(tokens[nounIndex]) && !auxiliaries.has(tokens[nounIndex]) ? nounIndex + 1 : 0;
-  if (!endIndex || !clause.verb || (index === clause.floorIndex && !clause.isClosed) || clause.expectsVerb) return null;
+  const isDeliverable =
+    vocabulary.deliverables.has(tokens[index]) &&
+    (clause.isClosed || isPunctuation(tokens[index - 1]) || tokens[index - 1]?.type === 'time');
+  const endIndex =
+    (isDeliverable || appointmentCues.has(tokens[nounIndex])) && !auxiliaries.has(tokens[nounIndex])
+      ? nounIndex + 1
+      : 0;
+  if (
+    !endIndex ||
+    !(clause.verb || clause.isClosed) ||
+    (index === clause.floorIndex && !clause.isClosed) ||
+    clause.expectsVerb
+  )
+    return null;
   const isGoverned =
     [determiners, prepositions, adjectives, vocabulary.conjunctions].some((words) => words.has(tokens[index - 1])) ||
     (determiners.has(tokens[index - 2]) && nounIndex === index);

@@ -17,7 +17,11 @@ const MAX_QUALIFIER_DISTANCE = 8;
 const STEM_LENGTH = 4;
 const MIN_EVERYDAY_SIMILARITY = 0.88;
 
-export const isTradeWord = (token) => Object.values(VOCABULARIES).some(({ tradeWords }) => tradeWords.has(token));
+export const isTradeWord = (token) =>
+  Object.values(VOCABULARIES).some(
+    ({ tradeWords }) =>
+      tradeWords.has(token) || (tradeWords.has({ value: `${token?.value}s` }) && /ing$/.test(token.value)),
+  );
 export const isCompanyWord = (token) => Boolean(token) && (isTradeWord(token) || isLegalForm(token.value));
 
 const listWords = (text) => tokenizeText(text).filter(({ type }) => type !== 'symbol');
@@ -111,7 +115,7 @@ export function readCatalogMention(tokens, index, options) {
     similarity: bestMatch.similarity,
     isCertain: candidates.length === 1 && isSimilar && (isFullName || !hasOtherTrade || !nameWords.some(isTradeWord)),
     isFullName,
-    isGeneric: isGeneric && qualifiedNames.length === 0,
+    isGeneric: isGeneric && qualifiedNames.length === 0 && !(bestMatch.isPrefix && nameWords.every(isCompanyWord)),
     isKeyWord: bestMatch.isPrefix || isTradeWord(nameWords[0]) || nameWords[0].value.length < 3,
   };
 }

@@ -1,6 +1,7 @@
 import { MONTH_NUMBERS } from '../../language/dates/index.js';
 import { getCatalogNameIndex } from '../../language/names/index.js';
 import { readNumber } from '../../language/numbers/index.js';
+import { isFirstPersonForm } from '../clauses/de/verbForms.js';
 import { isCapitalized, isPunctuation, mergeSpans } from '../text/tokenLists.js';
 import { isCommonWord, isFunctionWord } from '../vocabulary/index.js';
 import { isCompanyWord, readCatalogMention } from './catalogMentions.js';
@@ -58,9 +59,15 @@ function rankNewName({ isCompanyName, endIndex }, lead, tokens, index, { isCased
     return lead === 'strong' || isEarly ? RANKS.introduced : isCased || hasNewCustomerCue ? RANKS.person : null;
   const isHeading =
     lead === 'opening' && isCased && isPunctuation(tokens[endIndex]) && (hasNewCustomerCue || endIndex > index + 1);
+  const isVisitedPlace =
+    isCased &&
+    (isEarly || hasNewCustomerCue) &&
+    endIndex > index + 1 &&
+    tokens.slice(Math.max(0, index - 2), index).some(({ value }) => /^(at|into|for|bei|beim|im|fuer)$/.test(value));
   const hasArticle = /^(the|der|die|das|den|dem)$/.test(tokens[index - 1]?.value ?? '') && endIndex === index + 1;
-  const isNamed = lead === 'strong' && !hasArticle && (isEarly || /^(firma|called)$/.test(tokens[index - 1].value));
-  return isHeading || isNamed ? (hasNewCustomerCue ? RANKS.introduced : RANKS.person) : null;
+  const isNamed =
+    lead === 'strong' && !hasArticle && (isEarly || /^(firma|called|named|namens)$/.test(tokens[index - 1].value));
+  return isHeading || isNamed || isVisitedPlace ? (hasNewCustomerCue ? RANKS.introduced : RANKS.person) : null;
 }
 
 function readMention(tokens, index, lead, options) {
@@ -78,8 +85,11 @@ function readMention(tokens, index, lead, options) {
       hasNewCustomerCue && newRank && (newName.endIndex > known.endIndex || known.similarity < EXACT_SIMILARITY);
     const isCertain = known.isCertain && !isContradicted && !(known.isGeneric && !known.isKeyWord);
     const endIndex = isCertain || !newRank ? known.endIndex : Math.max(known.endIndex, newName.endIndex);
+    const isMisheard =
+      isCertain && known.similarity < 1 && knownRank >= RANKS.introduced && !/'s$/.test(tokens[endIndex - 1].value);
     return {
       endIndex,
+      isMisheard,
       rank: knownRank,
       name: isCertain ? known.candidates[0] : null,
       candidates: known.candidates,
@@ -120,6 +130,7 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
   return mergeSpans(tokens, (index) => {
     const token = tokens[index];
     if (token.type === 'symbol' || isFunctionWord(token, vocabulary)) return null;
+    if (tokens[index + 1]?.value === 'ich' && isFirstPersonForm(token)) return null;
     const isIndexed = entriesByTerm.has(token.value) || entriesByTerm.has(token.value + tokens[index + 1]?.value);
     const precedesTrade = isCompanyWord(tokens[index + 1]);
     if (

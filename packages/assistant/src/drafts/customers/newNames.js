@@ -56,7 +56,9 @@ function findLowercaseEnd(tokens, index, vocabulary) {
     if (!isProperWord(endIndex - 1) && !isJoined) break;
     if (!isJoined && skipCompanyWords(endIndex) > endIndex) return skipCompanyWords(endIndex);
   }
-  return isProperWord(index) ? index + 1 : index;
+  const wordCount = [0, 1, 2, 3].findIndex((offset) => !isProperWord(index + offset));
+  const isNamed = /^(called|named|namens)$/.test(tokens[index - 1]?.value ?? '');
+  return index + (isNamed && wordCount > 0 ? wordCount : Number(wordCount !== 0));
 }
 
 /** Reads a name that need not be in the catalog. Returns `{ endIndex, spokenName, isCompanyName }` or null. */

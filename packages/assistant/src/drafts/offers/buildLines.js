@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { isPunctuation } from '../text/tokenLists.js';
+import { isPunctuation, takeNeighbors } from '../text/tokenLists.js';
 import {
   findCatalogProduct,
   formatDescription,
@@ -53,7 +53,8 @@ function selectItem(candidates, price) {
 /** Finds words for a price that follows no item: those before it, after it, or after the customer's name. */
 function findLooseDescription(tokens, price, startIndex, options) {
   const { vocabulary } = options;
-  const followsPrice = /^(for|fuer)$/.test(price.after[0]?.value ?? '') || vocabulary.serviceWords.has(price.after[0]);
+  const followsPrice =
+    /^(for|fuer|of)$/.test(price.after[0]?.value ?? '') || vocabulary.serviceWords.has(price.after[0]);
   const followingTokens = followsPrice ? readDescriptionTokens(tokens, price.index + 1, options) : [];
   if (
     followingTokens.some(
@@ -186,7 +187,10 @@ function createPricedLine(tokens, price, { candidates, startIndex, laterItem }, 
   const coveredItems =
     price.mode === 'total' && !isService
       ? candidates
-      : [item, ...candidates.filter((other) => item?.isNested && other.index < item.index)];
+      : [
+          item,
+          ...candidates.filter((other) => (item?.isNested || item?.isRestated) && other.index < item.index).slice(-1),
+        ];
   return {
     ...line,
     ...readPriceFields(line, price, vocabulary),
@@ -230,8 +234,14 @@ export function buildLines(tokens, prices, items, options) {
     const laterItems = items.filter(
       (item) => item.isCounted && !item.isTerm && isOpen(item, price.endIndex, nextPrice?.index ?? Infinity),
     );
+    const isForQuantity =
+      laterItems[0]?.index === price.endIndex + 1 &&
+      /^(for|fuer|bei|on)$/.test(tokens[price.endIndex].value) &&
+      !price.period &&
+      !laterItems[0].isMeasure &&
+      price.mode !== 'total';
     const takesLaterItem =
-      (price.per || (price.mode === 'unit' && laterItems[0]?.unit && !laterItems[0].isAttribute)) &&
+      (price.per || isForQuantity || (price.mode === 'unit' && laterItems[0]?.unit && !laterItems[0].isAttribute)) &&
       laterItems.length > Number(Boolean(nextPrice));
     const candidates = items.filter((item) => isOpen(item, startIndex, price.index));
     const line = createPricedLine(
@@ -240,6 +250,13 @@ export function buildLines(tokens, prices, items, options) {
       { candidates, startIndex, laterItem: takesLaterItem && laterItems[0] },
       options,
     );
+    // "And 25 euros per machine for delivery" counts what an earlier line counts.
+    line.quantity ??=
+      (price.per?.noun &&
+        !line.isCounted &&
+        lines.findLast(({ sourceTokens }) => sourceTokens.some((token) => isSameNoun(token, price.per.noun)))
+          ?.quantity) ||
+      null;
     line.coveredItems.forEach((item) => coveredItems.add(item));
     lines.push(line);
   });
@@ -247,6 +264,22 @@ export function buildLines(tokens, prices, items, options) {
   for (const item of items) {
     const isDescribed = lines.some(({ sourceTokens }) => sourceTokens.includes(tokens[item.index]));
     if (coveredItems.has(item) || isDescribed || (isLumpSum && item.index > prices[0].index)) continue;
+    const precedingLine = lines.findLast(({ index, price }) => price && index < item.index);
+    const followingTokens = takeNeighbors(tokens, item.index, {
+      step: 1,
+      maxCount: 9,
+      isBoundary: ({ type }) => type === 'money',
+    });
+    if (
+      precedingLine &&
+      item.isCounted &&
+      !item.isTerm &&
+      !item.isNested &&
+      options.vocabulary.samePriceCues.occursIn(followingTokens)
+    ) {
+      lines.push({ ...createLine(tokens, item, options.vocabulary), unitPrice: precedingLine.unitPrice });
+      continue;
+    }
     const isFree = options.vocabulary.freeCues.occursIn(
       tokens.slice(Math.max(0, item.index - 3), item.index + item.descriptionTokens.length + 5),
     );

@@ -4,7 +4,9 @@ import { isContentWord, isSameNoun } from './findItems.js';
 
 const CONDITION_PATTERN = /^(if|unless|wenn|falls|sofern|optional|optionally|alternativ|alternatively)$/;
 
-const isFigure = ({ type }) => type === 'money' || type === 'percent';
+const MAX_COUNTER_OFFER_DISTANCE = 12;
+
+const isFigure = ({ type, value }) => type === 'money' || type === 'percent' || value === '<retracted>';
 
 /** Reads the "a box", "per hundred" or "das Stück" after a price. */
 function readPerPhrase(tokens, index, vocabulary) {
@@ -29,6 +31,23 @@ function readPerPhrase(tokens, index, vocabulary) {
   return noun.type === 'word' && (!isArticle || vocabulary.units.has(noun) || isMentioned())
     ? { noun, endIndex: startIndex + 2 }
     : null;
+}
+
+/** Reads the unit that precedes a price: "Literpreis", "pro Liter" or "der Liter zu". */
+function readPerPrefix(before, index, vocabulary) {
+  const [previous, word] = [
+    null,
+    ...before.filter(({ value }) => !/^(von|zu|fuer|ist|kostet|is|of|at|:)$/.test(value)),
+  ].slice(-2);
+  const noun = word && {
+    ...word,
+    value: word.value.replace(/preis$/, '').replace(/^(tag)essatz$|^(stunde)nsatz$/, '$1$2'),
+  };
+  const isPerUnit =
+    noun &&
+    vocabulary.units.has(noun) &&
+    (noun.value !== word.value || (vocabulary.perWords.has(previous) && !/^(an?|the)$/.test(previous.value)));
+  return isPerUnit ? { noun, endIndex: index + 1 } : null;
 }
 
 function describeSurroundings(tokens, index, { vocabulary, clausesByToken }, previousEndIndex) {
@@ -100,7 +119,10 @@ function isBarePrice(tokens, index, surroundings, per, vocabulary) {
     return false;
   if (per || matchKey(vocabulary.recurringPeriods, tokens, index + 1)) return true;
   if (/^(x|mal|times)$/.test(previous?.value ?? '')) return !Number.isInteger(token.amount);
-  if (hasPrefix(vocabulary.unitPricePrefixes)) return true;
+  const replacesPrice = tokens
+    .slice(Math.max(0, index - 3), index)
+    .some(({ retractedToken }) => retractedToken?.type === 'money');
+  if (replacesPrice || hasPrefix(vocabulary.unitPricePrefixes)) return true;
   const isIntroduced =
     hasPrefix(vocabulary.pricePrefixes) || hasPrefix(vocabulary.totalCues) || vocabulary.serviceWords.has(previous);
   const isForService =
@@ -118,13 +140,15 @@ function isBarePrice(tokens, index, surroundings, per, vocabulary) {
     previous?.value === 'pauschal' ||
     (isIntroduced &&
       token.raw !== 'one' &&
-      (!isContentWord(next, vocabulary) || surroundings.clause.tokens.at(-1) === token))
+      (!isContentWord(next, vocabulary) ||
+        vocabulary.priceSuffixes.has(next) ||
+        surroundings.clause.tokens.at(-1) === token))
   );
 }
 
 function readPrice(tokens, index, surroundings, vocabulary) {
   const { before, after, hasPrefix } = surroundings;
-  const per = readPerPhrase(tokens, index + 1, vocabulary);
+  const per = readPerPhrase(tokens, index + 1, vocabulary) ?? readPerPrefix(before, index, vocabulary);
   const hasCurrency = tokens[index].type === 'money' && tokens[index].currency !== undefined;
   if (!hasCurrency && !isBarePrice(tokens, index, surroundings, per, vocabulary)) return null;
   const suffixIndex = per?.endIndex ?? index + 1;
@@ -149,7 +173,7 @@ function readPrice(tokens, index, surroundings, vocabulary) {
     ? 'unit'
     : isTotal
       ? 'total'
-      : /^(for|fuer)$/.test(before.at(-1)?.value ?? '')
+      : [before.at(-1), after[0]].some((token) => /^(for|fuer)$/.test(token?.value ?? ''))
         ? 'ambiguous'
         : 'unmarked';
   return { kind: 'price', mode, per, period: period?.key, endIndex: periodAfter?.endIndex ?? suffixIndex };
@@ -161,7 +185,9 @@ function readFigure(tokens, index, surroundings, vocabulary) {
   const isDeducted =
     vocabulary.discountSuffixes.matchAt(tokens, index + 1) ||
     surroundings.hasPrefix(vocabulary.discountPrefixes) ||
-    (/^zieh/.test(surroundings.clause.verb?.value ?? '') && token.type === 'money');
+    (token.type === 'money' &&
+      (/^(zieh|lass|erlass)/.test(surroundings.clause.verb?.value ?? '') ||
+        vocabulary.deductionCues.occursIn([...surroundings.before.slice(-4), token, ...surroundings.after])));
   const isCount =
     token.type === 'number' &&
     (tokens[index + 1]?.value === 'off'
@@ -172,6 +198,31 @@ function readFigure(tokens, index, surroundings, vocabulary) {
     .map((offset) => readPerPhrase(tokens, index + offset, vocabulary))
     .find((phrase, offset) => phrase && tokens[index + offset + 1].value !== 'the');
   return { kind: 'discountAmount', per };
+}
+
+/** After "they wanted 15%" or "normally 120 each", the speaker's own figure is of the same kind. */
+function readCounterOffer(tokens, index, figure, previousFigure, vocabulary) {
+  const token = tokens[index];
+  const ratio = token.amount / previousFigure?.token.amount;
+  if (!previousFigure?.isReference || index - previousFigure.index > MAX_COUNTER_OFFER_DISTANCE || !(ratio <= 1.5))
+    return null;
+  if (previousFigure.token.type !== 'percent')
+    return figure?.mode === 'ambiguous' && previousFigure.mode !== 'total' ? { mode: 'unit' } : null;
+  const between = tokens.slice(previousFigure.index + 1, index);
+  const isOwn =
+    [vocabulary.offerCues, vocabulary.grantCues].some((cues) => cues.occursIn(between.slice(-4))) &&
+    !vocabulary.negations.occursIn(between.slice(-1));
+  const isPercent =
+    token.type === 'percent'
+      ? !vocabulary.otherPercentCues.occursIn(tokens.slice(index - 2, index + 4))
+      : !figure && !isContentWord(tokens[index + 1], vocabulary);
+  return isOwn &&
+    isPercent &&
+    ratio <= 1 &&
+    token.amount <= 100 &&
+    !between.some(({ value }) => CONDITION_PATTERN.test(value))
+    ? { kind: 'discountPercent' }
+    : null;
 }
 
 /**
@@ -185,7 +236,8 @@ export function findFigures(tokens, options) {
     if (token.amount === undefined || index < previousEndIndex) return;
     const surroundings = describeSurroundings(tokens, index, options, previousEndIndex);
     const figure = readFigure(tokens, index, surroundings, options.vocabulary);
-    if (!figure) return;
+    const counterOffer = readCounterOffer(tokens, index, figure, figures.at(-1), options.vocabulary);
+    if (!figure && !counterOffer) return;
     const { before, after, clause } = surroundings;
     const isConditional = [...before, ...after].some(({ value }) => CONDITION_PATTERN.test(value));
     const isIgnored = isReference(surroundings, options.vocabulary) || (isConditional && figure.kind !== 'price');
@@ -198,7 +250,8 @@ export function findFigures(tokens, options) {
       clause,
       isConditional,
       ...figure,
-      ...(isIgnored && { kind: null }),
+      ...(isIgnored && { kind: null, isReference: true }),
+      ...counterOffer,
     });
   });
   return figures;

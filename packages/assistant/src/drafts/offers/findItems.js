@@ -18,7 +18,10 @@ const ATTRIBUTE_PATTERN =
   /^(the|their|his|her|all|in|on|over|about|die|der|den|ihre|seine|ab|bei|auf|ueber|including|inklusive|inkl|incl|ohne|without|free)$/;
 
 export const isContentWord = (token, vocabulary) =>
-  token?.type === 'word' && !isFunctionWord(token, vocabulary) && !vocabulary.descriptionNoise.has(token);
+  token?.type === 'word' &&
+  !isFunctionWord(token, vocabulary) &&
+  !vocabulary.descriptionNoise.has(token) &&
+  !vocabulary.weakCorrectionMarkers.has(token);
 
 /** Returns whether two words are forms of one noun, such as "box" and "boxes" or "Fass" and "Fässer". */
 export function isSameNoun(left, right) {
@@ -48,7 +51,8 @@ export function readDescriptionTokens(tokens, index, { vocabulary, clausesByToke
   const clause = clausesByToken.get(tokens[index]);
   const isBoundary = (token) =>
     figureTokens.has(token) ||
-    ['time', 'customer'].includes(token.type) ||
+    ['<time>', '<customer>', '<retracted>'].includes(token.value) ||
+    vocabulary.referenceCues.has(token) ||
     (isPunctuation(token) && !/[-()]/.test(token.value)) ||
     clausesByToken.get(token) !== clause ||
     (token.isLineStart && token !== tokens[index]);
@@ -65,6 +69,10 @@ export function readDescriptionTokens(tokens, index, { vocabulary, clausesByToke
 }
 
 function isLabel(tokens, index, vocabulary) {
+  const isDimension = (offset) =>
+    /^(x|mal|auf)$/.test(tokens[index + offset]?.value ?? '') && tokens[index + 2 * offset]?.type === 'number';
+  const isPackSize = isDimension(1) && vocabulary.units.has(tokens[index + 3]) && !/^met/.test(tokens[index + 3].value);
+  if (!isPackSize && (isDimension(-1) || (isDimension(1) && Number.isInteger(tokens[index + 2].amount)))) return true;
   const isRangeEnd =
     /^(to|bis|-|–|\/|by|and|und|,)$/.test(tokens[index - 1]?.value ?? '') && tokens[index - 2]?.type === 'number';
   const isListed = isRangeEnd && /^(and|und|,)$/.test(tokens[index - 1].value);
@@ -100,8 +108,20 @@ function readCountedItem(tokens, index, options) {
     token.duration && vocabulary.otherDurationCues.occursIn(tokens.slice(Math.max(0, index - 2), index + 4));
   if ((isMeasure && !unit && !token.duration) || isOtherDuration) return null;
   const descriptionTokens = readDescriptionTokens(tokens, index + (unit ? 2 : 1), options);
+  const isUnnamed = !unit && !isContentWord(next, vocabulary) && !/^(of|davon|von)$/.test(next?.value ?? '');
+  if (
+    isUnnamed &&
+    (ATTRIBUTE_PATTERN.test(previous?.value ?? '') ||
+      vocabulary.auxiliaries.has(previous) ||
+      vocabulary.referenceCues.has(previous))
+  )
+    return null;
   const isNested =
     NESTING_PATTERN.test(previous?.value ?? '') ||
+    (unit &&
+      /^(each|per|pro)$/.test(tokens[index + 2]?.value ?? '') &&
+      !figureTokens.has(tokens[index + 3]) &&
+      !figureTokens.has(tokens[index + 4])) ||
     (previous?.type === 'number' && !figureTokens.has(previous) && !isLabel(tokens, index - 1, vocabulary));
   const isAttribute =
     isNested ||
@@ -115,6 +135,9 @@ function readCountedItem(tokens, index, options) {
     unit,
     descriptionTokens,
     isCounted: true,
+    isRestated:
+      /^(that's|is|so|makes|sind|also|macht|entspricht|=)$/.test(previous?.value ?? '') &&
+      descriptionTokens.length === 0,
     isNested,
     isAttribute,
     isMeasure,

@@ -4,7 +4,7 @@ import { skipPhrases } from '../text/tokenLists.js';
 import { isContentWord } from './findItems.js';
 
 /** Returns what `clause` says beyond the customer, the lines and the discounts. */
-function extractRemark(clause, sourceTokens, vocabulary) {
+function extractRemark(clause, { sourceTokens, keepsAll }, vocabulary) {
   const lastIndex = clause.tokens.findLastIndex(
     (token) => sourceTokens.has(token) || token.isAside || (token.type === 'customer' && clause.subject !== 'other'),
   );
@@ -17,14 +17,17 @@ function extractRemark(clause, sourceTokens, vocabulary) {
     (isContentWord(token, vocabulary) &&
       !vocabulary.wholeOfferCues.has(token) &&
       !/^(laufzeit|term|contract)$/.test(token.value));
-  return tokens.some(isInformative) ? { ...clause, tokens } : null;
+  const isForCustomer =
+    keepsAll || clause.tokens.some((token) => sourceTokens.has(token)) || vocabulary.remarkCues.occursIn(tokens);
+  return isForCustomer && tokens.some(isInformative) ? { ...clause, tokens } : null;
 }
 
 /**
  * Returns `body` with the remarks of an analysed dictation. The customer reads an offer's body below its lines, so it
- * leaves out the lines, the speaker's tasks and sentences about competitors; they stay in the dictated text.
+ * holds only details of the lines and terms of sale, or with `keepsAll` any sentence but tasks and competitors.
+ * The rest stays in the dictated text.
  */
-export function extendOfferBody(body, { clauses, tasks, vocabulary }, sourceTokens) {
+export function extendOfferBody(body, { clauses, tasks, vocabulary }, options) {
   const taskClauses = new Set(tasks.flatMap((task) => task.clauses));
   const sentences = groupSentences(clauses, vocabulary).flatMap((sentence) => {
     const remarks = [];
@@ -36,7 +39,7 @@ export function extendOfferBody(body, { clauses, tasks, vocabulary }, sourceToke
         (isDropping &&
           clause.isSubordinate &&
           vocabulary.reasonSubordinators.has({ value: clause.subordinator ?? '' }));
-      const remark = isInternal ? null : extractRemark(clause, sourceTokens, vocabulary);
+      const remark = isInternal ? null : extractRemark(clause, options, vocabulary);
       isDropping = !remark;
       if (remark) remarks.push(remark);
     }

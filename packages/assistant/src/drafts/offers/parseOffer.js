@@ -100,6 +100,7 @@ function isOwnLine(line, position, vocabulary) {
   const isAdded =
     vocabulary.additionCues.occursIn(before.slice(0, 3)) || vocabulary.serviceWords.occursIn(line.sourceTokens);
   const isSummary =
+    vocabulary.wholeOfferCues.occursIn(line.sourceTokens) ||
     vocabulary.finalPriceCues.occursIn([...before, ...after]) ||
     vocabulary.sumCues.occursIn(before.filter(({ value }) => value !== 'is'));
   return Boolean(line.description) && !isSummary && (isAdded || (mode !== 'unmarked' && !line.price.clause.verb));
@@ -111,8 +112,10 @@ function isOwnLine(line, position, vocabulary) {
  */
 export function parseOffer({ clauses, tasks, vocabulary }, { catalog, today }) {
   const taskClauses = new Set(tasks.flatMap((task) => task.clauses));
+  const hasType = (clause, type) => clause.tokens.some((token) => token.type === type);
+  const hasOtherPrices = clauses.some((clause) => !taskClauses.has(clause) && hasType(clause, 'money'));
   const isOfferClause = (clause) =>
-    !taskClauses.has(clause) || ['money', 'number'].every((type) => clause.tokens.some((token) => token.type === type));
+    !taskClauses.has(clause) || (hasType(clause, 'money') && (hasType(clause, 'number') || !hasOtherPrices));
   const clausesByToken = new Map(
     clauses.filter(isOfferClause).flatMap((clause) => clause.tokens.map((token) => [token, clause])),
   );

@@ -21,10 +21,16 @@ function isOfferTerm(action, clause, dueTokens, vocabulary) {
 function isAppointment(clause, isFirstClause, vocabulary) {
   const { tokens } = clause;
   const day = tokens.find(isDueDay);
-  if (!day || day.time.isVague || !vocabulary.appointmentCues.occursIn(tokens) || clause.isSubordinate) return false;
+  const isTimedNote = clause.form === 'fragment' && day?.time.clock && tokens.some((token) => token.type === 'word');
+  if (!day || day.time.isVague || !(isTimedNote || vocabulary.appointmentCues.occursIn(tokens)) || clause.isSubordinate)
+    return false;
   const isFollowUp = vocabulary.followUpCues.occursIn(tokens);
   const isAgreed = vocabulary.agreementCues.occursIn(tokens);
-  const isAttended = vocabulary.participationCues.occursIn(tokens);
+  const isAttended =
+    vocabulary.participationCues.occursIn(tokens) ||
+    (!/^(their|his|her|he|she|they)/.test(tokens[0].value) &&
+      tokens.some(({ value }, index) => value === 'with' && /^(their|his|her)$/.test(tokens[index + 1]?.value ?? '')) &&
+      clause.subject !== 'other');
   const canBeThisVisit =
     day.time.pastDate &&
     (isFirstClause || filterByType(tokens, 'customer').length > 0 || day.time.pastDate === day.time.futureDate);
@@ -33,32 +39,80 @@ function isAppointment(clause, isFirstClause, vocabulary) {
 }
 
 /** Reads a task that no first-person verb expresses: an obligation, a promise, an appointment or a customer's request. */
-function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause }) {
+function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, followsTask }) {
   if (vocabulary.negations.occursIn(tokens)) return null;
   const action = { titleTokens: tokens, isImplied: true };
   const hasPrice = filterByType(tokens, 'money').length > 0;
-  if (vocabulary.obligationCues.occursIn(tokens) && !clause.isPast && !hasPrice) return action;
+  const isOwedToSpeaker = tokens.some(
+    ({ value }, index) => /^(us|uns)$/.test(value) && !/^(from|von|by)$/.test(tokens[index - 1]?.value ?? ''),
+  );
+  const isPast = clause.isPast && !/^(wird|werden)$/.test(clause.verb?.value ?? '');
+  if ([tokens, clause.tokens].some(vocabulary.obligationCues.occursIn) && !isPast && !hasPrice && !isOwedToSpeaker)
+    return action;
   if (vocabulary.promiseCues.occursIn(tokens)) return { ...action, isTentative: true, needsObject: true };
   const isOfferItem = type === 'offer' && (hasPrice || vocabulary.serviceWords.occursIn(tokens));
   if (!isOfferItem && isAppointment(clause, isFirstClause, vocabulary)) return { ...action, isAppointment: true };
-  const isRequest = type !== 'offer' && clause.subject === 'other' && vocabulary.deliverableRequests.occursIn(tokens);
-  return isRequest && !clause.infinitive && !clause.hasInfinitive
-    ? { ...action, isTentative: true, needsDueDate: true }
-    : null;
+  const isListEntry =
+    followsTask && clause.form === 'fragment' && !clause.isPast && clause.tokens.some(isDueDay) && clause.opensSentence;
+  if (
+    isListEntry &&
+    type !== 'offer' &&
+    !vocabulary.foreignEventCues.occursIn(tokens) &&
+    !vocabulary.serviceWords.occursIn(tokens)
+  )
+    return action;
+  const deliverable =
+    isOwedToSpeaker || tokens.some(({ value }) => /^(me|mir)$/.test(value))
+      ? null
+      : vocabulary.deliverables.findIn(tokens);
+  const hasDeadline = clause.tokens.some((token) => isDueDay(token) && token.time.role === 'deadline');
+  if (clause.form === 'fragment')
+    return hasDeadline &&
+      !clause.isPast &&
+      !hasPrice &&
+      !vocabulary.validityCues.occursIn(clause.tokens) &&
+      (deliverable || vocabulary.urgencyCues.occursIn(tokens))
+      ? action
+      : null;
+  if (!deliverable) return null;
+  const necessity = vocabulary.necessityCues.findIn(tokens);
+  if (
+    hasDeadline &&
+    necessity?.startIndex > deliverable.startIndex &&
+    !hasPrice &&
+    !vocabulary.validityCues.occursIn(clause.tokens)
+  )
+    return action;
+  if (type === 'offer') return null;
+  const hasOwnAction =
+    (clause.infinitive && !/^(haben|sehen)$/.test(clause.infinitive.value)) ||
+    (clause.hasInfinitive &&
+      !/^(like|see|have|get|need|want)$/.test(clause.verb?.value ?? '') &&
+      !vocabulary.requestVerbs.has(clause.verb));
+  const isRequest =
+    clause.subject === 'other' && vocabulary.requestVerbs.occursIn(tokens.slice(0, deliverable.startIndex));
+  return isRequest && !hasOwnAction ? { ...action, isTentative: true, needsDueDate: true } : null;
 }
 
 /**
  * Returns the task in `clause` as `{ verb, titleTokens, dueTokens }`, or null. A task that `isTentative` gives way
  * to an explicit one that follows it.
  */
-export function detectAction(clause, previousClause, { vocabulary, type }) {
+export function detectAction(clause, previousClause, { vocabulary, type, followsTask }) {
   const dueTokens = selectDueTokens(clause.tokens);
   const tokens = clause.tokens.filter((token) => !dueTokens.includes(token));
   const explicitAction = ACTION_READERS[vocabulary.lang](clause, tokens, previousClause);
   if (explicitAction && type === 'offer' && isOfferTerm(explicitAction, clause, dueTokens, vocabulary)) return null;
   // "Will get back to me": a left-out subject is not the speaker if the speaker is the object.
   if (explicitAction && clause.isElided && vocabulary.otherSubjectCues.occursIn(tokens)) return null;
+  const isOverdueAction =
+    !explicitAction &&
+    previousClause?.subject === 'speaker' &&
+    vocabulary.pendingCues.occursIn(previousClause.tokens) &&
+    vocabulary.dueDateLeads.occursIn(clause.tokens);
+  if (isOverdueAction) return { titleTokens: previousClause.tokens, isImplied: true, dueTokens };
   const action =
-    explicitAction ?? readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause: !previousClause });
+    explicitAction ??
+    readImpliedAction(clause, tokens, { vocabulary, type, followsTask, isFirstClause: !previousClause });
   return action && (dueTokens.length > 0 || !action.needsDueDate) ? { ...action, dueTokens } : null;
 }

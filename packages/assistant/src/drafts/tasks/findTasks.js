@@ -14,7 +14,15 @@ function isDueDateClause(clause, action, vocabulary) {
   const isBareTime = omitPunctuation(omitPhrases(tokens, [vocabulary.titleNoise, vocabulary.adverbs])).every(
     ({ type }) => type === 'time',
   );
-  return isBareTime || [0, leadIndex, leadIndex + 1].some((index) => vocabulary.dueDateLeads.matchAt(tokens, index));
+  const refersBack =
+    /^(that|that's|that'll|das|reicht)$/.test(tokens[leadIndex]?.value ?? '') &&
+    tokens.length - leadIndex <= MAX_RELATIVE_CLAUSE_LENGTH &&
+    !clause.isPast;
+  return (
+    isBareTime ||
+    refersBack ||
+    [0, leadIndex, leadIndex + 1].some((index) => vocabulary.dueDateLeads.matchAt(tokens, index))
+  );
 }
 
 /** Returns whether `clause` is a relative clause without a pronoun, as in "the samples she asked for". */
@@ -48,7 +56,7 @@ function continuesTask(task, action, clause, vocabulary) {
     vocabulary.contactVerbs.has({ value: task.verb ?? '' }) &&
     vocabulary.purposeVerbs.has({ value: action.verb ?? '' });
   const refersBack = !hasObject(action, vocabulary) && !vocabulary.contactVerbs.has({ value: action.verb ?? '' });
-  return isPurpose || refersBack || (task.titleTokens.length === 1 && task.dueTokens.length === 0);
+  return isPurpose || refersBack || (!hasObject(task, vocabulary) && task.dueTokens.length === 0);
 }
 
 /** A date before the first of two coordinated actions covers both. */
@@ -73,7 +81,14 @@ function extendTask(task, clause, action, vocabulary) {
       dueTokens: selectDueTokens([...dueTokens, ...task.dueTokens.filter((token) => !isDueDay(token))]),
     });
   const isEmptyReminder = task.clauses[0].form === 'reminder' && omitPunctuation(task.titleTokens).length === 0;
-  if (action && (isEmptyReminder || task.isTentative)) {
+  const fulfilsRequest =
+    action &&
+    task.isTentative &&
+    (!hasObject(action, vocabulary) ||
+      vocabulary.deliverables.occursIn(clause.tokens) ||
+      (vocabulary.anaphors.occursIn(action.titleTokens.slice(0, 2)) && vocabulary.lang === 'en') ||
+      task.needsObject);
+  if (action && (isEmptyReminder || fulfilsRequest)) {
     const context = task.isTentative ? task.titleTokens : task.contextTokens;
     Object.assign(task, { isTentative: false, needsObject: false, isImplied: false }, action, {
       contextTokens: context,
@@ -116,14 +131,23 @@ function splitByDueDates(task, vocabulary) {
   const [{ tokens }] = task.clauses;
   const days = tokens.filter((token) => isDueDay(token) && token.time.role !== 'purpose');
   const between = tokens.slice(tokens.indexOf(days[0]) + 1, tokens.indexOf(days[1]));
-  const joiner = days.length === 2 && between.find((token) => /^(and|und|,)$/.test(token.value));
-  const splitIndex = task.titleTokens.indexOf(joiner);
-  if (splitIndex < 0) return task;
+  const joiner =
+    days.length === 2 && between.find((token) => /^(and|und|,|then|dann|danach|sowie|plus)$/.test(token.value));
+  if (!joiner || vocabulary.auxiliaries.occursIn(tokens.slice(tokens.indexOf(joiner)))) return task;
+  const isFirstPart = (token) => token.start < joiner.start;
   const verb = task.titleTokens.find(({ value }) => value === task.verb);
-  const parts = [task.titleTokens.slice(0, splitIndex), task.titleTokens.slice(splitIndex + 1)].map((part, index) => {
+  const parts = [
+    task.titleTokens.filter(isFirstPart),
+    task.titleTokens.filter((token) => !isFirstPart(token) && token !== joiner),
+  ].map((part, index) => {
     const words = part.filter((token) => !days.includes(token) && !isPunctuation(token));
     const withVerb = vocabulary.lang === 'de' ? [...words, verb] : [verb, ...words];
-    return { ...task, titleTokens: !verb || words.includes(verb) ? words : withVerb, dueTokens: [days[index]] };
+    return {
+      ...task,
+      titleTokens:
+        !verb || words.includes(verb) || (index === 1 && vocabulary.appointmentCues.occursIn(words)) ? words : withVerb,
+      dueTokens: [days[index]],
+    };
   });
   return parts.every((part) => hasObject(part, vocabulary)) ? parts : task;
 }
@@ -152,9 +176,15 @@ export function findTasks(clauses, { vocabulary, type }) {
       : detectAction(inheritsRequest ? { ...clause, subject: 'speaker' } : clause, previousClause, {
           vocabulary,
           type,
+          followsTask: Boolean(adjacentTask),
         });
     const cancellation = vocabulary.cancellations.findIn(clause.tokens);
-    if (cancellation) {
+    if (
+      cancellation &&
+      !vocabulary.negations.has(
+        clause.tokens[cancellation.startIndex - 1]?.value === 'no' ? null : clause.tokens[cancellation.startIndex - 1],
+      )
+    ) {
       if (adjacentTask && (!action || cancellation.startIndex < 2)) tasks.pop();
       return;
     }
@@ -165,13 +195,31 @@ export function findTasks(clauses, { vocabulary, type }) {
       clauses: [clause],
       contextTokens: adjacentTask?.titleTokens ?? previousClause?.tokens,
     };
-    if (task.dueTokens.length === 0) {
+    if (task.dueTokens.length === 0 && vocabulary.earlierDateCues.occursIn(clause.tokens)) {
+      task.dueTokens = clauses
+        .slice(Math.max(0, index - 3), index)
+        .flatMap(({ tokens }) => tokens.filter(isDueDay))
+        .slice(-1)
+        .map((token) => ({ ...token, time: { futureDate: token.time.futureDate } }));
+    } else if (task.dueTokens.length === 0) {
       const isShared = adjacentTask && sharesDueDate(adjacentTask, clause, vocabulary);
       task.dueTokens = isShared
         ? adjacentTask.dueTokens.filter(isDueDay)
         : findStrandedDueTokens(clause, previousClause).filter((token) => !adjacentTask?.dueTokens.includes(token));
     }
-    if (lastTask?.isTentative && lastTask.clauses.at(-1) === clauses[index - 2] && !task.isImplied) tasks.pop();
+    if (
+      lastTask?.isTentative &&
+      !task.isImplied &&
+      (task.dueTokens.length > 0 || !hasObject(task, vocabulary)) &&
+      !task.isAppointment &&
+      !vocabulary.additionCues.has(clause.tokens[0])
+    ) {
+      const request = tasks.pop();
+      Object.assign(task, {
+        contextTokens: request.titleTokens,
+        dueTokens: task.dueTokens.length > 0 ? task.dueTokens : request.dueTokens,
+      });
+    }
     tasks.push(task);
   });
   return tasks

@@ -14,7 +14,8 @@ function findBaseForm({ value }) {
 function findIntentEnd(clause, tokens) {
   if (clause.form === 'reminder') return tokens.indexOf(clause.leadTokens.at(-1)) + 1;
   const request = vocabulary.requestLeads.findIn(tokens);
-  if (request) return request.endIndex;
+  if (request && (!/^sa/.test(tokens[request.startIndex].value) || isBaseVerb(tokens[request.endIndex])))
+    return request.endIndex;
   if (clause.subject === 'other' || (clause.isSubordinate && !INDEPENDENT_SUBORDINATORS.test(clause.subordinator)))
     return -1;
   if (clause.form === 'imperative') {
@@ -31,22 +32,44 @@ function findIntentEnd(clause, tokens) {
 
 /** Reads "I'm seeing her" as "see her". */
 function readArrangement(clause, tokens) {
-  const verb = clause.subject !== 'other' && !clause.isPast && clause.verb && findBaseForm(clause.verb);
+  const isTimetabled =
+    isBaseVerb(clause.verb) &&
+    !clause.hasInfinitive &&
+    !clause.isSubordinate &&
+    !/^(have|get|start|leave|close)$/.test(clause.verb.value);
+  const verb =
+    clause.subject !== 'other' &&
+    !clause.isPast &&
+    clause.verb &&
+    (isTimetabled ? clause.verb.value : findBaseForm(clause.verb));
   if (
     !verb ||
-    clause.hasInfinitive ||
     vocabulary.negations.occursIn(tokens) ||
-    tokens.some(({ value }) => /^(was|were|been)$/.test(value))
+    tokens.slice(0, tokens.indexOf(clause.verb)).some(({ value }) => /^(was|were|been)$/.test(value))
   )
     return null;
   const objectTokens = tokens.slice(tokens.indexOf(clause.verb) + 1);
   return { verb, titleTokens: [{ ...clause.verb, raw: verb, value: verb }, ...objectTokens], needsDueDate: true };
 }
 
+/** Reads any first-person "… to send it" whose date can only lie ahead, whatever the verb before "to" is. */
+function readDatedInfinitive(clause, tokens) {
+  const verbIndex = tokens.findIndex((token, index) => tokens[index - 1]?.value === 'to' && isBaseVerb(token));
+  const isAhead = clause.tokens.some(({ time }) => time?.futureDate && (!time.pastDate || time.role === 'deadline'));
+  const isAbandoned =
+    vocabulary.negations.occursIn(tokens) ||
+    tokens
+      .slice(0, verbIndex)
+      .some(({ value }) => /^(was|were|had|meant|him|her|them|for|asked|told|want|need|expect)$/.test(value));
+  if (clause.subject !== 'speaker' || clause.isSubordinate || verbIndex < 0 || verbIndex > 5 || !isAhead || isAbandoned)
+    return null;
+  return { verb: tokens[verbIndex].value, titleTokens: tokens.slice(verbIndex) };
+}
+
 /** Returns the open action of the speaker in `clause`, whose `tokens` lack the due date, as `{ verb, titleTokens }`. */
 export function readEnglishAction(clause, tokens) {
   const intentEndIndex = findIntentEnd(clause, tokens);
-  if (intentEndIndex < 0) return readArrangement(clause, tokens);
+  if (intentEndIndex < 0) return readArrangement(clause, tokens) ?? readDatedInfinitive(clause, tokens);
   const verbIndex = skipPhrases(tokens, intentEndIndex, [vocabulary.adverbs, vocabulary.actionPrefixes]);
   const titleTokens = tokens.slice(verbIndex);
   const [verb] = titleTokens;
@@ -56,7 +79,10 @@ export function readEnglishAction(clause, tokens) {
   if (isNegated) return null;
   if (clause.form === 'reminder') return { verb: verb?.value, titleTokens };
   if (!verb || vocabulary.nonActions.matchAt(tokens, verbIndex) || !(isNominal(verb) || isBaseVerb(verb))) return null;
-  const isUncertain = verb.value === 'be' || (!isBaseVerb(verb) && (clause.subject === 'team' || clause.isElided));
+  const isUncertain =
+    verb.value === 'be' ||
+    tokens.slice(0, intentEndIndex).some(({ value }) => value === 'can' || value === 'offered') ||
+    (!isBaseVerb(verb) && (clause.subject === 'team' || clause.isElided));
   const isForecast =
     isUncertain &&
     verb.value === 'be' &&

@@ -19,7 +19,7 @@ function findParticle(tokens, verbIndex) {
   return tokens.find((token, index) => {
     const next = tokens[index + 1];
     const isPreposition =
-      vocabulary.prepositions.has(token) &&
+      (vocabulary.prepositions.has(token) || token.value === 'ein') &&
       next &&
       !isPunctuation(next) &&
       ![vocabulary.prepositions, vocabulary.conjunctions, vocabulary.discourseMarkers, vocabulary.adverbs].some(
@@ -46,7 +46,7 @@ function readPresentAction(clause, tokens) {
   return {
     verb: value,
     titleTokens,
-    needsDueDate: !(isExplicit && kind && (kind !== 'other' || /^(lassen|setzen|suchen|stellen)$/.test(value))),
+    needsDueDate: !(isExplicit && kind && (kind !== 'other' || vocabulary.lightVerbs.has(infinitive))),
   };
 }
 
@@ -83,12 +83,34 @@ function readInfinitiveAction(clause, tokens) {
     .map((token) =>
       token === clause.infinitive ? { ...token, raw: removeZu(token.raw), value: removeZu(token.value) } : token,
     );
-  return { verb: clause.infinitive && removeZu(clause.infinitive.value), titleTokens };
+  const needsDueDate =
+    clause.form === 'imperative' &&
+    !clause.isCoordinated &&
+    getInfinitiveKind(clause.infinitive) === 'other' &&
+    !vocabulary.lightVerbs.has(clause.infinitive);
+  if (
+    clause.form !== 'reminder' &&
+    vocabulary.stativeVerbs.has(clause.infinitive) &&
+    !/^(denken|finden|hoeren|bleiben)$/.test(clause.infinitive.value)
+  )
+    return null;
+  return { verb: clause.infinitive && removeZu(clause.infinitive.value), titleTokens, needsDueDate };
 }
 
 function readAction(clause, tokens, previousClause) {
   if (clause.form === 'reminder') return readInfinitiveAction(clause, tokens);
   const isCommitment = (words) => vocabulary.promiseCues.occursIn(words) || vocabulary.requestLeads.occursIn(words);
+  // "Die Liste ist noch zu ergänzen" names no agent, so it is the speaker's to do.
+  const isGerundive =
+    /^(ist|sind|bleibt)$/.test(clause.verb?.value ?? '') &&
+    getInfinitiveKind(clause.infinitive) !== 'other' &&
+    tokens.some(({ value }) => /^(noch|meinerseits|unsererseits)$/.test(value)) &&
+    !tokens.some(({ value }) => /^(er|sie|intern|kundenseitig|seitens|vom|dabei|bereit)$/.test(value));
+  if (clause.infinitive && isGerundive)
+    return readInfinitiveAction(
+      clause,
+      tokens.filter((token) => token !== clause.verb),
+    );
   if (clause.infinitive && isCommitment(tokens)) return readInfinitiveAction(clause, tokens);
   if (clause.subject === 'other' || !clause.subject || vocabulary.nonActions.occursIn(tokens)) return null;
   if (clause.isSubordinate) {
@@ -103,6 +125,13 @@ function readAction(clause, tokens, previousClause) {
   ) {
     return readInfinitiveAction(clause, tokens);
   }
+  const isPlan =
+    clause.subject === 'speaker' &&
+    !clause.isElided &&
+    /^(kann|wollte|wuerde|darf)$/.test(clause.verb?.value ?? '') &&
+    (clause.verb.value !== 'wollte' || tokens.some(({ value }) => value === 'noch'));
+  const plan = isPlan && clause.infinitive && readInfinitiveAction(clause, tokens);
+  if (plan) return { ...plan, needsDueDate: true };
   const isLexicalVerb = clause.verb && !isModal(clause.verb) && !vocabulary.auxiliaries.has(clause.verb);
   return isLexicalVerb && !clause.isPast ? readPresentAction(clause, tokens) : null;
 }

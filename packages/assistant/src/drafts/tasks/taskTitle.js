@@ -27,7 +27,10 @@ export function formatTaskTitle(task, vocabulary) {
   const isFollowUpNote = leadTokens.at(-1)?.value === 'wiedervorlage' && !task.verb;
   const action = formatTokens(isFollowUpNote ? [leadTokens.at(-1), ...task.titleTokens] : task.titleTokens, vocabulary);
   const isSelfContained =
-    isFollowUpNote || hasObject(task, vocabulary) || vocabulary.contactVerbs.has({ value: task.verb ?? '' });
+    isFollowUpNote ||
+    hasObject(task, vocabulary) ||
+    vocabulary.contactVerbs.has({ value: task.verb ?? '' }) ||
+    (task.contextTokens?.some(({ type }) => type === 'money') && action);
   const isRequested = action || vocabulary.reminderRequests.occursIn(leadTokens);
   const context = isSelfContained || !isRequested ? '' : formatTokens(task.contextTokens ?? [], vocabulary);
   const title = action && context ? `${action} (${context})` : action || context;

@@ -95,8 +95,13 @@ function applyCorrection(tokens, index, outputTokens, vocabulary) {
     const repair = tokens[repairIndex];
     const explanation = tokens.slice(endIndex, repairIndex);
     const isDirect =
-      explanation.length <= 2 &&
-      explanation.every((token) => vocabulary.valueEditWords.has(token) || vocabulary.prepositions.has(token));
+      explanation.length <= 3 &&
+      explanation.every(
+        (token) =>
+          [vocabulary.valueEditWords, vocabulary.prepositions, vocabulary.correctionFillers].some((words) =>
+            words.has(token),
+          ) && !vocabulary.negations.has(token),
+      );
     if (!repair || isSentenceEnd(repair) || !(isDirect || isStrong)) break;
     const isPronoun = repair.type === 'number' && repair.amount === 1 && !isDirect;
     if (!isValue(repair) || isPronoun) continue;

@@ -1,4 +1,4 @@
-import { capitalizeText, isPunctuation, isSentenceEnd, joinTokens } from './tokenLists.js';
+import { capitalizeText, isPunctuation, isSentenceEnd, joinTokens, skipPhrases } from './tokenLists.js';
 
 // A longer sentence without a comma is a transcript with one final full stop.
 const MAX_UNPUNCTUATED_LENGTH = 24;
@@ -40,6 +40,15 @@ export function formatSentence(clauses, vocabulary) {
       (clause.isSubordinate || /^(aber|sondern|denn)$/.test(clause.tokens[0].value));
     return needsComma && !isPunctuation(clauses[index - 1].tokens.at(-1)) ? [COMMA, ...clause.tokens] : clause.tokens;
   });
-  const text = capitalizeText(joinTokens(tokens).replace(/^, ?|,$/g, ''));
+  const startIndex = vocabulary.sentenceFillers.matchAt(tokens, 0)
+    ? skipPhrases(tokens, 0, [vocabulary.sentenceFillers])
+    : 0;
+  const isFiller =
+    startIndex < tokens.length &&
+    (isPunctuation(tokens[startIndex - 1]) ||
+      tokens[startIndex].type !== 'word' ||
+      vocabulary.speakerPronouns.has(tokens[startIndex]) ||
+      /^(ok|okay)$/.test(tokens[0].value));
+  const text = capitalizeText(joinTokens(tokens.slice(isFiller ? startIndex : 0)).replace(/^, ?|,$/g, ''));
   return /[.!?:;…]["'“”»«)]?$/.test(text) ? text.replace(/;$/, '.') : `${text}.`;
 }

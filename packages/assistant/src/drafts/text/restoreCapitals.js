@@ -1,4 +1,6 @@
 import { MONTH_NUMBERS, WEEKDAY_NUMBERS } from '../../language/dates/index.js';
+import { isLegalForm } from '../../language/names/index.js';
+import { tokenizeText } from '../../language/tokens.js';
 import { isNoun } from '../clauses/de/phraseStarts.js';
 import { isInseparableParticiple, isVerbForm } from '../clauses/de/verbForms.js';
 import { formatName } from '../customers/newNames.js';
@@ -6,6 +8,16 @@ import { capitalizeText, joinTokens } from './tokenLists.js';
 
 const GERMAN_TIME_NOUN_PATTERN =
   /^(uhr|ende|anfang|mitte|(vor|nach)?mittag|abend|minuten?|stunden?|tagen?|wochen?|monat|quartal|jahr|kalender|wochen)/;
+
+function removeLegalForm(name) {
+  const legalForm = tokenizeText(name).find(({ value }, index) => index > 0 && isLegalForm(value));
+  return name.slice(0, legalForm?.start).replace(/[\s,&]+$/, '');
+}
+
+function formatSpokenName({ name, raw, parts }) {
+  const offset = name?.toLowerCase().indexOf(raw) ?? -1;
+  return offset < 0 ? formatName(parts) : name.slice(offset, offset + raw.length);
+}
 
 function formatTimePart(part, index, parts) {
   const isName = WEEKDAY_NUMBERS.has(part.value) || MONTH_NUMBERS.has(part.value);
@@ -44,7 +56,8 @@ export function restoreCapitals(clauses, vocabulary) {
     clause.tokens.forEach((token, index) => {
       const previous = clause.tokens[index - 1];
       const isUnchanged = token.parts && token.raw === joinTokens(token.parts);
-      if (token.type === 'customer') token.raw = formatName(token.parts);
+      if (token.type === 'customer')
+        token.raw = token.isMisheard ? removeLegalForm(token.name) : formatSpokenName(token);
       if (token.type === 'time' && isUnchanged) token.raw = joinTokens(token.parts.map(formatTimePart));
       if (token.type !== 'word' || /[@.]./.test(token.raw)) return;
       const isProper =

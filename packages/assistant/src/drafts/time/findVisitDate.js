@@ -15,11 +15,9 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
   const dayIndex = tokens.indexOf(day);
   if (/^(since|seit|ab|after|nach)$/.test(day.parts[0].value) || vocabulary.otherVisitCues.occursIn(tokens))
     return false;
-  const isAttribute = day.time.role === 'origin' || /'s$/.test(day.raw);
-  const owner = /'s$/.test(day.raw)
-    ? tokens.slice(dayIndex + 1, dayIndex + 3)
-    : tokens.slice(Math.max(0, dayIndex - 2), dayIndex);
-  if (isAttribute)
+  if (/['’]s$/.test(day.raw)) return vocabulary.visitCues.occursIn(tokens.slice(dayIndex + 1, dayIndex + 3));
+  const owner = tokens.slice(Math.max(0, dayIndex - 2), dayIndex);
+  if (day.time.role === 'origin')
     return (
       vocabulary.visitCues.occursIn(owner) ||
       owner.includes(customerToken) ||
@@ -28,6 +26,12 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
   if (vocabulary.presenceCues.occursIn(tokens) && (isOpening || tokens.length <= 6)) return true;
   const customerDistance = Math.abs(tokens.indexOf(customerToken) - dayIndex);
   const hasCustomer = tokens.includes(customerToken);
+  const followsCustomer =
+    hasCustomer &&
+    tokens[dayIndex - 1] === customerToken &&
+    (!day.time.futureDate || clause.isPast) &&
+    vocabulary.lang === 'en';
+  if (followsCustomer || vocabulary.omissionCues.measureBefore(tokens, dayIndex)) return followsCustomer;
   const isHeading =
     !clause.verb &&
     (isOpening ? dayIndex < 3 || (hasCustomer && customerDistance <= 3) : hasCustomer && customerDistance <= 2);

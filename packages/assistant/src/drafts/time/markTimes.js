@@ -71,6 +71,7 @@ function readNextPart(tokens, startIndex, parts, options) {
     }
     const preposition = matchKey(vocabulary.timePrepositions, tokens, index);
     if (preposition && role && !vocabulary.clockPrefixes.has(tokens[index]) && role !== 'deadline') return null;
+    if (preposition && !role && skipCount > 0 && vocabulary.determiners.has(tokens[index - 1])) return null;
     role ??= preposition?.key;
     index = preposition?.endIndex ?? (vocabulary.timeConnectors.matchAt(tokens, index) || tokens.length);
   }

@@ -39,7 +39,8 @@ function classifyPluralForm(tokens, index, clause, kind) {
   if (clause.expectsVerb || isOpenSubordinate(clause) || (index === clause.floorIndex && clause.isClosed))
     return 'infinitive';
   if (kind === 'other')
-    return endsPhrase(next) && /^(lassen|nehmen|setzen|stellen|legen|suchen|kaufen|gehen)$/.test(tokens[index].value)
+    return endsPhrase(next) &&
+      (vocabulary.lightVerbs.has(tokens[index]) || previous?.type === 'time' || vocabulary.adverbs.has(previous))
       ? 'infinitive'
       : 'finite';
   if (endsPhrase(next)) return 'infinitive';
@@ -47,7 +48,16 @@ function classifyPluralForm(tokens, index, clause, kind) {
     (!previous || isPunctuation(previous)) && next.type !== 'time' && !vocabulary.prepositions.has(next);
   const continuesStatement =
     vocabulary.conjunctions.has(previous) && clause.subject === 'other' && /n$|sind/.test(clause.verb?.value ?? '');
-  const hasPluralSubject = vocabulary.measureWords.has(previous) && tokens[index - 2]?.value === 'die';
+  const isAgentNoun =
+    vocabulary.measureWords.has(previous) ||
+    (/(er|eure|leute|kollegen|jungs|damen|herren|innen)$/.test(previous?.value ?? '') &&
+      !vocabulary.deliverables.has(previous) &&
+      next.type !== 'time' &&
+      !isSubjectPronoun(next));
+  const hasPluralSubject =
+    isAgentNoun &&
+    /^(die|seine|ihre|deren)$/.test(tokens[index - 2]?.value ?? '') &&
+    tokens[index - 3]?.type !== 'time';
   return isVerbFirst || continuesStatement || hasPluralSubject || /^(sich|uns|mir)$/.test(next.value)
     ? 'finite'
     : 'infinitive';
@@ -99,9 +109,15 @@ export function classifyVerb(tokens, index, clause) {
       (clause.isSubordinate
         ? !isSubjectPronoun(next) || forms.isFiniteForm(tokens[index + 2])
         : /en$/.test(token.value) && !/^(wir|sie)$/.test(next?.value ?? ''));
-    return continuesVerbGroup ? 'infinitive' : 'finite';
+    const completesModal =
+      clause.expectsVerb &&
+      /^(werden|haben)$/.test(token.value) &&
+      !/^(wir|sie)$/.test(next?.value ?? '') &&
+      !/^(wir|sie|die)$/.test(previous.value);
+    return continuesVerbGroup || completesModal ? 'infinitive' : 'finite';
   }
-  if (isUsedAsNoun(tokens, index)) return null;
+  const isInverted = next?.value === 'ich' && forms.isFirstPersonForm(token) && !forms.isFiniteForm(tokens[index + 2]);
+  if (!isInverted && isUsedAsNoun(tokens, index)) return null;
   if (isFirstPersonVerb(tokens, index, clause)) return 'finite';
   const kind = forms.getInfinitiveKind(token);
   const awaitsParticiple = vocabulary.auxiliaries.has(clause.verb) && !clause.isClosed;

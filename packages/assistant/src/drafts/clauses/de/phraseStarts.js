@@ -45,6 +45,7 @@ export function findInfinitivePhraseStart(tokens, endIndex, floorIndex) {
     const phraseIndex = findNounPhraseStart(tokens, index, floorIndex);
     if (
       isPunctuation(token) ||
+      (token.type === 'money' && (hasObject || hasTime)) ||
       vocabulary.discourseMarkers.has(token) ||
       (token.time?.hasDay && (hasTime || !token.time.futureDate))
     )
@@ -61,6 +62,7 @@ export function findInfinitivePhraseStart(tokens, endIndex, floorIndex) {
       [vocabulary.adverbs, vocabulary.objectPronouns, vocabulary.negations].some((words) => words.has(token))
     ) {
       if (vocabulary.negations.has(token) && (hasObject || hasTime)) break;
+      if (/^(trotzdem|vorher|zuerst)$/.test(token.value) && index < endIndex - 1) return index - 1;
       hasObject ||= token.type === 'time' && tokens.slice(index, endIndex).some(isNoun);
       hasTime ||= Boolean(token.time?.hasDay);
       index -= 1;

@@ -54,7 +54,7 @@ function readPrefield(tokens, index, clause) {
     return { ...emptyPrefield, subject: clause.subject ?? elidedSubject, isCoordinated: true };
   const isSingleWord =
     [vocabulary.determiners, vocabulary.frontedAdverbs].some((words) => words.has(previous)) ||
-    /^(denen|ihm)$/.test(previous.value);
+    (/^(denen|ihm)$/.test(previous.value) && !vocabulary.prepositions.has(tokens[index - 2]));
   if (getSubject(previous, vocabulary) || isSingleWord)
     return { startIndex: index - 1, subject: getSubject(previous, vocabulary) ?? 'other' };
   const isInverted = Boolean(getSubject(next, vocabulary));
@@ -87,7 +87,10 @@ function readFiniteHead(tokens, index, clause) {
   if (clause.isSubordinate && !clause.verb) return { ...verbFields, isClosed: true };
   const prefield = readPrefield(tokens, index, clause);
   const hasOwnSubject = prefield.startIndex < index && /^(ich|wir|er|man)$/.test(tokens[index - 1].value);
-  const invertedSubject = hasOwnSubject ? null : getSubject(tokens[index + 1], vocabulary);
+  const hasObjectPronoun =
+    /^(sie|es)$/.test(tokens[index + 1]?.value ?? '') &&
+    (isFirstPersonForm(verb) || /^(habe?|werde?)$/.test(verb.value));
+  const invertedSubject = hasOwnSubject || hasObjectPronoun ? null : getSubject(tokens[index + 1], vocabulary);
   const inversion = invertedSubject && { subject: invertedSubject, isElided: false, floorIndex: index + 2 };
   return { form: 'finite', ...verbFields, expectsVerb: isModal(verb), ...prefield, ...inversion };
 }
@@ -119,7 +122,7 @@ function readInfinitiveHead(tokens, index, clause) {
       /.zu.{4}/.test(infinitive.value) &&
       !/^dazu/.test(infinitive.value));
   const isAdjacent = index === clause.floorIndex && clause.isClosed && getInfinitiveKind(infinitive) !== 'separable';
-  if (isAdjacent || (hasZu && !clause.infinitive)) return continuation;
+  if (isAdjacent || !getInfinitiveKind(infinitive) || (hasZu && !clause.infinitive)) return continuation;
   const phraseIndex = findInfinitivePhraseStart(tokens, index, clause.floorIndex);
   if (clause.expectsVerb && !isModalComplete(tokens, phraseIndex, index, clause)) return continuation;
   const continuesList =
@@ -130,7 +133,9 @@ function readInfinitiveHead(tokens, index, clause) {
     !clause.verb &&
     clause.startIndex > 0 &&
     index - clause.floorIndex < 12 &&
-    !tokens.slice(clause.floorIndex, index).some(isPunctuation);
+    !tokens
+      .slice(clause.floorIndex, index)
+      .some((token) => isPunctuation(token) || token.type === 'money' || vocabulary.negations.has(token));
   const isSentence =
     clause.form === 'fragment' &&
     clause.floorIndex === 0 &&
@@ -152,8 +157,23 @@ function readInfinitiveHead(tokens, index, clause) {
   };
 }
 
+/** Reads "die Rechnung nicht vergessen", where the task precedes the reminder. */
+function readTrailingReminderHead(tokens, index, clause) {
+  const [infinitive, next] = [tokens[index + 1], tokens[index + 2]];
+  if (tokens[index].value !== 'nicht' || infinitive?.value !== 'vergessen' || clause.expectsVerb) return null;
+  const isFinal =
+    !next || /^[.!;]$/.test(next.value) || vocabulary.conjunctions.has(next) || vocabulary.discourseMarkers.has(next);
+  const startIndex = findInfinitivePhraseStart(tokens, index, clause.floorIndex);
+  const closure = { endIndex: index + 2, floorIndex: index + 2, isClosed: true };
+  return isFinal && startIndex < index
+    ? { ...closure, startIndex, form: 'imperative', subject: 'speaker', infinitive }
+    : null;
+}
+
 /** Implements the `readClauseHead` contract of `splitClauses` for German. */
 export function readGermanClauseHead(tokens, index, clause) {
+  const trailingReminder = readTrailingReminderHead(tokens, index, clause);
+  if (trailingReminder) return trailingReminder;
   const reminder = readReminderHead(tokens, index, clause, vocabulary);
   if (reminder) return { ...reminder, expectsVerb: true };
   const subordinate = readSubordinateHead(tokens, index, clause);

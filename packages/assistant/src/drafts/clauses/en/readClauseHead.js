@@ -1,11 +1,13 @@
 // An English clause starts at its subject or, without one, at its verb.
 import { isCapitalized, isPunctuation } from '../../text/tokenLists.js';
 import * as vocabulary from '../../vocabulary/en/index.js';
+import { isCommonWord } from '../../vocabulary/index.js';
 import { getSubject, readAppointmentHead, readReminderHead } from '../clauseHeads.js';
 import { findNounPhrase, findVerbGroupEnd, isBaseVerb, isNominal, isPastVerb, skipAdverbs } from './wordClasses.js';
 
 const NECESSITY_PATTERN = /^(need|have|got|gotta|must|promised|agreed)$/;
 const THIRD_PERSON_PATTERN = /^(is|are|were|has|does|isn't|doesn't|hasn't|like|would)$|[^a]s$/;
+const PLURAL_PATTERN = /s$|^(people|staff|team|purchasing|procurement|finance|management)$/;
 const MAX_OBJECT_LENGTH = 7;
 
 const isPresentOrAuxiliary = (token) => vocabulary.auxiliaries.has(token) || vocabulary.presentVerbs.has(token);
@@ -101,12 +103,12 @@ function findSubjectStart(tokens, index, clause) {
   const { startIndex, nounIndex, endIndex } = findNounPhrase(tokens, index, clause.floorIndex);
   if (startIndex === endIndex) return null;
   const head = tokens[endIndex - 1];
-  const isPlural = /s$|^(people|staff|team|purchasing|procurement|finance|management)$/.test(head.value);
+  const isPlural = PLURAL_PATTERN.test(head.value);
   const completesClause = isComplement(tokens, startIndex, clause);
   if (vocabulary.intentLeads.matchAt(tokens, index)) {
     const { value } = tokens[index];
     const addressesCustomer = tokens.slice(index + 1, index + 5).some((token) => /^(him|her|them)$/.test(token.value));
-    if (/^(need|have|got|gotta|going|want)$/.test(value) && !isPlural) return null;
+    if (/^(need|have|got|gotta|going|gonna|want)$/.test(value) && !isPlural) return null;
     if (
       completesClause &&
       (NECESSITY_PATTERN.test(value) || isPlural || addressesCustomer) &&
@@ -124,16 +126,27 @@ function findSubjectStart(tokens, index, clause) {
   return endIndex - nounIndex > 1 && !isPastVerb(tokens[index]) ? endIndex - 1 : null;
 }
 
+function findContractionStart(tokens, index, clause) {
+  const { startIndex, nounIndex } = findNounPhrase(tokens, index + 1, clause.floorIndex);
+  return startIndex < nounIndex && (startIndex === index - 1 || !isComplement(tokens, startIndex, clause))
+    ? startIndex
+    : index;
+}
+
 function readFiniteHead(tokens, index, clause) {
   const [token, next] = [tokens[index], tokens[index + 1]];
   const isContraction =
     /'ll$/.test(token.value) ||
     (/'s$/.test(token.value) &&
-      (isPastVerb(next) || /^(not|been|on|off|away|down|happy|keen|a|in)$|ing$/.test(next?.value ?? '')));
-  if (!isContraction && !isFiniteVerb(tokens, index, clause)) return null;
+      (isPastVerb(next) ||
+        /^(not|been|come|run|put|on|off|out|up|away|down|happy|keen|a|an|the|in|at|like|due|still|just|already|finally|now|gonna)$|ing$/.test(
+          next?.value ?? '',
+        )));
+  if (/^(what|who|where|how)'s$/.test(token.value) || (!isContraction && !isFiniteVerb(tokens, index, clause)))
+    return null;
   const verbGroup = describeVerbGroup(tokens, index);
   const startIndex = isContraction
-    ? index - Number(vocabulary.determiners.has(tokens[index - 1]))
+    ? findContractionStart(tokens, index, clause)
     : findSubjectStart(tokens, index, clause);
   if (startIndex !== null) return { subject: 'other', ...verbGroup, ...describeStart(tokens, startIndex) };
   const previousIndex = skipAdverbs(tokens, index - 1, -1);
@@ -166,6 +179,7 @@ function takesObject(tokens, index, opensPhrase) {
     /^(of|went|from)$/.test(next.value)
   )
     return false;
+  if (tokens[index].value === 'come' && next.type === 'time') return false;
   const followingTokens = tokens.slice(index + 1, index + 1 + MAX_OBJECT_LENGTH);
   const timeOffset = followingTokens.findIndex(({ time }) => time?.futureDate);
   const hasDueDate =
@@ -186,7 +200,9 @@ function takesObject(tokens, index, opensPhrase) {
   )
     return false;
   const hasObjectMarker = [vocabulary.determiners, vocabulary.objectPronouns].some((words) => words.has(next));
-  if (opensPhrase) return !isPunctuation(next) && (!isPastVerb(next) || hasDueDate || isNominal(tokens[index + 2]));
+  const followsDate = tokens[index - 1]?.type === 'time' && !/'s$/.test(tokens[index - 1].raw) && isNominal(next);
+  if (opensPhrase || (followsDate && vocabulary.contactVerbs.has(tokens[index])))
+    return !isPunctuation(next) && (!isPastVerb(next) || hasDueDate || isNominal(tokens[index + 2]));
   return (
     hasObjectMarker ||
     /^(up|out|back|off|round)$/.test(next.value) ||
@@ -227,12 +243,17 @@ function isImperative(tokens, index, clause) {
       /^(to|not|never|don't|you)$/.test(previous.value) ||
       (index === clause.floorIndex &&
         clause.verb &&
-        !(clause.isPast && vocabulary.determiners.has(tokens[index + 1]))) ||
+        !(clause.isPast && (vocabulary.determiners.has(tokens[index + 1]) || vocabulary.actionVerbs.has(token)))) ||
       tokens.slice(Math.max(0, index - 3), index).some(({ value }) => /^(let|lets|help|make|makes|made)$/.test(value));
-    if (isGoverned || isCapitalized(token) || (vocabulary.determiners.has(previous) && previous.value !== 'her'))
+    if (
+      isGoverned ||
+      isCapitalized(token) ||
+      (vocabulary.determiners.has(previous) && !/^(her|each|both)$/.test(previous.value))
+    )
       return false;
     const { startIndex, nounIndex } = findNounPhrase(tokens, index, clause.floorIndex);
-    if (startIndex < nounIndex && /s$/.test(previous.value) && !isComplement(tokens, startIndex, clause)) return false;
+    if (startIndex < nounIndex && PLURAL_PATTERN.test(previous.value) && !isComplement(tokens, startIndex, clause))
+      return false;
     if (vocabulary.actionVerbs.has(token)) return true;
     const isAttribute =
       vocabulary.adjectives.has(previous) &&
@@ -252,6 +273,24 @@ function isImperative(tokens, index, clause) {
 function readImperativeHead(tokens, index, clause) {
   const verbFields = { verb: tokens[index], floorIndex: index + 1, hasInfinitive: true, isProspective: true };
   const followsTo = tokens[index - 1]?.value === 'to' && isBaseVerb(tokens[index]);
+  // Minutes name who acts: "Dana to confirm, me to call".
+  const isAssigned =
+    followsTo &&
+    index - 2 >= clause.floorIndex &&
+    (index === 2 || isLeadWord(tokens, index - 3) || tokens[index - 3].type === 'time');
+  const assignee = isAssigned && tokens[index - 2];
+  if (
+    assignee &&
+    (/^(me|myself|them|him|her|they|customer|client)$/.test(assignee.value) ||
+      (isNominal(assignee) && !isCommonWord(assignee, vocabulary) && !vocabulary.deliverables.has(assignee)))
+  ) {
+    return {
+      ...verbFields,
+      startIndex: index - 2,
+      form: 'imperative',
+      subject: /^m(e|yself)$/.test(assignee.value) ? 'speaker' : 'other',
+    };
+  }
   if (clause.form === 'reminder' && !clause.verb)
     return followsTo || (isBaseVerb(tokens[index]) && !isModifier(tokens[index - 1])) ? verbFields : null;
   const repeatsTo = followsTo && tokens[index - 2]?.value === 'and' && clause.hasInfinitive;
@@ -266,7 +305,11 @@ function readImperativeHead(tokens, index, clause) {
     joiner === 'and';
   const isCoordinated =
     (/^(and|or|,)$/.test(joiner ?? '') || tokens[index - 1]?.value === 'then') && (clause.hasInfinitive || isHabit);
-  const inheritsSubject = isCoordinated && (joiner !== ',' || clause.subject !== 'other');
+  const listEndOffset = tokens
+    .slice(index, index + MAX_OBJECT_LENGTH)
+    .findIndex(({ type, value }) => type === 'time' || value === 'and');
+  const isListed = tokens[index + listEndOffset]?.value === 'and' && isBaseVerb(tokens[index + listEndOffset + 1]);
+  const inheritsSubject = isCoordinated && (joiner !== ',' || clause.subject !== 'other' || isListed);
   return {
     ...verbFields,
     startIndex,

@@ -8,7 +8,7 @@ export const isPastVerb = (token) =>
   vocabulary.pastVerbs.has(token) && !/^(.?.ed|fred|ahmed|mohammed|limited|hundred)$/.test(token.value);
 
 export function isNominal(token) {
-  if (token?.type !== 'word') return ['customer', 'number'].includes(token?.type);
+  if (token?.type !== 'word') return ['customer', 'number'].includes(token?.type) || /['’]s$/.test(token?.raw ?? '');
   return !isFunctionWord(token, vocabulary);
 }
 

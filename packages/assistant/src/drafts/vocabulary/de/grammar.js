@@ -37,12 +37,12 @@ export const adverbs = defineWords(`noch auch mal nochmal nochmals einmal unbedi
   vielleicht eventuell wahrscheinlich natürlich leider eigentlich immer oft sehr ganz ziemlich etwas bisschen
   mehr gern gerne lieber selbst selber da dort hier dafür dazu davon darauf darüber darum drum daran dran dabei
   trotzdem sonst bisher soweit zeitnah spätestens endlich wirklich etwa circa ca alles viel eher allerdings
-  inzwischen momentan aktuell derzeit kurz schnell direkt persönlich telefonisch schriftlich nie`);
+  inzwischen momentan aktuell derzeit kurz schnell direkt persönlich telefonisch schriftlich nie allem liebsten besten glatt ständig nebenher dahin`);
 /** Adverbs that can open a main clause. */
 export const frontedAdverbs = defineWords(`da dort hier jetzt dafür dazu davon darauf darüber darum drum dabei trotzdem
   sonst bisher leider vielleicht eventuell eigentlich vorher zuerst erst allerdings inzwischen momentan aktuell alles`);
 export const negations = defineWords(`nicht nichts nix nie niemals weder unnötig entfällt erübrigt
-  ${inflectWords('kein', ['', ...ENDINGS])}`);
+  ${inflectWords('kein', ['', ...ENDINGS])} keins`);
 
 const ADJECTIVE_STEMS = `neu alt groß klein gut schlecht ander weiter nächst letzt ganz voll leer frei offen kurz lang
   schnell dick dicker dünn dünner größer besser schwer leicht teuer teur kaputt defekt falsch fertig aktuell genau
@@ -70,10 +70,15 @@ export const correctionMarkers = definePhrases(`quatsch|blödsinn|unsinn|korrekt
   nein|nee|ne stopp|stop|halt|warte|moment|doch|sorry|falsch|lieber|besser,
   moment|halt|stopp|warte|ach|oder nein|nee|ne|falsch|stopp, ich meine|mein|meinte|korrigiere, besser gesagt,
   oder besser|lieber, sagen wir, mach|machen_wir lieber|besser|doch, doch lieber|besser|eher, stimmt nicht,
-  streich das, was sag|rede|red ich, falscher kunde, hab mich versprochen|vertan, entschuldigung`);
+  streich das, was sag|rede|red ich, falscher kunde, hab mich versprochen|vertan, entschuldigung, verzeihung|tschuldigung|berichtigung|schmarrn|versprecher|
+  vielmehr|hoppla, nein|nee|ach komm|was, vergiss das, ich berichtige, genauer gesagt, der|die andere nicht, stimmt gar nicht`);
 /** These mark a correction only directly between two values of one kind. */
 export const weakCorrectionMarkers = defineWords(`nein nee ne sorry stopp halt moment warte falsch doch lieber besser
   beziehungsweise bzw`);
 export const retractionPrefixes = definePhrases('nicht|statt|anstatt, anstelle von?');
 export const cancellations = definePhrases(`streich|vergiss das|es, nee|nein|ach doch nicht, hat sich erledigt,
   lass mal|das`);
+/** Words between a correction marker and the new value. */
+export const correctionFillers = defineWords('ach also komm eher natürlich gleich schon mal ruhig okay gut');
+/** Words without meaning at the start of a sentence. */
+export const sentenceFillers = defineWords('okay ok so also naja tja puh');

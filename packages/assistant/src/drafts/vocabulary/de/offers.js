@@ -30,13 +30,13 @@ export const unitPricePrefixes = definePhrases(`zu|à|a|je|jeweils|@|x|mal, zu|f
   das|die|der|pro|je stück|rolle|paar|fass|karton|liter|kanister|feld|box|packung|tag für|zu|kostet?`);
 export const pricePrefixes = definePhrases(`für|kostet|kosten|preis|macht,
   preis|festpreis|pauschalpreis|sonderpreis|paketpreis|gesamtpreis|komplettpreis|aktionspreis|pauschale von|ist|auf?,
-  kommt|kommen auf, liegt|liegen bei`);
+  kommt|kommen auf, liegt|liegen bei, sagen wir, geeinigt|runter auf`);
 export const priceHedges = defineWords('nur etwa rund ca circa genau glatt glatte netto dann noch nochmal : ,');
 export const unitPriceSuffixes = definePhrases('jeweils|stückpreis|einzelpreis');
 export const perWords = defineWords('pro je per / das die der den');
 export const totalCues = definePhrases(`zusammen|insgesamt|gesamt|pauschal|pauschale|festpreis|pauschalpreis|paketpreis|
   gesamtpreis|komplettpreis|komplett|einmalig|summe|gesamtsumme|fixpreis|komplettpaket|gesamtpaket|endpreis,
-  alles in allem, für alle|alles|beide, das|im|als paket`);
+  alles in allem, für alle|alles|beide, das|im|als paket, total|gesamthaft|gesamtbetrag|rundum`);
 /** Introduces a price that replaces the sum of the lines. */
 export const finalPriceCues = definePhrases(`glatt|glatte|abgerundet|runden|paketpreis|sonderpreis|endpreis|hauspreis,
   sagen wir, das|im|als paket, für alles, alles zusammen für`);
@@ -65,7 +65,7 @@ export const otherPercentCues = definePhrases(`mehrwertsteuer|mwst|umsatzsteuer|
 export const surchargeCues = defineWords('*zuschlag *aufschlag aufpreis');
 export const wholeOfferCues =
   definePhrases(`alles|ganze|gesamt|gesamte|gesamten|gesamtsumme|summe|beides|beide|komplett|
-  insgesamt|auftrag|obendrauf`);
+  insgesamt|auftrag|obendrauf|total|gesamtbetrag|gesamtpreis|endsumme|warenwert|auftragswert`);
 
 /** Services that are priced as one sum. */
 export const serviceWords = defineWords(`*lieferung versand *kosten fracht porto transport *montage installation aufbau
@@ -104,3 +104,17 @@ export const termVerbs = defineWords(`anbieten bieten geben machen rechnen berec
 export const deliveryVerbs = defineWords(
   'liefern ausliefern anliefern montieren aufbauen einbauen halten anbieten bieten',
 );
+/** Phrases around an amount that make it a deduction. */
+export const deductionCues =
+  definePhrases(`<money> weg|günstiger|billiger|gutgeschrieben|gutschreiben|angerechnet|anrechnen|
+  verrechnen|verrechnet|entgegen|zurück|erlassen, gehen|geht|kommen|kommt ~ <money> ~ ab|runter|weg,
+  <money> gehen|geht|kommen|ziehen|zieh|ziehe|lassen|lass|lasse ~ ab|runter|weg|nach, <money> ~ abziehen|abgezogen|runter|in_zahlung,
+  <money> für das|den|die|ihr|ihren|sein|seinen altgerät|alte|alten|altes|altmaschine, <money> aus|als kulanz|rabatt|nachlass|gutschrift`);
+export const priceSuffixes = defineWords('inklusive inkl montiert geliefert komplett frei angeboten genannt gesagt');
+/** A sentence with one of these is meant for the customer who reads the offer. */
+export const remarkCues =
+  defineWords(`*lieferung liefertermin lieferzeit lieferbar liefern geliefert versand *kosten fracht
+  zahlung zahlbar zahlungsziel *konditionen *bedingungen skonto *garantie gewährleistung *steuer mwst inklusive
+  enthalten inbegriffen exklusive zuzüglich vorbehalt vorbehaltlich freibleibend *montage ausführung anzahlung
+  optional farbe größe größen rabatt`);
+export const samePriceCues = definePhrases('gleichen|gleicher|selben|selber|derselbe preis|stückpreis|kurs, dito');

@@ -1,6 +1,9 @@
 import { definePhrases, defineWords } from '../phraseSets.js';
 
 const REMINDER_REQUESTS = `erinner|erinnere|erinnre|erinnern_sie mich, neue aufgabe|erinnerung,
+  stups|stupse|ping|weck|wecke|benachrichtige|piep|nerv mich, gib mir ~ stups|erinnerung|stupser|schubs,
+  setz|setze|schreib|schreibe|pack mir|das|es? bitte|mal|noch? auf|in die|meine|den|meinen liste|todoliste|zettel|kalender,
+  lass mich nicht vergessen, ich brauch|brauche eine|ne erinnerung, merk dir|mal,
   notiz an|für mich selbst?, erstell|erstelle|leg|lege|setz|setze|mach|mache|stell|stelle mir? bitte? eine|ne neue?
     aufgabe|erinnerung|wiedervorlage an?`;
 
@@ -12,7 +15,9 @@ export const reminderLeads = definePhrases(`${REMINDER_REQUESTS}, kannst|könnte
   trag|trage|notier|notiere|setz|setze|schreib|leg mir, ich_darf? nicht vergessen, dran|daran denken,
   erste|zweite|dritte|weitere|meine|einzige|noch_eine? aufgabe|aufgaben|todo|todos|to_do|to_dos|hausaufgabe <number>? für_mich?,
   erinnerung|merker|merken|wiedervorlage, mein|der|die? nächster|nächste schritt|schritte ist|sind?,
-  was ich ~ muss|soll|werde|mache ist`);
+  was ich ~ muss|soll|werde|mache ist, sag mir <time> bescheid, offener|offene punkt|punkte für_mich|meinerseits?, zu erledigen|tun :,
+  für mich bleibt|heißt_das, bleibt für mich, maßnahme|maßnahmen|aktion|wv :, bitte notieren|eintragen|vormerken|merken|erinnern|einplanen,
+  notieren|eintragen|vormerken|notiere|notier|kalendereintrag :|<time>, trag|trage bitte? ein`);
 
 /** Another person's request; the speaker's action follows. */
 export const requestLeads = definePhrases(`will|wollen|möchte|möchten|erwartet|erwarten|wünscht|bittet ~ dass ich,
@@ -25,17 +30,22 @@ export const obligationCues = definePhrases(`ich schulde|schuld, schulde ich|ihm
   muss|müssen ~ geschickt|verschickt|erstellt|angelegt|geändert|aktualisiert|eingereicht|abgegeben|geschrieben|
     nachgereicht|angepasst|korrigiert werden|sein,
   kriegt|kriegen|bekommt|bekommen|erwartet|erwarten|braucht|brauchen|will|wollen|möchte|hört|hören ~ von mir,
-  liegt bei mir, ist meine aufgabe|sache|baustelle`);
+  liegt bei mir, ist meine aufgabe|sache|baustelle, meinerseits|unsererseits, von meiner|unserer seite,
+  wird|werden|erfolgt|folgt ~ von|durch mir|mich, wird|werden ~ nachgereicht|zugesandt|zugeschickt|nachgeliefert, steht ~ bei mir an,
+  steht auf meiner liste, sollen|soll ~ von mir, will|wollen|möchte ~ angerufen|zurückgerufen werden`);
 export const promiseCues = definePhrases('hab|habe ~ versprochen|zugesagt|zugesichert');
 
 /** A customer's wish that is a task when it has a deadline and no explicit action follows. */
-export const deliverableRequests = definePhrases(`will|wollen|möchte|möchten|braucht|brauchen|erwartet|erwarten|
-  wünscht|hätte|hätten|bittet|benötigt ~ angebot|muster|rückruf|anruf|antwort|preis|preise|preisliste|rückmeldung|
-  datenblatt|unterlagen|zeichnung|katalog|zertifikat|bescheid|kostenvoranschlag`);
+export const requestVerbs = defineWords(`will wollen möchte möchten braucht brauchen erwartet erwarten wünscht wünschen
+  hätte hätten bittet benötigt benötigen kriegt kriegen bekommt bekommen wartet warten`);
+/** Things that a salesperson sends or does for a customer. */
+export const deliverables = defineWords(`*angebot offerte *muster rückruf anruf antwort preis preise preisliste
+  rückmeldung *datenblatt *datenblätter unterlagen zeichnung katalog *zertifikat *zertifikate bescheid
+  kostenvoranschlag ersatz gutschrift kalkulation`);
 
 export const appointmentCues = defineWords(`*termin *besuch *gespräch treffen meeting *vorführung demo präsentation
   *begehung aufmaß *schulung einweisung rückruf anruf telefonat telko videocall mittagessen *besichtigung anprobe
-  bin nachfassaktion`);
+  bin nachfassaktion auswertung abnahme besprechung verhandlung workshop *rundgang testlauf probelauf übergabe inventur *konferenz *meeting *treffen *präsentation *telefonat *besprechung call teamscall`);
 export const followUpCues = defineWords(`nächster nächste nächsten nächstes folgetermin folgebesuch folgegespräch
   rückruf wieder nochmal neuer neuen zweiter zweittermin anschlusstermin`);
 export const agreementCues = defineWords(`vereinbart ausgemacht abgemacht gemacht festgelegt festgemacht angesetzt
@@ -55,7 +65,7 @@ export const undatedCues =
   ohne termin|datum|frist, keine eile`);
 
 export const contactVerbs = defineWords(`anrufen zurückrufen hinfahren vorbeifahren vorbeischauen vorbeikommen fahren
-  vorbeigehen hingehen telefonieren melden besuchen sprechen reden kontaktieren rausfahren durchklingeln nachfassen`);
+  vorbeigehen hingehen telefonieren melden besuchen sprechen reden kontaktieren rausfahren durchklingeln nachfassen nachhaken nachtelefonieren`);
 /** After a contact verb and "und", these give the purpose of the same task. */
 export const purposeVerbs = defineWords(`fragen nachfragen schauen gucken sehen klären besprechen sagen zeigen hören
   nachhaken erklären prüfen anschauen ansehen angucken durchgehen vereinbaren ausmachen abstimmen messen ausmessen
@@ -63,9 +73,9 @@ export const purposeVerbs = defineWords(`fragen nachfragen schauen gucken sehen 
 /** Words that are dropped from a task title. */
 export const titleNoise = definePhrases(`aber|also|dann|noch|auch|mal|bitte|unbedingt|halt|eben|ja|ach|okay|übrigens|
   außerdem|jedenfalls|daran|dran|deshalb|deswegen|erstens|zweitens|drittens|ansonsten|danke|irgendwann|gleich,
-  und zwar, auf jeden fall, im gegenzug, nicht vergessen, bei gelegenheit, das war's|wars, am besten`);
+  und zwar, auf jeden fall, im gegenzug, nicht vergessen, bei gelegenheit, das war's|wars, am besten, meinerseits|unsererseits|frist, sonst nichts|nix besonderes|neues|weiter?`);
 
-export const necessityCues = defineWords('muss müsste soll sollte');
+export const necessityCues = defineWords(`muss müsste soll sollte müssen sollen`);
 /** Shows that the left-out subject of a clause is not the speaker. */
 export const otherSubjectCues = definePhrases('sich|uns|werden|sein|seinem|seinen|seiner|ihrem|intern, bei mir');
 /** A date after one of these is the date of the reason, not of the task. */
@@ -75,3 +85,7 @@ export const recallCues = definePhrases(
   'bitte|mal|kurz|nochmal? daran|dran? was|wer|wie|wieviel|wann|wo|welche|welcher|welches',
 );
 export const appointmentModifiers = defineWords('nächster nächstes nächste neuer zweiter');
+export const pendingCues = definePhrases('noch nicht, vergessen');
+/** Refers to the day that was named last. */
+export const earlierDateCues = definePhrases('bis dahin');
+export const urgencyCues = defineWords('wichtig dringend unbedingt');

@@ -41,7 +41,7 @@ export const pastVerbs = defineWords(`war waren hatte hatten wurde wurden kam ka
   fanden stand sah traf sprach fuhr blieb saß lag hieß rief nahm brachte dachte wusste bat bekam wollte wollten musste
   mussten konnte konnten`);
 export const irregularParticiples = defineWords(`besprochen versprochen übernommen entschieden verloren verschoben
-  unterschrieben empfohlen überwiesen verstanden begonnen getan hinterlassen vergessen`);
+  unterschrieben empfohlen überwiesen verstanden begonnen getan hinterlassen vergessen gebeten`);
 
 /** Words that have the form of a participle, an infinitive or a finite verb, but are something else. */
 export const verbLookalikes = defineWords(`angebot gerät geschäft gebiet gewicht gegen gestern gesamt gehalt gerüst
@@ -54,7 +54,7 @@ export const nonActions = definePhrases(`muss ~ ehrlich|schon|echt|wirklich|ich 
   zugeben|abwarten|gestehen|schauen_wir_mal|mal_schauen|mal_sehen|mal_gucken|sag_ich_mal|sag_mal|sagen_wir|ich_sag_mal,
   geh|gehe|gehen ~ davon|von ~ aus, rechne|rechnen ich|wir? mit|damit, mach|mache ~ sorgen|feierabend|schluss|pause|hoffnung,
   komm|komme|fahr|fahre ich? gerade|grad|eben|jetzt, werden wir? sehen, werd|werde ich? sehen, im urlaub,
-  nehm|nehme ich? an, stell|stelle ~ mir ~ vor, komm|komme ich? von|vom|aus, aufpassen|verlieren|gewinnen`);
+  nehm|nehme ich? an, stell|stelle ~ mir ~ vor, komm|komme ich? von|vom|aus, aufpassen|verlieren|gewinnen, festhalten|diktieren|einsprechen, halt|halte ~ fest, diktier|diktiere, trag|trage ~ bericht|besuch ~ nach, bericht|besuch ~ nachtragen`);
 
 /** Verbs that name no action, even with a date. */
 export const stativeVerbs = defineWords(`glauben denken meinen hoffen schätzen wissen kennen warten finden brauchen
@@ -62,3 +62,6 @@ export const stativeVerbs = defineWords(`glauben denken meinen hoffen schätzen 
 
 /** Words with which a request such as "Kannst du mir … eintragen?" ends. */
 export const reminderVerbs = defineWords('erinnern eintragen notieren vormerken aufschreiben');
+
+/** Those of `otherVerbs` that name an action even without a prefix or a date. */
+export const lightVerbs = defineWords('lassen nehmen setzen stellen legen suchen kaufen');

@@ -7,7 +7,7 @@ export const customerLeads = definePhrases(`firma|fa,
   besuch|kaltbesuch|erstbesuch|termin|ersttermin|stopp|gespräch|kaltakquise|war|gerade|eben|grad bei ${ARTICLE}?,
   bericht|besuchsbericht|notiz|nachtrag|angebot|angebotsentwurf|offerte|kostenvoranschlag für|an|zu|zur|zum|über|fürs? ${ARTICLE}?,
   kunde|kundin|kunden|neukunde|neukunden|neukundin|interessent|interessenten ist|war|heißt? ${ARTICLE}?,
-  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?`);
+  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heißen|heißt`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases(`bei|für|mit|von|an|in|zu|war|ist|besuch|termin|auf ${ARTICLE}?,
   beim|im|vom|zur|zum|fürs|ans`);
@@ -38,7 +38,10 @@ export const tradeWords =
   elektro reifen spedition druck gebrüder gebr söhne sohn partner gruppe sanitär heizung metall stahl holz glas
   kunststoff kunststoffe getränke restaurant café weingut gemeinde stadt maler dachdecker bäcker metzger schreiner
   transport recycling chemie pharma textil fenster küchen fliesen baustoffe maschinen werkzeuge hydraulik
-  elektronik automotive catering solar energie kfz verpackung bedachungen`);
+  elektronik automotive catering solar energie kfz verpackung bedachungen *schmiede *stube *laden *kontor *vertrieb *verleih
+  *vermietung *verlag *institut *anlagen *geräte *teile *produkte *industrie *großküche *park *bad *stift *verein
+  *verwaltung *gesellschaft *montagen *metall *stahl *holz *druck *guss *design installateur elektriker tischler
+  schlosser zimmerer pension gaststätte feinkost obst fleisch beton kies garage carrosserie autoteile`);
 
 /** Phrases that date the visit wherever they stand. */
 export const presenceCues = definePhrases(`ich war ~ dort|da|vor_ort|bei_denen, war ich ~ dort|da|vor_ort|bei_denen,
@@ -50,3 +53,5 @@ export const visitCues =
   geredet zusammengesessen vorgestellt`);
 export const otherVisitCues = definePhrases(`letzter|letzten|letztes|letzte|vorigen|nächster|nächsten|nächstes
   besuch|termin|mal|gespräch|treffen, folgetermin|zuletzt|abgesagt|verschoben`);
+/** A date after one of these is when the report should have been made. */
+export const omissionCues = definePhrases('wollte|wollt|hätte ich|das|den_bericht eigentlich|schon?');

@@ -23,10 +23,10 @@ export const subordinators = defineWords(`because cos if when once until unless 
   after since that which who where what how why as`);
 export const discourseMarkers = definePhrases(`so|okay|ok|right|anyway|well|oh|then|also|finally|lastly|firstly|
   secondly|thirdly|otherwise|meanwhile|please|alright|yeah|yes|now|therefore, by the way, after that, in the meantime,
-  one more thing, first of all, at some point, in return, apart from that, other than that, for now`);
+  one more thing, first of all, at some point, in return, apart from that, other than that, for now, so|and|then|but come`);
 export const adverbs = defineWords(`still also just really definitely probably then now already only actually quickly
   urgently always usually often maybe perhaps first finally personally certainly obviously basically apparently
-  currently even ever soon again too very quite all mostly normally simply absolutely better here there sometime`);
+  currently even ever soon again too very quite all mostly normally simply absolutely better here there sometime however instead though ideally hopefully`);
 export const negations = defineWords(`not never no nothing don't doesn't didn't won't wouldn't can't cannot couldn't
   needn't shouldn't mustn't shan't isn't aren't wasn't weren't haven't hasn't hadn't dont wont neither nor`);
 
@@ -34,7 +34,7 @@ export const adjectives = defineWords(`new old big small large good bad great ne
   whole full free happy unhappy keen fine quiet busy ready short long quick brief nice late early open closed
   current usual routine regular annual quarterly monthly weekly final formal proper fresh spare extra more less few
   many much cheap cheaper expensive interested pleased urgent important sure due low high little main own previous
-  initial positive friendly useful productive right wrong best latest cold`);
+  initial positive friendly useful productive right wrong best latest cold blue red green black white yellow orange grey gray brown`);
 
 /** Frequent nouns of a dictation, which are never taken for a name. */
 export const commonNouns = defineWords(`customer customers client clients prospect lead account company firm site
@@ -43,16 +43,22 @@ export const commonNouns = defineWords(`customer customers client clients prospe
   transport people staff team guy guys lady man woman chap name meeting visit report note notes offer quotation
   proposal sample samples stock delivery invoice contract prices pricing list time day week month year morning
   afternoon evening thing things stuff moment least once length risk present cost total line item head tender
-  appointment demo trial fair show catalogue brochure budget competitor competition supplier problem issue half`);
+  appointment demo trial fair show catalogue brochure budget competitor competition supplier problem issue half service equipment tools plant pallets paper water building store stores market`);
 
 export const personTitles = defineWords('mr mrs ms miss dr doctor prof professor sir mister');
 
 export const correctionMarkers = definePhrases(`no wait, wait no, hang|hold on, tell a lie, i mean|meant,
   make that|it, scratch|strike that, correction|oops|whoops, or rather, wrong one|customer|day|price|number,
   my mistake|bad, that's wrong, no sorry|actually, sorry|actually no, let's say|make_it|make_that, change that to,
-  that|it should be, what am i saying, let me correct that, better make it|that`);
+  that|it should be, what am i saying, let me correct that, better make it|that, scrap|forget|ignore|cancel that, i? beg your pardon, pardon|excuse me,
+  apologies|rubbish|nonsense, i misspoke|lie, i'm lying, that's not right, not that one, the other one, on second thought|thoughts,
+  let's go with, better still|yet, got that wrong`);
 /** These mark a correction only directly between two values of one kind. */
 export const weakCorrectionMarkers = defineWords('no nope sorry wait actually rather');
 export const retractionPrefixes = definePhrases('not, instead of, rather than');
 export const cancellations = definePhrases(`scratch|forget|cancel|ignore|strike|scrap that, forget it, never mind,
   actually no need, no don't bother`);
+/** Words between a correction marker and the new value. */
+export const correctionFillers = defineWords("oh well ok okay say call let's better go on then more like");
+/** Words without meaning at the start of a sentence. */
+export const sentenceFillers = defineWords('okay ok so right well alright anyway phew');

@@ -29,7 +29,8 @@ export const unitPricePrefixes = definePhrases(
   'at|@|x|times|each, unit price of|is?, price per ~ of|is, each at|for|costs',
 );
 export const pricePrefixes = definePhrases(`for|costs|cost|costing|price|priced|charge|fee|rate,
-  price|cost|charge|fee|rate|sum|total of|is|to|will_be|would_be, comes|come to, call it, can do`);
+  price|cost|charge|fee|rate|sum|total of|is|to|will_be|would_be, comes|come to, call it, can do, said|say|offered|offering|agreed|quoting|told him|her|them|on?, settled on,
+  down to, go|went to|with`);
 export const priceHedges = defineWords('just only about around roughly exactly a an the special net even round : ,');
 export const unitPriceSuffixes = definePhrases('each|apiece|ea, a pop|go|piece|throw|head|time');
 export const perWords = defineWords('per a an / the every each');
@@ -54,7 +55,8 @@ export const offerCues = definePhrases(`but|now|so|we|we'll|we're|i'll|i'm|i|our
 
 export const discountCues = definePhrases(`discount|discounted|rebate|reduction|off|less|minus|knock|deduct|reduce|
   reduced|goodwill|credit|tradein|trade_in|allowance|voucher`);
-export const discountPrefixes = definePhrases(`less|minus|deduct|subtract a|an|the|another?, knock|take|taking off?,
+export const discountPrefixes =
+  definePhrases(`less|minus|deduct|deducting|deducted|subtract|subtracting|crediting a|an|the|another?, knock|knocking|knocked|take|taking|taken off?,
   discount|rebate|reduction|credit|allowance of|is|to?, reduce|reduced it|that? by`);
 export const discountSuffixes = definePhrases(`off|discount|rebate|reduction|goodwill|credit|tradein|trade_in|voucher,
   loyalty|volume|bulk|introductory|project|special|trade|customer discount|rebate|bonus`);
@@ -90,10 +92,24 @@ export const otherDurationCues = definePhrases(`warranty|guarantee|notice|paymen
 export const descriptionNoise = defineWords(`offer quote quotation proposal draft estimate new price priced prices cost
   costs costing fixed flat lump sum fee rate charge total altogether line item unit x times want wants need needs
   add include is are was be would will can do get give take like after make said first second third next @ worth
-  please too well more supply`);
+  please too well more supply comes come`);
 /** Verbs that, in an offer, state its terms or instruct the assistant. */
 export const termVerbs = defineWords(`offer quote price give knock take add include apply make put do deliver ship
   install supply throw charge invoice draft create prepare write note show leave keep let round hold go say call
   mention set start stick waive match honour fit collect remove have come work line order cost be use attach`);
 /** Verbs that name a term of an offer even with a date. */
 export const deliveryVerbs = defineWords('deliver ship install supply invoice fit hold start dispatch offer keep make');
+/** Phrases around an amount that make it a deduction. */
+export const deductionCues = definePhrases(`<money> back|cashback|less, <money> comes|coming|knocked|taken|to_come off,
+  <money> is|to_be? deducted|credited, <money> as a? goodwill|credit|discount, <money> for the|their old, <money> part exchange,
+  down|drop|dropping|shave|shaving|discount|discounted|lop|cut|lower it|that|the_price|the_total? by? <money>,
+  tradein|trade_in|voucher|credit|goodwill ~ of|worth <money>`);
+export const priceSuffixes = defineWords(
+  'installed delivered fitted including inc excluding ex net flat inclusive complete',
+);
+/** A sentence with one of these is meant for the customer who reads the offer. */
+export const remarkCues =
+  defineWords(`delivery delivered deliver shipping carriage freight terms payment payable warranty
+  guarantee vat included includes including inclusive excluded excluding subject availability installation assembly
+  fitted deposit lead optional colour color size sizes discount`);
+export const samePriceCues = definePhrases('same price|rate|money, ditto');

@@ -2,6 +2,9 @@ import { definePhrases, defineWords } from '../phraseSets.js';
 
 const REMINDER_REQUESTS = `can|could|would|will you please? remind me, remind me,
   can_you|could_you? set|add|create|make|put_in me|up? a|an|another? new? reminder|task|todo|to_do for_me?,
+  nudge|ping|prompt|alert|poke|prod|nag|buzz me, give me a nudge|prod|poke|shout|ping|buzz|reminder|kick,
+  stick|pop|put|chuck|bung|drop|log|schedule|leave in|me? a reminder|task|todo|to_do in?, i need|want a reminder,
+  can_you|could_you? please? put|stick|pop|add|note it|that|this|something|a_note|an_entry|a_slot? in|on|to my|the diary|calendar|list|todo_list|to_do_list|tasks,
   new task|reminder|todo, note to self|myself, don't|do_not let me forget`;
 
 /** Requests for a task, which are commands at the start of a turn. */
@@ -13,28 +16,34 @@ export const reminderLeads = definePhrases(`${REMINDER_REQUESTS},
   first|second|third|another|one|my|only|other? task|tasks|action|actions item|items|point|points? <number>?
     for_me|on_me|on_my_side? is|are?,
   my|the? next step|steps for_me? is|are?, to do list|for_me, my job|homework is,
-  what|all|thing i ~ do is, the? only thing left|for_me|outstanding to_do? is, that leaves me to`);
+  what|all|thing i ~ do is, the? only thing left|for_me|outstanding to_do? is, that leaves me to, for me :, on my side|list|plate :, to do :|<time>, outstanding|mine :, diarise|diarize, my|our bit|part|end|side|plan is to, the plan is to, can|could|would you please? note|diarise|schedule|block_out|pencil_in|put_down|book, need reminding, got to remember, first|one|main job, job for me`);
 
 /** Another person's request; the speaker's action follows. */
 export const requestLeads = definePhrases(`asked|asks|wants|want|needs|need|like|expects|expect|told|wanted me|us to,
-  asked if|whether i|we could|can|would, waiting for|on me to, up|down to me to, on me to`);
+  asked if|whether i|we could|can|would, waiting for|on me to, up|down to me to, on me to, said|says to, suggested|suggests that? i, asked for me to`);
 
 /** Phrases that make a clause an obligation of the speaker whatever its subject is. */
 export const obligationCues = definePhrases(`i|we still|also? owe, owe him|her|them,
   needs|need|has|have|must|should got? to? go out|off|over, needs|need sending|doing|chasing|booking|raising|updating|
     sorting|checking|ordering|writing|renewing|arranging|changing|logging|fixing_by,
   needs|need|has|have|must to? be sent|submitted|raised|booked|updated|chased|prepared|emailed|with_them|in_by,
-  wants|want|needs|need|expects|expect|expecting|gets|get|have|hear ~ from me, is|that's|it's on me, down to me`);
+  wants|want|needs|need|expects|expect|expecting|gets|get|have|hear ~ from me, is|that's|it's on me, down to me, is|are? to be sent|submitted|raised|prepared|issued|arranged|drafted,
+  will be ~ by me, quote|quotation|proposal|samples|prices|pricing to follow, is mine to, my job to, is|that's on my list, needs|need posting|emailing|calling|ringing|phoning|quoting|pricing|confirming|
+  submitting|preparing|amending|correcting|crediting|collecting|following_up|setting_up|picking_up|dropping,
+  wants|want|needs|need|expects|expect|expecting ~ from us <time>`);
 export const promiseCues = definePhrases("i|i've|we|we've have? also? promised");
 
 /** A customer's wish that is a task when it has a deadline and no explicit action follows. */
-export const deliverableRequests = definePhrases(`wants|want|needs|need|expects|expect|expecting|like|asked_for|
-  asking_for|requested|waiting_for ~ quote|quotation|offer|proposal|sample|samples|callback|call|answer|price|prices|
-  pricing|figures|drawings|datasheet|sheet|certificate|certificates|catalogue|brochure|reply|response`);
+export const requestVerbs = definePhrases(`wants|want|needs|need|expects|expect|expecting|like|requested,
+  asked|asking|waiting for, is|are|he's|she's|they're after, he'll|she'll|they'll|he'd|she'd|they'd have|get, gets`);
+/** Things that a salesperson sends or does for a customer. */
+export const deliverables = defineWords(`quote quotation offer proposal sample samples callback call answer price prices
+  pricing figures drawings datasheet datasheets sheet sheets certificate certificates catalogue brochure reply response
+  replacement replacements paperwork estimate costings`);
 
 export const appointmentCues = definePhrases(`meeting|appointment|visit|demo|demonstration|survey|presentation|
   followup|follow_up|callback|call|walkthrough|training|lunch|review|catchup|catch_up|session|fitting,
-  i'm|we're|i_am|we_are due? back|there|on_site|in_again, back in|there|on_site|again, back <time>, in the diary`);
+  i'm|we're|i_am|we_are due? back|there|on_site|in_again, back in|there|on_site|again, back <time>, in the diary, workshop|handover|walkround|debrief|tour|assessment, pencilled|penciled|rescheduled|rebooked, booked in|<time>`);
 export const followUpCues = definePhrases('next|followup|follow_up|callback|again|back|another|second|return');
 export const agreementCues = definePhrases(`agreed|booked|arranged|scheduled|fixed|pencilled|penciled|confirmed|
   planned|moved|rescheduled|set|made|got`);
@@ -53,7 +62,7 @@ export const undatedCues = definePhrases(`at some point|stage, sometime|eventual
   date|deadline, when i get a chance|minute|moment`);
 
 export const contactVerbs = defineWords(
-  'call ring phone email go pop come drive head visit speak talk contact nip swing',
+  `call ring phone email go pop come drive head visit speak talk contact nip swing follow followup`,
 );
 /** After a contact verb and "and", these give the purpose of the same task. */
 export const purposeVerbs = defineWords(`ask see check find tell let discuss show go talk explain confirm chase look
@@ -63,7 +72,7 @@ export const titleNoise = definePhrases(`and|but|so|then|also|please|too|though|
   definitely|probably|oh|right|first|firstly|secondly|second|finally, as well, at some point, i think|guess|suppose,
   that's it|all, nothing else, thanks|cheers, end of report|note`);
 
-export const necessityCues = definePhrases('need|must|gotta|should, have|got to');
+export const necessityCues = definePhrases(`need|must|gotta|should, have|got to, needs|due, has to`);
 /** Shows that the left-out subject of a clause is not the speaker. */
 export const otherSubjectCues = definePhrases(
   'me|us|himself|herself|themselves, his|her|their boss|board|manager|director',
@@ -75,3 +84,7 @@ export const recallCues = definePhrases("again? what|what's|who|who's|how|which|
 export const appointmentModifiers = definePhrases(
   'next|site|followup|follow_up|second|return|product|teams|video|phone',
 );
+export const pendingCues = definePhrases("haven't|have_not|not ~ yet, still haven't, forgot");
+/** Refers to the day that was named last. */
+export const earlierDateCues = definePhrases('by then');
+export const urgencyCues = defineWords('urgent important priority');

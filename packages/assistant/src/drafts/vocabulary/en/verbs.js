@@ -24,7 +24,7 @@ export const auxiliaries = defineWords(`is are was were am has have had does did
 export const presentVerbs = defineWords(`wants want needs need says thinks think reckons reckon likes loves prefers
   prefer expects expect seems seem looks goes comes gets sends buys buy uses use takes makes gives knows know feels
   keeps opens starts ends expires decides decide meets asks tells brings pays arrives runs leaves retires hopes
-  agrees confirms handles manages`);
+  agrees confirms handles manages closes begins finishes lands launches shuts returns happens sits signs gives tries believes wonders understands includes owns likes hates`);
 
 export const pastVerbs = defineWords(`was were had did wasn't weren't didn't saw met went came spoke said told gave
   took got sent left made rang brought bought sold thought found knew kept felt paid won lost wrote drove ran sat
@@ -55,7 +55,8 @@ export const intentLeads = definePhrases(`
   i'd|we'd ${ADVERBS}? like to,
   i'm|we're|i_am|we_are? ${ADVERBS}? going_to|gonna|planning_to|supposed_to|meant_to|due_to, i'm|i_am to,
   i|we|i've|we've|i_have? ${ADVERBS}? promised|agreed|offered|arranged|committed him|her|them? to,
-  i have yet to, i've yet to`);
+  i have yet to, i've yet to, i can, i|we|i've|we've|i_have? also? undertook|undertaken|volunteered|pledged|decided to,
+  i|we hope|propose|mean to, i was|am asked|told|tasked to, i've|i_have been asked|told|tasked to, i'd|we'd best`);
 /** An intent in reported speech, as in "I told her I'd call". */
 export const reportedIntentLeads = definePhrases("i'd|we'd, i|we would");
 
@@ -65,9 +66,9 @@ export const actionPrefixes = definePhrases(`to|please, try to|and, remember to,
 
 /** Verb phrases that follow "I will" or "we should" without naming an action. */
 export const nonActions = definePhrases(`say|admit|confess|wait|hear|know|lose|win|hope|expect|think|guess|bet|survive|
-  miss|receive|manage|believe|imagine|need|want|spare|end|bear|mind|face|assume|suppose|stick|skip,
+  miss|receive|manage|believe|imagine|need|want|spare|end|bear|mind|face|assume|suppose|skip, stick with|to,
   be honest|surprised|fine|ok|okay|able|lucky|away|off|on_holiday|on_leave|on_vacation|careful|good|fair|enough|
   alright|a|an|worth|happy|glad, leave it|that|them|him|her, see how|what_happens|what_they|what_comes,
   have done|been|known|sent|called|brought|asked|seen|said, get the order|deal|business|contract_if,
   keep it|this short|brief, keep my|our? fingers, let it|that, let them|him|her come|get|think|decide|stew,
-  do nothing, hold off, come to think, put it this way, go from there, take it from there, call it a_day|<money>|<number>`);
+  do nothing, hold off, come to think, put it this way, go from there, take it from there, call it a_day|<money>|<number>, come out|from|away|back_from|off, log|record|dictate|note|file this|a_visit|a_call|that|a_report, make this quick|short|brief, get this down, let me think|see`);

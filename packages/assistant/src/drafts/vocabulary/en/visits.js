@@ -5,7 +5,7 @@ export const customerLeads = definePhrases(`visited|visiting, visit|trip to|at|w
   report|note|notes|offer|quote|quotation|proposal|estimate|pricing|one|one's|this is? for|to|on,
   called|call|popped|dropped|stopped|looked|swung|went|been|was in|round|over? at|into|by|on|to|to_see,
   meeting|appointment|stop|demo at, just left, leaving, out of, back from,
-  new? customer|client|prospect|account|company|lead|firm|outfit is|was|called|name_is?`);
+  new? customer|client|prospect|account|company|lead|firm|outfit is|was|called|name_is?, quote|offer|one goes|going|is_going to, knocked ~ at, coldcalled|cold_called on?, place|business|shop|lot|one|startup|garage|bakery|brewery|they're|it's called|named, name of`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases('at|for|with|from|to|saw|met|see|seen|quote|offer|was|is|of|left|into');
 /** Near the start of a dictation these count as `customerLeads`. */
@@ -40,7 +40,14 @@ export const tradeWords = defineWords(`engineering engineers electrical electric
   concrete components precision automotive coachworks coaches bodyshop boatyard boats shipping energy utilities
   welding windows flooring signs studios media retail stores market meats butchers fisheries seafoods produce
   vets veterinary leisure estates properties facilities hydraulics pumps cycles removals laundry ceramics sawmill
-  agricultural machinery equipment repairs trailers crafts cabinets carpentry shopfitters roasters drinks paper`);
+  agricultural machinery equipment repairs trailers crafts cabinets carpentry shopfitters roasters drinks paper exports imports cider wines vineyard
+  orchards growers feeds poultry confectionery bakehouse brewhouse smokehouse coffee caterers contracting installations
+  insulation fencing paving stone masonry brickworks demolition drainage refrigeration ventilation lifts security
+  plating polymers rubber mouldings pressings fasteners bearings cables optics instruments robotics software
+  upholstery carpets blinds bedding clothing workwear tannery pottery ironworks steelworks woodworks woodworking
+  sheetmetal fabricators coachbuilders boatbuilders marina yachts aviation airport rail buses trucks vans cars
+  commercials salvage skips waste water rentals merchants wholesalers distributors suppliers enterprises products
+  designs design gym club trust hospice lodge resort dentistry practice electricians plumbers decorators pallets`);
 
 /** Phrases that date the visit wherever they stand. */
 export const presenceCues = definePhrases(`was|were there|in_there|on_site|round_there|with_them|over_there,
@@ -52,3 +59,5 @@ export const visitCues = definePhrases(`visit|visited|visiting|saw|met|meeting|a
   caught_up|catchup|sat_down|writeup|logging, was|were|been at|in|with|to|over|out|round|down|up`);
 export const otherVisitCues = definePhrases(`last|previous|next|earlier visit|meeting|time|call, last saw|visited|met,
   supposed|meant to, cancelled|postponed`);
+/** A date after one of these is when the report should have been made. */
+export const omissionCues = definePhrases('do|log|dictate|write|record|file this|it|these|notes up?');
