@@ -30,7 +30,8 @@ const CUSTOMER_PROFILES = DEMO_CUSTOMERS.map(({ fields, isKeyAccount }, customer
   size: (isKeyAccount ? 0.9 : 0.5) + 0.9 * hashToFraction(customerId, 2),
   discount: isKeyAccount ? 0.03 + 0.06 * hashToFraction(customerId, 3) : 0,
   // The golden ratio spreads the phases evenly, so every year has new and lapsed customers.
-  phase: (customerId * 0.618) % 1,
+  phase:
+    (DEMO_CUSTOMERS.slice(0, customerId).filter((other) => other.isKeyAccount === isKeyAccount).length * 0.618) % 1,
 }));
 
 function isOrderDay({ customerId, isKeyAccount, orderProbability, phase }, { dayNumber, day, month, isWeekend }) {

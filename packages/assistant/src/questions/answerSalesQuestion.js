@@ -1,10 +1,18 @@
 import { answerPlan } from './answers/answerPlan.js';
 import { createPlanConfirmation, createRefusalReply } from './answers/refusalReply.js';
 import { completePendingQuestion } from './clarification.js';
-import { planQuestion } from './grammar/planQuestion.js';
+import { planQuestion, tryPlanQuestion } from './grammar/planQuestion.js';
 import { planWithModel } from './modelFallback.js';
 import { readQuestionContext } from './questionContext.js';
 import { Refusal } from './refusal.js';
+
+/** Proposes the question without its one unknown word, which saves the user from repeating all of it. */
+function planWithoutStrayWord({ details: { isStrayWord, matches, phrase, prefix, suffix } }, environment) {
+  if (!isStrayWord || matches.some(({ isComplete }) => isComplete)) return null;
+  const question = `${prefix.trimEnd()}${suffix}`.trim();
+  const plan = tryPlanQuestion(question, environment);
+  return plan && { plan, question, omittedWord: phrase };
+}
 
 /** The last step of the question scenario: answers from the sales data, asks back, or says what it cannot do. */
 export async function answerSalesQuestion({ event, context, today, signal, salesSource, languageModel }) {
@@ -28,7 +36,10 @@ export async function answerSalesQuestion({ event, context, today, signal, sales
     return await answerPlan(plan, environment);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const proposal = languageModel && (await planWithModel(question, error, { ...environment, languageModel, signal }));
+    const modelProposal = languageModel
+      ? await planWithModel(question, error, { ...environment, languageModel, signal })
+      : null;
+    const proposal = modelProposal ?? planWithoutStrayWord(error, environment);
     const { pending: nextPending, ...reply } = proposal
       ? createPlanConfirmation(proposal, environment)
       : createRefusalReply(error, environment);

@@ -1,6 +1,5 @@
 import { planQuestionPrompt } from '../prompts/planQuestion.js';
-import { planQuestion } from './grammar/planQuestion.js';
-import { Refusal } from './refusal.js';
+import { tryPlanQuestion } from './grammar/planQuestion.js';
 import { segmentQuestion } from './spans/segmentQuestion.js';
 
 const NEGATIVE_TYPES = ['negation', 'exclusion', 'trailingExclusion', 'lapsed'];
@@ -37,13 +36,10 @@ export async function planWithModel(text, refusal, environment) {
   const input = { question: text, unknownWords: original.unknownWords, fields: catalog.fields };
   const reply = await languageModel.generateJson(planQuestionPrompt, input, { signal });
   if (reply?.unknownWordsAre !== 'wording') return null;
-  try {
-    const { facts, concepts } = listQualifiers(reply.question, environment);
-    const keepsQualifiers =
-      isSubset(original.facts, facts) && isSubset(facts, original.facts) && isSubset(original.concepts, concepts);
-    return keepsQualifiers ? { plan: planQuestion(reply.question, environment), question: reply.question } : null;
-  } catch (error) {
-    if (error instanceof Refusal) return null;
-    throw error;
-  }
+  const plan = tryPlanQuestion(reply.question, environment);
+  if (!plan) return null;
+  const { facts, concepts } = listQualifiers(reply.question, environment);
+  const keepsQualifiers =
+    isSubset(original.facts, facts) && isSubset(facts, original.facts) && isSubset(original.concepts, concepts);
+  return keepsQualifiers ? { plan, question: reply.question } : null;
 }

@@ -50,7 +50,7 @@ function dropPaddedHits(hitsByPosition) {
   );
 }
 
-function describeMatch({ entry, mask, errorCount, length }) {
+function describeMatch({ entry, mask, errorCount, length, isOrdered }) {
   // One digit per required word of the name: 1 where the word was matched.
   const pattern = entry.words
     .map((_, index) => (entry.requiredMask & (1 << index) ? (mask >> index) & 1 : ''))
@@ -62,7 +62,7 @@ function describeMatch({ entry, mask, errorCount, length }) {
     isVerbatim: mask === entry.fullMask,
     isPrefix: pattern.startsWith('1'),
     isSuffix: pattern.endsWith('1'),
-    isContiguous: !/10+1/.test(pattern),
+    isContiguous: isOrdered && !/10+1/.test(pattern),
     matchedWordCount: pattern.replace(/0/g, '').length,
     wordCount: pattern.length,
   };
@@ -89,15 +89,20 @@ function alignNames(index, words, hitsByPosition, start) {
     if (!previous || alignment.errorCount < previous.errorCount)
       alignmentsByEnd.get(end).set(alignment.entry, alignment);
   };
-  const extendAlignment = ({ entry, mask, errorCount, length }, hit) => {
+  const extendAlignment = ({ entry, mask = 0, errorCount = 0, length = 0, isOrdered = true }, hit) => {
     const termMask = findTermMask(entry, hit.term, mask);
     if (!termMask) return;
     const totalErrorCount = errorCount + (1 - hit.similarity) * hit.length;
-    keepAlignment(hit.end, { entry, mask: mask | termMask, errorCount: totalErrorCount, length: length + hit.length });
+    keepAlignment(hit.end, {
+      entry,
+      mask: mask | termMask,
+      errorCount: totalErrorCount,
+      length: length + hit.length,
+      isOrdered: isOrdered && termMask > mask,
+    });
   };
   for (const hit of hitsByPosition[start]) {
-    for (const entry of index.entriesByTerm.get(hit.term))
-      extendAlignment({ entry, mask: 0, errorCount: 0, length: 0 }, hit);
+    for (const entry of index.entriesByTerm.get(hit.term)) extendAlignment({ entry }, hit);
   }
   for (let position = start + 1; position < Math.min(words.length, start + MAX_SPAN_WORD_COUNT); position += 1) {
     for (const alignment of alignmentsByEnd.get(position)?.values() ?? []) {

@@ -22,7 +22,10 @@ const ANCHORED_OFFSETS = { preceding: -1, following: 1, next: 1 };
 
 /** Reads "six months", "a year" or "half a year" as `{ count, unit, endIndex, hasNumber }`. */
 function readDuration(tokens, index, { lang }) {
-  const number = readNumber(tokens, index, { lang, allowArticle: true });
+  const number =
+    tokens[index]?.value === 'beiden'
+      ? { value: 2, endIndex: index + 1 }
+      : readNumber(tokens, index, { lang, allowArticle: true });
   const unitIndex = number?.endIndex ?? index;
   const unit = (number && words.readPluralUnit(tokens, unitIndex)) ?? words.readSingularUnit(tokens, unitIndex);
   if (!unit || number?.isOrdinal || (!number && unit.value !== 'halfYear')) return null;

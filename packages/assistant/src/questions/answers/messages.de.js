@@ -93,7 +93,8 @@ export const GERMAN_MESSAGES = {
   groupedBy: (fields) => `je ${fields}`,
   ranking({ direction, count, offset }) {
     if (offset > 0) return `Platz ${offset + 1}${direction === 'asc' ? ' von unten' : ''}`;
-    return `${direction === 'asc' ? 'Niedrigste' : 'Höchste'} ${count ?? 'zuerst'}`;
+    if (!count) return direction === 'asc' ? 'Aufsteigend' : 'Absteigend';
+    return `${direction === 'asc' ? 'Schwächste' : 'Top'} ${count}`;
   },
 
   value: ({ measure, scope, value, isPast }) => `${measure.subject}${scope} ${isPast ? 'lag' : 'liegt'} bei ${value}.`,
@@ -111,7 +112,7 @@ export const GERMAN_MESSAGES = {
     `${measure.subject}${scope} war ${best.period} mit ${best.value} am höchsten und ${worst.period} mit ${worst.value} am niedrigsten.`,
   table: ({ measure, fields, scope }) =>
     `Die Tabelle zeigt ${measure.article === 'Der' ? 'den' : 'die'} ${measure.noun} je ${fields}${scope}.`,
-  rowCount: ({ count, rows, scope }) => `Es ${count === 1 ? 'ist' : 'sind'} ${rows}${scope}`,
+  rowCount: ({ count, rows, scope }) => `Es ${count === 1 ? 'ist' : 'gibt'} ${rows}${scope}`,
   noRows: ({ rows, scope }) => `Es gibt keine ${rows}${scope}.`,
   examples: (names) => `, darunter ${names}`,
   total: (value) => `Zusammen sind das ${value}.`,
@@ -123,11 +124,11 @@ export const GERMAN_MESSAGES = {
     `${statement.slice(0, -1)}, ${amount ? `${amount} ${isIncrease ? 'mehr' : 'weniger'} als` : 'genau wie'} ${basePeriod} (${base}).`,
   percentagePoints: (amount) => `${amount} Prozentpunkte`,
   rowChange: ({ name, measure, amount, isIncrease, scope }) =>
-    `${measure.subject} für ${name}${scope} ist um ${amount} ${isIncrease ? 'gestiegen' : 'gesunken'}`,
+    `${measure.subject} für ${name} ist${scope} um ${amount} ${isIncrease ? 'gestiegen' : 'gesunken'}`,
   comparedWith: (name) => `gegenüber ${name}`,
   previousUnit: (unit) => `${unit === 'Woche' ? 'der' : 'dem'} ${unit} davor`,
   order: ({ edge, scope, date, customer, measure, value }) =>
-    `Der ${EDGES[edge]} Auftrag${scope} kam am ${date}${customer ? ` von ${customer}` : ''}. ${measure.subject} lag bei ${value}.`,
+    `Der ${EDGES[edge]} Auftrag${customer ? ` von ${customer}` : ''}${scope} kam am ${date}. ${measure.subject} lag bei ${value}.`,
   sameDayOrders: ({ edge, scope, date, count }) =>
     `Die ${EDGES[edge]}n Aufträge${scope} kamen am ${date}; an diesem Tag waren es ${count}.`,
   daysAgo: (count, isOne) => `Das ist ${count} ${isOne ? 'Tag' : 'Tage'} her.`,

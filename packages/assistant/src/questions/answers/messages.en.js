@@ -88,8 +88,10 @@ export const ENGLISH_MESSAGES = {
   movement: { gt: 'with an increase', lt: 'with a decline' },
   changeMeasure: { noun: 'a change' },
   groupedBy: (fields) => `by ${fields}`,
-  ranking: ({ direction, count, offset }) =>
-    `${capitalize(EXTREMES[direction])} ${offset > 0 ? `no. ${offset + 1}` : (count ?? 'first')}`,
+  ranking({ direction, count, offset }) {
+    if (offset > 0) return `Number ${offset + 1}${direction === 'asc' ? ' from the bottom' : ''}`;
+    return count ? `${direction === 'asc' ? 'Bottom' : 'Top'} ${count}` : `${capitalize(EXTREMES[direction])} first`;
+  },
 
   value: ({ measure, scope, value, isPast }) => `${measure.subject}${scope} ${isPast ? 'was' : 'is'} ${value}.`,
   noSales: (scope) => `There are no sales${scope}.`,
@@ -121,7 +123,7 @@ export const ENGLISH_MESSAGES = {
   comparedWith: (name) => `compared with ${name}`,
   previousUnit: (unit) => `the ${unit} before`,
   order: ({ edge, scope, date, customer, measure, value }) =>
-    `The ${edge} order${scope} was on ${date}${customer ? `, from ${customer}` : ''}. ${measure.subject} was ${value}.`,
+    `The ${edge} order${customer ? ` from ${customer}` : ''}${scope} was on ${date}. ${measure.subject} was ${value}.`,
   sameDayOrders: ({ edge, scope, date, count }) =>
     `The ${edge} orders${scope} were on ${date}; there were ${count} that day.`,
   daysAgo: (count, isOne) => `That was ${count} ${isOne ? 'day' : 'days'} ago.`,

@@ -13,16 +13,15 @@ function describeOrders(writer, { filters, periods, measures, order: { edge } },
   const sameDayCount = orders.filter((other) => other.date === order.date).length;
   if (sameDayCount > 1) return writer.messages.sameDayOrders({ edge, scope, date, count: sameDayCount });
   const measure = writer.getMeasure(measures[0]);
-  const namesCustomer = filters.some(
-    ({ field, values, isExcluded }) => field === 'customer' && values.length === 1 && !isExcluded,
-  );
-  const customer = !namesCustomer && order.customer && writer.escape(order.customer);
   return writer.messages.order({
     edge,
-    scope,
     date,
-    customer,
     measure,
+    customer: order.customer && writer.escape(order.customer),
+    scope: writer.describeScope(
+      filters.filter(({ field, isExcluded }) => field !== 'customer' || isExcluded),
+      periods,
+    ),
     value: writer.emphasize(writer.formatValue(order[measures[0]], measure.format)),
   });
 }

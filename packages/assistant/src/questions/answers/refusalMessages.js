@@ -30,6 +30,7 @@ export const REFUSAL_MESSAGES = {
     manyNames: ({ phrase, count, names }) =>
       `“${phrase}” matches ${count} names, such as ${names}. Which one do you mean?`,
     inTown: (name, town) => `${name} in ${town}`,
+    unknownWord: (word) => `I don’t know “${word}”.`,
     confirmPlan: ({ summary }) => `I understood: ${summary}. Is that right?`,
     rephrase: () => 'All right. Please ask it in other words.',
     unusedQualifier: ({ phrase }) => `I’m not sure how “${phrase}” applies here. Could you put it another way?`,
@@ -83,6 +84,7 @@ export const REFUSAL_MESSAGES = {
     ambiguousName: ({ names }) => `Meinen Sie ${names}?`,
     manyNames: ({ phrase, count, names }) => `„${phrase}“ passt zu ${count} Namen, etwa ${names}. Welchen meinen Sie?`,
     inTown: (name, town) => `${name} in ${town}`,
+    unknownWord: (word) => `„${word}“ kenne ich nicht.`,
     confirmPlan: ({ summary }) => `Ich habe verstanden: ${summary}. Stimmt das?`,
     rephrase: () => 'In Ordnung. Bitte fragen Sie mit anderen Worten.',
     unusedQualifier: ({ phrase }) =>

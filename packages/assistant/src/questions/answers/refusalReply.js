@@ -93,14 +93,14 @@ function createNameQuestion(reason, { phrase, prefix, suffix, matches }, environ
 }
 
 /** Asks whether `plan`, the reading of the rephrased `question`, is what was meant. */
-export function createPlanConfirmation({ plan, question }, environment) {
-  const describe = (writer) =>
-    REFUSAL_MESSAGES[environment.lang].confirmPlan({
-      summary: writer.emphasize(listPlanParts(plan, writer).join(', ')),
-    });
+export function createPlanConfirmation({ plan, question, omittedWord }, environment) {
+  const messages = REFUSAL_MESSAGES[environment.lang];
   return {
     outcome: 'clarify',
-    ...writeReply(environment, (writer) => [describe(writer)]),
+    ...writeReply(environment, (writer) => [
+      omittedWord && messages.unknownWord(writer.escape(omittedWord.slice(0, MAX_PHRASE_LENGTH))),
+      messages.confirmPlan({ summary: writer.emphasize(listPlanParts(plan, writer).join(', ')) }),
+    ]),
     attachments: [createChoices([{ label: new Writer(environment, 'plain').messages.labels.yes, text: question }])],
     pending: { prefix: '', suffix: '', options: [{ text: question }] },
   };

@@ -82,7 +82,15 @@ function takeNegatedConditions(spans, items, { negation, subjectNoun, today }) {
 function takeAffirmativeConditions(spans, items) {
   const names = items.filter((item) => item.type === 'name' && !item.isExcluded);
   const periods = items.filter((item) => item.type === 'period');
-  if (!spans.has('verb:buy') || spans.has('rank total versus measure') || names.length === 0) return [];
+  if (!spans.has('verb:buy') || spans.has('rank total versus measure change comparative split by')) return [];
+  if (
+    periods.length > 1 &&
+    isSpan(spans.getPrevious(periods[1], 'preposition verb'), 'and') &&
+    (spans.has('both followUp') || !spans.has('wh:howMany'))
+  ) {
+    return periods.map((period) => takeCondition(spans, 'ordered', [...names, period]));
+  }
+  if (names.length === 0) return [];
   if (
     names.length > 1 &&
     spans.listBetween(names[0], names.at(-1)).some((span) => !isSpan(span, 'or name boundary preposition'))
@@ -120,6 +128,8 @@ export function takeConditions(spans, { field, noun }, { today, conditionType })
   }
   if (!negation) return [...conditions, ...takeAffirmativeConditions(spans, listItems())];
   spans.take('negation lapsed');
+  // In "keinen Auftrag mehr" nothing is compared.
+  if (!spans.has('than')) spans.remove(...spans.filter('comparative').filter((span) => spans.getWord(span) === 'mehr'));
   // In "no revenue" and "keinen Umsatz" the measure only stands for orders.
   const negated = spans.getNext(negation);
   if (isSpan(negated, 'measure hint') && !['revenue', 'quantity', 'orderCount'].includes(negated.value))

@@ -15,7 +15,7 @@ export function markRestrictiveFillers({ tokens, spans }) {
     const modifiesNoun =
       isSpan(spans[index + 1], isInflected ? 'dimension' : 'dimension hint') && !isTimeGrain(spans[index + 1].value);
     const isObject =
-      isSpan(spans[index - 1], 'preposition by exclusion wh:which wh:howMany countOf') &&
+      isSpan(spans[index - 1], 'preposition by exclusion wh:which wh:howMany countOf number rank') &&
       !/^(im|am|zum|zur|vom|ins|aufs|fuers|beim|to)$/.test(tokens[span.startIndex - 1].value);
     const isAskedFor = isSpan(spans[index - 3], 'verb:be') && isSpan(spans[index - 4], 'wh:who');
     const isRestrictive =
@@ -35,7 +35,7 @@ export function assertSalesQuestion(spans, allSpans, hasPreviousPlan) {
   const hasPerformanceWord = allSpans.some((span) => isSpan(span, 'filler:performance'));
   const isContentWord = (span) => isSpan(span, 'situation vague filler:noun filler:adjective filler:other');
   const asksForFigure = hasPerformanceWord || spans.has('we wh:howMuch wh:who wh:where versus dimension');
-  const hasScope = spans.has(`name ${OPERATIONS}`) || (asksForFigure && spans.has('period total rank by'));
+  const hasScope = spans.has(`name ${OPERATIONS}`) || (asksForFigure && spans.has('period total rank by bound than'));
   const isPlain = !allSpans.some(isContentWord) || (spans.has('we') && (hasPerformanceWord || spans.has('wh:howMuch')));
   if (hasScope && (isPlain || spans.has(`${OPERATIONS} total versus percent`))) return;
   if (

@@ -69,9 +69,14 @@ function inferField(spans, catalog, hasRowSelection) {
     return placeFields.find((field) => catalog.values[field].length > 1 && !hasName(field)) ?? 'city';
   }
   if (spans.has('wh:when') && isSelecting) return 'month';
+  // "Which beverage" and "the top three beverages" are products of that category.
+  const isCountNoun = (name) =>
+    name.field === 'category' && isSpan(spans.getPrevious(name, 'number verb:sell hint measure'), 'wh:which rank');
+  if (spans.filter('name').some(isCountNoun)) return 'product';
   if (!spans.has('wh:what') || hasName('product')) return null;
   const asksForGoods = spans.has('verb:buy verb:sell') && !spans.has('measure hint total wh:howMuch share percent');
-  const asksForRanking = spans.has('rank') && (spans.has('verb:buy verb:sell') || !spans.has('followUp verb:be'));
+  const asksForRanking =
+    spans.has('rank') && (spans.has('verb:buy verb:sell') || !spans.has('followUp verb:be dimension'));
   return (asksForGoods && (spans.has('verb:buy') || isSelecting)) || asksForRanking ? 'product' : null;
 }
 

@@ -122,16 +122,16 @@ export function takeMeasures(spans, catalog) {
     catalog.fields.includes('quantity')
   )
     return ['productCount', 'quantity'];
+  const countsSales =
+    measures.length === 1 && /^(oft|haeufig|often)$/.test(spans.getWord(measures[0], 1)) && spans.has('verb:sell');
+  if (countsSales && catalog.fields.includes('quantity')) return ['quantity', 'orderCount'];
   const getPriority = (span) => {
     const previous = spans.getPrevious(span, 'countOf');
     if (span.isThresholdUnit || isAccompanyingMeasure(spans, span)) return 3;
     if (isSpan(previous, 'by preposition:in preposition:whole')) return 0;
     return isSpan(previous, 'rank') ? 1 : 2;
   };
-  const rankedMeasures =
-    spans.has('rank') && measures.every((span) => getPriority(span) === 3)
-      ? (inferMeasures(spans, catalog) ?? ['revenue'])
-      : [];
+  const rankedMeasures = spans.has('rank') && measures.every((span) => getPriority(span) === 3) ? ['revenue'] : [];
   return [
     ...new Set([
       ...rankedMeasures,

@@ -22,7 +22,19 @@ function findFieldNoun(spans, name) {
     return previous;
   const next = spans.getNext(name);
   const isComplete = ({ field, isVerbatim }) => field === next.value && (isVerbatim || !bestMatch.isComplete);
-  return isFieldNoun(next) && next.startIndex === name.endIndex && name.matches.some(isComplete) ? next : null;
+  if (isFieldNoun(next) && next.startIndex === name.endIndex && name.matches.some(isComplete)) return next;
+  // An afterthought: "…, the customer, I mean".
+  const isAfterthought = (noun) =>
+    noun.form !== 'plural' &&
+    /^(the|de[mnr]|die|das)$/.test(spans.getWord(noun, -1)) &&
+    spans.listBetween(noun, null).every((span) => isSpan(span, 'boundary correction we'));
+  return spans.filter('name').length === 1
+    ? spans
+        .listBetween(name, null)
+        .find(
+          (span) => isFieldNoun(span) && isAfterthought(span) && (span.form === 'singular' || spans.has('correction')),
+        )
+    : null;
 }
 
 function selectMatches(spans, name, { isSpoken }) {
@@ -49,7 +61,16 @@ function selectMatches(spans, name, { isSpoken }) {
     return [matches[0], ...surnameMatches];
   }
   matches = selectPlausibleMatches(matches, { isSpoken });
-  if (!isSpoken) matches = narrowMatches(matches, ({ value }) => value === spans.getText(name));
+  const spelledMatches = isSpoken
+    ? []
+    : matches.filter(
+        ({ value, isVerbatim }) => isVerbatim && spans.text.startsWith(value, spans.getTextRange(name).start),
+      );
+  matches = narrowMatches(
+    matches,
+    (match) =>
+      spelledMatches.includes(match) && spelledMatches.every(({ value }) => value.length <= match.value.length),
+  );
   matches = narrowMatches(matches, ({ field }) => field === 'category');
   const placeField = PLACE_FIELDS.find((field) => matches.some((match) => match.field === field && match.isComplete));
   return matches.every(({ field }) => PLACE_FIELDS.includes(field))
@@ -75,6 +96,16 @@ function describeRange(spans, first, last) {
 const isPartialName = (span) =>
   isSpan(span, 'name') && !span.matches.some(({ isComplete, isCredible }) => isComplete && isCredible);
 const areAdjacent = (left, right) => Boolean(left && right) && left.endIndex === right.startIndex;
+
+/** True for an unknown word that neither its spelling nor its position marks as a name. */
+function isStrayWord(spans, span) {
+  const { raw, start } = spans.tokens[span.startIndex];
+  const previous = spans.getPrevious(span);
+  const isObject =
+    isSpan(previous, 'preposition by and exclusion versus') ||
+    /^(did|does|has|hat|hatte|about)$/.test(spans.getWord(span, -1));
+  return (raw === raw.toLowerCase() || start === 0) && !isObject && spans.has('name period rank by');
+}
 
 /** Refuses a question with a word outside the vocabulary and the catalog, and suggests the names that resemble it. */
 export function assertKnownWords(spans, nameCandidates) {
@@ -111,6 +142,7 @@ export function assertKnownWords(spans, nameCandidates) {
   throw new Refusal('unknownWords', {
     ...describeRange(spans, run[0], run.at(-1)),
     matches: selectPlausibleMatches(candidate?.matches.filter(isSuggestible) ?? []),
+    isStrayWord: unknownSpans.length === 1 && run.length === 1 && isStrayWord(spans, run[0]),
     isSalesQuestion: spans.has('measure hint dimension verb:buy verb:sell followUp') || isSpan(spans.spans[0], 'and'),
   });
 }

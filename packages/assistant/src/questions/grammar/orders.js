@@ -22,7 +22,18 @@ export function takeOrderEdge(spans, previousPlan) {
     .find((span) => isAboutOrders || isSpan(spans.getNext(span), 'hint:revenue measure:revenue'));
   const longest = spans.has('negation lapsed') && spans.find('longest');
   const asksWhen = spans.has('wh:when') && spans.has('verb:buy verb:sell dimension:orderId') && !spans.has('rank');
-  if (!edge && !longest && !asksWhen) return {};
+  if (!edge && !longest && !asksWhen) {
+    // "How much was it?" and "Which products?" ask for another detail of the same order.
+    const isNewQuestion =
+      spans.has('period total we rank by average share percent change name') ||
+      spans.filter('dimension').some(({ value }) => value !== 'product' && value !== 'orderId');
+    const isAboutSameOrder =
+      previousPlan?.order &&
+      !isNewQuestion &&
+      !spans.has('measure:orderCount') &&
+      (spans.has('reference:weak opener') || !spans.has('reference:entity'));
+    return isAboutSameOrder ? { order: { ...previousPlan.order, detail: selectDetail(spans) } } : {};
+  }
   const edgeValue = edge?.value ?? 'last';
   spans.take(`edge:${edgeValue} longest`);
   const nouns = spans.take('dimension:orderId');

@@ -184,7 +184,11 @@ export function parseRequest(spans, environment) {
   const leftover =
     spans.find(QUALIFIERS) ??
     (!comparedField && groups.length === 0 && !previousPlan && !(measures?.length > 1) ? spans.find('versus') : null);
-  if (groups.length > 1 && ranking?.count && groups.filter(({ introduction }) => introduction === 'by').length !== 1)
+  if (
+    groups.length > 1 &&
+    (ranking?.count || thresholds.length > 0) &&
+    groups.filter(({ introduction }) => introduction === 'by').length !== 1
+  )
     throw new Refusal('tooComplex');
   const hasRows =
     groups.length > 0 ||

@@ -8,6 +8,16 @@ import { parseRequest } from './parseRequest.js';
 import { SpanList } from './SpanList.js';
 import { applySpeechRepairs } from './speechRepairs.js';
 
+/** Like `planQuestion`, and returns null in place of a refusal. */
+export function tryPlanQuestion(text, environment) {
+  try {
+    return planQuestion(text, environment);
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
+  }
+}
+
 /**
  * Returns the `QueryPlan` for `text`, or throws a `Refusal`. `environment` is `{ catalog, today, lang, isSpoken,
  * previous }`, where `previous` is the `{ plan, result }` of the last answer, if any.

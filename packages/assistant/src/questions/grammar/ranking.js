@@ -16,11 +16,20 @@ function isRankOrdinal(spans, ordinal) {
 
 /** Decides "der beste Kunde" against "die besten Kunden" where the noun alone does not. */
 function isSingularGroup(spans, noun) {
+  if (spans.getSibling(noun, 'by')) return true;
   if (noun && noun.form !== 'either') return noun.form === 'singular';
   const precedingWords = noun ? [-3, -2, -1].map((offset) => spans.getWord(noun, offset)).join(' ') : '';
   if (/\b(welche[rsm]|dem|beim|vom|unser|unserem|mein|meinem)\b|ste[rs]?$/.test(precedingWords)) return true;
   if (/\bwelchen$/.test(precedingWords)) return !/\b(mit|bei|von|aus|zu) welchen$/.test(precedingWords);
   if (/\b(welche|die|unsere|meine)\b/.test(precedingWords)) return false;
+  const category =
+    !noun && !spans.has('wh:who wh:where wh:when') && spans.filter('name').find(({ field }) => field === 'category');
+  const isPluralName =
+    category &&
+    (/^(which|top|selling|best|worst)$/.test(spans.getWord(category, -1))
+      ? /s$/.test(spans.getText(category))
+      : spans.getWord(category, -1) === 'welche');
+  if (isPluralName) return false;
   const marker = spans.find('grammaticalNumber');
   return marker ? marker.value === 'singular' : !noun || Boolean(spans.getSibling(noun, 'wh'));
 }

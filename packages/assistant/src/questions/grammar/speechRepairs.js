@@ -36,6 +36,11 @@ function applyCorrections(spans) {
       ? spans.listBetween(null, marker).findLast((span) => haveSameKind(span, replacement))
       : findHesitantOriginal(spans, marker, replacement);
     if (!original) continue;
+    // In "Anna Smith, um, Smyth" the first name still holds.
+    const sharedMatches = replacement.matches?.filter(({ value }) =>
+      original.matches.some((match) => match.value === value),
+    );
+    if (sharedMatches?.length > 0 && !replacement.matches[0].isComplete) replacement.matches = sharedMatches;
     // The replacement takes over the words around the original, such as "without".
     spans.remove(marker, ...spans.listBetween(marker, replacement), replacement);
     spans.spans[spans.indexOf(original)] = replacement;

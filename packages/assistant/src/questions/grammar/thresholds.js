@@ -1,4 +1,5 @@
 import { COUNT_MEASURES } from '../measures.js';
+import { isProductField } from '../queryPlan.js';
 import { isSpan } from './SpanList.js';
 import { convertToCount } from './wordSenses.js';
 
@@ -34,7 +35,15 @@ function findOperator(spans, number) {
 /** Returns the measure that a threshold limits: its unit, else the measure before it; null leaves it to the main measure. */
 function readThresholdMeasure(spans, firstSpan, number) {
   const unit = spans.getNext(number, 'trailingBound');
-  if (isSpan(unit, 'times')) return 'orderCount';
+  if (isSpan(unit, 'times'))
+    return spans.has('measure:quantity') || (spans.has('dimension:product') && spans.has('verb:sell'))
+      ? 'quantity'
+      : 'orderCount';
+  if (
+    isSpan(unit, 'hint:quantity') ||
+    (isSpan(unit, 'name') && isProductField(unit.field) && !spans.has('money measure'))
+  )
+    return 'quantity';
   if (isSpan(unit, 'percent')) {
     if (!spans.has('measure:margin')) return 'percent';
     spans.consume(unit);
@@ -59,6 +68,9 @@ function readNumericThresholds(spans, number) {
   if (!operator) return [];
   const upperNumber = operator === 'between' ? spans.getNext(number, `${CURRENCY} and percent`) : number;
   if (!isSpan(upperNumber, 'number')) return [];
+  const unit = spans.getNext(upperNumber, 'trailingBound');
+  const hasOtherUnit = (isSpan(unit, 'dimension') && !COUNT_MEASURES[unit.value]) || isSpan(unit, 'situation');
+  if (hasOtherUnit) return [];
   const firstSpan = spans.isBefore(operatorSpans[0], number) ? operatorSpans[0] : number;
   const measure = readThresholdMeasure(spans, firstSpan, upperNumber);
   const subject = spans.getPrevious(firstSpan, 'preposition verb hint period name measure:revenue');

@@ -113,8 +113,11 @@ function resolveProfitability(spans) {
   }
 }
 
-/** "Topped" and "beat" take an amount, or else rank and compare. */
-function resolveExceedingVerbs(spans) {
+/** "Topped", "beat" and "and over" set a limit where an amount follows them. */
+function resolveLimitWords(spans) {
+  for (const span of spans.filter('trailingBound')) {
+    if (isSpan(spans.getNext(span, 'money hint:revenue'), 'number')) retypeSpan(span, 'bound', span.value.slice(0, 2));
+  }
   for (const span of spans.filter('bound:gt versus')) {
     const hasAmount = isSpan(spans.getNext(span, 'money hint:revenue'), 'number');
     if (/^topp/.test(spans.getWord(span)) && !hasAmount) retypeSpan(span, 'rank', 'desc');
@@ -146,7 +149,7 @@ function resolveListEdges(spans) {
 export function resolveWordSenses(spans) {
   resolveListEdges(spans);
   resolveRemovalVerbs(spans);
-  resolveExceedingVerbs(spans);
+  resolveLimitWords(spans);
   resolveOrderVerbs(spans);
   resolveGainAndLoss(spans);
   resolveProfitability(spans);

@@ -31,7 +31,8 @@ export function splitCompound(word, environment, remainingDepth = 2) {
       .map((element) => prefix.slice(0, prefix.length - element.length))
       .find((stem) => stem.length >= MIN_PART_LENGTH && isModifier(stem, environment));
     const modifiers = modifier ? [modifier] : splitCompound(prefix, environment, remainingDepth - 1);
-    if (modifiers) return [...modifiers, head];
+    // A "Möbelstück" is a product, not a unit count.
+    if (modifiers) return [...modifiers, head.replace(/^stueck(?=(en?)?$)/, 'produkt')];
   }
   return null;
 }

@@ -39,7 +39,7 @@ const isExact = ({ similarity }) => similarity >= INFLECTION_SIMILARITY;
 /** Decides between a name and the filler that is spelled like it, such as the category "Produce" and the verb. */
 function isUsedAsName(tokens, index, lang) {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-  if (isCapitalized(tokens, index)) return true;
+  if (isCapitalized(tokens, index) || /^[A-Z]{2}/.test(tokens[index].raw)) return true;
   const hasType = (token, types) => token && getWordTags(token.value, lang).some(({ type }) => types.has(type));
   if (!previous) return !next || hasType(next, NOUN_TYPES) || hasType(next, NOUN_PHRASE_OPENERS);
   return (
@@ -49,12 +49,17 @@ function isUsedAsName(tokens, index, lang) {
 
 /** Judges a match in which every word also has an ordinary meaning. */
 function isCredibleHomonym(match, { field, words, tokens, startIndex, lang }) {
-  if (match.similarity < 1) return false;
+  const isPossessive = tokens[startIndex + words.length - 1].nameValue.endsWith("'s");
+  if (match.similarity < (isPossessive ? INFLECTION_SIMILARITY : 1)) return false;
   const isAnnounced = getWordTags(tokens[startIndex - 1]?.value, lang).some(
     ({ value, form }) => value === field && form !== 'plural',
   );
-  if (isAnnounced && match.isComplete) return true;
   const [tag] = getWordTags(words[0].value, lang);
+  if (
+    isAnnounced &&
+    (match.isComplete || (match.isPrefix && tag?.type === 'unsupported' && isCapitalized(tokens, startIndex)))
+  )
+    return true;
   const hasTitle = getWordTags(tokens[startIndex - 1]?.value, lang).some(({ type }) => type === 'title');
   const isSurname = PERSON_FIELDS.includes(field) && match.isSuffix;
   if (isSurname && (hasTitle || (tag?.type === 'filler' && isCapitalized(tokens, startIndex)))) return true;

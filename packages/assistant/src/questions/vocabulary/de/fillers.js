@@ -67,5 +67,13 @@ export const FILLERS = {
     musst, sollst, magst, mag, tu, tut, getan, Ganzen, zu Buche, schlägt, schlug(|en), zieht, zog(|en), gezogen
     reinkommen, rauskommen, rauskam, zusammenkommen, hereinkam(|en), einging(|en), vertreten, angesiedelt, beheimatet
     daheim, zuhause, wohnen, Sitz, stammend~, gelistet, geführt, hinterlegt, gespeichert, registriert, notiert
-    eingetragen, eingetroffen, traf, reich(t|en), genüg(t|en), genug, im Kopf, in Tabellenform`,
+    eingetragen, eingetroffen, traf, reich(t|en), genüg(t|en), genug, im Kopf, in Tabellenform
+    bilde(t|n|te|ten), bel(aufen|iefen), beziffer(|e|n|t), summierte(|n), darstell(t|te), stellte(|n), beleg(t|en|te|ten), rangier(t|en|te|ten)
+    lande(t|te|ten), hält, halten, hielt(|en), weist, weisen, wies(|en), besitz(t|en), umfass(t|en|te|ten), enth(ält|alten|ielt), steckt, stecken
+    erfolg(en|ten), fand(|en), stattgefunden, geschah, trudelte, eingetrudelt, flatterte, reingeflattert, eintraf, erhielt(|en), erhält, entstand(|en), entsteht
+    ansehen, anschauen, angucken, einsehen, erfahren, herausbekommen, nachrechnen, überprüf(|e|en), abfragen, aufrufen, vorlegen, verschaff(|e), besorg(|e)
+    verhalf, bewegt(|e), bewegen, erbracht, erbring(t|en), erbrachte(|n), einbrachte(|n), reinbring(t|en), spül(t|te), gespült, abwickeln, wickel(t|n|te|ten)
+    zusammenkam(|en), zusammenkommt, herauskommt, rauskommt, rausgesprungen, springt, sprang, abgefallen, anfiel, fällt, fallen, ausfiel, ausfällt, fährt, fuhr(|en)
+    zugeordnet, zugerechnet, zuzurechnen, zurückzuführen, angesehen, genannt, gemeint, bekannt, interessant(e|en), gewünscht~, entsprechend~, zugehörig~
+    anschließend, zunächst, vorab, vorhin, neulich, damals, diesmal, ebenfalls, ebenso, genauso, sogar, selbstverständlich, möglichst, am liebsten, bitteschön`,
 };

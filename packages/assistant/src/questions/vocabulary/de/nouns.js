@@ -41,9 +41,9 @@ export const NOUNS = {
     Kundenliste, Geschäftspartner, Accounts, Betriebe`,
   'dimension:customer:either verb:buy': 'Käufer(|n), Abnehmer(|n), Besteller(|n), Auftraggeber(|n)',
   'new dimension:customer:plural': '(Neu|Erst)(kunde|kunden|käufer|besteller), Neuzugänge',
-  'dimension:product:singular': 'Produkt(|s|es), Artikels, Modell, Artikelnummer',
+  'dimension:product:singular': 'Produkt(|s|es), Artikels, Modell, Artikelnummer, Sorte',
   'dimension:product:either': 'Artikel',
-  'dimension:product:plural': 'Produkte(|n), Artikeln, Modelle(|n), Artikelnummern',
+  'dimension:product:plural': 'Produkte(|n), Artikeln, Modelle(|n), Artikelnummern, Sorten',
   'dimension:category:singular':
     '(|Produkt|Waren|Artikel)kategorie, (Produkt|Waren|Artikel)(gruppe|linie|familie|reihe|bereich), Sparte, Linie',
   'dimension:category:plural':

@@ -23,7 +23,7 @@ export const OPERATORS = {
     führ(t|en|te), Spitze(|n), Spitzenreiter(|in), (|ganz) vorn(|e), ganz oben, (Nummer|Platz|Nr) (eins|1), Haupt, Lieblings, Rekord, Sieger, die Nase vorn
     Zugpferd(|e), Maximum
     (fleißigst|fettest|oberst|bedeutendst|heftigst|massivst)~, Primus, Champion, Favorit(|en), Höhepunkt, Bestwert, dominier(t|te), Platzhirsch, erste(n|r) (Platz|Stelle)
-    am (tiefsten|weitesten|härtesten)`,
+    am (tiefsten|weitesten|härtesten), ober(e|en) Ende, Tabellenführer, Spitzenplatz, Spitzengruppe`,
   'rank:desc:quantifier': 'meist~',
   'rank:desc percent': 'schnellst~',
   'rank:desc measure:revenue': 'umsatz(stärkst|best|größt|trächtigst)~',
@@ -41,7 +41,7 @@ export const OPERATORS = {
   'rank:asc': `(schlechtest|schwächst|kleinst|niedrigst|geringst|miesest|magerst)~, Schlusslicht(|er), Flop(|s), (|ganz) hinten, ganz unten
     letzte(|n|r) (Platz|Stelle), Minimum, rote Laterne
     hinkt, (abgeschlagen|mauest|dünnst|flauest|ruhigst|schlimmst)~, Sorgenkind(|er), Tiefpunkt, unterst~, hinterst~
-    tiefste(|n|r)`,
+    tiefste(|n|r), unter(e|en) Ende, Tabellenende, Keller`,
   'rank:asc:quantifier': 'wenigst(e|en)',
   'edge:last': '(|aller)letzt~ (|Mal), zuletzt, letztmal(s|ig), (neuest|neust|jüngst|aktuellst)~',
   'edge:first': '(|aller)erst(e|en|er|es|em) (|Mal), erstmal(s|ig), zuerst, (frühest|ältest)~',
@@ -118,7 +118,8 @@ export const OPERATORS = {
   'but:instead': 'sondern',
   'verb:buy': `(|ein)(kauft|kaufen|kaufte|kauften|gekauft), gekauft~, (|nach)bestell(t|en|te|ten), bestellt~, geordert, order(t|n|te|ten), bezieh(t|en), bezogen
     abgenommen, abnehmen, abnimmt, aktiv~, gehört, gemeldet, probiert, aufgegeben, erteilt, platziert, getätigt, beauftragt
-    zugeschlagen, geshoppt, angefordert, abgerufen, eingereicht, bestelle, nachgeordert, angerührt, ausprobiert, getestet, zugegriffen`,
+    zugeschlagen, geshoppt, angefordert, abgerufen, eingereicht, bestelle, nachgeordert, angerührt, ausprobiert, getestet, zugegriffen
+    (|ge|rein|zu)schick(t|en|te|ten), gesendet, kaufend~, bestellend~, reingegeben, ausgelöst(e|en), vergeben, unterschrieben`,
   'verb:buy exclusionVerb': 'nehmen, nimmt, nahm(|en), genommen',
   'verb:sell': `verkauf(e|en|t), verkauft~, abgeschlossen, geschrieben, vertrieben, betreut, bearbeitet, (rein|herein)geholt, losgeworden, beliefer(n|t)
     eingetütet, an Land gezogen, verkaufst, vertickt, bedien(t|en), vermittelt`,
@@ -142,7 +143,8 @@ export const OPERATORS = {
     warte, Moment, falsch, stopp`,
   hesitation: 'äh, ähm, öh, öhm, hm, hmm, ehm, mhm, also',
   replacement: 'statt, anstatt, anstelle (|von)',
-  situation: `bin, fahr(|e), besuch(|e), treff(|e), Termin, Kunden(termin|besuch), unterwegs, auf dem Weg, steh(|e), sitz(|e), flieg(|e), Gespräch, muss`,
+  situation: `bin, fahr(|e), besuch(|e), treff(|e), Termin, Kunden(termin|besuch), unterwegs, auf dem Weg, steh(|e), sitz(|e), flieg(|e), Gespräch, muss
+    bevor, ehe, anruf(e|en), ruf(|e), telefonier(e|en), reingeh(e|en), vorbei(|schauen|fahre), Tour, Reise, Vorbereitung auf`,
   'smallTalk:greeting': 'hallo, hi, hey, moin, servus, guten (Morgen|Tag|Abend), grüß (dich|Gott), grüezi',
   'smallTalk:thanks': 'danke (|schön|dir|sehr), (vielen|besten) Dank, dankeschön, tschüss, abbrechen, vergiss es, egal',
   'smallTalk:help': `Hilfe, was kannst du, was (kann|soll) ich (|dich|hier) (|alles|so|noch) (fragen|sagen|tun|machen), (welche|was für) Fragen, Beispiel(|e)
@@ -151,4 +153,6 @@ export const OPERATORS = {
   'dimension:customer:plural vague': 'Leute(|n)',
   'hint:profit': 'abgeworfen, wirft, werfen, warf(|en), abwirft, abwerfen',
   reverse: 'umgekehrt, anders(| )(rum|herum), (am|das) andere(|n) Ende, Gegenteil',
+  'and bound:gt': 'und mehr als',
+  'and bound:lt': 'und weniger als',
 };

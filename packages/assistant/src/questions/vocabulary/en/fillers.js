@@ -67,5 +67,11 @@ export const FILLERS = {
     dont (know|remember), cant (remember|recall), wondering, asked, wants to know, let me know, id say, be told, lemme
     gonna, gotta, ya, pal, man, dude, will (do|you|suffice), will be (fine|enough), enough, suffices, strongly
     specifically, exists, exist, posted, clear, deliver(|s), delivered (the|more|us|our), in (table|chart) form, a few
-    a little, over that time, of the time`,
+    a little, over that time, of the time
+    form(|s|ed), constitute(|s|d), compris(e|es|ed), equal(|s|led|ed), translate(|s|d) (|into|to), boil(|s) down to, weigh(|s|ed) in at, clock(|s|ed) in at
+    turn(|s|ed) in, chip(|s|ped) in, kick(|s|ed) in, roll(|s|ed) in, flow(|s|ed) (|in), drew (|in), drawn, fetched, scored, tallied, rung, wrap(|ped) up, round(|ed) (|up|off)
+    occur(|s|red), (take|took|taken) place, feature(|s|d), emerge(|s|d), prove(|s|d), sat, lie(|s), contain(|s|ed), involv(e|es|ed|ing), concern(|s), relate(|s)
+    obtain, retrieve, compile, prepare, build, create, whip up, put together, draw up, quantify, gauge, establish, pinpoint, flag, highlight, single out, point out
+    advise, inform, enlighten, refresh, memory, jog, learn, understand, care, appreciate, fancy, require, wish, prefer, be able to, able, happen to, possibly
+    offhand, handy, at hand, at a glance, in a nutshell, for me, for context, for reference, for the record, as it stands, as things stand, at present, at this point`,
 };

@@ -17,7 +17,7 @@ export const OPERATORS = {
   split: `break(|s|ing), broken, breakdown, split(|s), divide(|d), distribution, distributed, spread, separately
     respectively, individually, apiece, group(|ed), slice(|d), drill, itemi(s|z)e(|d), mix, segmented
     one by one, one at a time, one after (the other|another), (one|a) (line|row|figure|number) each`,
-  'sort:desc': `rank(|s|ed|ing|ings), sort(|ed), in order (|of), descending (|order), league table, leaderboard
+  'sort:desc': `rank(|s|ed|ing|ings), sort(|ed), in order of, in (rank|size) order, descending (|order), league table, leaderboard
     (|from) (best|highest|biggest|largest|top|most|high) to (worst|lowest|smallest|bottom|least|low)
     (best|highest|biggest|largest) first`,
   'sort:asc': `ascending (|order), (|from) (worst|lowest|smallest|least|low) to (best|highest|biggest|largest|most|high)
@@ -42,7 +42,7 @@ export const OPERATORS = {
   new: `new(|ly), brand new, first time(|rs), newcomers, acquire(|d), onboard(|ed), sign(|ed) up, (came|come) on board
     joined, became customers, debut(|s|ed), fresh, new logos, never ordered before`,
   lapsed: `lapsed, inactive, dormant, churn(|ed), (gone|went|go|been|fallen|fell) (quiet|silent|cold|dark), silent, quiet
-    (stop|stopped|quit) (ordering|buying|purchasing), sleeping, dropped off the radar, idle
+    sleeping, dropped off the radar, idle
     drifted (away|off), (dropped|fallen|fell) off (the|our) (map|radar), disappeared, vanished, ghosted, (gone|went) (inactive|dormant|missing|awol), dried up, stale, stopped`,
   gain: 'gain(|s|ed|ing), add(|s|ed|ing), win, won, pick(|ed) up, put on, land(|ed), gainer(|s)',
   lose: 'lose(|s), lost, losing, loser(|s), shed, bleed(|s|ing), cost(|s|ing) us',
@@ -137,7 +137,8 @@ export const OPERATORS = {
   hesitation: 'uh, um, er, erm, uhm, umm, eh, ah, hmm, hm, actually',
   replacement: 'instead of, rather than',
   situation: `(im|i am|ill be|i will be), visit(|ing), meeting (|with), seeing, heading, driving, on (my|the) way, appointment
-    about to, walk(|ing), call(|ing) (with|on), parked, standing, sitting, travel(|l)ing, flying, prep(|ping|aring)`,
+    about to, walk(|ing), call(|ing) (with|on), parked, standing, sitting, travel(|l)ing, flying, prep(|ping|aring)
+    (before|when|after) i (|go|see|get|meet|speak|talk|ring|phone|call|head|pop|drop|leave), call, meet, (pop|popping|drop|dropping|stop|stopping|swing|swinging) (by|in on), head(|ed) (|over|out), trip, next stop`,
   'smallTalk:greeting': 'hi, hello, hey, good (morning|afternoon|evening), morning, howdy',
   'smallTalk:thanks': 'thanks (|a lot), thank you (|very much), cheers, bye, goodbye, never mind, cancel, forget it',
   'smallTalk:help': `help, what (|else) (can|could|should) (i|you) (ask|do|say|answer), what (|kind of|sort of) questions, example(|s)
@@ -146,4 +147,9 @@ export const OPERATORS = {
   'rank:desc hint:revenue': 'most expensive, priciest',
   'exclusionParticle preposition:of': 'out of',
   reverse: '(|the) other way (round|around), reverse(|d), (|the) (opposite|other) end, opposite',
+  'wh:which dimension:product:singular': 'which piece of',
+  'wh:which dimension:product:plural': 'which pieces of',
+  'lapsed verb:buy': '(stop|stopped|quit) (ordering|buying|purchasing)',
+  'and bound:gt': 'and more than',
+  'and bound:lt': 'and (less|fewer) than',
 };
