@@ -62,6 +62,15 @@ describe.each(ON_DEVICE_PLATFORMS)('barge-in on %s', (platform) => {
     expect(getSentTexts()).toEqual(['Lindtal', 'Revenue by month']);
   });
 
+  it('keeps words that the user repeats from an earlier sentence', async () => {
+    const { speech, say, wait, getSentTexts } = await startPlayback();
+    speech.finishSentence();
+    speech.finishSentence();
+    await say('Revenue with Lindtal Logistics by month');
+    await wait(800);
+    expect(getSentTexts()).toEqual(['Lindtal', 'Revenue with Lindtal Logistics by month']);
+  });
+
   it('accepts a prompted word directly after playback', async () => {
     const { speech, say, wait, getSentTexts } = await startPlayback();
     SENTENCES.forEach(() => speech.finishSentence());

@@ -11,12 +11,18 @@ const NUMBER_PARTS = 'and und eine hundred hundert thousand tausend millionen eu
 
 /**
  * The reference against which results are compared: the words played so far, the index of the first one that has
- * not been heard back, and the number of echoed words already removed.
+ * not been heard back, the number of echoed words already removed, and the index at which the last sentence starts.
  */
-export const createEchoReference = () => ({ spokenWords: [], nextIndex: 0, echoWordCount: 0 });
+export const createEchoReference = () => ({ spokenWords: [], nextIndex: 0, echoWordCount: 0, sentenceIndex: 0 });
 
-export function addSpokenText(reference, text, lang) {
-  return { ...reference, spokenWords: [...reference.spokenWords, ...extractSpokenWords(text, lang)] };
+/** Adds the sentence `text`. Only it and the one before can still echo, so the user may repeat any earlier one. */
+export function addSpokenText({ spokenWords, nextIndex, echoWordCount, sentenceIndex }, text, lang) {
+  return {
+    spokenWords: [...spokenWords, ...extractSpokenWords(text, lang)],
+    nextIndex: Math.max(nextIndex, sentenceIndex),
+    echoWordCount,
+    sentenceIndex: spokenWords.length,
+  };
 }
 
 /** Interim results hold unfinished words and numbers, and recognisers split or join compounds. */

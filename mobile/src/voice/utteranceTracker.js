@@ -79,6 +79,7 @@ export function createUtteranceTracker({ lang, initialText }) {
 
     addSpokenSentence(sentence) {
       clearTimeout(echoTimer);
+      consumeEcho();
       if (echoPhase === 'none') {
         reference = createEchoReference();
         hasHeardPlayback = false;

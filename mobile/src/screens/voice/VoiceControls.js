@@ -9,6 +9,7 @@ import VoiceNotice from '../../components/voice/VoiceNotice';
 import VoiceStage from '../../components/voice/VoiceStage';
 import LoudModeToggle from './LoudModeToggle';
 import MicrophoneButton from './MicrophoneButton';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const PANEL_CLASSES = 'mx-4 mb-1 mt-2 rounded-[28px] border bg-surface px-4';
 const SIDE_BUTTON_CLASSES = 'border border-border bg-surfaceRaised';
@@ -50,10 +51,15 @@ export default function VoiceControls({
 }) {
   const isActive = voice.state.status !== 'idle';
   const isHandsFree = mode === 'handsFree';
+  // Above an open keyboard a small phone has room for the text field only.
+  const isTyping = useIsKeyboardVisible() && !isActive;
+  const canDictateOffline = voice.state.endReason === 'offline' && !isHandsFree && !isUnavailable;
   if (isActive && isHandsFree) return <HandsFreePanel voice={voice} />;
   return (
     <View>
-      <VoiceNotice voice={voice} onRetry={isHandsFree ? startListening : undefined} className="mx-4 mt-2" />
+      {!isTyping && !canDictateOffline && (
+        <VoiceNotice voice={voice} onRetry={isHandsFree ? startListening : undefined} className="mx-4 mt-2" />
+      )}
       {isActive ? (
         <View className={`${PANEL_CLASSES} border-border py-2`}>
           <LiveTranscript state={voice.state} isCentered />
@@ -64,7 +70,7 @@ export default function VoiceControls({
           trailing: isHandsFree && <MicrophoneButton isUnavailable={isUnavailable} onPress={startListening} />,
         })
       )}
-      {!isHandsFree && (
+      {!isHandsFree && !isTyping && (
         <View className="px-4 py-1">
           <HoldToTalkButton
             voice={voice}
