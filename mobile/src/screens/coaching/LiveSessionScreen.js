@@ -72,12 +72,11 @@ export default function LiveSessionScreen({ navigation }) {
           {formatElapsedTime(elapsedSeconds)}
         </AppText>
       </View>
+      {currentHint && <HintCard hint={currentHint} />}
       {isHearingNothing && <Banner icon={EarOff} text={t('live.hearingNothing')} />}
       {error && <Banner icon={TriangleAlert} text={translateError(t, error)} />}
       <VoiceNotice voice={voice} />
-      {currentHint ? (
-        <HintCard hint={currentHint} />
-      ) : (
+      {!currentHint && (
         <EmptyState icon={Lightbulb} tone="textSecondary" title={t('live.waitingTitle')} text={t('live.waitingText')} />
       )}
       {earlierHints.length > 0 && (

@@ -16,6 +16,7 @@ export function useRoleplay({ persona, goal, inputMode }, onEnded) {
   const runtime = useRuntime();
   const voice = useVoiceSession();
   const { loudMode } = useSelector(selectSettings);
+  const voiceMode = loudMode ? 'holdToTalk' : 'handsFree';
   const [text, setText] = useState('');
   const [changedState, setChangedState] = useState(null);
   const [session] = useState(() => createRoleplaySession(runtime, { persona, goal }, setChangedState));
@@ -25,7 +26,7 @@ export function useRoleplay({ persona, goal, inputMode }, onEnded) {
   function startListening() {
     voice.start({
       scenario,
-      mode: loudMode ? 'holdToTalk' : 'handsFree',
+      mode: voiceMode,
       openingText: loudMode || session.hasSpeech() ? undefined : state.messages[0].text,
       submitUtterance: session.sendText,
       onEnd: ({ reason, transcript }) => reason !== 'consentWithdrawn' && restoreText(transcript),
@@ -55,7 +56,7 @@ export function useRoleplay({ persona, goal, inputMode }, onEnded) {
     ...state,
     ...useSessionEnd({ scenario, session, voice, onEnded }),
     voice,
-    loudMode,
+    voiceMode,
     text,
     setText,
     submitText,

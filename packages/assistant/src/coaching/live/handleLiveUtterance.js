@@ -1,22 +1,9 @@
-import { extractTaskSuggestions } from '../../drafts/index.js';
 import { foldText } from '../../language/tokens.js';
 import { createExcerpt } from '../createExcerpt.js';
-import { readUtterance } from '../vocabulary/index.js';
 import { detectSignal } from './detectSignal.js';
 import { emitHint } from './emitHint.js';
+import { extractCommitments } from './extractCommitments.js';
 import { MAX_EXCERPT_COUNT, MAX_EXCERPT_LENGTH, MAX_HINT_COUNT, MAX_TASK_COUNT, readLiveState } from './liveState.js';
-
-/** Topics in which "I have to …" is the customer's remark and not a commitment of the salesperson. */
-const CUSTOMER_ACTION_TOPICS = ['approval', 'busy'];
-
-function extractCommitments(event, callSignal) {
-  const tasks = CUSTOMER_ACTION_TOPICS.includes(callSignal?.topic) ? [] : extractTaskSuggestions(event.text, { event });
-  return tasks.filter(({ title }) => {
-    const { words, vocabulary } = readUtterance(title, event.lang);
-    const concepts = vocabulary.matchSignalConcepts(words).map(({ concept }) => concept);
-    return !concepts.includes('smallTalk') || concepts.includes('paperwork');
-  });
-}
 
 /** A task that is mentioned again replaces the earlier one, and keeps its due date unless a new one was said. */
 function mergeTasks(tasks) {
@@ -33,7 +20,7 @@ export async function handleLiveUtterance(turn) {
   const { event } = turn;
   const state = { ...readLiveState(turn), hasSpeech: true };
   const callSignal = detectSignal(event.text, event.lang);
-  const tasks = extractCommitments(event, callSignal);
+  const tasks = extractCommitments(event);
   state.tasks = mergeTasks([...state.tasks, ...tasks]);
 
   if (callSignal) {

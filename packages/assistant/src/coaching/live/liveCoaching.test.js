@@ -98,9 +98,7 @@ describe('summary', () => {
     const commitment = "I'll send you the revised quote on Friday.";
     const events = await runCall([PRICE_OBJECTION, AUTHORITY_OBJECTION, commitment, commitment, END_EVENT]);
     const tasks = events.filter(({ type }) => type === 'task_suggestion').map(({ task }) => task);
-    expect(tasks).toMatchObject([
-      { title: expect.stringContaining('revised quote'), dueAt: '2027-03-19T08:00:00.000Z' },
-    ]);
+    expect(tasks).toMatchObject([{ title: 'Send the customer the revised quote', dueAt: '2027-03-19T08:00:00.000Z' }]);
     expect(events.at(-1).sessionResult).toMatchObject({
       score: null,
       summary: `Objections: price, decision-maker. Next steps: ${tasks[0].title}.`,
@@ -115,6 +113,19 @@ describe('summary', () => {
     'Ich muss das erst mit dem Chef besprechen.',
   ])('makes no task of "%s"', async (text) => {
     expect((await runCall([text, END_EVENT])).at(-1).sessionResult.nextSteps).toEqual([]);
+  });
+
+  it.each([
+    ['en', 'Could you send me the datasheet by Friday?', 'Send the datasheet', '2027-03-19T08:00:00.000Z'],
+    ['en', 'Shall we meet on Thursday at two?', 'Meeting with the customer', '2027-03-18T13:00:00.000Z'],
+    ['en', "We need to cut costs. I'll call you on Monday.", 'Call the customer', '2027-03-22T08:00:00.000Z'],
+    ['de', 'Können Sie mir morgen ein Muster schicken?', 'Ein Muster schicken', '2027-03-18T08:00:00.000Z'],
+    ['de', 'Schicken Sie mir bitte bis zum 3. Mai das Angebot.', 'Das Angebot schicken', '2027-05-03T07:00:00.000Z'],
+    ['de', 'Dann sehen wir uns am Dienstag um zehn.', 'Termin mit dem Kunden', '2027-03-23T09:00:00.000Z'],
+    ['de', 'Ich rufe Sie am Freitag an.', 'Den Kunden anrufen', '2027-03-19T08:00:00.000Z'],
+  ])('offers one task in %s for "%s"', async (lang, text, title, dueAt) => {
+    const events = await runCall([text, END_EVENT], {}, { lang });
+    expect(events.filter(({ type }) => type === 'task_suggestion')).toMatchObject([{ task: { title, dueAt } }]);
   });
 
   it('is written in the language of the event', async () => {

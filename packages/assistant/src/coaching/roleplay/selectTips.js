@@ -47,11 +47,13 @@ export function selectTips(turns, scoreParts) {
     });
 
   const parts = [...SCORE_PARTS].sort((left, right) => scoreParts[left] - scoreParts[right]);
+  const strengths = listMoveTips(PRAISED_SKILLS);
   const candidates = [
     ...listMoveTips(FAULTS).slice(0, TIP_COUNT - 1),
     ...listGapTips(parts.filter((part) => scoreParts[part] < STRONG_PART_SCORE)),
-    ...listMoveTips(PRAISED_SKILLS),
+    ...strengths.slice(0, TIP_COUNT - 1),
     ...listGapTips(parts.filter((part) => scoreParts[part] >= STRONG_PART_SCORE)),
+    ...strengths.slice(TIP_COUNT - 1),
   ];
   const usedQuotes = [];
   return candidates.slice(0, TIP_COUNT).map(({ key, quotes }) => {

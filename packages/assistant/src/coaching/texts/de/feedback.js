@@ -45,7 +45,7 @@ export const feedback = {
     offTopic: 'Plaudern kostet an dieser Stelle die Zeit des Kunden. Bleiben Sie bei seinem Geschäft.',
     askOpenQuestion: 'Schließen Sie eine offene Frage an, etwa wie es heute läuft. So kommen die Anliegen ans Licht.',
     askForImpact: 'Gehen Sie nach dieser Frage tiefer: Was kostet das Problem an Zeit oder Geld?',
-    askFurther: 'Danach gab es noch mehr zu finden. Fragen Sie, was sonst noch stört, bevor Sie weitergehen.',
+    askFurther: 'Haken Sie nach so einer Frage nach, was sonst noch stört, bevor Sie weitergehen.',
     summarize:
       'Fassen Sie vor so einem Satz die Antwort in eigenen Worten zusammen. So merkt der Kunde, dass Sie zuhören.',
     acknowledge: 'Erkennen Sie den Zweifel an, bevor Sie so argumentieren. Wer sich ernst genommen fühlt, hört zu.',

@@ -1,6 +1,14 @@
 /** Texts of live coaching. Advice has at most 75 characters, which leaves room for the quotation in a hint. */
 export const live = {
   nothingHeard: 'Es war nichts zu hören, daher gibt es keine Zusammenfassung.',
+  commitments: {
+    addresseeWords: { Ihnen: 'dem Kunden', Sie: 'den Kunden' },
+    sendingLead: 'Ich schicke',
+    politeWords: ['bitte', 'doch', 'mal'],
+    sendingVerbs: ['schicken', 'zuschicken', 'senden', 'zusenden', 'mailen'],
+    meetingLead: 'Ich besuche den Kunden',
+    meetingTitle: 'Termin mit dem Kunden',
+  },
   signalNames: {
     price: 'Preis',
     competitor: 'Wettbewerb',

@@ -40,7 +40,7 @@ export const feedback = {
     askOpenQuestion:
       'Follow this with an open question, such as how they handle it today. That is what uncovers concerns.',
     askForImpact: 'Go one step deeper after this question: ask what the problem costs in time or money.',
-    askFurther: 'There was more to find after this. Ask what else gets in their way before you move on.',
+    askFurther: 'After a question like this, ask what else gets in their way before you move on.',
     summarize: "Before a line like this, sum up the customer's answer in your own words, so they know you heard it.",
     acknowledge: 'Before you argue like this, acknowledge the doubt. People listen once they feel taken seriously.',
     offerProof: "Understanding alone doesn't settle an objection. Add proof, such as a reference or a small trial.",

@@ -1,6 +1,14 @@
 /** Texts of live coaching. Advice has at most 75 characters, which leaves room for the quotation in a hint. */
 export const live = {
   nothingHeard: 'Nothing was heard, so there is no summary.',
+  commitments: {
+    addresseeWords: { you: 'the customer', your: "the customer's" },
+    sendingLead: 'I will send',
+    sendingVerbs: [],
+    politeWords: ['please', 'over'],
+    meetingLead: 'I will visit the customer',
+    meetingTitle: 'Meeting with the customer',
+  },
   signalNames: {
     price: 'price',
     competitor: 'competitor',

@@ -1,4 +1,4 @@
-/** Concepts of buying interest, and of speech that must not produce a hint. */
+/** Concepts of buying interest, of next steps, and of speech that must not produce a hint. */
 export const conversationConcepts = {
   commitment: `wo ~ unterschreiben/unterschreibe, machen wir das/es/so, das/so machen wir, wir machen das so,
     abgemacht/gekauft/deal, nehmen/nehme wir/ich, wir/ich nehmen/nehme #/das/den/die/es/davon/beide/erst,
@@ -45,6 +45,9 @@ export const conversationConcepts = {
     im budget/rahmen, kam/kamen ~ gut/super an, stellen/kaeme/koennte/wuerde ~ halle/ecke/neben, sind/bin interessiert,
     gut vorstellen, test/muster/probe*/vorfuehrung ~ gut/super/prima/top/ueberzeugt, haette ich/wir gern,
     will ich haben`,
+  sendingRequest: `schicken/senden/mailen sie mir/uns`,
+  politeRequest: `koennen/koennten/wuerden sie mir/uns`,
+  appointment: `sehen/treffen wir uns, wir sehen/treffen uns, wollen/sollen/koennen wir uns, machen wir einen termin`,
   smallTalk: `*wetter*/regen/regnet/geregnet/schnee/schneit/sonne/hitze/kalt/gewitter/sturm/nebel/glatteis/schuettet,
     *urlaub*/hotel/flug/fluege/strand/camping*/wohnmobil/kreuzfahrt/ski*/ostsee/nordsee/ferienwohnung,
     wochenende/samstag/sonntag, gestern abend,
@@ -66,7 +69,7 @@ export const conversationConcepts = {
     trocken bleibt`,
   sellerSpeech: `ich/wir kann/koennen/koennte ihnen ~ anbieten/geben/zeigen, unsere kunden ~ sparen/berichten,
     ihr budget, ihr*/ihrem jetzige*/aktuelle* lieferant*/anbieter, ich zeige/erklaere ihnen,
-    schicke/sende/bringe/maile/mache ~ angebot/muster/unterlagen/preis*/prospekt`,
+    schicke/sende/bringe/maile/mache ~ angebot/muster/unterlagen/preis*/prospekt, ich rufe sie, rufe ich sie`,
   falseCue: `sie brauchen ~ nicht/kein*, brauchen sie nicht, glauben/vertrauen sie mir, kein/ohne/keinen zweifel,
     um jeden/keinen preis, preisliste, preis/preislich/geld/budget/zeitpunkt/kosten ~ ordnung/okay/fair/einig,
     preis/preislich/zeitpunkt passt/stimmt, budget/geld ist/waere da/vorhanden,

@@ -1,4 +1,4 @@
-/** Concepts of buying interest, and of speech that must not produce a hint. */
+/** Concepts of buying interest, of next steps, and of speech that must not produce a hint. */
 export const conversationConcepts = {
   commitment: `put me/us down, sign me/us up, count me/us in, where do i/we sign,
     ready/happy to sign/order/go/proceed/commit, let us do it/this/that, let us go/proceed/try/start/order,
@@ -45,6 +45,9 @@ export const conversationConcepts = {
     went/gone down a treat/storm, trial/sample/samples/demo/pilot ~ great/well/good/brilliant/success/hit,
     just what the doctor, could work, am/are tempted, i like your/these/those/them,
     would sit/fit/go/slot nicely/neatly/in`,
+  sendingRequest: `send/email/forward me/us`,
+  appointment: `let us meet, we meet, we will/could/can meet, see you, i will come by/round/over,
+    i will pop/drop in/by/round`,
   smallTalk: `weather/rain/raining/rained/snow/snowing/sunny/sunshine/freezing/heatwave/chilly/pouring/storm/windy/forecast/fog,
     holiday/holidays/vacation/hotel/flight/flights/beach/camping/caravan/cruise/skiing, weekend/saturday/sunday,
     last night,
@@ -65,7 +68,8 @@ export const conversationConcepts = {
     stay* dry, by the way`,
   sellerSpeech: `i/we can/could offer/give/show you, our customers/clients ~ save/find/tell, let me show/explain,
     what is your budget, your current supplier/provider, who else ~ involved,
-    i/we will/can send/email/get/bring/drop/prepare ~ quote/quotation/offer/proposal/sample*/details/price*/brochure`,
+    i/we will/can send/email/get/bring/drop/prepare ~ quote/quotation/offer/proposal/sample*/details/price*/brochure,
+    i will call/ring/phone you`,
   falseCue: `no need to, not need to, trust me, believe me, not believe how/the, no doubt, do not doubt, oh dear,
     bear with, at all costs,
     price/cost/money/budget/timing/figure/quote is/are/looks/seems/was fine/okay/fair/good/right/reasonable/alright/there/approved,
