@@ -38,6 +38,7 @@ export const salesDatasets = pgTable('sales_datasets', {
   lineCount: bigint({ mode: 'number' }).notNull(),
   firstDate: date(),
   lastDate: date(),
+  // By rollup id. Queries use only the rollups listed here.
   rollupRowCounts: jsonb().notNull(),
 });
 

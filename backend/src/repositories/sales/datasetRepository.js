@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { salesDatasets, salesValues } from '../../models/sales.js';
 
 const EMPTY_DATASET = { dataVersion: 0, lineCount: 0, firstDate: null, lastDate: null, rollupRowCounts: {} };
@@ -16,6 +16,14 @@ export async function saveDataset(transaction, fields) {
     .insert(salesDatasets)
     .values(fields)
     .onConflictDoUpdate({ target: salesDatasets.workspaceId, set: fields });
+}
+
+/** Makes rollups available to queries, unless the lines have changed since `dataVersion`. */
+export async function publishRollups(transaction, dataVersion, rollupRowCounts) {
+  await transaction
+    .update(salesDatasets)
+    .set({ rollupRowCounts: sql`${salesDatasets.rollupRowCounts} || ${JSON.stringify(rollupRowCounts)}::jsonb` })
+    .where(and(eq(salesDatasets.workspaceId, transaction.workspaceId), eq(salesDatasets.dataVersion, dataVersion)));
 }
 
 /** Returns every `{ key, field, name }` of the workspace, in code-point order of `name`. */

@@ -9,31 +9,36 @@ const ALL_COLUMNS = [
   ...AMOUNT_COLUMNS,
   ...KEY_FIELDS.map(getKeyColumn),
 ];
+const ALL_DATES = { firstDate: '-infinity', lastDate: 'infinity' };
 const IDENTITY_COLUMNS = 'date, revenue, order_id, customer_key, product_key, region_key, sales_rep_key';
 
 /** JSON and PostgreSQL's array literal agree on numbers, null and strings without control characters. */
 const formatArray = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
 
 /**
- * Inserts `lines` with one statement, since row-level security rules out `COPY`. `keysByField` holds the dimension
- * keys as one array per field.
+ * Returns a function that inserts `lines` with one statement, since row-level security rules out `COPY`.
+ * `keysByField` holds the dimension keys as one array per field.
  */
-export function insertLines({ $client: client, workspaceId }, dataVersion, { lines, keysByField }) {
+export function prepareLineInsert({ $client: client, workspaceId }, dataVersion, { lines, keysByField }) {
   const columns = [
     { name: 'date', type: 'date', values: lines.map((line) => line.date) },
     { name: 'order_id', type: 'text', values: lines.map((line) => line.orderId) },
     ...AMOUNT_COLUMNS.map((name) => ({ name, type: 'bigint', values: lines.map((line) => line[name]) })),
     ...Object.entries(keysByField).map(([field, values]) => ({ name: getKeyColumn(field), type: 'int', values })),
   ];
-  return client.query(
-    `INSERT INTO sales_lines (workspace_id, data_version, ${columns.map(({ name }) => name)})
-     SELECT $1, $2, ${columns.map(({ type }, index) => `unnest($${index + 3}::${type}[])`)}`,
-    [workspaceId, dataVersion, ...columns.map(({ values }) => formatArray(values))],
-  );
+  const statement = `
+    INSERT INTO sales_lines (workspace_id, data_version, ${columns.map(({ name }) => name)})
+    SELECT $1, $2, ${columns.map(({ type }, index) => `unnest($${index + 3}::${type}[])`)}`;
+  const parameters = [workspaceId, dataVersion, ...columns.map(({ values }) => formatArray(values))];
+  return () => client.query(statement, parameters);
 }
 
 /** Summarises the lines from `firstDate` to `lastDate`, except those added by `dataVersion`. */
-export async function summarizeLines({ $client: client, workspaceId }, { firstDate, lastDate }, dataVersion = 0) {
+export async function summarizeLines(
+  { $client: client, workspaceId },
+  { firstDate, lastDate } = ALL_DATES,
+  dataVersion = 0,
+) {
   const { rows } = await client.query(
     `SELECT count(*)::int AS "rowCount", sum(revenue) AS "scaledRevenue", min(date) AS "firstDate", max(date) AS "lastDate"
      FROM sales_lines WHERE workspace_id = $1 AND date BETWEEN $2 AND $3 AND data_version <> $4`,

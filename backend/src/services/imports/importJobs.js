@@ -7,6 +7,7 @@ import {
   updateImport,
 } from '../../repositories/importRepository.js';
 import { listWorkspaces } from '../../repositories/workspaceRepository.js';
+import { buildMissingRollups } from '../sales/salesChange.js';
 import { serializeError } from './importErrors.js';
 import { checkSales, importSales } from './importSales.js';
 import { openUploadedFile } from './uploads.js';
@@ -59,7 +60,7 @@ export async function runImportJob(dependencies, { workspaceId, importId }) {
   }
 }
 
-/** Restarts the jobs of processes that died, and deletes uploads that were never imported. */
+/** Resumes the jobs and rollups of processes that died, and deletes uploads that were never imported. */
 export async function recoverImports(dependencies) {
   for (const workspace of await listWorkspaces(dependencies.database)) {
     await dependencies.database.withWorkspace(workspace.id, async (transaction) => {
@@ -68,5 +69,6 @@ export async function recoverImports(dependencies) {
         await enqueueImport(dependencies, transaction, id);
       }
     });
+    await buildMissingRollups(dependencies, workspace.id);
   }
 }

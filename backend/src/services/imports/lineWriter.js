@@ -1,5 +1,5 @@
 import { insertValues, listValues } from '../../repositories/sales/datasetRepository.js';
-import { insertLines } from '../../repositories/sales/lineRepository.js';
+import { prepareLineInsert } from '../../repositories/sales/lineRepository.js';
 import { getSpellingKey, memoizeCellParser } from './cells/textCells.js';
 
 const BATCH_LINE_COUNT = 5000;
@@ -36,8 +36,9 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
     const keysByField = Object.fromEntries(
       nameFields.map((field, index) => [field, lines.map(({ names }) => keyResolvers[index](names[index]))]),
     );
+    const insertLines = prepareLineInsert(transaction, dataVersion, { lines, keysByField });
     await runningInsert;
-    runningInsert = insertLines(transaction, dataVersion, { lines, keysByField });
+    runningInsert = insertLines();
     // The next await reports a failure; until then it must not count as unhandled.
     runningInsert.catch(() => {});
   }

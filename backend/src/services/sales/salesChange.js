@@ -1,23 +1,58 @@
+import pLimit from 'p-limit';
 import { lockKey } from '../../repositories/advisoryLocks.js';
-import { getDataset, saveDataset } from '../../repositories/sales/datasetRepository.js';
-import { rebuildRollups, summarizeRollups } from '../../repositories/sales/rollupRepository.js';
+import { getDataset, publishRollups, saveDataset } from '../../repositories/sales/datasetRepository.js';
+import { summarizeLines } from '../../repositories/sales/lineRepository.js';
+import { ROLLUPS } from '../../repositories/sales/rollupDefinitions.js';
+import { rebuildRollups } from '../../repositories/sales/rollupRepository.js';
+
+const MAX_CONCURRENT_BUILDS = 4;
+
+// The rollups with order counts share one pass over the lines.
+const BUILD_GROUPS = [
+  ROLLUPS.filter(({ hasOrders }) => hasOrders),
+  ...ROLLUPS.filter(({ hasOrders }) => !hasOrders).map((rollup) => [rollup]),
+];
+
+const lacksRollups = ({ dataVersion, rollupRowCounts }, rollups) =>
+  dataVersion > 0 && rollups.some(({ id }) => !(id in rollupRowCounts));
+
+async function buildGroup(transaction, rollups) {
+  await lockKey(transaction, `rollup:${rollups[0].id}`);
+  const dataset = await getDataset(transaction);
+  if (!lacksRollups(dataset, rollups)) return;
+  await publishRollups(transaction, dataset.dataVersion, await rebuildRollups(transaction, rollups));
+}
+
+/** Builds the rollups that the workspace's current lines lack, concurrently, and updates the table statistics. */
+export async function buildMissingRollups({ config, database }, workspaceId) {
+  if (!lacksRollups(await database.withWorkspace(workspaceId, getDataset), ROLLUPS)) return;
+  const limitConcurrency = pLimit(Math.min(MAX_CONCURRENT_BUILDS, Math.floor(config.databasePoolSize / 2)));
+  const vacuumTable = (tableName) => database.runAsOwner(`VACUUM (ANALYZE, TRUNCATE false) ${tableName}`);
+  await Promise.all([
+    vacuumTable('sales_lines'),
+    ...BUILD_GROUPS.map((rollups) =>
+      limitConcurrency(() => database.withWorkspace(workspaceId, (transaction) => buildGroup(transaction, rollups))),
+    ),
+  ]);
+  await vacuumTable('sales_rollups');
+}
 
 /**
- * Runs `changeLines(transaction, dataVersion)` and rebuilds the rollups in one transaction, after any other change
- * of the workspace's sales. Readers see the previous data until it commits.
+ * Runs `changeLines(transaction, dataVersion)` in one transaction, after any other change of the workspace's sales,
+ * then rebuilds the rollups. Readers see the previous data until the commit, and scan lines until the rollups exist.
  */
-export async function changeSales({ database, logger }, workspaceId, changeLines) {
-  const result = await database.withWorkspace(workspaceId, async (transaction) => {
+export async function changeSales(dependencies, workspaceId, changeLines) {
+  const result = await dependencies.database.withWorkspace(workspaceId, async (transaction) => {
     await lockKey(transaction, 'sales');
     const dataVersion = (await getDataset(transaction)).dataVersion + 1;
     const changeResult = await changeLines(transaction, dataVersion);
-    const rollupRowCounts = await rebuildRollups(transaction);
-    await saveDataset(transaction, { dataVersion, rollupRowCounts, ...(await summarizeRollups(transaction)) });
+    const { rowCount: lineCount, firstDate, lastDate } = await summarizeLines(transaction);
+    await saveDataset(transaction, { dataVersion, lineCount, firstDate, lastDate, rollupRowCounts: {} });
     return changeResult;
   });
-  // The change is committed, so a failure here must not be reported as a failed import.
-  await database
-    .runAsOwner('VACUUM (ANALYZE, TRUNCATE false) sales_lines, sales_rollups')
-    .catch((error) => logger.warn({ error }, 'sales statistics were not updated'));
+  // The change is committed, so this failure is not the caller's; the recovery job tries again.
+  await buildMissingRollups(dependencies, workspaceId).catch((error) =>
+    dependencies.logger.error({ error }, 'rollups were not built'),
+  );
   return result;
 }

@@ -13,6 +13,10 @@ const MAX_AMOUNT = 1e11;
 const createCellError = (cause, { lineNumber, cells }, { header, index }, details) =>
   createImportError(cause, { lineNumber, column: header, value: cells[index] ?? '', ...details });
 
+/** Lists what an ambiguous cell means in each of `formats` that can read it. */
+const listReadings = (formats, readValue) =>
+  formats.map((format) => ({ format, value: readValue(format) })).filter(({ value }) => value != null);
+
 /** Lists the mapped fields whose values are names, in the order of a line's `names`. */
 export const listNameFields = (mapping) =>
   Object.keys(mapping).filter((field) => !['date', 'orderId', ...NUMERIC_FIELDS].includes(field));
@@ -23,16 +27,18 @@ export const listNameFields = (mapping) =>
  */
 export function createLineParser(mapping, { dateOrder, decimalMark, currency, timeZone, currentYear }) {
   const nameReaders = listNameFields(mapping).map((field) => [mapping[field], memoizeCellParser(parseTextCell)]);
-  const listDateReadings = memoizeCellParser((cell) => {
-    const dateOrders = dateOrder ? [dateOrder] : DATE_ORDERS;
-    return [...new Set(dateOrders.map((order) => parseDateCell(cell, { dateOrder: order, timeZone, currentYear })))];
-  });
+  const parseDate = (cell, order) => parseDateCell(cell, { dateOrder: order, timeZone, currentYear });
+  const listDates = memoizeCellParser((cell) => [
+    ...new Set((dateOrder ? [dateOrder] : DATE_ORDERS).map((order) => parseDate(cell, order))),
+  ]);
 
   /** Returns the row's date, or null when its date cell holds none. */
   function readDate(row) {
-    const readings = listDateReadings(row.cells[mapping.date.index]);
-    if (readings.length > 1) throw createCellError('ambiguousDateOrder', row, mapping.date);
-    return readings[0];
+    const cell = row.cells[mapping.date.index];
+    const dates = listDates(cell);
+    if (dates.length === 1) return dates[0];
+    const readings = listReadings(DATE_ORDERS, (order) => parseDate(cell, order));
+    throw createCellError('ambiguousDateOrder', row, mapping.date, { readings });
   }
 
   function createDateError(row) {
@@ -45,13 +51,14 @@ export function createLineParser(mapping, { dateOrder, decimalMark, currency, ti
     const cell = row.cells[column.index] ?? '';
     const number = parseNumberCell(cell, decimalMark ?? DECIMAL_MARKS[0]);
     if (!decimalMark && number?.value !== parseNumberCell(cell, DECIMAL_MARKS[1])?.value) {
-      throw createCellError('ambiguousDecimalMark', row, column);
+      const readings = listReadings(DECIMAL_MARKS, (mark) => parseNumberCell(cell, mark)?.value);
+      throw createCellError('ambiguousDecimalMark', row, column, { readings });
     }
     if (!number && parseTextCell(cell) === null) {
       if (isRequired) throw createCellError('missingValue', row, column);
       return null;
     }
-    const hasWrongLabel = column === mapping.quantity ? number?.currencyMarker && isRequired : number?.unit;
+    const hasWrongLabel = column === mapping.quantity ? number?.currencyMarker : number?.unit;
     if (!number || hasWrongLabel || !(Math.abs(number.value) < MAX_AMOUNT)) {
       throw createCellError('invalidNumber', row, column, { decimalMark });
     }
