@@ -1,6 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import Page from '../../components/Page.jsx';
+import { useParams } from 'react-router';
+import ImportHome from './ImportHome.jsx';
+import ImportWizard from './ImportWizard.jsx';
 
 export default function ImportPage() {
-  return <Page title={useTranslation().t('navigation.import')} />;
+  const importId = useParams()['*'];
+  return importId ? <ImportWizard key={importId} importId={importId} /> : <ImportHome />;
 }
