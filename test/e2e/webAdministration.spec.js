@@ -63,7 +63,7 @@ test('branding is previewed, guarded while unsaved and pushed to a phone', async
 
   await page.reload();
   await page.getByRole('button', { name: 'Remove' }).click();
-  await page.getByRole('button', { name: 'Use default' }).click();
+  await page.getByRole('button', { name: 'Default' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect.poll(() => client.events.at(-1).workspace.branding).toEqual({ brandPrimary: null, brandLogoUrl: null });
 });

@@ -1,4 +1,5 @@
 import { LIMITS, SOCKET_CLOSE_UNAUTHORIZED, SOCKET_PATH } from '@roadlark/protocol';
+import pLimit from 'p-limit';
 import { WebSocketServer } from 'ws';
 import { authenticatePhone } from '../../services/phoneSessionService.js';
 import { requireWorkspace } from '../../services/workspaceService.js';
@@ -16,6 +17,8 @@ const readProtocolToken = (request) => request.headers['sec-websocket-protocol']
 /** Serves the assistant socket on `httpServer`. Returns `{ close }`. */
 export function attachSocketServer(httpServer, dependencies) {
   const registry = createSocketRegistry(dependencies);
+  // After a restart all phones reconnect at once. Unlimited, they would time out waiting for the pool.
+  const limitAuthentication = pLimit(dependencies.config.databasePoolSize);
   const server = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -44,7 +47,7 @@ export function attachSocketServer(httpServer, dependencies) {
   function acceptSocket(socket, request) {
     socket.on('error', (error) => dependencies.logger.debug({ error }, 'socket error'));
     socket.pause();
-    authenticateSocket(socket, request)
+    limitAuthentication(authenticateSocket, socket, request)
       .catch((error) => {
         dependencies.logger.error({ error }, 'socket authentication failed');
         socket.close(CLOSE_TRY_AGAIN);
