@@ -2,8 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { fileRecord } from '../../backend/src/services/records/recordFiling.js';
 import { startWebhookReceiver } from '../../dev/server/webhookReceiver.js';
 import { createLoopbackOutboundClient } from '../fakes/loopbackOutboundClient.js';
-import { createTestMember } from '../support/accounts.js';
+import { createTestMember, createTestWorkspace } from '../support/accounts.js';
+import { startTestBackend } from '../support/backend.js';
 import { buildOffer, buildReport } from '../support/records.js';
+import { WEB_BUILD_DIRECTORY } from './support/buildApps.js';
 import { test as webTest, expect, expectAccessiblePage, openWebPage } from './support/web.js';
 
 const test = webTest.extend({
@@ -12,10 +14,13 @@ const test = webTest.extend({
     await use(receiver);
     receiver.stop();
   },
-  backendOptions({ receiver }, use) {
+  async webhookBackend({ receiver }, use) {
     const addressesByHost = { 'intranet.test': ['10.0.0.6'] };
     const outbound = createLoopbackOutboundClient({ addressesByHost, getPort: () => new URL(receiver.url).port });
-    return use({ clients: { outbound }, env: { OUTBOUND_ALLOWED_HOSTS: 'crm.test' } });
+    const env = { OUTBOUND_ALLOWED_HOSTS: 'crm.test' };
+    const backend = await startTestBackend({ webDirectory: WEB_BUILD_DIRECTORY, clients: { outbound }, env });
+    await use(backend);
+    await backend.stop();
   },
 });
 
@@ -60,7 +65,12 @@ test('a rep sees only their own records, with markup as text', async ({ page, ba
   await expect(page.getByRole('dialog')).toContainText('<b>bold</b>');
 });
 
-test('an admin sets up the webhook and replays a failed delivery', async ({ page, backend, workspace, receiver }) => {
+test('an admin sets up the webhook and replays a failed delivery', async ({
+  page,
+  webhookBackend: backend,
+  receiver,
+}) => {
+  const workspace = await createTestWorkspace(backend);
   await openWebPage(page, backend, workspace.admin, '/webhook');
   await page.getByLabel('Address').fill('https://intranet.test/events');
   await page.getByRole('button', { name: 'Save' }).click();

@@ -63,7 +63,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
   }
 
   async function applyTurn({ events, sessionId }) {
-    const { replyTo: turnId, context, clientAction } = events.at(-1);
+    const { replyTo: turnId, context, clientAction, outcome } = events.at(-1);
     const record = events.filter(({ type }) => type === 'draft_record').at(-1)?.record;
     const tasks = events.filter(({ type }) => type === 'task_suggestion').map(({ task }) => task);
     const turn = {
@@ -72,6 +72,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
       record,
       tasks,
       context: context.draft,
+      hasOpenQuestion: outcome === 'clarify',
       ownerKey: select(selectOwnerKey),
       sessionId,
     };

@@ -51,7 +51,7 @@ export default function TaskChips({ tasks, source, sourceId }) {
   return (
     <View className="gap-2">
       <AppText variant="caption" tone="textSecondary">
-        {t(tasks.every(findAcceptedTask) ? 'taskChips.added' : 'taskChips.suggested', { count: tasks.length })}
+        {t(tasks.every(findAcceptedTask) ? 'taskChips.added' : 'taskChips.suggested')}
       </AppText>
       {tasks.map((task) => (
         <TaskChip

@@ -1,7 +1,7 @@
 /**
- * `drafts` holds every unsaved draft as `{ record, tasks, context, ownerKey }`, oldest first, so that starting an offer
- * never discards an open report. `followUp` is what the last action left on screen until the next turn:
- * `{ tasks, source, sourceId }` with an optional `savedRecordId`, or `{ discardedDraft }`.
+ * `drafts` holds every unsaved draft as `{ record, tasks, context, hasOpenQuestion, ownerKey }`, oldest first, so that
+ * starting an offer never discards an open report. `followUp` is what the last action left on screen until the next
+ * turn: `{ tasks, source, sourceId }` with an optional `savedRecordId`, or `{ discardedDraft }`.
  */
 export const EMPTY_DRAFT_STATE = { drafts: [], followUp: null, lastTurnId: null };
 
@@ -15,9 +15,15 @@ export function findCurrentDraft(state, ownerKey) {
 }
 
 /** Returns `state` after a turn on draft `draftId` that produced `record` (if any), `tasks` and `context`. */
-export function mergeTurn(state, { turnId, draftId, record, tasks, context, ownerKey, sessionId }) {
+export function mergeTurn(state, { turnId, draftId, record, tasks, context, hasOpenQuestion, ownerKey, sessionId }) {
   if (record) {
-    const draft = { record, tasks, context, ownerKey: findDraft(state, record.id)?.ownerKey ?? ownerKey };
+    const draft = {
+      record,
+      tasks,
+      context,
+      hasOpenQuestion,
+      ownerKey: findDraft(state, record.id)?.ownerKey ?? ownerKey,
+    };
     return { drafts: [...omitDraft(state, record.id), draft], followUp: null, lastTurnId: turnId };
   }
   return {

@@ -16,7 +16,7 @@ export function summarizeRecord(record) {
   const descriptions = (record.lineItems ?? []).map(({ description }) => description).filter(Boolean);
   const excerpt = record.body
     .slice(0, EXCERPT_LENGTH)
-    .replace(/^.{1,40}:\n/, '')
+    .replace(/^.{1,40}:\n/gm, '')
     .replace(/\s+/g, ' ');
   return getCustomTitle(record) || descriptions.join(', ') || excerpt.trim();
 }

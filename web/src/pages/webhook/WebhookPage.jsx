@@ -5,6 +5,7 @@ import { useGetWebhookQuery } from '../../services/webhookApi.js';
 import DeliveryLog from './DeliveryLog.jsx';
 import EndpointCard from './EndpointCard.jsx';
 import SecretCard from './SecretCard.jsx';
+import SetupSteps from './SetupSteps.jsx';
 
 export default function WebhookPage() {
   const { t } = useTranslation('webhook');
@@ -16,7 +17,7 @@ export default function WebhookPage() {
           <>
             <div className="grid gap-6 xl:grid-cols-2">
               <EndpointCard key={webhook?.url} webhook={webhook} />
-              {webhook && <SecretCard secret={webhook.secret} />}
+              {webhook ? <SecretCard secret={webhook.secret} /> : <SetupSteps />}
             </div>
             {webhook && <DeliveryLog isPaused={!webhook.isEnabled} />}
           </>

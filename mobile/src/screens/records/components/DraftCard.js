@@ -10,10 +10,10 @@ import TaskChips from '../../../components/TaskChips';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useRecordTranslation } from '../hooks/useRecordTranslation';
 import { TYPE_APPEARANCE } from '../recordAppearance';
-import RecordContent from './RecordContent';
+import DraftContent from './DraftContent';
 
 export default function DraftCard({ draft }) {
-  const { record, tasks } = draft;
+  const { record, tasks, hasOpenQuestion } = draft;
   const { t, lang, labels } = useRecordTranslation();
   const navigation = useNavigation();
   const { draft: draftSession, reportError } = useRuntime();
@@ -39,8 +39,8 @@ export default function DraftCard({ draft }) {
           </AppText>
         )}
       </View>
-      <RecordContent record={record} />
-      <TaskChips tasks={tasks} source="report" sourceId={record.id} />
+      <DraftContent record={record} isCompact={hasOpenQuestion} />
+      {!hasOpenQuestion && <TaskChips tasks={tasks} source="report" sourceId={record.id} />}
       <View className="mt-1 flex-row flex-wrap gap-2">
         <Button icon={Check} label={t('common:save')} onPress={saveDraft} className="w-full" />
         <Button variant="secondary" label={t('common:edit')} onPress={editDraft} className="grow" />
