@@ -4,20 +4,11 @@ import { readCommand } from './commands/readCommand.js';
 import { RANKS, selectCustomerToken } from './customers/markCustomers.js';
 import { createAnalysisOptions, getDraftCatalog, readDraft } from './draftState.js';
 import { UNCLEAR_EDIT, applyEdit } from './edits/applyEdit.js';
+import { readAddition } from './edits/readAddition.js';
 import { createDraftReply, createReply } from './replies/describeDraft.js';
 import { MESSAGES } from './replies/messages.js';
 import { publishDraft } from './replies/publishDraft.js';
 import { startDraft } from './startDraft.js';
-import { skipPhrases } from './text/tokenLists.js';
-import { tokenizeDictation } from './text/tokenizeDictation.js';
-
-/** Returns the text after "add that" or "ergänze", or null if `text` does not start that way. */
-function readAddition(text, lang) {
-  const { tokens, vocabulary } = tokenizeDictation(text, lang);
-  const leadEndIndex = vocabulary.appendLeads.matchAt(tokens, skipPhrases(tokens, 0, [vocabulary.courtesyWords]));
-  const firstToken = leadEndIndex ? tokens[skipPhrases(tokens, leadEndIndex, [])] : null;
-  return firstToken ? text.slice(firstToken.start).replace(/ hinzu\.?$/, '') : null;
-}
 
 /** A dictation that opens with another customer is the next visit, not more about the open one. */
 function opensWithOtherCustomer({ tokens, clauses }, { customer }) {

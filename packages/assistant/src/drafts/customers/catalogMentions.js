@@ -96,7 +96,12 @@ export function readCatalogMention(tokens, index, options) {
   const properWords = words.filter((word) => !isCompanyWord(word) && !isFunctionWord(word, vocabulary));
   const isGeneric =
     properWords.length === 0 && !bestMatch.isComplete && !(bestMatch.isPrefix && bestMatch.matchedWordCount > 1);
-  const isOrdinaryWord = words.length === 1 && isCommonWord(words[0], vocabulary);
+  // "Bei Klein" and "visited Brown" name a customer; "for brown boxes" does not.
+  const isUsedAsName =
+    /^(bei|firma|visited|at)$/.test(tokens[index - 1]?.value ?? '') &&
+    !vocabulary.commonNouns.has(words[0]) &&
+    !/^(first|last|best|short|full|next)$/.test(words[0].value);
+  const isOrdinaryWord = words.length === 1 && isCommonWord(words[0], vocabulary) && !isUsedAsName;
   if (words.every(({ value }) => isLegalForm(value)) || (isOrdinaryWord && !bestMatch.isComplete)) return null;
 
   const nameWords = listWords(candidates[0]);

@@ -1,9 +1,9 @@
 import { MONTH_NUMBERS } from '../../language/dates/index.js';
-import { getCatalogNameIndex } from '../../language/names/index.js';
+import { CONFIDENT_NAME_SIMILARITY, getCatalogNameIndex } from '../../language/names/index.js';
 import { readNumber } from '../../language/numbers/index.js';
 import { isFirstPersonForm } from '../clauses/de/verbForms.js';
 import { isCapitalized, isPunctuation, mergeSpans } from '../text/tokenLists.js';
-import { isCommonWord, isFunctionWord } from '../vocabulary/index.js';
+import { isCommonWord, isFunctionWord, resemblesCommonWord } from '../vocabulary/index.js';
 import { isCompanyWord, readCatalogMention } from './catalogMentions.js';
 import { readNewName } from './newNames.js';
 
@@ -17,14 +17,15 @@ export const RANKS = { thirdParty: 0, person: 1, unintroduced: 2, introduced: 3,
 
 function isOpening(tokens, index, vocabulary) {
   const isPreamble = (token) =>
-    isPunctuation(token) || isCommonWord(token, vocabulary) || vocabulary.descriptionNoise.has(token);
+    isPunctuation(token) || resemblesCommonWord(token, vocabulary) || vocabulary.descriptionNoise.has(token);
   const previous = tokens[index - 1];
+  const hasArticle = /^(der|die|das)$/.test(previous?.value ?? '') && isCompanyWord(tokens[index]);
   const isGoverned = [vocabulary.determiners, vocabulary.prepositions, vocabulary.auxiliaries].some((words) =>
     words.has(previous),
   );
   return (
     index < OPENING_TOKEN_COUNT / 2 &&
-    !isGoverned &&
+    (!isGoverned || hasArticle) &&
     !MONTH_NUMBERS.has(previous?.value) &&
     tokens.slice(0, index).every(isPreamble)
   );
@@ -76,7 +77,13 @@ function readMention(tokens, index, lead, options) {
   const newName = readNewName(tokens, index, options);
   const newRank = newName && rankNewName(newName, lead, tokens, index, options);
   const isLoneTrade = known?.isGeneric && (newName || !['strong', 'opening', 'declaration'].includes(lead));
-  const knownRank = known && !isLoneTrade ? rankCatalogMention(known, lead, tokens[index - 1], vocabulary) : null;
+  const isOtherCompany =
+    newRank &&
+    newName.isCompanyName &&
+    newName.endIndex > known?.endIndex &&
+    known.similarity < CONFIDENT_NAME_SIMILARITY;
+  const knownRank =
+    known && !isLoneTrade && !isOtherCompany ? rankCatalogMention(known, lead, tokens[index - 1], vocabulary) : null;
   if (
     knownRank !== null &&
     (known.isCertain || known.similarity >= EXACT_SIMILARITY || newRank || lead === 'opening')

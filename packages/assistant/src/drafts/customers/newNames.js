@@ -1,8 +1,8 @@
 import { getCatalogNameIndex, isLegalForm, matchName } from '../../language/names/index.js';
 import { readNumber } from '../../language/numbers/index.js';
 import { isVerbForm } from '../clauses/de/verbForms.js';
-import { capitalizeText, isCapitalized, joinTokens } from '../text/tokenLists.js';
-import { isCommonWord, isFunctionWord } from '../vocabulary/index.js';
+import { capitalizeText, isCapitalized, isPunctuation, joinTokens } from '../text/tokenLists.js';
+import { isCommonWord, resemblesCommonWord, isFunctionWord } from '../vocabulary/index.js';
 import { isCompanyWord, isTradeWord } from './catalogMentions.js';
 
 const MAX_NAME_TOKEN_COUNT = 7;
@@ -34,7 +34,7 @@ function findCapitalizedEnd(tokens, index, vocabulary) {
 function findLowercaseEnd(tokens, index, vocabulary) {
   const isProperWord = (tokenIndex) =>
     tokens[tokenIndex]?.type === 'word' &&
-    !isCommonWord(tokens[tokenIndex], vocabulary) &&
+    !resemblesCommonWord(tokens[tokenIndex], vocabulary) &&
     !readNumber(tokens, tokenIndex) &&
     !(vocabulary.lang === 'de' && isVerbForm(tokens[tokenIndex]));
   const skipCompanyWords = (startIndex) => {
@@ -65,11 +65,23 @@ function findLowercaseEnd(tokens, index, vocabulary) {
 export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
   const endIndex = (isCased ? findCapitalizedEnd : findLowercaseEnd)(tokens, index, vocabulary);
   const words = tokens.slice(index, endIndex);
-  const isProperWord = (word) => word.type === 'word' && !isCompanyWord(word) && !isCommonWord(word, vocabulary);
+  const isProperWord = (word) =>
+    word.type === 'word' && !isCompanyWord(word) && !(isCased ? isCommonWord : resemblesCommonWord)(word, vocabulary);
   const isCompanyName = words.length > 1 && words.some(isCompanyWord);
   if (!words.some(isProperWord) && !(isCased && isCompanyName)) return null;
-  if (vocabulary.commonNouns.has(words[0]) && !isTradeWord(words[0])) return null;
+  const opensSentence = words[0].isLineStart || isPunctuation(tokens[index - 1]);
+  const isOpeningWord =
+    opensSentence &&
+    (vocabulary.customerLeads.has(words[0]) ||
+      (resemblesCommonWord(words[0], vocabulary) && !vocabulary.adjectives.has(words[0])));
+  if ((isOpeningWord || vocabulary.commonNouns.has(words[0])) && !isTradeWord(words[0])) return null;
   const spokenName = formatName(words);
   const isProduct = () => matchName(getCatalogNameIndex(catalog, 'product'), spokenName)[0]?.similarity > 0.95;
-  return !isCompanyName && isProduct() ? null : { endIndex, spokenName, isCompanyName };
+  const namesGoods = (word) =>
+    vocabulary.serviceWords.has(word) || getCatalogNameIndex(catalog, 'product').entriesByTerm.has(word.value);
+  const isGoods =
+    (!isCased || !isCompanyName) &&
+    words.filter(isProperWord).every(namesGoods) &&
+    !words.some(({ value }) => isLegalForm(value));
+  return isGoods || (!isCompanyName && isProduct()) ? null : { endIndex, spokenName, isCompanyName };
 }

@@ -117,7 +117,7 @@ export function applyEdit(draft, turn, { catalog, answer }) {
   const options = createAnalysisOptions(turn, catalog, draft.record.type);
   const edit = readEdit(event.text, options);
   // While the customer is being asked for, "the second" answers that question.
-  for (const editDraft of draft.customerChoices.length > 0 ? [editCustomer, ...EDITORS] : EDITORS) {
+  for (const editDraft of draft.customerChoices.length > 0 ? [editTitle, editCustomer, ...EDITORS] : EDITORS) {
     const editedDraft = editDraft(draft, edit, { event, options });
     if (editedDraft) return editedDraft;
   }

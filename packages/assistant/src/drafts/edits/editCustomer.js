@@ -3,7 +3,7 @@ import { filterByQualifiers } from '../customers/catalogMentions.js';
 import { formatName } from '../customers/newNames.js';
 import { applyCustomerToken, setCustomer, updateRecord } from '../draftState.js';
 import { skipPhrases, trimPhrases } from '../text/tokenLists.js';
-import { isCommonWord, isFunctionWord } from '../vocabulary/index.js';
+import { resemblesCommonWord, isFunctionWord } from '../vocabulary/index.js';
 import { filterTargets, listTargetWords, reviseBody } from './readEdit.js';
 
 const MAX_NAME_WORD_COUNT = 6;
@@ -33,7 +33,7 @@ function readUnlistedName(tokens, { vocabulary }, catalog) {
     word.value === '&' ||
     (word.type === 'word' && (!isFunctionWord(word, vocabulary) || /^(and|und|of|von)$/.test(word.value)));
   const isProperWord = (word) =>
-    !isCommonWord(word, vocabulary) &&
+    !resemblesCommonWord(word, vocabulary) &&
     (/^[^a-zäöü]/.test(word.raw) ||
       !/(ing|ly|ful|ous|ive|able|ant|ent|iert|end)$|^(ge|ver|un|be|ent).*t$/.test(word.value));
   const hasVerb = words.some((word) =>

@@ -17,7 +17,12 @@ export function updateLine(draft, line, fields) {
 function listFieldNames(value, { tokens, vocabulary }) {
   const index = tokens.indexOf(value);
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-  if (value.type === 'money' || vocabulary.unitPricePrefixes.has(previous) || vocabulary.perWords.has(next))
+  if (
+    value.type === 'money' ||
+    (!Number.isInteger(value.amount) && !vocabulary.units.has(next)) ||
+    vocabulary.unitPricePrefixes.has(previous) ||
+    vocabulary.perWords.has(next)
+  )
     return ['unitPrice'];
   const countsNoun = listTargetWords({ tokens: next ? [next] : [], vocabulary }, [vocabulary.totalCues]).length > 0;
   if (

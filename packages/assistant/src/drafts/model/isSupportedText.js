@@ -2,7 +2,7 @@ import { MONTH_NUMBERS, WEEKDAY_NUMBERS } from '../../language/dates/index.js';
 import { tokenizeText } from '../../language/tokens.js';
 import { readValues } from '../analyzeDictation.js';
 import { isCapitalized, isPunctuation } from '../text/tokenLists.js';
-import { isCommonWord } from '../vocabulary/index.js';
+import { resemblesCommonWord } from '../vocabulary/index.js';
 
 const STEM_LENGTH = 5;
 
@@ -49,6 +49,6 @@ export function isSupportedText(text, dictation, { customer, options }) {
     const opensSentence = token.isLineStart || isPunctuation(tokens[index - 1]);
     const isOtherForm =
       (opensSentence || vocabulary.lang === 'de') && spokenText.includes(token.value.slice(0, STEM_LENGTH));
-    return !isCapitalized(token) || isCommonWord(token, vocabulary) || isOtherForm;
+    return !isCapitalized(token) || resemblesCommonWord(token, vocabulary) || isOtherForm;
   });
 }

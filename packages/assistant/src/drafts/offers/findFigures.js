@@ -83,7 +83,13 @@ function isReference({ before, after, clause }, vocabulary) {
     !vocabulary.ownCompanyCues.occursIn(clause.tokens);
   const startsNewItem = before.slice(cueEndIndex).some(({ type }) => type === 'number');
   const offerEndIndex = Math.max(findLastEnd(vocabulary.offerCues), findLastEnd(vocabulary.discountPrefixes));
-  return isCompetitorClause ? offerEndIndex === 0 : cueEndIndex > offerEndIndex && !startsNewItem;
+  const isHistory =
+    clause.isPast &&
+    clause.subject === 'other' &&
+    ![vocabulary.grantCues, vocabulary.requestVerbs].some((cues) => cues.occursIn(clause.tokens)) &&
+    !startsNewItem &&
+    before.slice(-4).includes(clause.verb);
+  return isCompetitorClause || isHistory ? offerEndIndex === 0 : cueEndIndex > offerEndIndex && !startsNewItem;
 }
 
 function classifyPercent(surroundings, vocabulary) {

@@ -70,6 +70,8 @@ function settleLoosePrice(offer, line, vocabulary) {
     ].includes(token.amount)
   )
     return true;
+  const isStatedOffer = vocabulary.ownPriceCues.occursIn(clause.tokens) && precedingLine.isLoose;
+  if (isStatedOffer) return Boolean(Object.assign(precedingLine, line));
   const isFinal = vocabulary.finalPriceCues.occursIn([...before, ...after]);
   if (isFinal && !per && token.amount < breakdown?.total && token.amount > breakdown.total / 2) {
     offer.discountAmount = new Big(offer.discountAmount ?? 0).plus(breakdown.total).minus(token.amount).toNumber();
@@ -98,9 +100,11 @@ function isOwnLine(line, position, vocabulary) {
   if (!line.isLoose || position === 0) return true;
   const { before, after, mode } = line.price;
   const isAdded =
-    vocabulary.additionCues.occursIn(before.slice(0, 3)) || vocabulary.serviceWords.occursIn(line.sourceTokens);
+    vocabulary.additionCues.occursIn(before.slice(0, 3)) ||
+    vocabulary.serviceWords.occursIn(line.sourceTokens) ||
+    vocabulary.feeCues.occursIn([...before, ...after]);
   const isSummary =
-    vocabulary.wholeOfferCues.occursIn(line.sourceTokens) ||
+    (!isAdded && vocabulary.wholeOfferCues.occursIn(line.sourceTokens)) ||
     vocabulary.finalPriceCues.occursIn([...before, ...after]) ||
     vocabulary.sumCues.occursIn(before.filter(({ value }) => value !== 'is'));
   return Boolean(line.description) && !isSummary && (isAdded || (mode !== 'unmarked' && !line.price.clause.verb));

@@ -1,7 +1,9 @@
-import { filterByType } from '../text/tokenLists.js';
+import { getInfinitiveKind } from '../clauses/de/verbForms.js';
+import { filterByType, isPunctuation, skipPhrases } from '../text/tokenLists.js';
 import { isDueDay, selectDueTokens } from './dueTimes.js';
 import { readEnglishAction } from './readEnglishAction.js';
 import { readGermanAction } from './readGermanAction.js';
+import { hasObject } from './taskTitle.js';
 
 const ACTION_READERS = { en: readEnglishAction, de: readGermanAction };
 
@@ -16,6 +18,30 @@ function isOfferTerm(action, clause, dueTokens, vocabulary) {
     vocabulary.necessityCues.occursIn(clause.tokens) && clause.subject === 'speaker' && !clause.isElided;
   const hasFigure = clause.tokens.some(({ amount }) => amount !== undefined);
   return !isNecessary && (hasFigure || clause.subject === 'team' || vocabulary.termVerbs.has(verb));
+}
+
+/** A bare verb without a subject or a date is often a noun, or the verb of a statement that was split wrongly. */
+function isDoubtfulInstruction(action, clause, previousClause, vocabulary) {
+  const { form, tokens, infinitive, verb, opensSentence } = clause;
+  if (form !== 'imperative') return false;
+  const isSetOff =
+    opensSentence ||
+    isPunctuation(previousClause.tokens.at(-1)) ||
+    skipPhrases(tokens, 0, [vocabulary.conjunctions, vocabulary.discourseMarkers]) > 0;
+  const isComplete =
+    hasObject(action, vocabulary) ||
+    vocabulary.contactVerbs.has({ value: action.verb }) ||
+    vocabulary.objectPronouns.occursIn(tokens);
+  if (!infinitive)
+    return (
+      (!isSetOff && !isComplete) ||
+      (!previousClause && !vocabulary.actionVerbs.has(verb) && !vocabulary.contactVerbs.has(verb))
+    );
+  const next = tokens[skipPhrases(tokens, tokens.indexOf(infinitive) + 1, [vocabulary.adverbs])];
+  const continuesAfterVerb =
+    !isPunctuation(tokens[tokens.indexOf(infinitive) + 1]) &&
+    (vocabulary.determiners.has(next) || next?.type === 'number' || vocabulary.adjectives.has(next));
+  return (!isSetOff && !isComplete) || (continuesAfterVerb && getInfinitiveKind(infinitive) !== 'separable');
 }
 
 function isAppointment(clause, isFirstClause, vocabulary) {
@@ -105,6 +131,13 @@ export function detectAction(clause, previousClause, { vocabulary, type, follows
   if (explicitAction && type === 'offer' && isOfferTerm(explicitAction, clause, dueTokens, vocabulary)) return null;
   // "Will get back to me": a left-out subject is not the speaker if the speaker is the object.
   if (explicitAction && clause.isElided && vocabulary.otherSubjectCues.occursIn(tokens)) return null;
+  if (
+    explicitAction &&
+    dueTokens.length === 0 &&
+    !followsTask &&
+    isDoubtfulInstruction(explicitAction, clause, previousClause, vocabulary)
+  )
+    return null;
   const isOverdueAction =
     !explicitAction &&
     previousClause?.subject === 'speaker' &&

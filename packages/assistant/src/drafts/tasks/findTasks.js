@@ -21,7 +21,9 @@ function isDueDateClause(clause, action, vocabulary) {
   return (
     isBareTime ||
     refersBack ||
-    [0, leadIndex, leadIndex + 1].some((index) => vocabulary.dueDateLeads.matchAt(tokens, index))
+    [0, leadIndex, leadIndex + Number(!vocabulary.followUpCues.has(tokens[leadIndex]))].some((index) =>
+      vocabulary.dueDateLeads.matchAt(tokens, index),
+    )
   );
 }
 
@@ -62,7 +64,9 @@ function continuesTask(task, action, clause, vocabulary) {
 /** A date before the first of two coordinated actions covers both. */
 function sharesDueDate(task, clause, vocabulary) {
   const [{ tokens, verb, infinitive }] = task.clauses;
-  const isFronted = tokens.indexOf(task.dueTokens[0]) < tokens.indexOf(infinitive ?? verb);
+  const isFronted =
+    task.dueTokens[0]?.time.role !== 'purpose' &&
+    tokens.indexOf(task.dueTokens[0]) < tokens.indexOf(infinitive ?? verb);
   return (
     clause.isCoordinated &&
     isFronted &&
@@ -94,7 +98,7 @@ function extendTask(task, clause, action, vocabulary) {
       contextTokens: context,
       dueTokens: dueTokens.length > 0 && (isUndated || task.isTentative) ? dueTokens : task.dueTokens,
     });
-  } else if (isDueDateClause(clause, action, vocabulary)) {
+  } else if (isDueDateClause(clause, action, vocabulary) && (isUndated || !action?.isAppointment)) {
     if (isUndated || action) adoptDueDate();
   } else if (clause.isSubordinate || (!action && isContactClause(clause, task.clauses.at(-1), vocabulary))) {
     const isReason = vocabulary.reasonSubordinators.has({ value: clause.subordinator ?? '' });
@@ -124,6 +128,13 @@ function findStrandedDueTokens(clause, previousClause) {
   const hasOwnDate = previousClause.tokens.filter(({ time }) => time?.hasDay).length > 1;
   const cannotBeOwn = !token.time.pastDate && (previousClause.isPast || previousClause.form === 'fragment');
   return hasOwnDate || cannotBeOwn ? [token] : [];
+}
+
+/** Returns the nearest preceding statement that names something a pronoun can refer to. */
+function findContextTokens(clauses, index, vocabulary) {
+  const namesSomething = ({ tokens, verb }) =>
+    hasObject({ verb: verb?.value, titleTokens: tokens }, vocabulary) && !vocabulary.reportingVerbs?.has(verb);
+  return clauses.slice(Math.max(0, index - 3), index).findLast(namesSomething)?.tokens;
 }
 
 /** Splits "send the samples on Monday and the contract by Friday" into one task for each date. */
@@ -193,7 +204,7 @@ export function findTasks(clauses, { vocabulary, type }) {
       ...action,
       titleTokens: [...action.titleTokens],
       clauses: [clause],
-      contextTokens: adjacentTask?.titleTokens ?? previousClause?.tokens,
+      contextTokens: adjacentTask?.titleTokens ?? findContextTokens(clauses, index, vocabulary),
     };
     if (task.dueTokens.length === 0 && vocabulary.earlierDateCues.occursIn(clause.tokens)) {
       task.dueTokens = clauses

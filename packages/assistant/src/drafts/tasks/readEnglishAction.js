@@ -34,7 +34,7 @@ function findIntentEnd(clause, tokens) {
 function readArrangement(clause, tokens) {
   const isTimetabled =
     isBaseVerb(clause.verb) &&
-    !clause.hasInfinitive &&
+    /^(i|we)$/.test(tokens[tokens.indexOf(clause.verb) - 1]?.value ?? '') &&
     !clause.isSubordinate &&
     !/^(have|get|start|leave|close)$/.test(clause.verb.value);
   const verb =

@@ -86,7 +86,8 @@ function readInfinitiveAction(clause, tokens) {
   const needsDueDate =
     clause.form === 'imperative' &&
     !clause.isCoordinated &&
-    getInfinitiveKind(clause.infinitive) === 'other' &&
+    (getInfinitiveKind(clause.infinitive) ?? 'other') === 'other' &&
+    clause.infinitive.value !== 'vergessen' &&
     !vocabulary.lightVerbs.has(clause.infinitive);
   if (
     clause.form !== 'reminder' &&

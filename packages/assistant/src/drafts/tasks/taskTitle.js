@@ -25,7 +25,9 @@ function formatTokens(tokens, vocabulary) {
 export function formatTaskTitle(task, vocabulary) {
   const { leadTokens = [] } = task.clauses[0];
   const isFollowUpNote = leadTokens.at(-1)?.value === 'wiedervorlage' && !task.verb;
-  const action = formatTokens(isFollowUpNote ? [leadTokens.at(-1), ...task.titleTokens] : task.titleTokens, vocabulary);
+  const words = formatTokens(isFollowUpNote ? [leadTokens.at(-1), ...task.titleTokens] : task.titleTokens, vocabulary);
+  const action =
+    task.verb || vocabulary.lang !== 'de' ? words : words.replace(/^(an )?((de[nr]|die|das|einen?|ein) )?(?=.)/, '');
   const isSelfContained =
     isFollowUpNote ||
     hasObject(task, vocabulary) ||

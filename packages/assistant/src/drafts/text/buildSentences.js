@@ -28,7 +28,11 @@ function splitTranscript(clauses, vocabulary) {
 
 /** Groups `clauses` into sentences: the speaker's own, or in a transcript each main clause with what depends on it. */
 export function groupSentences(clauses, vocabulary) {
-  return groupRuns(clauses, (clause) => clause.opensSentence).flatMap((group) => splitTranscript(group, vocabulary));
+  return groupRuns(
+    clauses,
+    (clause, index) =>
+      clause.opensSentence && (clause.tokens[0].isLineStart || clauses[index - 1].tokens.at(-1).value !== ';'),
+  ).flatMap((group) => splitTranscript(group, vocabulary));
 }
 
 /** Returns the text of one sentence with its capital, its full stop and the German comma before a subordinate clause. */

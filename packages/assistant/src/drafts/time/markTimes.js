@@ -101,6 +101,7 @@ function readTimeExpression(tokens, index, options) {
   const { vocabulary, today } = options;
   const previous = tokens[index - 1];
   if (vocabulary.personTitles.has(previous) || vocabulary.recurrenceWords.has(previous)) return null;
+  if (vocabulary.correctionMarkers.matchAt(tokens, index - 1) > index) return null;
   const candidate = readParts(tokens, index, { ...options, allowsBareHour: true });
   if (!candidate) return null;
   const allowsBareHour = options.allowsBareHour && /^(at|um|gegen|by)$/.test(tokens[index].value);

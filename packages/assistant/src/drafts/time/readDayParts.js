@@ -95,6 +95,12 @@ function isPlausibleDate(tokens, index, { endIndex, hasMonth }, vocabulary) {
   }
   const previous = tokens[index - 1]?.value ?? '';
   if (!/^(the|am|zum|vom|de[mnr]|bis)$/.test(previous) && !WEEKDAY_NUMBERS.has(previous)) return false;
+  const isOrdinalOfList =
+    readNumber(tokens, index, vocabulary).value <= 3 &&
+    /^(the|de[nr])$/.test(previous) &&
+    tokens[index - 2]?.type !== 'word' &&
+    !WEEKDAY_NUMBERS.has(tokens[index - 3]?.value);
+  if (isOrdinalOfList) return false;
   if (next?.type !== 'word' || vocabulary.actionVerbs.has(next)) return true;
   if (matchKey(vocabulary.timeUnits, tokens, endIndex) || /^(one|mal|floor|stock|thing|time|kw)$/.test(next.value))
     return false;

@@ -2,28 +2,41 @@ import { MONTH_NUMBERS, RELATIVE_DAY_OFFSETS, WEEKDAY_NUMBERS } from '../../lang
 import * as de from './de/index.js';
 import * as en from './en/index.js';
 
-export const VOCABULARIES = { en: { ...en }, de: { ...de } };
-
 const FUNCTION_WORD_SETS = `speakerPronouns teamPronouns otherPronouns objectPronouns determiners prepositions
-  conjunctions subordinators discourseMarkers adverbs negations auxiliaries particles personTitles neutralPronouns
+  conjunctions subordinators adverbs negations auxiliaries particles personTitles neutralPronouns
   intentModals otherModals`.split(/\s+/);
 const CONTENT_WORD_SETS = `commonNouns adjectives predicateAdjectives actionVerbs ambiguousVerbs otherVerbs presentVerbs
   pastVerbs irregularVerbs units weakCorrectionMarkers`.split(/\s+/);
 
-const isInSets = (setNames, token, vocabulary) => setNames.some((setName) => vocabulary[setName]?.has(token));
+const collectWords = (setNames, vocabulary) =>
+  new Set(setNames.flatMap((setName) => [...(vocabulary[setName]?.words ?? [])]));
+const addWordSets = (vocabulary) => ({
+  ...vocabulary,
+  functionWords: collectWords(FUNCTION_WORD_SETS, vocabulary),
+  contentWords: collectWords(CONTENT_WORD_SETS, vocabulary),
+});
 
-export const isFunctionWord = (token, vocabulary) => isInSets(FUNCTION_WORD_SETS, token, vocabulary);
+export const VOCABULARIES = { en: addWordSets(en), de: addWordSets(de) };
+
+export const isFunctionWord = (token, { lang, discourseMarkers }) =>
+  VOCABULARIES[lang].functionWords.has(token?.value) || discourseMarkers.has(token);
 
 /** Returns whether `token` is an everyday word of the language, and therefore unlikely to be a name. */
 export function isCommonWord(token, vocabulary) {
-  const isDateWord = [MONTH_NUMBERS, WEEKDAY_NUMBERS, RELATIVE_DAY_OFFSETS].some((words) => words.has(token.value));
-  return isDateWord || isFunctionWord(token, vocabulary) || isInSets(CONTENT_WORD_SETS, token, vocabulary);
+  const isDateWord = [MONTH_NUMBERS, WEEKDAY_NUMBERS, RELATIVE_DAY_OFFSETS].some((words) =>
+    words.has(token.value.replace(/'s$/, '')),
+  );
+  return isDateWord || isFunctionWord(token, vocabulary) || VOCABULARIES[vocabulary.lang].contentWords.has(token.value);
 }
+
+/** Like `isCommonWord`, but also true for a word with the ending of an adjective or a past tense. */
+export const resemblesCommonWord = (token, vocabulary) =>
+  isCommonWord(token, vocabulary) || (vocabulary.predicateAdjectives ?? vocabulary.pastVerbs).has(token);
 
 /** Returns the vocabulary of the language that `tokens` are in; `preferredLang` wins unless the other clearly leads. */
 export function detectVocabulary(tokens, preferredLang) {
   const sample = tokens.slice(0, 200);
-  const countWords = (vocabulary) => sample.filter((token) => isCommonWord(token, vocabulary)).length;
+  const countWords = (vocabulary) => sample.filter((token) => resemblesCommonWord(token, vocabulary)).length;
   const preferred = VOCABULARIES[preferredLang];
   const other = VOCABULARIES[preferredLang === 'de' ? 'en' : 'de'];
   return countWords(other) >= countWords(preferred) + 2 ? other : preferred;

@@ -5,7 +5,10 @@ import * as forms from './verbForms.js';
 
 const isSubjectPronoun = (token) => /^(ich|wir|er|sie|es|man)$/.test(token?.value ?? '');
 const endsPhrase = (token) =>
-  !token || isPunctuation(token) || vocabulary.conjunctions.has(token) || vocabulary.subordinators.has(token);
+  !token ||
+  isPunctuation(token) ||
+  vocabulary.conjunctions.has(token) ||
+  (vocabulary.subordinators.has(token) && !/^(was|wie)$/.test(token.value));
 const isOpenSubordinate = (clause) => clause.isSubordinate && !clause.verb;
 
 function isUsedAsNoun(tokens, index) {
@@ -36,6 +39,12 @@ function classifyPluralForm(tokens, index, clause, kind) {
     return 'finite';
   const isNextSubject = !forms.isFiniteForm(afterNext) && !forms.getInfinitiveKind(afterNext);
   if (isNextSubject && (next?.value === 'wir' || (next?.value === 'sie' && !clause.expectsVerb))) return 'finite';
+  const hasPronounSubject =
+    next?.value === 'die' &&
+    (afterNext?.type === 'time' || vocabulary.adverbs.has(afterNext) || vocabulary.objectPronouns.has(afterNext));
+  const hasCompanySubject =
+    previous?.type === 'customer' && index === 1 && !endsPhrase(next) && next.type !== 'time' && next.value !== 'wegen';
+  if ((hasPronounSubject && !clause.expectsVerb) || hasCompanySubject) return 'finite';
   if (clause.expectsVerb || isOpenSubordinate(clause) || (index === clause.floorIndex && clause.isClosed))
     return 'infinitive';
   if (kind === 'other')
@@ -97,6 +106,29 @@ function isFirstPersonVerb(tokens, index, clause) {
   );
 }
 
+/** Recognises a verb that the vocabulary lacks by its ending and its position at the end of a phrase. */
+function isUnlistedInfinitive(tokens, index, clause) {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const { determiners, prepositions, conjunctions, units, commonNouns, deliverables, adjectives, verbLookalikes } =
+    vocabulary;
+  const isOtherWord =
+    isFunctionWord(token, vocabulary) ||
+    [units, commonNouns, deliverables, adjectives, verbLookalikes].some((words) => words.has(token));
+  const opensNounPhrase =
+    !previous ||
+    previous.type === 'number' ||
+    [determiners, conjunctions, units].some((words) => words.has(previous) && previous.value !== 'mal') ||
+    (prepositions.has(previous) && previous.value !== 'zu');
+  if (!/...(en|ern|eln)$/.test(token.value) || isOtherWord || opensNounPhrase || index === clause.floorIndex)
+    return false;
+  const isFinal = endsPhrase(next) || isSubjectPronoun(next);
+  return (
+    isFinal &&
+    ((clause.expectsVerb && clause.subject !== 'other') ||
+      (forms.hasVerbPrefix(token) && (!clause.verb || clause.isClosed)))
+  );
+}
+
 /** Returns the role of `tokens[index]` within `clause`: `finite`, `infinitive`, `participle` or null. */
 export function classifyVerb(tokens, index, clause) {
   const token = tokens[index];
@@ -124,6 +156,7 @@ export function classifyVerb(tokens, index, clause) {
   if (kind && !(awaitsParticiple && /^(uebergeben|bekommen|erhalten|lassen)$/.test(token.value)))
     return classifyPluralForm(tokens, index, clause, kind);
   if (kind || forms.isParticiple(token)) return 'participle';
+  if (isUnlistedInfinitive(tokens, index, clause)) return 'infinitive';
   const hasSubject =
     (isSubjectPronoun(previous) && index - 1 >= clause.floorIndex) ||
     (/^(er|sie|es|man)$/.test(next?.value ?? '') && !forms.isFiniteForm(tokens[index + 2]));

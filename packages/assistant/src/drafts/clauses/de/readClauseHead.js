@@ -50,6 +50,7 @@ function readPrefield(tokens, index, clause) {
   const elidedSubject = allowsSpeaker && !/^(der|herr|frau)$/.test(next?.value ?? '') ? 'speaker' : 'other';
   const emptyPrefield = { startIndex: index, subject: elidedSubject, isElided: true };
   if (index <= floorIndex || isPunctuation(previous)) return emptyPrefield;
+  if (vocabulary.earlierDateCues.matchAt(tokens, index - 2)) return { ...emptyPrefield, startIndex: index - 2 };
   if (vocabulary.conjunctions.has(previous))
     return { ...emptyPrefield, subject: clause.subject ?? elidedSubject, isCoordinated: true };
   const isSingleWord =
@@ -122,7 +123,8 @@ function readInfinitiveHead(tokens, index, clause) {
       /.zu.{4}/.test(infinitive.value) &&
       !/^dazu/.test(infinitive.value));
   const isAdjacent = index === clause.floorIndex && clause.isClosed && getInfinitiveKind(infinitive) !== 'separable';
-  if (isAdjacent || !getInfinitiveKind(infinitive) || (hasZu && !clause.infinitive)) return continuation;
+  if (isAdjacent || isModal(infinitive) || vocabulary.auxiliaries.has(infinitive) || (hasZu && !clause.infinitive))
+    return continuation;
   const phraseIndex = findInfinitivePhraseStart(tokens, index, clause.floorIndex);
   if (clause.expectsVerb && !isModalComplete(tokens, phraseIndex, index, clause)) return continuation;
   const continuesList =

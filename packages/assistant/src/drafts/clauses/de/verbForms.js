@@ -2,6 +2,7 @@ import * as vocabulary from '../../vocabulary/de/index.js';
 
 const PREFIXES = vocabulary.SEPARABLE_PREFIXES.join('|');
 const PARTICIPLE_PATTERN = new RegExp(`^(${PREFIXES})?ge.{2,}(t|en)$`);
+const PREFIX_PATTERN = new RegExp(`^(${PREFIXES}|be|ver|er|ent|ueber).{5}`);
 const INSEPARABLE_PATTERN = /^(be|ver|er|ent|ueber|unter|hinter).{3,}[^aiou]t$|iert$/;
 const DIRECTIONAL_VERB_PATTERN =
   /^(vorbei|raus|rein|rueber|runter|nach|zurueck|zusammen|weiter|durch|hin|dazu).{3,}(en|ern|eln)$/;
@@ -40,6 +41,7 @@ export function getInfinitiveKind(token) {
   return DIRECTIONAL_VERB_PATTERN.test(token.value) && !PARTICIPLE_PATTERN.test(token.value) ? 'separable' : null;
 }
 
+export const hasVerbPrefix = ({ value }) => PREFIX_PATTERN.test(value);
 export const isModal = (token) => vocabulary.intentModals.has(token) || vocabulary.otherModals.has(token);
 export const isFirstPersonForm = (token) => matchesRules(token, FIRST_PERSON_RULES);
 /** The form of a separable verb at the end of a subordinate clause, as in "dass ich anrufe". */

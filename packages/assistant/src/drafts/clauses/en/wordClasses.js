@@ -53,6 +53,8 @@ export function findNounPhrase(tokens, index, floorIndex) {
   )
     nounIndex -= 1;
   const hasDeterminer =
-    nounIndex < endIndex && nounIndex > floorIndex && vocabulary.determiners.has(tokens[nounIndex - 1]);
+    nounIndex < endIndex &&
+    nounIndex > floorIndex &&
+    [vocabulary.determiners, vocabulary.personTitles].some((words) => words.has(tokens[nounIndex - 1]));
   return { startIndex: nounIndex - Number(hasDeterminer), nounIndex, endIndex };
 }

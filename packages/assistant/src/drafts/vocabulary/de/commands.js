@@ -44,8 +44,8 @@ export const confirmations = definePhrases(`ja|jawohl|jo|jep|genau|richtig|stimm
 export const rejections = definePhrases('nein|nee|ne|nö|falsch, keiner davon|von_beiden?, weder noch');
 
 export const appendLeads =
-  definePhrases(`ergänze|ergänz|ergänzen|ergänzung|nachtrag|notiere|notier|hinzufügen noch|bitte? dass?,
-  füg|füge bitte? noch? hinzu dass?, füg|füge noch?, schreib|schreibe noch? dazu|rein dass?, noch was|etwas|eins`);
+  definePhrases(`ergänze|ergänz|ergänzen|ergänzung|nachtrag|notiere|notier|hinzufügen noch|bitte?,
+  füg|füge bitte? noch? hinzu, füg|füge noch?, schreib|schreibe noch? dazu|rein, noch was|etwas|eins`);
 export const customerEditLeads =
   definePhrases(`der|die? kunde|kundin|firma|kundenname ist|war|heißt|lautet eigentlich|doch?,
   änder|ändere|setz|setze den kunden auf|in|zu, kunde|kunden ändern auf|in|zu?, falscher kunde es_war|das_war?, kunde,

@@ -14,7 +14,7 @@ export const units = defineWords(`stück stk st einheit einheiten karton kartons
   fässern kanister kanistern dose dosen liter litern feld felder feldern packung packungen pack packs päckchen paket
   pakete palette paletten kiste kisten sack säcke flasche flaschen satz sätze set sets eimer gebinde meter metern
   quadratmeter kilo kilogramm kg tonne tonnen schachtel schachteln tube tuben beutel bund lizenz lizenzen stunde
-  stunden tag tage tagen manntage ve mal x`);
+  stunden tag tage tagen manntage ve mal x säcken eimern gebinden beuteln paketen sätzen paare paaren quadratmetern`);
 /** A number before one of these describes an item or its setting and is no quantity. */
 export const measureWords = defineWords(`mm cm m millimeter zentimeter my mü zoll watt w volt v kw ampere bar gramm g ml
   grad newtonmeter nm lumen er leute mann mitarbeiter mitarbeitern personen teilnehmer azubis monteure fahrer
@@ -49,7 +49,7 @@ export const referenceCues =
   definePhrases(`liste|listenpreis|katalogpreis|normalerweise|normal|normalpreis|regulär|sonst|
   eigentlich|uvp|budget|bisher|früher|zuletzt|aktuell|zahlen|zahlt|gezahlt|bezahlt|statt|anstatt|wettbewerb|wettbewerber|
   konkurrenz|verlangt|bietet|nimmt|anzahlung|mindestbestellwert|spart|sparen|ersparnis|umsatz|wollte|wollten|gefordert|waren,
-  letztes|letzten mal|jahr, alter|alte preis, mehr|weniger als, liegt bei, frei haus? ab`);
+  letztes|letzten mal|jahr, alter|alte preis, mehr|weniger als, liegt bei, frei haus? ab, einkaufspreis|schmerzgrenze|limit|obergrenze|preisvorstellung|zielpreis|vorjahrespreis|üblicherweise|offen, letzte bestellung`);
 /** Cancels a preceding reference cue. */
 export const offerCues = definePhrases(`aber|jetzt|diesmal|wir|ich|unser|angebot|anbieten|sonderpreis|kriegt|kriegen|
   bekommt|bekommen|geeinigt|also, zum listenpreis, für ihn|sie|die`);
@@ -70,7 +70,7 @@ export const wholeOfferCues =
 /** Services that are priced as one sum. */
 export const serviceWords = defineWords(`*lieferung versand *kosten fracht porto transport *montage installation aufbau
   einbau einrichtung inbetriebnahme einweisung schulung entsorgung anfahrt verpackung *gebühr kalibrierung
-  frachtpauschale anfahrtspauschale versandpauschale montagepauschale lieferpauschale`);
+  frachtpauschale anfahrtspauschale versandpauschale montagepauschale lieferpauschale wartung reparatur miete *prüfung`);
 export const freeCues = definePhrases(
   'gratis|kostenlos|kostenfrei|umsonst|geschenkt, ohne berechnung|aufpreis, aufs haus',
 );
@@ -94,7 +94,7 @@ export const otherDurationCues = definePhrases(`garantie|gewährleistung|kündig
 export const descriptionNoise = defineWords(`angebot angebotsentwurf offerte kostenvoranschlag entwurf neues *preis
   kostet kosten pauschal pauschale zusammen insgesamt gesamt glatt position posten x mal je jeweils à will wollen
   möchte möchten braucht brauchen anbieten bieten ist sind wären macht mach kommt kommen kriegt kriegen bekommt
-  bekommen nehmen nimmt zuzüglich zzgl netto einmalig erstellen schreib hätte hätten @ tagessatz stundensatz`);
+  bekommen nehmen nimmt zuzüglich zzgl netto einmalig erstellen schreib hätte hätten @ tagessatz stundensatz anlegen lautet beträgt erhält erhalten sagen`);
 /** Verbs that, in an offer, state its terms or instruct the assistant. */
 export const termVerbs = defineWords(`anbieten bieten geben machen rechnen berechnen abziehen ausweisen aufnehmen
   erstellen schreiben reinschreiben dazuschreiben vermerken erwähnen liefern ausliefern montieren aufbauen
@@ -118,3 +118,5 @@ export const remarkCues =
   enthalten inbegriffen exklusive zuzüglich vorbehalt vorbehaltlich freibleibend *montage ausführung anzahlung
   optional farbe größe größen rabatt`);
 export const samePriceCues = definePhrases('gleichen|gleicher|selben|selber|derselbe preis|stückpreis|kurs, dito');
+export const ownPriceCues = definePhrases('unser|mein angebot|preis, wir|ich bieten|biete, bieten|biete wir|ich');
+export const feeCues = defineWords('*pauschale *zuschlag aufpreis extra zusätzlich obendrauf dazu hinzu einmalig');

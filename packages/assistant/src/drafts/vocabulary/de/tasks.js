@@ -59,7 +59,7 @@ export const participationCues = definePhrases('mir|mich|uns|wir|ich|unserem|uns
 export const dueDateLeads = definePhrases(`frist|deadline|fällig|stichtag|abgabe, und zwar, am besten|liebsten,
   möglichst|idealerweise|spätestens|sagen_wir <time>, das|die|es|beides muss|müssen|soll|sollte ~ <time>,
   mach|mache|erledige|erledig ich, ich mach|mache|erledige das, erinner|erinnere mich <time>,
-  braucht|brauchen|will|wollen er|sie|die|es|das ~ <time>, hat zeit <time>`);
+  braucht|brauchen|will|wollen er|sie|die|es|das ~ <time>, hat zeit <time>, termin|erledigung|zieltermin dafür|hierfür|:? ist? <time>`);
 export const undatedCues =
   definePhrases(`irgendwann|gelegentlich|demnächst|außerdem|ach|noch, bei gelegenheit, eilt nicht,
   ohne termin|datum|frist, keine eile`);

@@ -9,7 +9,7 @@ export const actionVerbs = defineWords(`schicken senden mailen bringen schreiben
   präsentieren zeigen geben fahren treffen schauen gucken testen messen drucken übergeben übersetzen übermitteln
   unterschreiben verhandeln vergleichen beauftragen hinterlegen entwerfen bearbeiten erinnern erkundigen sperren
   bedanken erneuern ermitteln beschaffen faxen scannen pflegen kündigen erklären regeln richten sagen packen
-  einpflegen entsperren schulen bitten entschuldigen`);
+  einpflegen entsperren schulen bitten entschuldigen vermitteln vermerken verfassen vervollständigen beschreiben begleiten besichtigen bewerten beheben berichtigen benachrichtigen verständigen vermessen veröffentlichen überbringen überreichen unterbreiten erarbeiten erläutern entsorgen faxen kopieren basteln`);
 
 /** Infinitives that describe a state or a habit; with a separable prefix they name an action. */
 export const otherVerbs = defineWords(`kaufen brauchen suchen bauen laufen stehen gehen kommen nehmen lassen sehen
@@ -19,7 +19,7 @@ export const otherVerbs = defineWords(`kaufen brauchen suchen bauen laufen stehe
   öffnen eröffnen schließen starten beginnen fehlen kriegen bekommen erhalten erwarten benötigen wünschen verkaufen
   produzieren funktionieren interessieren überweisen zählen teilen weisen werfen stoßen heben fertigen tun hängen
   verlieren drücken reißen scheinen verstehen vermuten fürchten freuen empfehlen schulden klingeln mahnen spielen
-  werten lesen sitzen wachsen erweitern investieren expandieren schieben klappen dauern`);
+  werten lesen sitzen wachsen erweitern investieren expandieren schieben klappen dauern lauten betragen stecken enden steigen sinken gehören gefallen meckern fluchen loben streiken feiern ärgern beschweren bevorzugen besitzen beschäftigen`);
 
 export const SEPARABLE_PREFIXES = `vorbei zusammen zurueck weiter heraus herum hinaus rueber runter fertig bereit
   durch nach raus rein frei fest klar hoch gut hin her auf aus ein mit vor weg los ab an um zu`.split(/\s+/);

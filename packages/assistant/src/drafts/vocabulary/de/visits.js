@@ -5,16 +5,16 @@ const ARTICLE = 'der|die|das|den|dem';
 /** Phrases after which any name is the customer's. */
 export const customerLeads = definePhrases(`firma|fa,
   besuch|kaltbesuch|erstbesuch|termin|ersttermin|stopp|gespräch|kaltakquise|war|gerade|eben|grad bei ${ARTICLE}?,
-  bericht|besuchsbericht|notiz|nachtrag|angebot|angebotsentwurf|offerte|kostenvoranschlag für|an|zu|zur|zum|über|fürs? ${ARTICLE}?,
+  bericht|besuchsbericht|notiz|nachtrag|angebot|angebotsentwurf|offerte|kostenvoranschlag für|an|zu|zur|zum|fürs? ${ARTICLE}?,
   kunde|kundin|kunden|neukunde|neukunden|neukundin|interessent|interessenten ist|war|heißt? ${ARTICLE}?,
-  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heißen|heißt`);
+  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heißen|heißt, bericht|besuchsbericht über ${ARTICLE}?, gesprächsnotiz|aktennotiz|protokoll|preisangebot|kurzbericht für|an|zu|zur|zum? ${ARTICLE}?, angebot|offerte geht an ${ARTICLE}?`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases(`bei|für|mit|von|an|in|zu|war|ist|besuch|termin|auf ${ARTICLE}?,
   beim|im|vom|zur|zum|fürs|ans`);
 /** Near the start of a dictation these count as `customerLeads`. */
 export const openingCustomerLeads = definePhrases('bei|für');
 export const newCustomerCues = definePhrases(`neukunde|neukunden|neukundin|interessent|interessenten|kaltbesuch|
-  kaltakquise|erstbesuch|erstkontakt, neuer|neuen|kein kunde|kunden, ein neuer, nicht im system, nicht angelegt`);
+  kaltakquise|erstbesuch|erstkontakt, neuer|neuen|kein kunde|kunden, ein neuer, nicht im system, nicht angelegt, nicht in der kartei|liste|datenbank, noch nie ~ gekauft|bestellt, neuer kontakt, keine kundennummer, kein konto|kundenkonto`);
 
 /** Phrases after which a company is a third party. */
 export const thirdPartyLeads =

@@ -48,7 +48,7 @@ export const referenceCues =
   definePhrases(`list|normally|usually|rrp|budget|previously|currently|were|was|paid|paying|pay|
   pays|quoted|charges|charging|competitor|competition|worth|deposit|minimum|saves|saving|save|spend|spent|turnover|
   limit|owe|owes|outstanding|wanted|asked|asking|pushing|catalogue, instead of, rather than, down|reduced from,
-  last time|year|order, orders? over|above, more|less than, normal|usual|regular|old|their price, are|is at|offering|doing`);
+  last time|year|order, orders? over|above, more|less than, normal|usual|regular|old|their price, are|is at|offering|doing, budgeted|allowed|earmarked|hoping|expecting|expected|ceiling|retail|retails|cost_price|target, set aside, up to`);
 /** Cancels a preceding reference cue. */
 export const offerCues = definePhrases(`but|now|so|we|we'll|we're|i'll|i'm|i|our|ours|offer|quote|give|make|special,
   this time, for them|him|her, they get, they can have, agreed|settled, at the? list, same as last time|year`);
@@ -71,7 +71,7 @@ export const wholeOfferCues = definePhrases(`everything|total|overall|whole|lot|
 /** Services that are priced as one sum. */
 export const serviceWords = defineWords(`delivery shipping carriage freight postage transport installation install
   fitting assembly setup commissioning labour labor training disposal removal handling callout travel printing
-  calibration inspection`);
+  calibration inspection maintenance servicing repair rental`);
 export const freeCues = definePhrases(`free|foc|complimentary|gratis, no charge|cost, throw|thrown|throwing|chuck in,
   on the house`);
 export const additionCues = defineWords('plus and also add then with');
@@ -82,7 +82,7 @@ export const recurringPeriods = {
   year: definePhrases('yearly|annually|annual, a|per|each|every|/ year|annum'),
 };
 export const validityCues =
-  definePhrases(`valid|validity|expires|expiry|expiring, good|open|stands|holds|firm|held for|until|<time>,
+  definePhrases(`valid|validity|expires|expiry|expiring, good|open|stands|stand|holds|hold|firm|held|binding for|until|<time>,
   hold the|that|this price`);
 /** A duration beside one of these is not the term of a contract. */
 export const otherDurationCues = definePhrases(`warranty|guarantee|notice|payment|terms|invoice|delivery|lead|valid|
@@ -92,7 +92,7 @@ export const otherDurationCues = definePhrases(`warranty|guarantee|notice|paymen
 export const descriptionNoise = defineWords(`offer quote quotation proposal draft estimate new price priced prices cost
   costs costing fixed flat lump sum fee rate charge total altogether line item unit x times want wants need needs
   add include is are was be would will can do get give take like after make said first second third next @ worth
-  please too well more supply comes come`);
+  please too well more supply comes come start top oneoff prepare create comprising`);
 /** Verbs that, in an offer, state its terms or instruct the assistant. */
 export const termVerbs = defineWords(`offer quote price give knock take add include apply make put do deliver ship
   install supply throw charge invoice draft create prepare write note show leave keep let round hold go say call
@@ -113,3 +113,5 @@ export const remarkCues =
   guarantee vat included includes including inclusive excluded excluding subject availability installation assembly
   fitted deposit lead optional colour color size sizes discount`);
 export const samePriceCues = definePhrases('same price|rate|money, ditto');
+export const ownPriceCues = definePhrases("our|my offer|price|quote|quotation, we|i|we'll|i'll can? offer|quote");
+export const feeCues = definePhrases('fee|charge|surcharge|extra|additional|another, on top');

@@ -20,7 +20,7 @@ export const reminderLeads = definePhrases(`${REMINDER_REQUESTS},
 
 /** Another person's request; the speaker's action follows. */
 export const requestLeads = definePhrases(`asked|asks|wants|want|needs|need|like|expects|expect|told|wanted me|us to,
-  asked if|whether i|we could|can|would, waiting for|on me to, up|down to me to, on me to, said|says to, suggested|suggests that? i, asked for me to`);
+  asked if|whether i|we could|can|would, waiting for|on me to, up|down to me to, on me to, said|says to, suggested|suggests that? i, asked for me to, falls|left|over to|with me to, remains for me to, relying|counting on me to, is for me to`);
 
 /** Phrases that make a clause an obligation of the speaker whatever its subject is. */
 export const obligationCues = definePhrases(`i|we still|also? owe, owe him|her|them,

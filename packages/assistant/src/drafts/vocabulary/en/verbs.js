@@ -6,7 +6,7 @@ export const actionVerbs = defineWords(`send resend bring ask prepare arrange or
   reschedule cancel calculate recalculate revise amend verify investigate escalate enquire inquire apologise
   apologize thank meet translate upload register replace finalise finalize compile obtain negotiate explain
   approve deliver install add enter fetch sort dig pop nudge rebook redo requote reorder resolve circulate
-  demonstrate attach ensure fill finish remove rework liaise reach touch propose`);
+  demonstrate attach ensure fill finish remove rework liaise reach propose`);
 
 /** Base forms that are also nouns or that often describe a state. */
 export const ambiguousVerbs = defineWords(`call ring phone email mail text message ping check book order quote price
@@ -15,7 +15,7 @@ export const ambiguousVerbs = defineWords(`call ring phone email mail text messa
   print present show walk pull line draw knock have keep head swing drive loop share sign issue credit process
   open close start complete correct brief report answer reply respond offer supply source test try catch circle
   double doublecheck cost spec survey place build shoot fire type scan copy note move push pencil agree extend
-  block feed query read research study compare count refund dispatch courier deal lend leave stop cc nip train`);
+  block feed query read research study compare count refund dispatch courier deal lend leave stop cc nip train touch stick bung whizz lodge register tackle quiz sound nail firm tee rustle cancel swap exchange chat hold host`);
 
 export const auxiliaries = defineWords(`is are was were am has have had does did will would can could shall should
   must may might isn't aren't wasn't weren't hasn't haven't hadn't doesn't don't didn't won't wouldn't can't cannot
@@ -42,7 +42,8 @@ export const nounCompounds = definePhrases(`price list|lists|increase|rise|sheet
   purchase|trial|repeat|standing|back order, site visit|survey|plan|contact, sales|courtesy|conference|video call,
   stock check|take, floor|project|recovery|action plan, supply chain, print run|room|shop, line manager,
   head office|of, open day, set of, call centre|center|off|out, list|unit|fixed price, walk round|around,
-  contact certificate|certificates, test certificate|certificates, line <number>, make that`);
+  contact certificate|certificates, test certificate|certificates, line <number>, make that, set|call|pick|drop up|out|off charge|charges|fee|fees|cost|costs, file note, trade|road show,
+  start date|up, work experience, sign off|writing from|by, open order|orders|invoice|invoices|items, test rig|lab|phase|period`);
 
 const ADVERBS =
   'still|also|just|really|definitely|probably|then|now|urgently|only|actually|personally|certainly|obviously|do';

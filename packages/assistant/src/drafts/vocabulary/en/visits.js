@@ -5,14 +5,14 @@ export const customerLeads = definePhrases(`visited|visiting, visit|trip to|at|w
   report|note|notes|offer|quote|quotation|proposal|estimate|pricing|one|one's|this is? for|to|on,
   called|call|popped|dropped|stopped|looked|swung|went|been|was in|round|over? at|into|by|on|to|to_see,
   meeting|appointment|stop|demo at, just left, leaving, out of, back from,
-  new? customer|client|prospect|account|company|lead|firm|outfit is|was|called|name_is?, quote|offer|one goes|going|is_going to, knocked ~ at, coldcalled|cold_called on?, place|business|shop|lot|one|startup|garage|bakery|brewery|they're|it's called|named, name of`);
+  new? customer|client|prospect|account|company|lead|firm|outfit is|was|called|name_is?, quote|offer|one goes|going|is_going to, knocked ~ at, coldcalled|cold_called on?, place|business|shop|lot|one|startup|garage|bakery|brewery|they're|it's called|named, name of, report|note|notes regarding|re|about|from`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases('at|for|with|from|to|saw|met|see|seen|quote|offer|was|is|of|left|into');
 /** Near the start of a dictation these count as `customerLeads`. */
 export const openingCustomerLeads = definePhrases('at|for');
 export const newCustomerCues =
   definePhrases(`new customer|client|prospect|account|lead|one, prospect, cold call|called|visit,
-  not a customer, not in|on the system|list, not on our books, first visit|contact, no account, never bought`);
+  not a customer, not in|on the system|list, not on our books, first visit|contact, no account, never bought, first time at|in|with, new to us, never dealt|ordered|traded, not yet a customer, potential customer|client`);
 
 /** Phrases after which a company is a third party. */
 export const thirdPartyLeads = definePhrases(`recommended|referred|supplied|owned|beaten|undercut to_us? by,

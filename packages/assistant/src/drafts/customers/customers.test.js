@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+import { dictate } from '../../../../../test/support/drafts.js';
+
+describe('the customer of a dictation', () => {
+  it.each([
+    ['bei Maier in Fulda war alles ruhig', 'Mayer Getränke KG'],
+    ['bei Meier in Fulda war alles ruhig', 'Mayer Getränke KG'],
+    ['war eben bei quell horst die bauen an', 'Quellhorst Anlagenbau AG'],
+    ['kettle bee hotels are refurbishing the spa', 'Kettleby Hotels plc'],
+    ['saw the buyer at darlow in halifax', 'Darlowe Textiles Ltd'],
+    ['They buy their beans from Green Otter. That was at Kettleby.', 'Kettleby Hotels plc'],
+    ['Met Mr Darlowe at Kettleby.', 'Kettleby Hotels plc'],
+    ['Notes for Darlowe Foundry, I beg your pardon, Darlowe Textiles.', 'Darlowe Textiles Ltd'],
+    ['Visited Halverton Bakery today.', 'Halverton Bakery'],
+    ['erstbesuch bei der tischlerei sommerfeld sechs leute', 'Tischlerei Sommerfeld'],
+    ['Heute beim Weingut Lorenzen, Empfehlung von Quellhorst.', 'Weingut Lorenzen'],
+    ['she was pleased with the green aprons', null],
+  ])('of "%s" is %s', async (text, customer) => {
+    expect((await dictate(text)).record.customer).toBe(customer);
+  });
+
+  it('asks between homophones and accepts a town as the answer', async () => {
+    const { record, reply } = await dictate('war bei Maier', { lang: 'de' });
+    expect(record.customer).toBeNull();
+    expect(reply.outcome).toBe('clarify');
+    expect(reply.attachments[0].options.map(({ text }) => text).sort()).toEqual([
+      'Mayer Getränke KG',
+      'Meier Sanitär GmbH',
+    ]);
+    expect((await dictate(['war bei Maier', 'der in Kassel'], { lang: 'de' })).record).toMatchObject({
+      customer: 'Meier Sanitär GmbH',
+      title: 'Besuch bei Meier Sanitär GmbH',
+    });
+  });
+
+  it('asks when a known name comes with another line of business', async () => {
+    const turns = ['Visited Kettleby Plumbing.', 'Kettleby Plumbing'];
+    expect((await dictate(turns[0])).record.customer).toBeNull();
+    expect((await dictate(turns)).record.customer).toBe('Kettleby Plumbing');
+  });
+
+  it('takes names from the draft catalog and not from the sales source', async () => {
+    const draftCatalog = { currency: 'CHF', values: { customer: ['Zwyssig Optik AG'], product: [] }, synonyms: [] };
+    const { record } = await dictate('angebot für zwissig zwei leitern', {
+      scenario: 'offer',
+      lang: 'de',
+      sources: { draftCatalog },
+    });
+    expect(record).toMatchObject({ customer: 'Zwyssig Optik AG', currency: 'CHF', amount: null });
+  });
+});
+
+describe('shared contacts', () => {
+  const contacts = [{ id: 'contact-1', name: 'Ilse Vogeler', company: 'Quellhorst Anlagenbau' }];
+  const firstTurn = { text: 'Met Frau Vogeler, she is pleased.', contacts };
+
+  it('fill the customer and the contact id', async () => {
+    expect((await dictate(firstTurn)).record).toMatchObject({
+      customer: 'Quellhorst Anlagenbau AG',
+      contactId: 'contact-1',
+    });
+  });
+
+  it('are not linked to a visit at another company', async () => {
+    expect((await dictate({ text: 'Met Frau Vogeler at Kettleby.', contacts })).record.contactId).toBeNull();
+  });
+
+  it.each([
+    [{ text: 'Add that they are hiring.', contacts }, 'contact-1'],
+    [{ text: 'Add that they are hiring.' }, null],
+    [{ text: 'Revenue by customer?', scenario: 'question' }, null],
+  ])('stay in the context only while a turn carries them: %o', async (turn, contactId) => {
+    expect((await dictate([firstTurn, turn])).reply.context.draft.record.contactId).toBe(contactId);
+  });
+});

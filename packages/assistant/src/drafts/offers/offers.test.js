@@ -1,0 +1,85 @@
+import { describe, expect, it } from 'vitest';
+import { dictate, salesSource } from '../../../../../test/support/drafts.js';
+
+const dictateOffer = (turns, fields) => dictate(turns, { scenario: 'offer', ...fields });
+
+describe('the net total', () => {
+  it.each([
+    ['seventy boxes of chalk at four pounds thirty a box', 301, 'GBP'],
+    ['dreißig eimer wandfarbe zu vierzehn neunzig der eimer', 447, 'EUR'],
+    ['nine thousand corks at eleven p each', 990, 'GBP'],
+    ['120, no wait, 140 hinges at $2.15 each', 301, 'USD'],
+    ['sechs leitern nein stopp neun leitern zu achtzig franken', 720, 'CHF'],
+    ['7 stools for 100 euros altogether', 100, 'EUR'],
+    ['10 stools at 30 euros and 2 tables at 200 euros, 10% off the tables', 660, 'EUR'],
+    ['10 stools at 30 euros plus delivery 40 euros, take 25 euros off', 315, 'EUR'],
+    [
+      'Ladenumbau pauschal 6.400 Euro, abzüglich zweieinhalb Prozent, zuzüglich 19 Prozent Mehrwertsteuer.',
+      6240,
+      'EUR',
+    ],
+    ['20 Eimer zu 15 Euro, 3 Prozent Skonto', 300, 'EUR'],
+    ['two coffee machines at 65 euros a month each for three years', 4680, 'EUR'],
+    ['drei paletten mit je vierzig säcken der sack zu sechs euro', 720, 'EUR'],
+    ["50 mats, normally 22 euros each but we'll do 19 euros", 950, 'EUR'],
+    ['12 mats at 21 euros, that makes 252 euros', 252, 'EUR'],
+    ['12 mats at 21 euros and 3 bins at 20 euros, call it 300 euros for the lot', 300, 'EUR'],
+  ])('of "%s" is %d %s', async (text, amount, currency) => {
+    expect((await dictateOffer(text)).record).toMatchObject({ amount, currency });
+  });
+
+  it.each([
+    '12 mats at 21 euros and 3 boxes of chalk',
+    '12 mats at 21 euros and 3 bins at 20 pounds',
+    '12 mats at 21 euros, that makes 400 euros',
+    'two pallets of cement at 6 euros a bag',
+    'two desks at three ninety each',
+    'vier Leitern für 320 Euro',
+  ])('stays open for "%s"', async (text) => {
+    const { record, reply } = await dictateOffer(`Kettleby: ${text}`, { lang: text.includes('für') ? 'de' : 'en' });
+    expect([record.amount, reply.outcome]).toEqual([null, 'clarify']);
+  });
+});
+
+it('keeps lines, tasks and competitors out of the body', async () => {
+  const text =
+    'Kettleby: 6 boxes of chalk at 4.50 euros. Delivery is included. Valid for two weeks. A competitor is sniffing around. Ring Moira tomorrow.';
+  expect((await dictateOffer(text)).record).toMatchObject({
+    lineItems: [{ description: 'Chalk', quantity: 6, unit: 'boxes', unitPrice: 4.5, total: 27 }],
+    validUntil: '2027-03-31',
+    body: 'Delivery is included.',
+    dictatedText: text,
+  });
+});
+
+describe('a price that was not spoken', () => {
+  const text = 'Offer for Kettleby: 50 boxes of copy paper.';
+
+  it("is proposed from the customer's last order and counts once confirmed", async () => {
+    const { record, reply } = await dictateOffer(text);
+    expect(record.amount).toBeNull();
+    expect(reply.speechText).toContain('was €4.20, on 12 January 2027');
+    expect((await dictateOffer([text, 'yes'])).record.amount).toBe(210);
+  });
+
+  it('can be answered with another price', async () => {
+    expect((await dictateOffer([text, 'no', 'four ten'])).record.amount).toBe(205);
+  });
+
+  it('is not proposed in another currency', async () => {
+    expect((await dictateOffer([`${text} In francs.`, 'yes'])).reply.context.draft.record).toMatchObject({
+      amount: null,
+      currency: 'CHF',
+    });
+  });
+
+  it('never comes from demo data, and neither does a name', async () => {
+    const demoSource = {
+      ...salesSource,
+      getCatalog: async () => ({ ...(await salesSource.getCatalog()), isDemo: true }),
+    };
+    const { record, reply } = await dictateOffer(text, { sources: { salesSource: demoSource } });
+    expect(record.customer).toBe('Kettleby');
+    expect(reply.speechText).toMatch(/What is the unit price for Copy paper\?$/);
+  });
+});

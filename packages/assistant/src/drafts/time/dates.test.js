@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+import { dictate } from '../../../../../test/support/drafts.js';
+
+describe('due dates, said on Wednesday 2027-03-17 at 11:00', () => {
+  it.each([
+    ['today', '2027-03-17 13:00'],
+    ['this evening', '2027-03-17 18:00'],
+    ['in half an hour', '2027-03-17 11:30'],
+    ['at nine', '2027-03-18 09:00'],
+    ['on Wednesday', '2027-03-24 09:00'],
+    ['Friday at quarter to four', '2027-03-19 15:45'],
+    ['a week on Monday at 7:15 p.m.', '2027-03-29 19:15'],
+    ['next week', '2027-03-22 09:00'],
+    ['by the end of next week', '2027-03-26 09:00'],
+    ['before the month is out', '2027-03-31 09:00'],
+    ['in three working days', '2027-03-22 09:00'],
+    ['on the 4th', '2027-04-04 09:00'],
+    ['Tuesday at ten, no, Thursday', '2027-03-18 10:00'],
+  ])('reads "%s"', async (phrase, due) => {
+    expect((await dictate(`Remind me ${phrase} to water the ferns`)).tasks).toMatchObject([
+      { title: 'Water the ferns', due },
+    ]);
+  });
+
+  it.each([
+    ['morgen früh', '2027-03-18 08:00'],
+    ['übermorgen um halb drei', '2027-03-19 14:30'],
+    ['Montagnachmittag', '2027-03-22 15:00'],
+    ['nächste Woche Donnerstag um sechzehn Uhr dreißig', '2027-03-25 16:30'],
+    ['Freitag in vierzehn Tagen', '2027-04-02 09:00'],
+    ['in KW 12', '2027-03-22 09:00'],
+    ['in Kalenderwoche drei', '2028-01-17 09:00'],
+    ['Mitte Mai', '2027-05-15 09:00'],
+    ['am 6.4.', '2027-04-06 09:00'],
+  ])('reads "%s"', async (phrase, due) => {
+    const { tasks } = await dictate(`Erinnere mich ${phrase} an den Messestand`, { lang: 'de' });
+    expect(tasks).toMatchObject([{ title: 'Messestand', due }]);
+  });
+
+  it('uses the UTC offset of the due date across a daylight-saving change', async () => {
+    const { tasks } = await dictate('Dienstag um neun den Plan schicken', {
+      lang: 'de',
+      createdAt: '2027-10-29T12:00:00Z',
+    });
+    expect(tasks[0].dueAt).toBe('2027-11-02T08:00:00.000Z');
+  });
+
+  it('keeps a task for today on today late at night', async () => {
+    expect((await dictate('Send the plan today', { createdAt: '2027-03-17T22:20:00Z' })).tasks[0].due).toBe(
+      '2027-03-17 23:59',
+    );
+  });
+
+  it('does not take a surname for a weekday', async () => {
+    expect((await dictate('Ich muss Frau Freitag anrufen.', { lang: 'de' })).tasks).toMatchObject([
+      { title: 'Frau Freitag anrufen', due: null },
+    ]);
+  });
+});
+
+describe('the visit date', () => {
+  it.each([
+    ['Called in at Kettleby on Monday.', '2027-03-15'],
+    ['kettleby two days ago all quiet', '2027-03-15'],
+    ['Quellhorst, Besuch vom 9. März.', '2027-03-09'],
+    ['letzten donnerstag bei brückmann gewesen', '2027-03-11'],
+    ["kettleby yesterday's delivery was late", '2027-03-17'],
+    ['Visited Kettleby. Their boiler failed last Friday.', '2027-03-17'],
+    ['Quellhorst hat seit dem 2. März einen neuen Einkäufer.', '2027-03-17'],
+  ])('of "%s" is %s', async (text, date) => {
+    expect((await dictate(text)).record.date).toBe(date);
+  });
+});
