@@ -5,7 +5,7 @@ const EPOCH_DATE = '2020-01-01';
 const PAST_YEAR_COUNT = 3;
 const DAYS_PER_YEAR = 365.25;
 // A customer who is no key account buys for three years, then pauses long enough to come back as a new one.
-const LIFECYCLE_DAYS = 1900;
+const LIFECYCLE_DAYS = 2400;
 const ACTIVE_DAYS = 1100;
 const ASSORTMENT_SIZE = 9;
 

@@ -90,6 +90,9 @@ export const EMPTY_PLAN = Object.freeze({
 
 export const isTimeGrain = (field) => TIME_GRAINS.includes(field);
 
+export const PERSON_FIELDS = ['customer', 'salesRep'];
+/** A name that is a value of several of these means the first. */
+export const PLACE_FIELDS = ['country', 'city', 'region'];
 const PRODUCT_FIELDS = ['product', 'category'];
 const HIERARCHIES = [PRODUCT_FIELDS, ['customer', 'city', 'country', 'region'], ['customer', 'segment']];
 

@@ -1,6 +1,9 @@
 import { createNameIndex } from './nameIndex.js';
 import { listTranslations } from './translations.js';
 
+/** Digits that stand for a word, as in "Tools4Trade". */
+const DIGIT_WORDS = { 2: 'to', 4: 'for' };
+
 const indexesByCatalog = new WeakMap();
 
 function createFieldIndex({ values, synonyms }, field) {
@@ -11,7 +14,13 @@ function createFieldIndex({ values, synonyms }, field) {
   const translatedItems = values[field].flatMap((value) =>
     listTranslations(field, value).map((name) => ({ name, value })),
   );
-  return createNameIndex([...values[field], ...synonymItems, ...translatedItems]);
+  const spelledItems = values[field]
+    .map((value) => ({
+      name: value.replace(/([a-z])([24])(?=[A-Z])/g, (_, letter, digit) => `${letter} ${DIGIT_WORDS[digit]} `),
+      value,
+    }))
+    .filter(({ name, value }) => name !== value);
+  return createNameIndex([...values[field], ...synonymItems, ...translatedItems, ...spelledItems]);
 }
 
 /** Returns the index of `catalog.values[field]` with their synonyms and translations, built once per catalog object. */

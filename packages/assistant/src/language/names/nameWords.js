@@ -6,7 +6,7 @@ const LEGAL_FORMS = new Set(
     /\s+/,
   ),
 );
-const CONNECTORS = new Set(['and', 'the', 'of', 'der', 'die', 'das']);
+const CONNECTORS = new Set(['and', 'the', 'of', 'der', 'die', 'das', 'com']);
 const CANONICAL_SPELLINGS = new Map(
   Object.entries({
     '&': 'and',

@@ -103,9 +103,12 @@ export class Writer {
   }
 
   /** Returns the filters and periods as text that follows a noun; it is empty or starts with a space. */
-  describeScope(filters, periods = []) {
+  describeScope(filters, periods = [], conjunction = this.messages.and) {
     const filterPhrases = filters.map(({ field, values, isExcluded }) => {
-      const names = this.joinItems(values.map((value) => this.escape(value)));
+      const names = this.joinItems(
+        values.map((value) => this.escape(value)),
+        conjunction,
+      );
       return isExcluded ? this.messages.exclusion(names) : this.messages.filter[field](names, values.length);
     });
     const periodPhrase = this.joinItems(periods.filter(Boolean).map((period) => this.describePeriod(period)));
@@ -132,7 +135,7 @@ export class Writer {
       return messages.threshold(measure, messages.operators[operator], this.formatValue(value, measure.format));
     };
     const describeCondition = ({ type, filters, period }) =>
-      messages.condition[type](this.describeScope(filters, [period]));
+      messages.condition[type](this.describeScope(filters, [period], messages.or));
     return [...conditions.map(describeCondition), ...thresholds.map(describeThreshold)];
   }
 }

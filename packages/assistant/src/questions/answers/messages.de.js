@@ -57,6 +57,7 @@ export const GERMAN_MESSAGES = {
     yes: 'Ja',
   },
   and: 'und',
+  or: 'oder',
   versus: 'gegenüber',
   operators: { gt: 'über', gte: 'von mindestens', lt: 'unter', lte: 'von höchstens', eq: 'von genau' },
   averageMeasure: ({ label, article, noun }, unit) =>

@@ -56,6 +56,7 @@ export const ENGLISH_MESSAGES = {
     yes: 'Yes',
   },
   and: 'and',
+  or: 'or',
   versus: 'versus',
   operators: { gt: 'above', gte: 'at least', lt: 'below', lte: 'at most', eq: 'exactly' },
   averageMeasure: ({ label, noun }, unit) => defineMeasure(`${label} per ${unit}`, `average ${noun} per ${unit}`),

@@ -1,7 +1,6 @@
 /** The wording of replies that state no figure, and of the example questions that they offer. */
 export const REFUSAL_MESSAGES = {
   en: {
-    or: 'or',
     optionalFields: { profit: 'profit', quantity: 'quantities', orderId: 'order numbers' },
     smallTalk: {
       greeting: 'Hello! Ask me about your sales figures.',
@@ -54,7 +53,6 @@ export const REFUSAL_MESSAGES = {
     },
   },
   de: {
-    or: 'oder',
     optionalFields: { profit: 'Gewinne', quantity: 'Mengen', orderId: 'Auftragsnummern' },
     smallTalk: {
       greeting: 'Hallo! Fragen Sie mich nach Ihren Verkaufszahlen.',

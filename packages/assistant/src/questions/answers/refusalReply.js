@@ -74,7 +74,7 @@ function createNameQuestion(reason, { phrase, prefix, suffix, matches }, environ
   const listNames = (writer) =>
     writer.joinItems(
       options.slice(0, isLongList ? 2 : undefined).map((option) => writer.escape(getLabel(option))),
-      messages.or,
+      writer.messages.or,
     );
   return {
     outcome: 'clarify',

@@ -33,7 +33,7 @@ function buildRowQuery(plan) {
   const { groupBy, filters, periods, averagePer, thresholds, conditions, operation } = plan;
   const source =
     conditions.find(({ type }) => type === 'ordered') ?? conditions.find(({ type }) => type === 'firstOrder');
-  const showsDate = operation === 'aggregate' && conditions.length === 1;
+  const showsDate = operation === 'aggregate' && conditions.length === 1 && !averagePer;
   const measures = [
     ...plan.measures,
     ...thresholds.map(({ measure }) => measure),

@@ -43,13 +43,11 @@ export async function findOrders(plan, { salesSource, catalog }) {
       ? fetchRows(salesSource, { measures: itemMeasures, groupBy: ['product'], filters, period })
       : null,
   ]);
-  const ascendingOrders = rows
-    .sort(compareRowKeys)
-    .map((row) => ({
-      ...row,
-      date: row.keys[0],
-      ...Object.fromEntries(fields.map((field, index) => [field, row.keys[index + 1]])),
-    }));
+  const ascendingOrders = rows.sort(compareRowKeys).map((row) => ({
+    ...row,
+    date: row.keys[0],
+    ...Object.fromEntries(fields.map((field, index) => [field, row.keys[index + 1]])),
+  }));
   const orders = order.edge === 'last' ? ascendingOrders.reverse() : ascendingOrders;
   const boundaryDate = orders[order.count - 1]?.date;
   return {

@@ -15,9 +15,17 @@ const MARKER_TYPES = [
   'exclusionVerb',
 ];
 
+const tagsBySelector = new Map();
+
 /** `selector` is a type, `type:value`, or several of these separated by spaces. */
 export function isSpan(span, selector) {
-  return Boolean(span) && selector.split(' ').some((tag) => tag === span.type || tag === `${span.type}:${span.value}`);
+  if (!span) return false;
+  if (!tagsBySelector.has(selector))
+    tagsBySelector.set(
+      selector,
+      selector.split(/\s+/).map((tag) => tag.split(':')),
+    );
+  return tagsBySelector.get(selector).some(([type, value]) => type === span.type && (!value || value === span.value));
 }
 
 const findSignificantSpan = (spans, skippedSelector) =>
@@ -43,6 +51,10 @@ export class SpanList {
   /** True when the question has such a span, consumed or not. */
   has(selector) {
     return this.spans.some((span) => isSpan(span, selector));
+  }
+
+  hasWord(pattern) {
+    return this.tokens.some(({ value }) => pattern.test(value));
   }
 
   consume(...spans) {

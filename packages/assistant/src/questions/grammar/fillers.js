@@ -34,10 +34,19 @@ export function assertSalesQuestion(spans, allSpans, hasPreviousPlan) {
   if (spans.has(SALES_WORDS) || spans.filter('dimension').some(isSalesNoun)) return;
   const hasPerformanceWord = allSpans.some((span) => isSpan(span, 'filler:performance'));
   const isContentWord = (span) => isSpan(span, 'situation vague filler:noun filler:adjective filler:other');
-  const asksForFigure = hasPerformanceWord || spans.has('we wh:howMuch wh:who wh:where versus dimension');
+  const asksForFigure =
+    hasPerformanceWord ||
+    spans.has('we wh:howMuch wh:who wh:where versus dimension') ||
+    (spans.hasWord(/^(how|wie)$/) && spans.hasWord(/^(was|war)$/));
   const hasScope = spans.has(`name ${OPERATIONS}`) || (asksForFigure && spans.has('period total rank by bound than'));
   const isPlain = !allSpans.some(isContentWord) || (spans.has('we') && (hasPerformanceWord || spans.has('wh:howMuch')));
-  if (hasScope && (isPlain || spans.has(`${OPERATIONS} total versus percent`))) return;
+  if (
+    hasScope &&
+    (isPlain ||
+      spans.has(`${OPERATIONS} total versus percent`) ||
+      (spans.has('wh:who') && spans.has('number rank') && !spans.has('name')))
+  )
+    return;
   if (
     hasPreviousPlan &&
     (spans.has('name')

@@ -26,10 +26,20 @@ function excludeNames(spans, marker, step, skippedSelector) {
   return true;
 }
 
+/** "With tools but without furniture": excluding a value beside another of its field would change nothing. */
+function isContrast(spans, marker) {
+  const { field } = spans.getNext(marker, 'by') ?? {};
+  return (
+    isProductField(field) &&
+    spans.has('dimension wh:who') &&
+    spans.listBetween(null, marker).some((span) => span.field === field && !span.isExcluded)
+  );
+}
+
 /** "Not in Spain" excludes; "did not buy coffee" and "nicht in Spanien verkauft" select rows instead. */
 function isExcludingNegation(spans, negation) {
   const name = spans.getNext(negation, 'preposition');
-  if (!isSpan(name, 'name') || negation.value === 'never') return false;
+  if (!isSpan(name, 'name') || negation.value === 'never' || isContrast(spans, negation)) return false;
   const subject = spans.find('dimension wh:who');
   if (!subject || !spans.has('verb:buy verb:sell dimension:orderId')) return true;
   return isSpan(subject, 'dimension:orderId') || isProductField(subject.value) === isProductField(name.field);
@@ -45,7 +55,7 @@ export function markExclusions(spans) {
     );
     const isWithoutOrders =
       isSpan(object, 'dimension:orderId measure hint verb:buy') && (followsSubject || !spans.has('name'));
-    if (isWithoutOrders) marker.type = 'negation';
+    if (isWithoutOrders || isContrast(spans, marker)) marker.type = 'negation';
     else if (
       !excludeNames(spans, marker, 'getNext', 'preposition dimension measure hint') &&
       marker.value === 'either'

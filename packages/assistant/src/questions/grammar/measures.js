@@ -23,6 +23,11 @@ function findAverageNoun(spans, average) {
 
 /** Consumes "on average per customer" and returns the field to divide by. Revenue per order becomes its own measure. */
 export function takeAverage(spans) {
+  const [orderSize, quantity] = [spans.find('measure:averageOrderValue'), spans.find('measure:quantity')];
+  if (orderSize && quantity && spans.getWord(quantity, -1) === 'in') {
+    spans.remove(orderSize);
+    return 'orderId';
+  }
   const average = spans.find('average');
   const noun = findAverageNoun(spans, average);
   const orderValue =

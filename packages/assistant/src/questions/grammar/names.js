@@ -1,10 +1,9 @@
 import { selectPlausibleMatches } from '../../language/names/index.js';
 import { INFLECTION_SIMILARITY } from '../../language/names/nameIndex.js';
+import { PERSON_FIELDS, PLACE_FIELDS } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
-import { PERSON_FIELDS } from '../spans/nameCandidates.js';
 import { isSpan } from './SpanList.js';
 
-const PLACE_FIELDS = ['country', 'city', 'region'];
 const MIN_SUGGESTION_SIMILARITY = 0.72;
 
 const narrowMatches = (matches, isKept) => (matches.some(isKept) ? matches.filter(isKept) : matches);
@@ -109,13 +108,17 @@ function isStrayWord(spans, span) {
 
 /** Refuses a question with a word outside the vocabulary and the catalog, and suggests the names that resemble it. */
 export function assertKnownWords(spans, nameCandidates) {
-  // Two adjacent parts of different customers' names, as in "John Miller", are one unknown name.
-  for (const name of spans.filter('name')) {
-    const next = spans.getNext(name);
+  // Two unconnected parts of different customers' names, as in "John Ansley", are one unknown name.
+  spans.filter('name').forEach((name, index, names) => {
+    const next = names[index + 1];
     const isSameField =
       isPartialName(name) && isPartialName(next) && name.matches.some(({ field }) => field === next.matches[0].field);
-    if (isSameField && areAdjacent(name, next)) name.type = 'unknown';
-  }
+    const isUnconnected =
+      isSameField &&
+      next.startIndex - name.endIndex <= 1 &&
+      spans.listBetween(name, next).every((span) => isSpan(span, 'dimension'));
+    if (isUnconnected && [name, next].some(({ matches }) => matches[0].matchedWordCount === 1)) name.type = 'unknown';
+  });
   const unknownSpans = spans.filter('unknown');
   if (unknownSpans.length === 0) return;
   const run = [unknownSpans[0]];

@@ -56,7 +56,8 @@ export function takeOrderEdge(spans, previousPlan) {
   const isNegated = spans.has('wh:when') && spans.take('negation').length > 0;
   const number = edge && [spans.getNext(edge), spans.getPrevious(edge)].find((span) => isSpan(span, 'number'));
   spans.consume(number);
-  const isPlural = nouns.some(({ form }) => form === 'plural') || (!edge && !isNegated);
+  const isPlural =
+    nouns.some(({ form }) => form === 'plural') || (!edge && !isNegated && spans.hasWord(/^(when|wann|dates)$/));
   return {
     order: {
       edge: isNegated ? 'last' : edgeValue,

@@ -1,8 +1,9 @@
 import { Refusal } from '../refusal.js';
 import { segmentQuestion } from '../spans/segmentQuestion.js';
 import { completePlan } from './completePlan.js';
+import { findOpenReference, isFollowUp } from './detectFollowUp.js';
 import { assertSalesQuestion, markRestrictiveFillers } from './fillers.js';
-import { findOpenReference, isFollowUp, mergeFollowUp } from './followUp.js';
+import { mergeFollowUp } from './mergeFollowUp.js';
 import { assertKnownWords, resolveNames } from './names.js';
 import { parseRequest } from './parseRequest.js';
 import { SpanList } from './SpanList.js';

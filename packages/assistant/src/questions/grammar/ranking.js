@@ -51,8 +51,10 @@ function takeDirection(spans) {
  * Consumes "top five", "the worst" or "second biggest". `count` is undefined when a follow-up leaves it unchanged.
  * `impliedDirection` ranks without a ranking word.
  */
-export function takeRanking(spans, group, { impliedDirection, previousRanking }) {
-  if (spans.has('reverse') && !spans.has('rank name') && !group) {
+export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
+  const previousRanking = previousPlan?.ranking;
+  if (spans.has('rank')) spans.take('reverse');
+  if (spans.find('reverse') && previousPlan?.conditions.length === 0 && !spans.has('name') && !group) {
     spans.take('reverse sort');
     return {
       count: null,

@@ -36,7 +36,7 @@ function applyCorrections(spans) {
       ? spans.listBetween(null, marker).findLast((span) => haveSameKind(span, replacement))
       : findHesitantOriginal(spans, marker, replacement);
     if (!original) continue;
-    // In "Anna Smith, um, Smyth" the first name still holds.
+    // In "Ines Kranz, um, Kurz" the first name still holds.
     const sharedMatches = replacement.matches?.filter(({ value }) =>
       original.matches.some((match) => match.value === value),
     );

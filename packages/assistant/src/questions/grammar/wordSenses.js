@@ -85,6 +85,17 @@ function findCountedNoun(spans, counter) {
 
 /** Marks counted nouns, and turns them into measures where they cannot be the rows: "the most orders". */
 function resolveCountedNouns(spans) {
+  // In "model cars" the noun only describes the name.
+  spans.remove(
+    ...spans
+      .filter('dimension:product')
+      .filter(
+        (noun) =>
+          spans.getWord(noun) === 'model' &&
+          spans.getNext(noun)?.field === 'category' &&
+          spans.getNext(noun).startIndex === noun.endIndex,
+      ),
+  );
   for (const counter of spans.filter('wh:howMany wh:howMuch countOf rank comparative')) {
     if (isSpan(counter, 'rank') && counter.form !== 'quantifier') continue;
     const noun = findCountedNoun(spans, counter);
@@ -130,7 +141,26 @@ function resolveRemovalVerbs(spans) {
   for (const span of spans.filter('change:down lose')) {
     const hasObject = isSpan(spans.getNext(span), 'name');
     if (hasObject && /^(drop|dropping|cut|lose)$/.test(spans.getWord(span))) retypeSpan(span, 'exclusion');
+    else if (spans.has('negation') && spans.getWord(span, 1) === 'off') retypeSpan(span, 'lapsed');
   }
+}
+
+/** "Plus" and "minus" join or exclude names, and without a name are a rise and a fall: "wie viel Prozent Minus". */
+function resolveSignWords(spans) {
+  for (const span of spans.filter('exclusion and')) {
+    const direction = { plus: 'up', minus: 'down' }[spans.getWord(span)];
+    if (direction && isSpan(spans.getPrevious(span), 'percent wh:howMuch')) retypeSpan(span, 'change', direction);
+  }
+}
+
+/** "How much does Spain account for" and "Was macht Spanien aus" ask for a share. */
+function resolveShareVerbs(spans) {
+  if (!spans.has('name') || spans.has('share percent dimension rank versus change wh:who')) return;
+  const endsWithParticle = spans.tokens.findLast(({ type }) => type === 'word')?.value === 'aus';
+  const verb = spans
+    .filter('verb:link')
+    .find((span) => (endsWithParticle ? /^mach/ : /^(account|represent|ma[kd])/).test(spans.getWord(span)));
+  if (verb) retypeSpan(verb, 'share');
 }
 
 /** In "the first six" and "the last three" of a sorted list, the word ranks rows and names no order. */
@@ -150,6 +180,8 @@ export function resolveWordSenses(spans) {
   resolveListEdges(spans);
   resolveRemovalVerbs(spans);
   resolveLimitWords(spans);
+  resolveSignWords(spans);
+  resolveShareVerbs(spans);
   resolveOrderVerbs(spans);
   resolveGainAndLoss(spans);
   resolveProfitability(spans);

@@ -44,21 +44,25 @@ function groupLines(lines, [readKey, ...remainingReaders], keys = []) {
   const linesByKey = new Map();
   for (const line of lines) {
     const key = readKey(line);
-    if (linesByKey.has(key)) linesByKey.get(key).push(line);
+    const keyLines = linesByKey.get(key);
+    if (keyLines) keyLines.push(line);
     else linesByKey.set(key, [line]);
   }
   return [...linesByKey].flatMap(([key, keyLines]) => groupLines(keyLines, remainingReaders, [...keys, key]));
 }
 
+function applyFilter(lines, { field, values, isExcluded = false }) {
+  const valueSet = new Set(values);
+  return lines.filter((line) => valueSet.has(line[field]) !== isExcluded);
+}
+
 /** The in-memory implementation of `SalesSource.queryAggregates`. */
 export function aggregateLines(lines, { groupBy = [], metrics = [], filters = [], startDate, endDate, top }) {
-  const conditions = filters.map((filter) => ({ ...filter, valueSet: new Set(filter.values) }));
-  const matchingLines = lines.filter(
-    (line) =>
-      (!startDate || line.date >= startDate) &&
-      (!endDate || line.date <= endDate) &&
-      conditions.every(({ field, valueSet, isExcluded }) => valueSet.has(line[field]) !== Boolean(isExcluded)),
-  );
+  const datedLines =
+    startDate || endDate
+      ? lines.filter(({ date }) => (!startDate || date >= startDate) && (!endDate || date <= endDate))
+      : lines;
+  const matchingLines = filters.reduce(applyFilter, datedLines);
   if (matchingLines.length === 0) return [];
   const groups = groupLines(matchingLines, groupBy.map(createKeyReader));
   return (top ? selectTopGroups(groups, top) : groups).map((group) => ({
@@ -70,7 +74,7 @@ export function aggregateLines(lines, { groupBy = [], metrics = [], filters = []
 function selectTopGroups(groups, { metric, direction, count }) {
   const sign = direction === 'asc' ? 1 : -1;
   return groups
-    .map((group) => ({ ...group, value: METRICS[metric](group.lines) }))
+    .map(({ keys, lines }) => ({ keys, lines, value: METRICS[metric](lines) }))
     .sort(
       (left, right) =>
         (left.value === null) - (right.value === null) ||

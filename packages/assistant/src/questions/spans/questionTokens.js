@@ -1,4 +1,5 @@
 import { MONTH_NUMBERS } from '../../language/dates/index.js';
+import { readNumber } from '../../language/numbers/index.js';
 import { tokenizeText } from '../../language/tokens.js';
 
 const ABBREVIATION_PATTERN = /^(mr|mrs|ms|dr|vs|ca|bzw|ggue|excl|avg|nr|stk)$/;
@@ -34,7 +35,11 @@ export function tokenizeQuestion(text) {
     .filter(({ value }, index, tokens) => value !== '.' || !ABBREVIATION_PATTERN.test(tokens[index - 1]?.value))
     .map((token, index, tokens) => {
       const value = token.type === 'word' ? token.value.replace(/'(s|d|re|ve)$|'/g, '') : token.value;
-      return { ...token, nameValue: token.value, value: isCountryAbbreviation(tokens, index) ? 'usa' : value };
+      return {
+        ...token,
+        nameValue: /^[A-Z]{2}['’]s$/.test(token.raw) ? value : token.value,
+        value: isCountryAbbreviation(tokens, index) ? 'usa' : value,
+      };
     });
 }
 
@@ -47,4 +52,17 @@ export function isCapitalized(tokens, index) {
     !isLowerCase(tokens[index]) &&
     tokens.some((token) => token.type === 'word' && isLowerCase(token))
   );
+}
+
+/** Returns the tokens to match names with. Number words after a single letter are a spoken code: "x twenty five". */
+export function listNameTokens(tokens) {
+  const readValue = (token) => token && readNumber([token], 0)?.value;
+  let isInCode = false;
+  return tokens.map((token, index) => {
+    const number = isInCode && token.type === 'word' ? readValue(token) : undefined;
+    isInCode = number !== undefined || /^[b-hj-z]$/.test(token.value);
+    if (number === undefined) return { ...token, value: token.nameValue };
+    const takesOnesDigit = token.value.endsWith('ty') && readValue(tokens[index + 1]) < 10;
+    return { ...token, value: String(takesOnesDigit ? number / 10 : number) };
+  });
 }

@@ -5,7 +5,8 @@ import { Refusal } from '../refusal.js';
 import { detectLanguage, findBaseForm, getWordTags, listLexiconPhrases, parseTags } from '../vocabulary/lexicon.js';
 import { splitCompound } from './compounds.js';
 import { listNameCandidates } from './nameCandidates.js';
-import { isCapitalized, tokenizeQuestion } from './questionTokens.js';
+import { tokenizeQuestion } from './questionTokens.js';
+import { isUnlistedName } from './unlistedNames.js';
 
 export const MAX_QUESTION_LENGTH = 600;
 const MAX_TOKEN_COUNT = 120;
@@ -14,18 +15,6 @@ const MAX_TOKEN_COUNT = 120;
 // priorities break ties between readings of the same tokens.
 const LENGTH_BONUS = 0.3;
 const PRIORITIES = { synonym: 0.09, completeName: 0.08, period: 0.02, lexicon: 0.01, number: 0, partialName: -0.2 };
-const NAMING_TYPES = [
-  'name',
-  'period',
-  'measure',
-  'hint',
-  'dimension',
-  'number',
-  'title',
-  'we',
-  'situation',
-  'unknown',
-];
 const UNIT_TYPES = ['money', 'percent', 'times'];
 
 function createSegment(startIndex, endIndex, kind, spans, similarity = 1) {
@@ -89,14 +78,16 @@ function listWordSegments(tokens, environment) {
   return segments;
 }
 
-function createNameSegments({ startIndex, endIndex, matches }) {
+function createNameSegments({ startIndex, endIndex, matches }, isKnown) {
+  // Ordinary words are credible as a name only where the sentence calls for one, so there they win.
+  const isHomonym = isKnown.slice(startIndex, endIndex).every(Boolean);
   const credibleMatches = matches.filter(({ isCredible }) => isCredible);
   const bestMatches = [credibleMatches.find(({ isComplete }) => isComplete), credibleMatches[0]].filter(Boolean);
   return bestMatches.map(({ isComplete, similarity }) =>
     createSegment(
       startIndex,
       endIndex,
-      isComplete ? 'completeName' : 'partialName',
+      isComplete || isHomonym ? 'completeName' : 'partialName',
       [{ type: 'name', matches }],
       similarity,
     ),
@@ -117,30 +108,18 @@ function selectSegments(segments, tokenCount) {
   return paths[0].segments;
 }
 
-/** Ordinary words that are used as a name, as in "Frau Kurz" or "Best Value", are an unknown name and never fillers. */
-function isUnlistedName(segment, neighbour, tokens, lang) {
-  const isPlainWord = (candidate) => candidate && !candidate.spans.some(({ type }) => NAMING_TYPES.includes(type));
-  if (getWordTags(tokens[segment.startIndex - 1]?.value, lang)[0]?.type === 'title')
-    return !['name', 'title'].includes(segment.spans[0].type);
-  return (
-    lang === 'en' &&
-    [segment, neighbour].every((candidate) => isPlainWord(candidate) && isCapitalized(tokens, candidate.startIndex))
-  );
-}
-
 function segmentTokens(tokens, environment) {
   const wordSegments = listWordSegments(tokens, environment);
   const isKnown = tokens.map((_, index) =>
     wordSegments.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex),
   );
   const nameCandidates = listNameCandidates(tokens, isKnown, environment);
-  const segments = selectSegments([...wordSegments, ...nameCandidates.flatMap(createNameSegments)], tokens.length);
+  const segments = selectSegments(
+    [...wordSegments, ...nameCandidates.flatMap((candidate) => createNameSegments(candidate, isKnown))],
+    tokens.length,
+  );
   const spans = segments.flatMap((segment, index) => {
-    const tags = [segments[index - 1], segments[index + 1]].some((neighbour) =>
-      isUnlistedName(segment, neighbour, tokens, environment.lang),
-    )
-      ? [{ type: 'unknown' }]
-      : segment.spans;
+    const tags = isUnlistedName(segments, index, tokens, environment.lang) ? [{ type: 'unknown' }] : segment.spans;
     return tags.map((tag) => ({ ...tag, startIndex: segment.startIndex, endIndex: segment.endIndex }));
   });
   return { tokens, spans, nameCandidates };

@@ -6,7 +6,7 @@ export const FILLERS = {
     (made|make|makes|bring|brings|brought) us, book(ed), stand`,
   'filler:plain': `a, an, the, all, me, us, (with|from|for|to|give|show|tell) us, you, please, ok, okay, alright, well
     so, oh, how, hows, did, does, has, have, had, been, show, give, tell, can, could, about, so far, to date, yet
-    again, quick(|ly), lets, see, check, try, pull up, need, want, id, like, roadlark`,
+    again, quickly, lets, see, check, try, pull up, need, want, id, like, roadlark`,
   'filler:adjective': `big, huge, solid, healthy, important, successful, strong, direct, short, final, real, raw
     simple, easy, plain, good, great, nice, fine, own, specific, particular, current, interesting, existing, regular
     special`,
@@ -73,5 +73,6 @@ export const FILLERS = {
     occur(|s|red), (take|took|taken) place, feature(|s|d), emerge(|s|d), prove(|s|d), sat, lie(|s), contain(|s|ed), involv(e|es|ed|ing), concern(|s), relate(|s)
     obtain, retrieve, compile, prepare, build, create, whip up, put together, draw up, quantify, gauge, establish, pinpoint, flag, highlight, single out, point out
     advise, inform, enlighten, refresh, memory, jog, learn, understand, care, appreciate, fancy, require, wish, prefer, be able to, able, happen to, possibly
-    offhand, handy, at hand, at a glance, in a nutshell, for me, for context, for reference, for the record, as it stands, as things stand, at present, at this point`,
+    offhand, handy, at hand, at a glance, in a nutshell, for me, for context, for reference, for the record, as it stands, as things stand, at present, at this point
+    quick`,
 };

@@ -1,8 +1,7 @@
 import { getDateParts } from '../../language/dates/index.js';
 import { isClosedPeriod, parsePeriodKey, shiftPeriod } from '../../language/periods/index.js';
 import { isChildField, isProductField, isTimeGrain } from '../queryPlan.js';
-import { findComparedField } from './grouping.js';
-import { isSpan } from './SpanList.js';
+import { findOpenReference } from './detectFollowUp.js';
 
 const COUNTED_FIELDS = {
   customerCount: 'customer',
@@ -13,81 +12,9 @@ const COUNTED_FIELDS = {
 const NO_ROWS = { groupBy: [], ranking: null, thresholds: [], conditions: [], summary: null };
 const NO_OPERATION = { operation: 'aggregate', shareFields: [], change: null, order: null, averagePer: null };
 
-/** Returns a pronoun that nothing earlier in the same question explains. */
-export function findOpenReference(spans) {
-  return spans
-    .filter('reference:entity')
-    .find(
-      (reference) =>
-        !spans
-          .listBetween(null, reference)
-          .some((span) => isSpan(span, 'name boundary:sentence') || isAntecedent(spans, span, reference)),
-    );
-}
-
-function isAntecedent(spans, span, reference) {
-  const isPossessive = /^(their|his|her|its|ihre?[mnrs]?|seine[mnrs]?)$/.test(spans.getWord(reference));
-  const isInSubclause = spans
-    .listBetween(span, reference)
-    .some((other) => isSpan(other, 'boundary and but than by wh'));
-  return (
-    isSpan(span, 'dimension wh:who') &&
-    span.value !== 'orderId' &&
-    (isPossessive ? !spans.has('wh:who verb:be') || isInSubclause || !spans.has('verb:be') : isInSubclause)
-  );
-}
-
-/** Decides whether a question continues the previous one or stands alone. */
-export function isFollowUp(spans, previousPlan) {
-  const firstSpan = spans.spans.find((span) => !isSpan(span, 'boundary smallTalk confirmation'));
-  if (
-    isSpan(firstSpan, 'and but or correction') ||
-    spans.filter('followUp').some(({ value }) => !value) ||
-    findOpenReference(spans)
-  )
-    return true;
-  if (
-    isSpan(firstSpan, 'only exclusion opener') &&
-    !spans.has('wh we') &&
-    !(spans.has('measure') && spans.has('name period by'))
-  )
-    return true;
-  const periodSpans = spans.filter('period');
-  if (
-    periodSpans.length === 1 &&
-    periodSpans[0].expression.isRelative &&
-    previousPlan.periods.length > 0 &&
-    !spans.has('we')
-  )
-    return true;
-  const nouns = spans.filter('dimension');
-  const hasSubject =
-    spans.has('measure hint edge new lapsed verb:buy verb:sell') ||
-    nouns.some((noun) => !isSpan(spans.getPrevious(noun), 'by')) ||
-    (spans.has('wh:who wh:where') && spans.has('rank'));
-  if (!hasSubject) {
-    const isWholeQuestion =
-      (spans.has('we wh:howMuch wh:howMany') || /^(how|hows|wie)$/.test(spans.tokens[0].value)) &&
-      spans.has('name period');
-    return spans.has('reference') || !(isWholeQuestion || (findComparedField(spans) && spans.has('versus')));
-  }
-  if (spans.has('name period we total')) return false;
-  const isDefinite = spans
-    .filter('rank')
-    .some((rank) => [-1, -2].some((offset) => /^(the|der|die|das|den)$/.test(spans.getWord(rank, offset))));
-  const standsAlone =
-    spans.has('by rank sort lapsed new negation number change loss') && spans.has('dimension wh:who wh:where');
-  return (
-    !standsAlone ||
-    spans.has('reference:weak opener') ||
-    (spans.has('rank') && (spans.has('wh') || isDefinite) && !previousPlan.ranking)
-  );
-}
-
 /** A new value replaces the old one of its field, and a new place or product replaces one on another level. */
 function mergeFilters(previousFilters, filters, spans) {
-  const isNarrowing =
-    spans.has('only share percent') || spans.tokens.some(({ value }) => /^(davon|dort|there)$/.test(value));
+  const isNarrowing = spans.has('only share percent') || spans.hasWord(/^(davon|dort|there)$/);
   const isAdding =
     spans.has('followUp:additive versus than') ||
     /^(plus|add)$/.test(spans.tokens[0].value) ||
@@ -178,7 +105,7 @@ function selectBasePlan({ plan, result }, request, spans) {
 
 function mergePeriods(plan, { periods, wording }) {
   const current = plan.periods.at(-1);
-  if (!periods || !wording.isBaseOnly || !isClosedPeriod(current)) return periods ?? plan.periods;
+  if (!periods?.length || !wording.isBaseOnly || !isClosedPeriod(current)) return periods ?? plan.periods;
   const [base] = periods;
   const yearOffset =
     base.unit === 'year' ? getDateParts(base.startDate).year - getDateParts(current.startDate).year : 0;
@@ -192,8 +119,7 @@ function mergePeriods(plan, { periods, wording }) {
 function switchPresentation(plan, request, spans) {
   if (request.measures || request.order || request.ranking) return plan;
   const countedField = plan.groupBy.length === 0 && COUNTED_FIELDS[plan.measures[0]];
-  const asksForRows =
-    spans.has('wh:who wh:which list') || spans.tokens.some(({ value }) => /^(show|zeige?)$/.test(value));
+  const asksForRows = spans.has('wh:who wh:which list') || spans.hasWord(/^(show|zeige?)$/);
   if (asksForRows && !request.wording.isBreakdown && request.filters.length === 0 && !request.periods) {
     if (plan.operation === 'count') return { ...plan, operation: 'aggregate' };
     if (plan.measures[0] === 'newCustomerCount') {
@@ -210,10 +136,7 @@ function switchPresentation(plan, request, spans) {
   if (request.groupBy) return plan;
   if (spans.has('wh:howMany') && plan.groupBy.length === 1) return { ...plan, operation: 'count' };
   if (!spans.has('total') || request.filters.length > 0 || request.periods) return plan;
-  if (
-    plan.groupBy.length > 0 &&
-    !(plan.periods.length > 0 && spans.tokens.some(({ value }) => /^(overall|insgesamt)$/.test(value)) && plan.ranking)
-  )
+  if (plan.groupBy.length > 0 && !(plan.periods.length > 0 && spans.hasWord(/^(overall|insgesamt)$/) && plan.ranking))
     return { ...plan, summary: 'total' };
   return plan.periods.length > 0 ? { ...plan, periods: [] } : { ...plan, filters: [] };
 }

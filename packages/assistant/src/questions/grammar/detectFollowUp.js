@@ -1,0 +1,63 @@
+import { findComparedField } from './grouping.js';
+import { isSpan } from './SpanList.js';
+
+const POSSESSIVE_PATTERN = /^(their|his|her|its|ihre?[mnrs]?|seine[mnrs]?)$/;
+
+/** In "which customers raised their spend" the noun explains the pronoun; in "which products do they buy" it does not. */
+function isAntecedent(spans, span, reference) {
+  if (isSpan(span, 'name')) return true;
+  const isInLaterClause = spans
+    .listBetween(span, reference)
+    .some((other) => isSpan(other, 'boundary and but than by wh'));
+  if (isSpan(span, 'measure period dimension:orderId')) return isInLaterClause && !isSpan(span, 'period');
+  const isReflexive = POSSESSIVE_PATTERN.test(spans.getWord(reference)) && !spans.has('verb:be');
+  return isSpan(span, 'dimension wh:who') && (isInLaterClause || isReflexive);
+}
+
+/** Returns a pronoun that nothing earlier in the same question explains. */
+export function findOpenReference(spans) {
+  return spans
+    .filter('reference:entity')
+    .find((reference) => !spans.listBetween(null, reference).some((span) => isAntecedent(spans, span, reference)));
+}
+
+/** "And …", "what about", "only …", a pronoun, or a period such as "the year before". */
+function hasFollowUpMarker(spans, previousPlan) {
+  const firstSpan = spans.spans.find((span) => !isSpan(span, 'boundary smallTalk confirmation'));
+  const isCompleteQuestion = spans.has('wh we') || (spans.has('measure hint') && spans.has('name period by'));
+  const periodSpans = spans.filter('period');
+  const hasOnlyRelativePeriod = periodSpans.length === 1 && periodSpans[0].expression.isRelative;
+  return (
+    isSpan(firstSpan, 'and but or correction') ||
+    (isSpan(firstSpan, 'only exclusion opener') && !isCompleteQuestion) ||
+    spans.filter('followUp').some(({ value }) => value !== 'additive') ||
+    Boolean(findOpenReference(spans)) ||
+    (hasOnlyRelativePeriod && previousPlan.periods.length > 0 && !spans.has('we'))
+  );
+}
+
+/** True when the question says what to compute, and not only for which name, period or breakdown. */
+function hasSubject(spans) {
+  return (
+    spans.has('measure hint edge new lapsed verb:buy verb:sell') ||
+    spans.filter('dimension').some((noun) => !isSpan(spans.getPrevious(noun), 'by')) ||
+    (spans.has('wh:who wh:where') && spans.has('rank'))
+  );
+}
+
+/** Decides whether a question continues the previous one or stands alone. */
+export function isFollowUp(spans, previousPlan) {
+  if (hasFollowUpMarker(spans, previousPlan)) return true;
+  if (!hasSubject(spans)) {
+    const isWholeQuestion = (spans.has('we') || spans.hasWord(/^(how|hows|wie)$/)) && spans.has('name period');
+    return spans.has('reference') || !(isWholeQuestion || (findComparedField(spans) && spans.has('versus')));
+  }
+  if (spans.has('name period we total')) return false;
+  // "Top five customers" stands alone, while "Who were the top five customers?" goes on from a total or a breakdown.
+  const isDefinite = (rank) => [-1, -2].some((offset) => /^(the|der|die|das|den)$/.test(spans.getWord(rank, offset)));
+  const ranksWithinScope =
+    !previousPlan.ranking && spans.filter('rank').some((rank) => spans.has('wh') || isDefinite(rank));
+  const definesRows =
+    spans.has('by rank sort lapsed new negation number change loss') && spans.has('dimension wh:who wh:where');
+  return !definesRows || ranksWithinScope || spans.has('reference:weak opener');
+}

@@ -1,0 +1,63 @@
+import { COUNT_MEASURES } from '../measures.js';
+import { isTimeGrain } from '../queryPlan.js';
+import { takeConditions } from './conditions.js';
+import { takeGroups } from './grouping.js';
+import { convertToCount } from './wordSenses.js';
+
+/** Decides whether a counted noun is a measure ("customers per region") or the rows to count ("customers over 5,000"). */
+function resolveCounts(spans, groups, hasRowSelection) {
+  const isBareCount = ({ field, noun, introduction }) =>
+    groups.length > 1 &&
+    !introduction &&
+    noun.form !== 'singular' &&
+    COUNT_MEASURES[field] &&
+    !spans.has('measure hint rank');
+  const counted = groups.find((group) => group.noun?.isCounted || isBareCount(group));
+  if (!counted) return { groups };
+  const otherGroups = groups.filter((group) => group !== counted);
+  const isOnlyNew = counted.field === 'customer' && spans.has('new') && !spans.has('negation lapsed number measure');
+  const selectsByChange = spans.has('change:up change:down than') && spans.has('wh:howMany') && !spans.has('countOf');
+  if (isOnlyNew) {
+    spans.take('new');
+    Object.assign(counted.noun, { type: 'measure', value: 'newCustomerCount', isConsumed: false });
+  } else if (hasRowSelection || selectsByChange || !COUNT_MEASURES[counted.field]) {
+    return { groups, isCount: true };
+  } else {
+    counted.noun.isConsumed = false;
+    convertToCount(spans, counted.noun);
+  }
+  return { groups: otherGroups };
+}
+
+/** Consumes what the rows are and the conditions that select them. */
+export function takeRows(spans, environment, { thresholds, orderEdge }) {
+  const { catalog, today, previousPlan } = environment;
+  const isSelecting =
+    thresholds.length > 0 ||
+    spans.has('negation lapsed new') ||
+    Boolean(orderEdge.conditionType ?? orderEdge.dateMeasure);
+  const namedGroups =
+    orderEdge.order && !spans.find('dimension')
+      ? []
+      : takeGroups(spans, { catalog, hasRowSelection: isSelecting, isFollowUp: Boolean(previousPlan) });
+  const isPlainCustomerList = !isSelecting && namedGroups.length === 1 && namedGroups[0].field === 'customer';
+  const purchaseConditions = isPlainCustomerList ? takeConditions(spans, namedGroups[0], { today }) : [];
+  const { groups, isCount } = resolveCounts(spans, namedGroups, isSelecting || purchaseConditions.length > 0);
+  const subject = groups.at(-1) ?? (previousPlan?.groupBy[0] && { field: previousPlan.groupBy[0] });
+  const canSelect = isSelecting && subject && !isTimeGrain(subject.field) && subject.field !== 'orderId';
+  const conditions = canSelect
+    ? takeConditions(spans, subject, { today, conditionType: orderEdge.conditionType })
+    : purchaseConditions;
+  // "Who placed the biggest order" ranks orders and names their customers.
+  const orderGroup = groups.find(({ field, introduction }) => field === 'orderId' && introduction === 'rank');
+  const leadsWithCustomer =
+    orderGroup &&
+    (spans.has('wh:who') ||
+      groups.some(({ field, introduction }) => field === 'customer' && introduction === 'question'));
+  return {
+    groups: groups.filter(({ field }) => !leadsWithCustomer || field !== 'customer'),
+    isCount,
+    conditions,
+    leadsWithCustomer,
+  };
+}
