@@ -1,3 +1,4 @@
+import { encodeIntegerArray } from './binaryArrays.js';
 import { KEY_FIELDS, getKeyColumn } from './rollupDefinitions.js';
 
 const AMOUNT_COLUMNS = ['revenue', 'profit', 'quantity'];
@@ -12,25 +13,26 @@ const ALL_COLUMNS = [
 const ALL_DATES = { firstDate: '-infinity', lastDate: 'infinity' };
 const IDENTITY_COLUMNS = 'date, revenue, order_id, customer_key, product_key, region_key, sales_rep_key';
 
-/** JSON and PostgreSQL's array literal agree on numbers, null and strings without control characters. */
-const formatArray = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
+/** JSON and PostgreSQL's array literal agree on null and on strings without control characters. */
+const formatTextArray = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
 
 /**
- * Returns a function that inserts `lines` with one statement, since row-level security rules out `COPY`.
- * `keysByField` holds the dimension keys as one array per field.
+ * Returns a function that inserts lines with one statement, since row-level security rules out `COPY`.
+ * The last argument holds one array per field, with keys in place of names.
  */
-export function prepareLineInsert({ $client: client, workspaceId }, dataVersion, { lines, keysByField }) {
+export function prepareLineInsert({ $client: client, workspaceId }, dataVersion, { date, orderId, ...valuesByField }) {
   const columns = [
-    { name: 'date', type: 'date', values: lines.map((line) => line.date) },
-    { name: 'order_id', type: 'text', values: lines.map((line) => line.orderId) },
-    ...AMOUNT_COLUMNS.map((name) => ({ name, type: 'bigint', values: lines.map((line) => line[name]) })),
-    ...Object.entries(keysByField).map(([field, values]) => ({ name: getKeyColumn(field), type: 'int', values })),
+    { name: 'date', type: 'date', parameter: formatTextArray(date) },
+    { name: 'order_id', type: 'text', parameter: formatTextArray(orderId) },
+    ...Object.entries(valuesByField).map(([field, values]) => {
+      const [name, type] = AMOUNT_COLUMNS.includes(field) ? [field, 'int8'] : [getKeyColumn(field), 'int4'];
+      return { name, type, parameter: encodeIntegerArray(values, type) };
+    }),
   ];
   const statement = `
     INSERT INTO sales_lines (workspace_id, data_version, ${columns.map(({ name }) => name)})
     SELECT $1, $2, ${columns.map(({ type }, index) => `unnest($${index + 3}::${type}[])`)}`;
-  const parameters = [workspaceId, dataVersion, ...columns.map(({ values }) => formatArray(values))];
-  return () => client.query(statement, parameters);
+  return () => client.query(statement, [workspaceId, dataVersion, ...columns.map(({ parameter }) => parameter)]);
 }
 
 /** Summarises the lines from `firstDate` to `lastDate`, except those added by `dataVersion`. */
@@ -56,14 +58,16 @@ export async function hasLines({ $client: client, workspaceId }, dataVersions) {
   return rowCount > 0;
 }
 
-/** Tells whether every line added by `dataVersion` repeats an earlier line. */
+/** Tells whether, within the date range, the lines of `dataVersion` contain all earlier lines or are contained in them. */
 export async function repeatsEarlierLines({ $client: client, workspaceId }, { firstDate, lastDate }, dataVersion) {
-  const { rowCount } = await client.query(
-    `SELECT FROM sales_lines WHERE workspace_id = $1 AND date BETWEEN $2 AND $3
-     GROUP BY ${IDENTITY_COLUMNS} HAVING 2 * count(*) FILTER (WHERE data_version = $4) > count(*) LIMIT 1`,
+  const { rows } = await client.query(
+    `SELECT min(surplus) >= 0 OR max(surplus) <= 0 AS "isRepeated" FROM (
+       SELECT sum(CASE WHEN data_version = $4 THEN 1 ELSE -1 END) AS surplus
+       FROM sales_lines WHERE workspace_id = $1 AND date BETWEEN $2 AND $3 GROUP BY ${IDENTITY_COLUMNS}
+     ) AS equal_lines`,
     [workspaceId, firstDate, lastDate, dataVersion],
   );
-  return rowCount === 0;
+  return rows[0].isRepeated;
 }
 
 async function moveLines(client, { fromTable, toTable, condition }, parameters) {

@@ -31,7 +31,8 @@ const MESSAGE_BUILDERS = {
   scaledAmounts: () => 'amounts are in thousands or millions; export them in whole currency units',
   adjustedPrice: () => 'quantity × unitPrice would ignore this column; add a net amount column',
   unsignedCreditNotes: () => 'credit notes have positive amounts and would add to revenue; export them as negative',
-  duplicateFile: () => 'these sales have already been imported; importing them again would double revenue',
+  duplicateFile: () =>
+    'the file repeats sales that are already imported; pass --mode replace, or revert the earlier import',
   overlappingDates: ({ rowCount, firstDate, lastDate }) =>
     `the file overlaps ${rowCount} existing rows from ${firstDate} to ${lastDate}; pass --mode replace or --mode append`,
 };
@@ -52,6 +53,10 @@ export function createImportError(cause, details = {}) {
   ].filter(Boolean);
   const message = [location.join(', '), MESSAGE_BUILDERS[cause](details)].filter(Boolean).join(': ');
   return new RoadlarkError('IMPORT_REJECTED', message, { ...details, value, cause });
+}
+
+export function createCellError(cause, { lineNumber, cells }, { header, index }, details) {
+  return createImportError(cause, { lineNumber, column: header, value: cells[index] ?? '', ...details });
 }
 
 /** Returns a `LIMIT_EXCEEDED` error for the key `limit` of `LIMITS`. */

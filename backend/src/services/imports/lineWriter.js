@@ -3,13 +3,15 @@ import { prepareLineInsert } from '../../repositories/sales/lineRepository.js';
 import { getSpellingKey, memoizeCellParser } from './cells/textCells.js';
 
 const BATCH_LINE_COUNT = 5000;
+const LINE_FIELDS = ['date', 'orderId', 'revenue', 'profit', 'quantity'];
 
 /** Returns `{ writeLines, flush }`, which store lines whose `names` follow `nameFields` under integer keys. */
 export async function createLineWriter(transaction, { dataVersion, nameFields }) {
   const storedValues = await listValues(transaction);
   const newValues = [];
   let lastKey = storedValues.reduce((maximum, { key }) => Math.max(maximum, key), 0);
-  let pendingLines = [];
+  const createBatch = () => Object.fromEntries([...LINE_FIELDS, ...nameFields].map((field) => [field, []]));
+  let batch = createBatch();
   let runningInsert;
 
   /** Spellings of one name share a key, and the first one is shown. */
@@ -31,12 +33,8 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
 
   /** Starts the insert without awaiting it, so that PostgreSQL works while the next batch is parsed. */
   async function startInsert() {
-    const lines = pendingLines;
-    pendingLines = [];
-    const keysByField = Object.fromEntries(
-      nameFields.map((field, index) => [field, lines.map(({ names }) => keyResolvers[index](names[index]))]),
-    );
-    const insertLines = prepareLineInsert(transaction, dataVersion, { lines, keysByField });
+    const insertLines = prepareLineInsert(transaction, dataVersion, batch);
+    batch = createBatch();
     await runningInsert;
     runningInsert = insertLines();
     // The next await reports a failure; until then it must not count as unhandled.
@@ -45,8 +43,11 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
 
   return {
     async writeLines(lines) {
-      for (const line of lines) pendingLines.push(line);
-      if (pendingLines.length >= BATCH_LINE_COUNT) await startInsert();
+      for (const field of LINE_FIELDS) batch[field].push(...lines.map((line) => line[field]));
+      nameFields.forEach((field, index) =>
+        batch[field].push(...lines.map(({ names }) => keyResolvers[index](names[index]))),
+      );
+      if (batch.date.length >= BATCH_LINE_COUNT) await startInsert();
     },
     async flush() {
       await startInsert();

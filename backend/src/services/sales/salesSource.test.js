@@ -20,7 +20,7 @@ const NAMES = ['Zeta', 'alpha', 'Öko "Eins"', "O'Neil, {Ltd}", '😀 Shop', '�
 
 const optionalArbitrary = (arbitrary, frequency) => fc.option(arbitrary, { freq: frequency });
 const dateArbitrary = fc.noBias(fc.integer({ min: 0, max: 900 })).map((dayCount) => addDays('2023-11-20', dayCount));
-const amountArbitrary = fc.integer({ min: -2_000_000, max: 90_000_000 }).map((scaledValue) => scaledValue / 10_000);
+const amountArbitrary = fc.integer({ min: -2e10, max: 9e10 }).map((scaledValue) => scaledValue / 10_000);
 const nameArbitrary = fc.constantFrom(...NAMES);
 
 const orderArbitrary = fc.record({
@@ -72,7 +72,7 @@ const queryArbitrary = fc.record({
   endDate: createBoundaryArbitrary(getPeriodEnd),
   top: fc.option(
     fc.record({
-      metric: fc.constantFrom(...METRICS.slice(0, -2)),
+      metric: fc.constantFrom(...METRICS),
       direction: fc.constantFrom('asc', 'desc'),
       count: fc.integer({ min: 1, max: 8 }),
     }),

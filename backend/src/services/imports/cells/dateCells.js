@@ -21,6 +21,11 @@ const MONTH_PATTERNS = [
   /^nov(?:ember)?$/,
   /^de[cz](?:ember)?$/,
 ];
+const COMPACT_DATE_PATTERNS = [
+  /^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)(?:[t ]?\d{6})?$/,
+  /^(\d\d)(\d\d)(\d{4})$/,
+  /^(\d\d?)([a-zä]{3,4})\.?(\d\d|\d{4})$/,
+];
 const WEEKDAY_PATTERN = /^(?:[a-z]+day|[a-z]+tag|mittwoch|mon|tue|wed|thu|fri|sat|sun|mo|di|mi|do|fr|sa|so)\b[., ]+/;
 const TIME_PATTERN =
   /(?:t|,? (?:at |um )?)(\d{1,2}):(\d\d)(?::\d\d(?:[.,]\d+)?)? ?([ap]m|uhr)? ?(z|utc|gmt|[a-z]{2,3}[tz])? ?([+-]\d\d(?::?\d\d)?)?$/;
@@ -51,8 +56,8 @@ function parseSerialDate(serial) {
 }
 
 function splitDate(text) {
-  const compactMatch = /^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)$/.exec(text) ?? /^(\d\d)(\d\d)(\d{4})$/.exec(text);
-  return compactMatch?.slice(1) ?? text.replace(/(?<=\d)(?:st|nd|rd|th)\b|\.$/g, '').split(/[-./, ]+/);
+  const compactMatch = COMPACT_DATE_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean);
+  return compactMatch?.slice(1) ?? text.replace(/(?<=\d)(?:st|nd|rd|th)\b(?: of)?|\.$/g, '').split(/[-./, ]+/);
 }
 
 function parseCalendarDate(text, dateOrder, currentYear) {

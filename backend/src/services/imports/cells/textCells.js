@@ -33,7 +33,11 @@ export function getSpellingKey(text) {
 /** Caches `parseCell` for a column whose values repeat. A thrown error is not cached. */
 export function memoizeCellParser(parseCell) {
   const cache = new Map();
+  let lastCell = NaN;
+  let lastValue;
   return (cell) => {
+    // The lines of an order repeat most cells, and comparing a string costs less than hashing it.
+    if (cell === lastCell) return lastValue;
     let value = cache.get(cell);
     if (value === undefined) {
       if (cache.size >= MAX_CACHE_SIZE) cache.clear();
@@ -42,6 +46,8 @@ export function memoizeCellParser(parseCell) {
       value = parseCell(cellCopy);
       cache.set(cellCopy, value);
     }
+    lastCell = cell;
+    lastValue = value;
     return value;
   };
 }

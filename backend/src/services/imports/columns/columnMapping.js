@@ -5,11 +5,18 @@ import { estimateNumber } from '../cells/numberCells.js';
 import { cleanText } from '../cells/textCells.js';
 import { createImportError } from '../importErrors.js';
 import { separateWords } from './headerKeys.js';
-import { DOCUMENT_TOTAL_PATTERN, LOCAL_CURRENCY_PATTERN, PATTERNS_BY_FIELD } from './headerVocabulary.js';
+import {
+  DOCUMENT_TOTAL_PATTERN,
+  LOCAL_CURRENCY_PATTERN,
+  OTHER_DATE_PATTERN,
+  PATTERNS_BY_FIELD,
+  TAX_PATTERN,
+} from './headerVocabulary.js';
 
 export const NUMERIC_FIELDS = ['revenue', 'quantity', 'unitPrice', 'profit'];
 
 const DEMOTED_RANK_OFFSET = 100;
+const ROUNDING_TOLERANCE = 0.011;
 const CODE_PATTERN = /^[A-Z]{0,4}[-_]?\d[\d_.-]*$/;
 const OTHER_NET_VALUE_PATTERN = /weight|gewicht|price|preis|cost|kosten|ek|margin|marge|days|tage|terms|percent/;
 
@@ -55,14 +62,31 @@ function findProductColumn({ revenue, quantity, unitPrice }, { columns, sampleRo
     const [amount, price, total] = [revenue.index, unitPrice.index, index].map((cellIndex) =>
       estimateNumber(cells[cellIndex]),
     );
-    return amount > 1 && price > 1 && Math.abs(amount * price - total) < 0.011;
+    return amount > 1 && price > 1 && Math.abs(amount * price - total) < ROUNDING_TOLERANCE;
   };
   return columns.find((column) => sampleRows.some(({ cells }) => isProduct(cells, column)));
 }
 
+/** Returns the amount column to which a tax column adds up to `revenue`, whatever their headers suggest. */
+function findUntaxedColumn({ revenue }, { columns, sampleRows }, currency) {
+  const taxColumns = columns.filter(({ key }) => TAX_PATTERN.test(key));
+  const addsUp = (netColumn, taxColumn, { cells }) => {
+    const [net, tax, total] = [netColumn, taxColumn, revenue].map(({ index }) => estimateNumber(cells[index]));
+    return tax > 0 && net > 2 * tax && Math.abs(net + tax - total) < ROUNDING_TOLERANCE;
+  };
+  return columns
+    .filter((column) => revenue && rankColumn('revenue', column, currency) < DEMOTED_RANK_OFFSET)
+    .find((column) =>
+      taxColumns.some(
+        (taxColumn) => 2 * sampleRows.filter((row) => addsUp(column, taxColumn, row)).length > sampleRows.length,
+      ),
+    );
+}
+
 function listRevenueRivals(mapping, { columns }, currency) {
   const { revenue, quantity, unitPrice } = mapping;
-  const rivals = findBestColumns('revenue', columns, currency).filter((column) => column !== quantity);
+  const bestColumns = findBestColumns('revenue', columns, currency);
+  const rivals = bestColumns.includes(revenue) ? bestColumns : [];
   if (!revenue.key.includes('net')) {
     const isNetAmount = (column) =>
       /netto|\bnet\b/i.test(separateWords(column.header)) &&
@@ -100,6 +124,10 @@ export function proposeMapping(layout, currency) {
     const [column] = findBestColumns(field, layout.columns, currency);
     if (column) mapping[field] = column;
   }
+  const dateColumns = layout.columns.filter(
+    ({ key, samples }) => OTHER_DATE_PATTERN.test(key) && samples.some(isDateCell),
+  );
+  if (!mapping.date && dateColumns.length === 1) [mapping.date] = dateColumns;
   const nameColumn = layout.columns.find(({ key }) => key === 'name');
   const namedField = ['customer', 'product'].find((field) => mapping[field]?.index + 1 === nameColumn?.index);
   if (namedField && mapping[namedField].samples.every((sample) => CODE_PATTERN.test(sample))) {
@@ -107,6 +135,8 @@ export function proposeMapping(layout, currency) {
   }
   const productColumn = findProductColumn(mapping, layout);
   if (productColumn) Object.assign(mapping, { quantity: mapping.revenue, revenue: productColumn });
+  const untaxedColumn = findUntaxedColumn(mapping, layout, currency);
+  if (untaxedColumn) mapping.revenue = untaxedColumn;
 
   const error = mapping.revenue ? findRevenueError(mapping, layout, currency) : null;
   if (!error) return { mapping, error };

@@ -5,8 +5,8 @@ const ID = '(?:id|nr|no|num|number|nummer|code|key|ref|reference|kurzel)';
 const NAME = '(?:name|name1|fullname|bezeichnung|bez|title|titel)';
 const DESCRIPTION = '(?:description|desc|beschreibung|text|kurztext)';
 
-const ORDER = '(?:(?:sales)?order|so|(?:kunden|verkaufs)?auftrags?|bestell(?:ung)?)';
-const INVOICE = '(?:(?:sales)?invoice|inv|billing|bill|rechnungs?|rech|re|rg|faktura)';
+const ORDER = '(?:(?:sales)?order|so|(?:kunden|verkaufs)?auftrags?|auftr|ord|bestell(?:ung)?|best)';
+const INVOICE = '(?:(?:sales)?invoice|inv|billing|bill|rechnungs?|rechn?|re|rg|faktura|fakt)';
 const DOCUMENT =
   '(?:(?:sales|billing)?doc(?:ument)?|transaction|trans|txn|sales?|purchase|receipt|(?:verkaufs)?beleg|vorgangs?|transaktions?|verkaufs?|kauf|bon)';
 const CUSTOMER = '(?:(?:sellto|soldto)?customer|cust|client|soldto(?:party)?|kunden?|kd|auftraggeber)';
@@ -26,8 +26,8 @@ const AMOUNT = '(?:amount|amt|betrag|value|wert|summe|sum)';
 const TOTAL = '(?:total|gesamt|ges)';
 const LINE = '(?:line|item|row|extended|ext|positions?|pos|zeilen)';
 const PRICE = '(?:price|preis)';
-const LOCAL_CURRENCY = '(?:in)?(?:lcy|mw|hw|(?:local|home|base|company)currency|hauswahrung)';
-const AMOUNT_WORD = `(?:${REVENUE}|${AMOUNT}|${TOTAL}|${LINE}|${LOCAL_CURRENCY}|net|sub|sale|verkaufs|vk|waren|invoiced|billed)`;
+const LOCAL_CURRENCY = '(?:lcy|mw|hw|(?:local|home|base|company)currency|hauswahrung)';
+const AMOUNT_WORD = `(?:${REVENUE}|${AMOUNT}|${TOTAL}|${LINE}|${LOCAL_CURRENCY}|net|sub|sale|verkaufs|vk|waren|goods|artikel|actual|ist|invoiced|billed|fakturierter)`;
 const DOCUMENT_WORD = `(?:${ORDER}|${INVOICE}|document|transaction|purchase|deal|beleg|grand|end)`;
 const ENDS_AS_AMOUNT = `(?=.*(?:${REVENUE}|${AMOUNT}|${TOTAL}|net|gross)(?:${LOCAL_CURRENCY})?$)`;
 const TOTAL_PRICE = `(?:net|gross)?(?:(?:${TOTAL}|extended|ext|line|positions)(?:net|gross|sales?|vk)?${PRICE}|${PRICE}${TOTAL})(?:net|gross)?`;
@@ -39,8 +39,8 @@ const withDate = (subject) => `${subject}${DATE}|${DATE}(?:of|der|des)?${subject
 
 export const PATTERNS_BY_FIELD = {
   date: compilePatterns(
-    `${withDate(ORDER)}|ordered(?:on|at)|bestelltam`,
-    `${withDate(INVOICE)}|invoiced(?:on|at)|fkdat`,
+    `${withDate(ORDER)}|ordered(?:on|at)|dateordered|bestelltam`,
+    `${withDate(INVOICE)}|invoiced(?:on|at)|dateinvoiced|fkdat`,
     `${withDate(DOCUMENT)}|${DATE}|datesold|sold(?:on|at)|verkauftam|umsatzdatum|datum(?:und)?(?:uhr)?zeit`,
     withDate('(?:posting|booking|issue|close|buchungs?|leistungs?)'),
     `(?:verkaufs|buchungs)?tag|day|timestamp|zeitstempel|created(?:at|on|${DATE})?|(?:erstellt|angelegt|gebucht)am`,
@@ -120,12 +120,26 @@ export const PATTERNS_BY_FIELD = {
   salesRep: compilePatterns(`${REP}${NAME}|name${REP}`, REP, `${OWNER}${NAME}?`, `(?:${REP}|${OWNER})${ID}`),
 };
 
+/** Any other date column that does not describe a payment, a deadline or the export itself. */
+export const [OTHER_DATE_PATTERN] = compilePatterns(
+  '(?!.*(?:due|fallig|pay|paid|zahl|birth|geburt|valid|gultig|expir|requ|wunsch|print|druck|export|report|update|modif|chang|ander|start|end|first|last)).*(?:date|datum).*',
+);
+
 /** Columns that are never imported but can make the amounts wrong. */
-export const [CURRENCY_PATTERN, DISCOUNT_PATTERN, PRICE_UNIT_PATTERN, DOCUMENT_TYPE_PATTERN] = compilePatterns(
+export const [
+  CURRENCY_PATTERN,
+  DISCOUNT_PATTERN,
+  PRICE_UNIT_PATTERN,
+  DOCUMENT_TYPE_PATTERN,
+  DEBIT_CREDIT_PATTERN,
+  TAX_PATTERN,
+] = compilePatterns(
   `(?:${ORDER}|${INVOICE}|${DOCUMENT})?(?:currency|curr|ccy|wahrungs?|whg|wkz|waerk|wark|wars)(?:${ID}|iso(?:code)?|kennzeichen|schlussel)?`,
   '.*(?:discount|rabatt|nachlass).*|disc(?:percent|pct)?',
   'priceunit|preiseinheit|pe|per',
   `(?:${ORDER}|${INVOICE}|${DOCUMENT}|buchungs)?(?:type|typ|art)`,
+  '(?:sollhaben|sh|debitcredit|drcr|dc)(?:kennzeichen|kz|indicator)?|shkzg',
+  '.*(?:tax|vat|gst|mwst|steuer).*|ust.*',
 );
 
 export const LOCAL_CURRENCY_PATTERN = new RegExp(`${LOCAL_CURRENCY}$`);

@@ -3,17 +3,12 @@ import { estimateNumber } from '../cells/numberCells.js';
 import { cleanText, memoizeCellParser, parseTextCell } from '../cells/textCells.js';
 import { findHeaderCurrencies, isInCurrency } from '../columns/columnMapping.js';
 import { SCALE_PATTERN, separateWords } from '../columns/headerKeys.js';
-import {
-  CURRENCY_PATTERN,
-  DISCOUNT_PATTERN,
-  DOCUMENT_TYPE_PATTERN,
-  PRICE_UNIT_PATTERN,
-} from '../columns/headerVocabulary.js';
-import { createImportError } from '../importErrors.js';
+import { CURRENCY_PATTERN, DISCOUNT_PATTERN, PRICE_UNIT_PATTERN } from '../columns/headerVocabulary.js';
+import { createCellError, createImportError } from '../importErrors.js';
+import { createCreditNoteGuard } from './creditNoteGuard.js';
 
-const CREDIT_NOTE_PATTERN =
-  /^(?:credit(?: ?(?:note|memo))?|refund|return|gutschrift|storno(?:rechnung)?|retoure|rechnungskorrektur)$/i;
-const CURRENCY_STATEMENT_PATTERN = /\b(?:[Ii]n|[Cc]urrency|W(?:ä|ae)hrung|[A-Z]{3})\b|[([]/;
+// Removes capitalised words, which are names ("Dollar Tools", "Ron"), unless the text introduces them as a currency.
+const NAME_WORD_PATTERN = /(?<!\b[Ii]n |urrency:? |hrung:? |[([])\b\p{Lu}\p{Ll}+/gu;
 
 function isCurrencyColumn({ key, samples }) {
   const isMarker = (text) => findCurrencyMarkers(text)[0] === text;
@@ -45,11 +40,8 @@ export function createAmountGuard({ table, layout, mapping }, currency) {
   const amountColumn = mapping.revenue ?? mapping.unitPrice;
   const amountColumns = [amountColumn, mapping.profit].filter(Boolean);
   const cellChecks = listCellChecks(layout, mapping, currency);
-  const typeColumns = layout.columns.filter(({ key }) => DOCUMENT_TYPE_PATTERN.test(key));
-  const isCreditNote = memoizeCellParser((cell) => CREDIT_NOTE_PATTERN.test(cleanText(cell)));
+  const creditNoteGuard = createCreditNoteGuard(layout);
   const isForeign = (markers) => markers.length > 0 && !markers.some((marker) => matchesCurrency(marker, currency));
-  let firstCreditNote = null;
-  let creditNoteTotal = 0;
 
   /** Checks a title, units or footer row for statements such as "Amounts in USD" or "TEUR". */
   function checkNoteRow({ lineNumber, cells }) {
@@ -57,8 +49,8 @@ export function createAmountGuard({ table, layout, mapping }, currency) {
     const unitText = cleanText(cells[amountColumn.index]);
     const value = isCurrencyMarker(unitText) ? unitText : texts.join(' ');
     if (SCALE_PATTERN.test(value)) throw createImportError('scaledAmounts', { lineNumber, value });
-    const statesCurrency = texts.some(isCurrencyMarker) || CURRENCY_STATEMENT_PATTERN.test(value);
-    if (statesCurrency && !isInCurrency(amountColumn, currency) && isForeign(findCurrencyMarkers(value))) {
+    const markers = findCurrencyMarkers(value === unitText ? value : value.replace(NAME_WORD_PATTERN, ''));
+    if (isForeign(markers) && !isInCurrency(amountColumn, currency)) {
       throw createImportError('foreignCurrency', { lineNumber, value, currency });
     }
   }
@@ -77,21 +69,12 @@ export function createAmountGuard({ table, layout, mapping }, currency) {
     layout.titleRows.forEach(checkNoteRow);
   }
 
-  function checkSalesRow({ lineNumber, cells }, revenue) {
-    const locateCell = ({ header, index }) => ({ lineNumber, column: header, value: cells[index], currency });
+  function checkSalesRow(row, revenue) {
     for (const { column, cause, isInvalid } of cellChecks) {
-      if (isInvalid(cells[column.index])) throw createImportError(cause, locateCell(column));
+      if (isInvalid(row.cells[column.index])) throw createCellError(cause, row, column, { currency });
     }
-    for (const column of typeColumns) {
-      if (!isCreditNote(cells[column.index])) continue;
-      firstCreditNote ??= locateCell(column);
-      creditNoteTotal += revenue;
-    }
+    creditNoteGuard.recordSale(row, revenue);
   }
 
-  function checkCreditNotes() {
-    if (creditNoteTotal > 0) throw createImportError('unsignedCreditNotes', firstCreditNote);
-  }
-
-  return { checkHeader, checkNoteRow, checkSalesRow, checkCreditNotes };
+  return { checkHeader, checkNoteRow, checkSalesRow, checkCreditNotes: creditNoteGuard.checkTotals };
 }

@@ -32,9 +32,15 @@ async function inferDateOrder({ table, mapping }, { currentYear }, sampleValue) 
 }
 
 async function inferDecimalMark({ table, mapping }) {
-  const columns = NUMERIC_FIELDS.flatMap((field) => mapping[field] ?? []);
-  const decimalMarks = await eliminateFormats(table, columns, DECIMAL_MARKS, parseNumberCell);
-  return decimalMarks.length === 1 ? decimalMarks[0] : null;
+  // Beside a revenue column the unit price is not imported, so it decides only where the other columns do not.
+  const importedFields = NUMERIC_FIELDS.filter((field) => field !== 'unitPrice' || !mapping.revenue);
+  for (const fields of [importedFields, ['unitPrice']]) {
+    const columns = fields.flatMap((field) => mapping[field] ?? []);
+    const decimalMarks =
+      columns.length > 0 ? await eliminateFormats(table, columns, DECIMAL_MARKS, parseNumberCell) : [];
+    if (decimalMarks.length === 1) return decimalMarks[0];
+  }
+  return null;
 }
 
 /**

@@ -5,13 +5,10 @@ import { parseDateCell } from '../cells/dateCells.js';
 import { parseNumberCell } from '../cells/numberCells.js';
 import { cleanText, memoizeCellParser, parseTextCell } from '../cells/textCells.js';
 import { NUMERIC_FIELDS } from '../columns/columnMapping.js';
-import { createImportError } from '../importErrors.js';
+import { createCellError } from '../importErrors.js';
 
 const MAX_TEXT_LENGTH = 300;
 const MAX_AMOUNT = 1e11;
-
-const createCellError = (cause, { lineNumber, cells }, { header, index }, details) =>
-  createImportError(cause, { lineNumber, column: header, value: cells[index] ?? '', ...details });
 
 /** Lists what an ambiguous cell means in each of `formats` that can read it. */
 const listReadings = (formats, readValue) =>
@@ -28,16 +25,16 @@ export const listNameFields = (mapping) =>
 export function createLineParser(mapping, { dateOrder, decimalMark, currency, timeZone, currentYear }) {
   const nameReaders = listNameFields(mapping).map((field) => [mapping[field], memoizeCellParser(parseTextCell)]);
   const parseDate = (cell, order) => parseDateCell(cell, { dateOrder: order, timeZone, currentYear });
-  const listDates = memoizeCellParser((cell) => [
-    ...new Set((dateOrder ? [dateOrder] : DATE_ORDERS).map((order) => parseDate(cell, order))),
-  ]);
+  const listDateReadings = memoizeCellParser((cell) =>
+    listReadings(dateOrder ? [dateOrder] : DATE_ORDERS, (order) => parseDate(cell, order)),
+  );
 
   /** Returns the row's date, or null when its date cell holds none. */
   function readDate(row) {
-    const cell = row.cells[mapping.date.index];
-    const dates = listDates(cell);
-    if (dates.length === 1) return dates[0];
-    const readings = listReadings(DATE_ORDERS, (order) => parseDate(cell, order));
+    const readings = listDateReadings(row.cells[mapping.date.index]);
+    if (readings.length === 0) return null;
+    const [{ value: date }] = readings;
+    if (dateOrder || (readings.length > 1 && readings.every(({ value }) => value === date))) return date;
     throw createCellError('ambiguousDateOrder', row, mapping.date, { readings });
   }
 

@@ -7,11 +7,14 @@ import { PATTERNS_BY_FIELD } from '../columns/headerVocabulary.js';
 import { createImportError } from '../importErrors.js';
 import { createTotalsDetector } from './totalsDetector.js';
 
+const REPORT_LINE_PATTERN =
+  /^(?:zzgl\.?|plus|\+)?[\d,.% ]{0,10}(?:mwst|ust|umsatzsteuer|mehrwertsteuer|vat|(?:sales )?tax|seite|page)\b(?:[\d,.%:/() ]|von|of){0,20}$/i;
+const MAX_REPORT_LINE_CELL_COUNT = 4;
 const FOOTER_LABEL_PATTERN = /^(?:stand|as of|erstellt|gedruckt|exportiert|created|printed|exported|generated)\b|:$/i;
 
 /** Detects a sales row whose cells are shifted or joined by another separator, which must not pass as a note. */
 function resemblesShiftedSale(cells) {
-  const parts = cells.flatMap((cell) => String(cell).split(/[;\t|]|,(?! )/));
+  const parts = cells.flatMap((cell) => String(cell).split(/[;\t|\n]|,(?! )/));
   const dateIndex = parts.findIndex(isDateCell);
   return dateIndex !== -1 && parts.some((part, index) => index !== dateIndex && estimateNumber(part) !== null);
 }
@@ -22,8 +25,6 @@ export function createRowReader({ layout, mapping }, amountGuard) {
   const amountField = mapping.revenue ? 'revenue' : 'unitPrice';
   const totalsDetector = createTotalsDetector(mapping);
   let firstSalesRow = null;
-
-  const getAmountText = ({ cells }) => cleanText(cells[mapping[amountField].index]);
 
   function containsHeader(cells, field) {
     const matchesVocabulary = (text) => PATTERNS_BY_FIELD[field].some((pattern) => pattern.test(getHeaderKey(text)));
@@ -40,6 +41,23 @@ export function createRowReader({ layout, mapping }, amountGuard) {
     throw createImportError('cellCount', { lineNumber, expectedCount: headerCells.length, actualCount: cells.length });
   }
 
+  /** Two stray quotes in the same column are valid CSV, in which one cell holds the rows between them. */
+  const enclosesRow = (cell) =>
+    cell.includes('\n') && cell.split(/[;\t|,]/).length >= headerCells.length && resemblesShiftedSale([cell]);
+
+  /** Tells whether an undated row could be a sale, as opposed to a note or a tax or page line. */
+  function resemblesSale({ cells }) {
+    const texts = cells.map(cleanText).filter(Boolean);
+    const amountText = cleanText(cells[mapping[amountField].index]);
+    if (texts.length <= MAX_REPORT_LINE_CELL_COUNT && texts.some((text) => REPORT_LINE_PATTERN.test(text)))
+      return false;
+    return (
+      estimateNumber(amountText) !== null ||
+      (/\d/.test(amountText) && texts.length === headerCells.length) ||
+      resemblesShiftedSale(cells)
+    );
+  }
+
   function classifyUndatedRow(row, lineParser) {
     const { lineNumber, cells } = row;
     if (!cells.some(cleanText)) return 'empty';
@@ -51,7 +69,7 @@ export function createRowReader({ layout, mapping }, amountGuard) {
       totalsDetector.recordTotal();
       return 'total';
     }
-    if (estimateNumber(getAmountText(row)) !== null || resemblesShiftedSale(cells)) {
+    if (resemblesSale(row)) {
       if (firstSalesRow) assertCellCount(row);
       throw lineParser.createDateError(row);
     }
@@ -59,19 +77,21 @@ export function createRowReader({ layout, mapping }, amountGuard) {
     return 'note';
   }
 
-  function isDatedFooter(row) {
-    return (
-      !row.cells[mapping[amountField].index] &&
-      getAmountText(row) === '' &&
-      FOOTER_LABEL_PATTERN.test(cleanText(row.cells[mapping.date.index - 1]))
-    );
+  /** Detects a group heading such as "March 2026" and a footer such as "Printed:" followed by a date. */
+  function isDatedNote({ cells }) {
+    const amountCell = cells[mapping[amountField].index] ?? '';
+    if (amountCell !== '') return false;
+    const isHeading = headerCells.length > 2 && cells.filter(cleanText).length === 1;
+    return isHeading || FOOTER_LABEL_PATTERN.test(cleanText(cells[mapping.date.index - 1]));
   }
 
   return function readRow(row, lineParser) {
     const date = lineParser.readDate(row);
     if (date === null) return { skipReason: classifyUndatedRow(row, lineParser) };
-    if (isDatedFooter(row)) return { skipReason: 'note' };
+    if (isDatedNote(row)) return { skipReason: 'note' };
     assertCellCount(row);
+    if (row.lineCount > 1 && row.cells.some(enclosesRow))
+      throw createImportError('invalidQuotes', { lineNumber: row.lineNumber });
     const line = lineParser.parseLine(row, date);
     if (totalsDetector.isDatedTotal(row.cells, line)) {
       totalsDetector.recordTotal();

@@ -5,8 +5,11 @@ import { cleanText } from '../cells/textCells.js';
 import { listNameFields } from './lineParser.js';
 
 const TOTAL_WORD =
-  '(?:(?:grand |sub[- ]?|report |overall )?totals?|sum|(?:gesamt|zwischen|end|monats|jahres|tages|seiten|teil)?(?:summen?|ergebnis)|gesamt(?:betrag|umsatz|wert)?|insgesamt|übertrag|average|durchschnitt|mittelwert|count|anzahl|[∑σ])';
-const EXACT_LABEL_PATTERN = new RegExp(`^[*= -]{0,10}${TOTAL_WORD}[*=:. -]{0,10}$|^\\*{1,4}$`, 'iu');
+  '(?:(?:grand |sub[- ]?|report |overall )?totals?|sum|(?:gesamt|zwischen|end|netto|brutto|rechnungs|monats|jahres|tages|seiten|teil)?(?:summen?|ergebnis)|gesamt(?:betrag|umsatz|wert)?|insgesamt|übertrag|average|durchschnitt|mittelwert|count|anzahl|[∑σ])';
+const EXACT_LABEL_PATTERN = new RegExp(
+  `^[*= -]{0,10}(?:net |gross )?${TOTAL_WORD}(?: (?:net|gross|netto|brutto|sales|revenue|umsatz|\\d{4}))?[*=:. -]{0,10}$|^\\*{1,4}$`,
+  'iu',
+);
 const PARTIAL_LABEL_PATTERN = new RegExp(`(?<!\\p{L})${TOTAL_WORD}(?!\\p{L})|^\\*{1,4}$`, 'iu');
 const MIN_TOLERANCE = toScaledAmount(0.01);
 const RELATIVE_TOLERANCE = 1e-4;
@@ -50,7 +53,7 @@ export function createTotalsDetector(mapping) {
         : isRoundedSum(revenue, subtotal) || isRoundedSum(revenue, runningTotal);
     if (!isSum) return false;
     if (countFilledCells(cells) < countFilledCells(previousCells)) {
-      const hasNoNames = nameIndexes.length > 1 && [orderId, ...names].every((name) => name === null);
+      const hasNoNames = nameIndexes.length > 0 && [orderId, ...names].every((name) => name === null);
       return cells.some(containsLabel) || (hasNoNames && saleCount > 1);
     }
     return saleCount > 1 && cells.some((cell, index) => cell !== previousCells[index] && isLabel(cell));

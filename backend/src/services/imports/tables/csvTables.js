@@ -23,13 +23,20 @@ async function* readTextChunks(file, encoding) {
   }
 }
 
-/** Papa Parse reads a quote as text unless it directly follows the delimiter, so padding before it is removed. */
+/** Removes padding around quoted cells, and quotes a cell that only starts with a quoted word (`"Adler" Hotel`). */
+function normalizeQuotes(text, delimiter) {
+  const quotedCellPattern = new RegExp(`(^|[\n${delimiter}]) *("[^"]*(?:""[^"]*)*(?:"|$))([^\n${delimiter}]*)`, 'g');
+  return text.replace(quotedCellPattern, (match, separator, quotedText, trailingText) => {
+    if (trailingText.trim() === '') return separator + quotedText;
+    return quotedText.includes('\n') ? match : `${separator}"${(quotedText + trailingText).replaceAll('"', '""')}"`;
+  });
+}
+
 function parseText(text, delimiter) {
-  const unpaddedText = text.includes(' "')
-    ? text.replace(new RegExp(`(^|[\n${delimiter}]) *("[^"]*(?:""[^"]*)*(?:"|$))`, 'g'), '$1$2')
-    : text;
-  const { data, errors } = Papa.parse(unpaddedText, { delimiter, newline: '\n' });
-  return { records: text === '' ? [['']] : data, errors };
+  const options = { delimiter, newline: '\n' };
+  let result = text.includes(' "') ? null : Papa.parse(text, options);
+  if (result?.errors.length !== 0) result = Papa.parse(normalizeQuotes(text, delimiter), options);
+  return { records: text === '' ? [['']] : result.data, errors: result.errors };
 }
 
 function countLines(cells) {
@@ -57,9 +64,9 @@ async function* readRowBatches(file, { encoding, delimiter }) {
     const hasQuotes = text.includes('"');
     const firstLineNumber = lineNumber;
     const rows = records.slice(0, errors[0]?.row).map((cells) => {
-      const row = { lineNumber, cells };
+      const row = { lineNumber, lineCount: hasQuotes ? countLines(cells) : 1, cells };
       assertRowSize(cells, lineNumber);
-      lineNumber += hasQuotes ? countLines(cells) : 1;
+      lineNumber += row.lineCount;
       return row;
     });
     if (errors.length === 0) {
