@@ -59,7 +59,7 @@ export default function RevenueTrend({ sales: { trend, previousTotals, lastDate 
           <XAxis {...AXIS_PROPS} dataKey="month" tickMargin={8} tickFormatter={(month) => formatPeriod(month)} />
           <YAxis {...AXIS_PROPS} width="auto" tickFormatter={(value) => formatCompactNumber(value)} />
           <Tooltip
-            cursor={{ fill: NEUTRALS.fill }}
+            cursor={{ fill: NEUTRALS.fill, stroke: 'none' }}
             isAnimationActive={false}
             content={<MonthTooltip series={series} />}
           />
