@@ -23,7 +23,11 @@ function continuesCapitalizedName(segment, neighbour, tokens) {
     candidate &&
     isCapitalized(tokens, candidate.startIndex) &&
     !CAPITALIZED_TYPES.includes(getSpan(candidate).type) &&
-    !/^(top|id|ill|roadlark)$/.test(tokens[candidate.startIndex].value);
+    !/^(id|ill|roadlark)$/.test(tokens[candidate.startIndex].value);
+  const isRanking =
+    [segment, neighbour].some((candidate) => tokens[candidate?.startIndex]?.value === 'top') &&
+    [segment, neighbour].some((candidate) => getSpan(candidate).type === 'dimension');
+  if (isRanking) return false;
   const isFieldNoun = getSpan(neighbour).matches?.some(({ field }) => field === getSpan(segment).value);
   return (
     !getMatch(segment) &&
