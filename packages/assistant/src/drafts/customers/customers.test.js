@@ -12,6 +12,7 @@ describe('the customer of a dictation', () => {
     ['Met Mr Darlowe at Kettleby.', 'Kettleby Hotels plc'],
     ['Notes for Darlowe Foundry, I beg your pardon, Darlowe Textiles.', 'Darlowe Textiles Ltd'],
     ['Visited Halverton Bakery today.', 'Halverton Bakery'],
+    ['Visited Hotel Eschenhain today. I need to send samples by Friday.', 'Hotel Eschenhain'],
     ['erstbesuch bei der tischlerei sommerfeld sechs leute', 'Tischlerei Sommerfeld'],
     ['Heute beim Weingut Lorenzen, Empfehlung von Quellhorst.', 'Weingut Lorenzen'],
     ['she was pleased with the green aprons', null],

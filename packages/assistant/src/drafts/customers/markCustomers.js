@@ -119,6 +119,15 @@ function readMention(tokens, index, lead, options) {
   return { endIndex: newName.endIndex, rank: newRank, name: newName.spokenName, candidates: [], isNew: true };
 }
 
+/** Once the customer is known, only a correction or "the customer is" can name another. */
+function canReplaceCustomer(tokens, index, vocabulary) {
+  const { correctionMarkers, weakCorrectionMarkers, retractionPrefixes, customerEditLeads } = vocabulary;
+  const precedingTokens = tokens.slice(Math.max(0, index - OPENING_TOKEN_COUNT), index);
+  return [correctionMarkers, weakCorrectionMarkers, retractionPrefixes, customerEditLeads].some((cues) =>
+    cues.occursIn(precedingTokens),
+  );
+}
+
 /**
  * Merges each company name into a `customer` token with a `rank` and a `name`. `name` is null when the speaker has
  * to choose among `candidates` and the `spokenName`.
@@ -134,6 +143,7 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
   };
   const { entriesByTerm } = getCatalogNameIndex(catalog, 'customer');
   let lookupCount = 0;
+  let isSettled = false;
   return mergeSpans(tokens, (index) => {
     const token = tokens[index];
     if (token.type === 'symbol' || isFunctionWord(token, vocabulary)) return null;
@@ -146,11 +156,13 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
         (isCommonWord(token, vocabulary) && !precedesTrade && !isCompanyWord(tokens[index + 2])))
     )
       return null;
+    if (isSettled && !canReplaceCustomer(tokens, index, vocabulary)) return null;
     const lead = classifyLead(tokens, index, vocabulary);
     const isLikely = lead !== 'none' || isIndexed || precedesTrade || index < OPENING_TOKEN_COUNT;
     if (!isLikely || lookupCount >= MAX_LOOKUP_COUNT * (lead === 'declaration' || isIndexed ? 2 : 1)) return null;
     lookupCount += 1;
     const mention = readMention(tokens, index, lead, options);
+    isSettled ||= Boolean(mention?.name) && mention.rank >= RANKS.introduced;
     return mention && { type: 'customer', ...mention };
   });
 }

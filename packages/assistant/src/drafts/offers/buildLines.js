@@ -240,8 +240,17 @@ export function buildLines(tokens, prices, items, options) {
       !price.period &&
       !laterItems[0].isMeasure &&
       price.mode !== 'total';
+    const isBareCount =
+      laterItems[0]?.unit &&
+      laterItems[0].descriptionTokens.length === 0 &&
+      !laterItems[0].isAttribute &&
+      !tokens[laterItems[0].index].duration &&
+      price.mode !== 'total';
     const takesLaterItem =
-      (price.per || isForQuantity || (price.mode === 'unit' && laterItems[0]?.unit && !laterItems[0].isAttribute)) &&
+      (price.per ||
+        isForQuantity ||
+        isBareCount ||
+        (price.mode === 'unit' && laterItems[0]?.unit && !laterItems[0].isAttribute)) &&
       laterItems.length > Number(Boolean(nextPrice));
     const candidates = items.filter((item) => isOpen(item, startIndex, price.index));
     const line = createPricedLine(

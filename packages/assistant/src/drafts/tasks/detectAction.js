@@ -91,7 +91,9 @@ function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, fo
     isOwedToSpeaker || tokens.some(({ value }) => /^(me|mir)$/.test(value))
       ? null
       : vocabulary.deliverables.findIn(tokens);
-  const hasDeadline = clause.tokens.some((token) => isDueDay(token) && token.time.role === 'deadline');
+  const hasDeadline =
+    vocabulary.earlierDateCues.occursIn(tokens) ||
+    clause.tokens.some((token) => isDueDay(token) && token.time.role === 'deadline');
   if (clause.form === 'fragment')
     return hasDeadline &&
       !clause.isPast &&
@@ -127,6 +129,8 @@ function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, fo
 export function detectAction(clause, previousClause, { vocabulary, type, followsTask }) {
   const dueTokens = selectDueTokens(clause.tokens);
   const tokens = clause.tokens.filter((token) => !dueTokens.includes(token));
+  if (clause.isSubordinate && previousClause && vocabulary.counterfactualCues.occursIn(previousClause.tokens.slice(-4)))
+    return null;
   const explicitAction = ACTION_READERS[vocabulary.lang](clause, tokens, previousClause);
   if (explicitAction && type === 'offer' && isOfferTerm(explicitAction, clause, dueTokens, vocabulary)) return null;
   // "Will get back to me": a left-out subject is not the speaker if the speaker is the object.
@@ -140,6 +144,7 @@ export function detectAction(clause, previousClause, { vocabulary, type, follows
     return null;
   const isOverdueAction =
     !explicitAction &&
+    !followsTask &&
     previousClause?.subject === 'speaker' &&
     vocabulary.pendingCues.occursIn(previousClause.tokens) &&
     vocabulary.dueDateLeads.occursIn(clause.tokens);

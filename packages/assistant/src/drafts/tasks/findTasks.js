@@ -140,7 +140,10 @@ function findContextTokens(clauses, index, vocabulary) {
 /** Splits "send the samples on Monday and the contract by Friday" into one task for each date. */
 function splitByDueDates(task, vocabulary) {
   const [{ tokens }] = task.clauses;
-  const days = tokens.filter((token) => isDueDay(token) && token.time.role !== 'purpose');
+  const days = tokens.filter(
+    (token) =>
+      (isDueDay(token) || (token.time?.dayPart && token.time.role === 'deadline')) && token.time.role !== 'purpose',
+  );
   const between = tokens.slice(tokens.indexOf(days[0]) + 1, tokens.indexOf(days[1]));
   const joiner =
     days.length === 2 && between.find((token) => /^(and|und|,|then|dann|danach|sowie|plus)$/.test(token.value));

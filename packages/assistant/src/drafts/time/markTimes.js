@@ -5,8 +5,9 @@ import {
   getPeriodStart,
   getPreviousWeekday,
 } from '../../language/dates/index.js';
+import { readNumber } from '../../language/numbers/index.js';
 import { mergeSpans } from '../text/tokenLists.js';
-import { matchKey } from '../vocabulary/index.js';
+import { isDateWord, matchKey } from '../vocabulary/index.js';
 import { readClock, readPartOfDay } from './readClockParts.js';
 import { DAY_READERS, addDuration } from './readDayParts.js';
 
@@ -65,7 +66,12 @@ function readNextPart(tokens, startIndex, parts, options) {
   let index = !isFirst && tokens[startIndex]?.value === ',' ? startIndex + 1 : startIndex;
   let role = null;
   for (let skipCount = 0; tokens[index] && skipCount <= MAX_CONNECTOR_COUNT; skipCount += 1) {
-    for (const readPart of readers) {
+    const canStartPart =
+      vocabulary.timePartWords.has(tokens[index].value) ||
+      isDateWord(tokens[index]) ||
+      tokens[index].type === 'number' ||
+      readNumber(tokens, index, { allowArticle: true });
+    for (const readPart of canStartPart ? readers : []) {
       const { endIndex, ...addition } = readPart(tokens, index, options) ?? {};
       if (endIndex && canCombine(parts, addition)) return { addition, role, endIndex, isPrefixed: index > startIndex };
     }
@@ -113,6 +119,9 @@ function readTimeExpression(tokens, index, options) {
   const { parts, role, endIndex, isPrefixed } = expression;
   const { clock, dayPart, offset } = parts;
   const isAttribute = !role && isPrefixed && !parts.day && !parts.week;
+  const modifiesNoun =
+    !role && parts.weekday && /^(the|their|our|a)$/.test(previous?.value ?? '') && tokens[endIndex]?.type === 'word';
+  if (modifiesNoun) return null;
   const isLoneNoun = !hasDay(parts) && !clock && endIndex === index + 1 && !/s$|^eod$|^cob$/.test(tokens[index].value);
   if (isAttribute || isLoneNoun || (dayPart && /^shifts?$/.test(tokens[endIndex]?.value ?? ''))) return null;
   const { past = null, future = null, isVague = false } = combineTimeParts(parts, today, role);

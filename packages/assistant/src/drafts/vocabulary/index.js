@@ -8,12 +8,18 @@ const FUNCTION_WORD_SETS = `speakerPronouns teamPronouns otherPronouns objectPro
 const CONTENT_WORD_SETS = `commonNouns adjectives predicateAdjectives actionVerbs ambiguousVerbs otherVerbs presentVerbs
   pastVerbs irregularVerbs units weakCorrectionMarkers`.split(/\s+/);
 
+const TIME_PART_SETS = `timeUnits vagueCounts fixedDurations futureDurationPrefixes pastDurationPrefixes periodOffsets
+  periodPositions namedPeriods weekends calendarWeeks weekStartPrefixes dayParts fixedTimes namedDays
+  clockFractions`.split(/\s+/);
+
+const listFirstWords = (entry = {}) => entry.firstWords ?? Object.values(entry).flatMap(listFirstWords);
 const collectWords = (setNames, vocabulary) =>
-  new Set(setNames.flatMap((setName) => [...(vocabulary[setName]?.words ?? [])]));
+  new Set(setNames.flatMap((setName) => listFirstWords(vocabulary[setName])));
 const addWordSets = (vocabulary) => ({
   ...vocabulary,
   functionWords: collectWords(FUNCTION_WORD_SETS, vocabulary),
   contentWords: collectWords(CONTENT_WORD_SETS, vocabulary),
+  timePartWords: collectWords(TIME_PART_SETS, vocabulary),
 });
 
 export const VOCABULARIES = { en: addWordSets(en), de: addWordSets(de) };
@@ -21,12 +27,18 @@ export const VOCABULARIES = { en: addWordSets(en), de: addWordSets(de) };
 export const isFunctionWord = (token, { lang, discourseMarkers }) =>
   VOCABULARIES[lang].functionWords.has(token?.value) || discourseMarkers.has(token);
 
+export function isDateWord({ value }) {
+  const word = value.endsWith("'s") ? value.slice(0, -2) : value;
+  return MONTH_NUMBERS.has(word) || WEEKDAY_NUMBERS.has(word) || RELATIVE_DAY_OFFSETS.has(word);
+}
+
 /** Returns whether `token` is an everyday word of the language, and therefore unlikely to be a name. */
 export function isCommonWord(token, vocabulary) {
-  const isDateWord = [MONTH_NUMBERS, WEEKDAY_NUMBERS, RELATIVE_DAY_OFFSETS].some((words) =>
-    words.has(token.value.replace(/'s$/, '')),
+  return (
+    isDateWord(token) ||
+    isFunctionWord(token, vocabulary) ||
+    VOCABULARIES[vocabulary.lang].contentWords.has(token.value)
   );
-  return isDateWord || isFunctionWord(token, vocabulary) || VOCABULARIES[vocabulary.lang].contentWords.has(token.value);
 }
 
 /** Like `isCommonWord`, but also true for a word with the ending of an adjective or a past tense. */

@@ -59,7 +59,7 @@ export function defineWords(text) {
   const suffixes = entries.filter((entry) => /^\*./.test(entry)).map((entry) => entry.slice(1));
   const suffixPattern = suffixes.length > 0 ? new RegExp(`(?:${suffixes.join('|')})$`) : null;
   const has = (token) => Boolean(token && (words.has(token.value) || suffixPattern?.test(token.value)));
-  return { ...createPhraseSet((tokens, index) => (has(tokens[index]) ? index + 1 : 0), has), words };
+  return { ...createPhraseSet((tokens, index) => (has(tokens[index]) ? index + 1 : 0), has), firstWords: entries };
 }
 
 /**
@@ -83,5 +83,7 @@ export function definePhrases(text) {
     }
     return endIndex;
   }
-  return createPhraseSet(matchAt, (token) => matchAt([token], 0) === 1);
+  const has = (token) =>
+    Boolean(token && (token.parts || phrasesByFirstWord.has(token.value))) && matchAt([token], 0) === 1;
+  return { ...createPhraseSet(matchAt, has), firstWords: [...phrasesByFirstWord.keys()] };
 }

@@ -18,6 +18,8 @@ function readSubordinateHead(tokens, index, clause) {
     subject &&
     !isFiniteForm(tokens[index - 1]) &&
     index > clause.floorIndex;
+  if (/^(wenn|falls)$/.test(token.value) && /^(nicht|ja|noetig|moeglich)$/.test(next?.value ?? ''))
+    return { endIndex: index + 2 };
   const isAmbiguous = /^(wie|was|wo|wer|damit)$/.test(token.value);
   const opensClause =
     !isAmbiguous ||
@@ -47,7 +49,8 @@ function readPrefield(tokens, index, clause) {
   const [previous, verb, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   const { floorIndex } = clause;
   const allowsSpeaker = SPEAKER_VERB_PATTERN.test(verb.value) || (isFirstPersonForm(verb) && !isModal(verb));
-  const elidedSubject = allowsSpeaker && !/^(der|herr|frau)$/.test(next?.value ?? '') ? 'speaker' : 'other';
+  const elidedSubject =
+    allowsSpeaker && !/^(der|herr|frau|unser|unsere|sein|seine)$/.test(next?.value ?? '') ? 'speaker' : 'other';
   const emptyPrefield = { startIndex: index, subject: elidedSubject, isElided: true };
   if (index <= floorIndex || isPunctuation(previous)) return emptyPrefield;
   if (vocabulary.earlierDateCues.matchAt(tokens, index - 2)) return { ...emptyPrefield, startIndex: index - 2 };

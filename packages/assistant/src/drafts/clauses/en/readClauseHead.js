@@ -243,7 +243,12 @@ function isImperative(tokens, index, clause) {
       /^(to|not|never|don't|you)$/.test(previous.value) ||
       (index === clause.floorIndex &&
         clause.verb &&
-        !(clause.isPast && (vocabulary.determiners.has(tokens[index + 1]) || vocabulary.actionVerbs.has(token)))) ||
+        !(
+          clause.isPast &&
+          (vocabulary.determiners.has(tokens[index + 1]) ||
+            vocabulary.objectPronouns.has(tokens[index + 1]) ||
+            vocabulary.actionVerbs.has(token))
+        )) ||
       tokens.slice(Math.max(0, index - 3), index).some(({ value }) => /^(let|lets|help|make|makes|made)$/.test(value));
     if (
       isGoverned ||

@@ -30,7 +30,7 @@ export const unitPricePrefixes = definePhrases(`zu|à|a|je|jeweils|@|x|mal, zu|f
   das|die|der|pro|je stück|rolle|paar|fass|karton|liter|kanister|feld|box|packung|tag für|zu|kostet?`);
 export const pricePrefixes = definePhrases(`für|kostet|kosten|preis|macht,
   preis|festpreis|pauschalpreis|sonderpreis|paketpreis|gesamtpreis|komplettpreis|aktionspreis|pauschale von|ist|auf?,
-  kommt|kommen auf, liegt|liegen bei, sagen wir, geeinigt|runter auf`);
+  kommt|kommen auf, liegt|liegen bei, sagen wir, geeinigt|runter auf, runden|runde|rund|abgerundet|gerundet wir|ich? das? ab? auf`);
 export const priceHedges = defineWords('nur etwa rund ca circa genau glatt glatte netto dann noch nochmal : ,');
 export const unitPriceSuffixes = definePhrases('jeweils|stückpreis|einzelpreis');
 export const perWords = defineWords('pro je per / das die der den');

@@ -89,3 +89,5 @@ export const pendingCues = definePhrases('noch nicht, vergessen');
 /** Refers to the day that was named last. */
 export const earlierDateCues = definePhrases('bis dahin');
 export const urgencyCues = defineWords('wichtig dringend unbedingt');
+/** A subordinate clause after one of these describes something that will not happen. */
+export const counterfactualCues = definePhrases('dachte|gedacht|befürchtet, glaube|glaub|will|möchte|wollen nicht');

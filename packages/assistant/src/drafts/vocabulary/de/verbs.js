@@ -19,7 +19,7 @@ export const otherVerbs = defineWords(`kaufen brauchen suchen bauen laufen stehe
   öffnen eröffnen schließen starten beginnen fehlen kriegen bekommen erhalten erwarten benötigen wünschen verkaufen
   produzieren funktionieren interessieren überweisen zählen teilen weisen werfen stoßen heben fertigen tun hängen
   verlieren drücken reißen scheinen verstehen vermuten fürchten freuen empfehlen schulden klingeln mahnen spielen
-  werten lesen sitzen wachsen erweitern investieren expandieren schieben klappen dauern lauten betragen stecken enden steigen sinken gehören gefallen meckern fluchen loben streiken feiern ärgern beschweren bevorzugen besitzen beschäftigen`);
+  werten lesen sitzen wachsen erweitern investieren expandieren schieben klappen dauern lauten betragen stecken enden steigen sinken gehören gefallen meckern fluchen loben streiken feiern ärgern beschweren bevorzugen besitzen beschäftigen versuchen runden`);
 
 export const SEPARABLE_PREFIXES = `vorbei zusammen zurueck weiter heraus herum hinaus rueber runter fertig bereit
   durch nach raus rein frei fest klar hoch gut hin her auf aus ein mit vor weg los ab an um zu`.split(/\s+/);

@@ -30,7 +30,7 @@ export const unitPricePrefixes = definePhrases(
 );
 export const pricePrefixes = definePhrases(`for|costs|cost|costing|price|priced|charge|fee|rate,
   price|cost|charge|fee|rate|sum|total of|is|to|will_be|would_be, comes|come to, call it, can do, said|say|offered|offering|agreed|quoting|told him|her|them|on?, settled on,
-  down to, go|went to|with`);
+  down to, go|went to|with, round|rounded it|that? down|off? to`);
 export const priceHedges = defineWords('just only about around roughly exactly a an the special net even round : ,');
 export const unitPriceSuffixes = definePhrases('each|apiece|ea, a pop|go|piece|throw|head|time');
 export const perWords = defineWords('per a an / the every each');
@@ -39,7 +39,7 @@ export const totalCues = definePhrases(`altogether|total|flat|lump|lumpsum|packa
   whole job|thing|lot|project, job lot`);
 /** Introduces a price that replaces the sum of the lines. */
 export const finalPriceCues = definePhrases(`call it, round|rounded it|that? down|off|to, package|bundle|special|final
-  price|deal, do|have|offer ~ the lot|whole|package, for the lot, for everything`);
+  price|deal, do|have|offer ~ the lot|whole|package, for the lot, for everything, bring|take|come|knock|get it|that? down to`);
 export const sumCues = definePhrases(`that's|thats|makes|total|totals|totalling|altogether|so|is|be|equals|subtotal,
   comes|come to, works out`);
 

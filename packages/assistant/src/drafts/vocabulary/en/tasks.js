@@ -16,7 +16,7 @@ export const reminderLeads = definePhrases(`${REMINDER_REQUESTS},
   first|second|third|another|one|my|only|other? task|tasks|action|actions item|items|point|points? <number>?
     for_me|on_me|on_my_side? is|are?,
   my|the? next step|steps for_me? is|are?, to do list|for_me, my job|homework is,
-  what|all|thing i ~ do is, the? only thing left|for_me|outstanding to_do? is, that leaves me to, for me :, on my side|list|plate :, to do :|<time>, outstanding|mine :, diarise|diarize, my|our bit|part|end|side|plan is to, the plan is to, can|could|would you please? note|diarise|schedule|block_out|pencil_in|put_down|book, need reminding, got to remember, first|one|main job, job for me`);
+  what|all|thing i ~ do is, the? only thing left|for_me|outstanding to_do? is, that leaves me to, for me :, on my side|list|plate :, to do :|<time>, outstanding|mine :, diarise|diarize, my|our bit|part|end|side|plan is to, the plan is to, can|could|would you please? note|diarise|schedule|block_out|pencil_in|put_down|book, need reminding, got to remember, first|one|main job, job for me, all|what that's|that_is|is left to_do? is, all that remains is, my only action|task|job is`);
 
 /** Another person's request; the speaker's action follows. */
 export const requestLeads = definePhrases(`asked|asks|wants|want|needs|need|like|expects|expect|told|wanted me|us to,
@@ -57,7 +57,7 @@ export const dueDateLeads =
   definePhrases(`deadline|due, that|this|it|which|both|that_one needs|need|has|have|must|should ~ <time>,
   that's|it's|that_is for|due? <time>, put that|it|this down|in, do|sort that|it|this|so <time>, make that|it <time>,
   get that|it done, ideally|preferably|say|latest|probably|let's_say <time>, aim for, remind me <time>,
-  he|she|they wants|want|needs|need|expects|expect it|them|that|those ~ <time>, promised it|them|that ~ <time>`);
+  he|she|they wants|want|needs|need|expects|expect it|them|that|those ~ <time>, promised it|them|that ~ <time>, that|it|which can wait|be ~ <time>, which is due|for, which i'll|i_will do, <time> will|would do, <time> is fine`);
 export const undatedCues = definePhrases(`at some point|stage, sometime|eventually|whenever, some time, no rush|hurry|
   date|deadline, when i get a chance|minute|moment`);
 
@@ -88,3 +88,7 @@ export const pendingCues = definePhrases("haven't|have_not|not ~ yet, still have
 /** Refers to the day that was named last. */
 export const earlierDateCues = definePhrases('by then');
 export const urgencyCues = defineWords('urgent important priority');
+/** A subordinate clause after one of these describes something that will not happen. */
+export const counterfactualCues = definePhrases(
+  "thought|assumed|feared|doubt, don't|didn't|not|never think|say|said|promise|promised|sure",
+);

@@ -56,7 +56,7 @@ export const presenceCues = definePhrases(`was|were there|in_there|on_site|round
 /** Phrases that date the visit at the start of a report or beside the customer's name. */
 export const visitCues = definePhrases(`visit|visited|visiting|saw|met|meeting|appointment|popped|called|call|dropped|
   stopped|swung|went|spoke|talked|chat|conversation|review|demo|report|notes|note|entry|lunch|seen|spent|looked_in|
-  caught_up|catchup|sat_down|writeup|logging, was|were|been at|in|with|to|over|out|round|down|up`);
+  caught_up|catchup|sat_down|writeup|logging, was|were|been at|in|with|to|over|out|round|down|up, bumped|ran into, had ~ with, walked|toured|presented|attended|dropin|sitdown`);
 export const otherVisitCues = definePhrases(`last|previous|next|earlier visit|meeting|time|call, last saw|visited|met,
   supposed|meant to, cancelled|postponed`);
 /** A date after one of these is when the report should have been made. */
