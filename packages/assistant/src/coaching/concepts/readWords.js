@@ -3,6 +3,8 @@ import { tokenizeText } from '../../language/tokens.js';
 
 const SENTENCE_SYMBOLS = new Set(['.', '?', '!', '…']);
 const CLAUSE_SYMBOLS = new Set([',', ';', ':', '–', '—']);
+/** These multipliers imply a currency: "five grand" reads as "five euro". */
+const MONEY_MULTIPLIERS = new Set(['grand', 'k', 'mille']);
 const SYMBOL_WORDS = new Map([
   ['€', 'euro'],
   ['$', 'dollar'],
@@ -36,7 +38,9 @@ export function readWords(text, grammar) {
     const number = readNumber(tokens, index, { lang: grammar.lang });
     if (number) index = number.endIndex - 1;
     const fields = { start, end: tokens[index].end, clauseIndex, sentenceIndex, isNumber: Boolean(number) };
-    for (const part of expandWord(SYMBOL_WORDS.get(value) ?? value, grammar)) {
+    const parts = expandWord(SYMBOL_WORDS.get(value) ?? value, grammar);
+    if (number && MONEY_MULTIPLIERS.has(tokens[index].value)) parts.push('euro');
+    for (const part of parts) {
       words.push({ ...fields, value: part, isCapitalized: raw[0] !== raw[0].toLowerCase() });
     }
   }

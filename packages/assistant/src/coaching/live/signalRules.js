@@ -120,7 +120,6 @@ export const NEGATABLE_SIGNAL_CONCEPTS = new Set([
   'sufficing',
   'loyalty',
   'busy',
-  'rival',
   'consulting',
 ]);
 

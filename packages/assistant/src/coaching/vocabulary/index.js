@@ -1,16 +1,8 @@
 import { MONTH_NUMBERS, WEEKDAY_NUMBERS } from '../../language/dates/index.js';
 import { createConceptMatcher } from '../concepts/createConceptMatcher.js';
 import { readWords } from '../concepts/readWords.js';
-import { conversationConcepts as germanConversation } from './de/conversation.js';
-import { grammar as germanGrammar } from './de/grammar.js';
-import { objectionConcepts as germanObjections } from './de/objections.js';
-import { sellingConcepts as germanSelling } from './de/selling.js';
-import { weakCueConcepts as germanWeakCues } from './de/weakCues.js';
-import { conversationConcepts as englishConversation } from './en/conversation.js';
-import { grammar as englishGrammar } from './en/grammar.js';
-import { objectionConcepts as englishObjections } from './en/objections.js';
-import { sellingConcepts as englishSelling } from './en/selling.js';
-import { weakCueConcepts as englishWeakCues } from './en/weakCues.js';
+import * as german from './de/index.js';
+import * as english from './en/index.js';
 
 const parsePairs = (pairs) => pairs.split(',').map((pair) => pair.trim().split('='));
 
@@ -29,7 +21,7 @@ function isProperName(words, index, { functionWords, questionWords, negations, n
   return namePrefixes?.has(words[index - 1].value) ?? true;
 }
 
-function createVocabulary(lang, { contractions, clitics, ...wordLists }, signalConcepts, sellingConcepts) {
+function createVocabulary(lang, { grammar: { contractions, clitics, ...wordLists }, signalConcepts, sellingConcepts }) {
   const grammar = {
     ...Object.fromEntries(Object.entries(wordLists).map(([name, list]) => [name, new Set(list.split(/\s+/))])),
     lang,
@@ -44,20 +36,7 @@ function createVocabulary(lang, { contractions, clitics, ...wordLists }, signalC
   };
 }
 
-const VOCABULARIES = {
-  en: createVocabulary(
-    'en',
-    englishGrammar,
-    { ...englishObjections, ...englishConversation, ...englishWeakCues },
-    englishSelling,
-  ),
-  de: createVocabulary(
-    'de',
-    germanGrammar,
-    { ...germanObjections, ...germanConversation, ...germanWeakCues },
-    germanSelling,
-  ),
-};
+const VOCABULARIES = { en: createVocabulary('en', english), de: createVocabulary('de', german) };
 
 /** Returns `{ words, vocabulary }` for the language with the most function words in `text`; `lang` wins a tie. */
 export function readUtterance(text, lang) {
