@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { getLastAnswer, openTab, sendMessage, startDemo } from './support/phone.js';
+import { allowRequestedConsents, getLastAnswer, openTab, sendMessage, startDemo } from './support/phone.js';
 
 const DAY_MS = 86_400_000;
 const TOAST_DURATION_MS = 6000;
@@ -125,6 +125,36 @@ test('a reminder can be snoozed and completed, also after a restart', async ({ p
   await expect(getSectionRows(page, 'done')).toContainText('Call back');
   await callNotifier(page, 'emitResponse', { taskId: 'deleted-task', action: 'open' });
   await expect(page.getByRole('heading', { name: 'This task has been deleted.' })).toBeVisible();
+});
+
+test('a reminder that launches the app opens its task', async ({ page }) => {
+  await addTask(page, 'Call back', { dueAt: '2027-03-18T09:00' });
+  const [{ taskId }] = await callNotifier(page, 'listPending');
+  await page.addInitScript(
+    (response) => {
+      function deliverLaunchResponse({ notifier }) {
+        notifier.subscribeToResponses = (listener) => void listener(response);
+      }
+      Object.defineProperty(window, 'roadlarkServices', { set: deliverLaunchResponse });
+    },
+    { taskId, action: 'open' },
+  );
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Call back');
+  await clickButton(page, 'Back');
+  await expect(page.getByRole('tablist')).toBeVisible();
+});
+
+test('a task from a conversation links back to it', async ({ page }) => {
+  await openTab(page, 'Assistant');
+  await sendMessage(page, 'Remind me to order brochures tomorrow');
+  await allowRequestedConsents(page);
+  await expect(getLastAnswer(page)).toContainText('brochures');
+  await clickButton(page, 'New conversation');
+  await openTab(page, 'Tasks');
+  await getSectionRows(page, 'upcoming').click();
+  await page.getByRole('button', { name: /^From a conversation/ }).click();
+  await expect(getLastAnswer(page)).toContainText('brochures');
 });
 
 test('a ring opens the goal editor, and the assistant answers from the new goals', async ({ page }) => {

@@ -1,5 +1,7 @@
 import { addMilliseconds, getDayEnd } from './localCalendar';
 
+export const INITIAL_SECTION_LIMITS = { overdue: 10, today: 25, upcoming: 25, done: 5 };
+
 export const isTaskOverdue = (task, now) => task.status === 'open' && task.dueAt !== null && task.dueAt <= now;
 
 /** Returns the task filter of each section in display order. Every task matches exactly one of them. */

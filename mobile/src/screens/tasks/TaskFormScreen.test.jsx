@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createFakeNotifier } from '../../../../test/fakes/notifier';
 import { renderDemoApp } from '../../../test/renderApp';
 import { createDatePicker } from '../../device/datePicker';
 import { createExactAlarms } from '../../device/exactAlarms';
 
 const clock = { now: () => new Date('2027-03-17T09:00:00Z'), getTimeZone: () => 'Europe/Berlin' };
+
+const DateTimePicker = (props) => <View testID="native-picker" {...props} />;
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
@@ -52,7 +53,7 @@ describe('task form', () => {
     async function pickDate(date, buttonName) {
       await pressButton(/^Due:/);
       if (Platform.OS === 'android') return;
-      fireEvent(await waitFor(() => screen.UNSAFE_getByType(DateTimePicker)), 'valueChange', {}, date);
+      fireEvent(await screen.findByTestId('native-picker'), 'valueChange', {}, date);
       await pressButton(buttonName);
     }
     await openNewTaskForm({

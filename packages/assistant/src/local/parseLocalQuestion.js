@@ -30,6 +30,7 @@ function isTaskQuestion({ hasTag, isQuestion, isFuture, period, tags }) {
   // The remaining words are ambiguous, so each needs a second sign.
   if (!isQuestion || (tags[0] === 'request' && !hasTag('questionWord'))) return false;
   if (hasTag('done')) return hasTag('questionWord', 'firstPerson');
+  if (hasTag('late')) return hasTag('firstPerson');
   if (hasTag('taskHint')) return period !== null || hasTag('taskVerb', 'openState', 'next');
   if (tags.at(-1) === 'finalParticle') return hasTag('auxiliary');
   return hasTag('openState', 'next') || (isFuture && !hasTag('searchPrefix', 'count'));
@@ -93,7 +94,7 @@ function readFeatures(text, { lang, today }, isPast) {
   const searchText = hasTag('unknown') ? readSearchText(text, tokens, terms) : null;
   if ((hasTag('unknown') && searchText === null) || hasTag('lastDays', 'dayUnit')) return null;
   // "I have a task for tomorrow" is a statement.
-  if (tags[0] === 'firstPerson') return null;
+  if (terms[0]?.tag === 'firstPerson') return null;
   const period = combinePeriods(terms, today);
   const isFuture = period !== null && period.startDate > today;
   return { tags, hasTag, period, isFuture, searchText, isQuestion: QUESTION_TAGS.includes(tags[0]) };

@@ -1,12 +1,12 @@
 import { useState } from 'react';
+import { INITIAL_SECTION_LIMITS } from '../../../domain/taskSections';
 import { useGetTaskSectionsQuery } from '../../../redux/endpoints/taskEndpoints';
 
-const INITIAL_LIMITS = { overdue: 10, today: 25, upcoming: 25, done: 5 };
 const PAGE_SIZE = 50;
 
 /** Returns the sections to show. The tough job's section also stays while it has a proposal or a completed day. */
 export function useTaskSections() {
-  const [limits, setLimits] = useState(INITIAL_LIMITS);
+  const [limits, setLimits] = useState(INITIAL_SECTION_LIMITS);
   const { data, error, refetch } = useGetTaskSectionsQuery(limits);
   const toughJob = data?.toughJob;
   const hasToughPrompt = Boolean(toughJob?.candidate || toughJob?.isCompletedToday);
