@@ -3,6 +3,7 @@ import { findConversation, insertReply, updateMessageStatus } from '../db/reposi
 import { setActiveTurn, setScenario } from '../redux/slices/conversationSlice';
 import { selectHasSessionExpired, selectOwnerKey } from '../redux/slices/workspaceSlice';
 import { selectContactsForTurn } from './sharedContacts';
+import { addLocalSummarySpeech } from './summarySpeech';
 
 function storeReply({ database, services }, message, { text, attachments, interpretation }, context) {
   const { sessionId, scenario, lang, ownerKey } = message;
@@ -51,7 +52,7 @@ async function requestReply(runtime, message, signal) {
 }
 
 async function applyReply(runtime, message, events) {
-  const doneEvent = events.at(-1);
+  const doneEvent = await addLocalSummarySpeech(runtime, events.at(-1), message.lang);
   const { clientAction, interpretation, speechText } = doneEvent;
   const { draft, ...context } = doneEvent.context;
   await runtime.draft.applyTurn({ events, sessionId: message.sessionId });

@@ -1,0 +1,1 @@
+export const addLocalSummarySpeech = async (_runtime, doneEvent) => doneEvent;
