@@ -84,7 +84,7 @@ export const readStretchWord = createPhraseReader({
 export const readSeason = createPhraseReader({
   '3 3': 'spring, Frühling, Frühjahr',
   '6 3': 'summer, Sommer',
-  '9 3': 'autumn, Herbst',
+  '9 3': 'autumn, (in|for|during) (|the) fall, Herbst',
 });
 
 export const readIndexedUnit = createPhraseReader({

@@ -91,7 +91,8 @@ function readDay(tokens, index, options) {
     return { ...createFixedExpression(period, weekdayIndex + 1), isWeekday: true };
   }
   const calendarDate = readCalendarDate(tokens, index, options);
-  if (!calendarDate) return null;
+  // German puts the day first, so the number in "Mai siebzehn" is a year.
+  if (!calendarDate || (options.lang === 'de' && MONTH_NUMBERS.has(tokens[index].value))) return null;
   const { year, month, day } = getDateParts(calendarDate.date);
   const createPeriod = (periodYear) => (calendarDate.isAmbiguous ? null : createDayPeriod(periodYear, month, day));
   return calendarDate.hasYear

@@ -28,6 +28,8 @@ export function isSpan(span, selector) {
   return tagsBySelector.get(selector).some(([type, value]) => type === span.type && (!value || value === span.value));
 }
 
+export const retypeSpan = (span, type, value) => Object.assign(span, { type, value });
+
 const findSignificantSpan = (spans, skippedSelector) =>
   spans.find((span) => !MARKER_TYPES.includes(span.type) && !isSpan(span, skippedSelector));
 

@@ -21,6 +21,18 @@ export function findOpenReference(spans) {
     .find((reference) => !spans.listBetween(null, reference).some((span) => isAntecedent(spans, span, reference)));
 }
 
+/** True for the words in "what did we make on that" and "who buys there", but not in "are there any". */
+function pointsBack(spans, reference) {
+  const word = spans.getWord(reference);
+  if (word === 'there')
+    return (
+      !/^(is|are|was|were|)$/.test(spans.getWord(reference, -1)) &&
+      spans.getWord(reference, 1) !== 'been' &&
+      !isSpan(spans.getNext(reference), 'verb:be')
+    );
+  return word === 'dabei' || (/^(that|it)$/.test(word) && isSpan(spans.getPrevious(reference), 'preposition'));
+}
+
 /** "And …", "what about", "only …", a pronoun, or a period such as "the year before". */
 function hasFollowUpMarker(spans, previousPlan) {
   const firstSpan = spans.spans.find((span) => !isSpan(span, 'boundary smallTalk confirmation'));
@@ -32,6 +44,8 @@ function hasFollowUpMarker(spans, previousPlan) {
     (isSpan(firstSpan, 'only exclusion opener') && !isCompleteQuestion) ||
     spans.filter('followUp').some(({ value }) => value !== 'additive') ||
     Boolean(findOpenReference(spans)) ||
+    (!spans.has('name') && spans.filter('reference:weak').some((span) => pointsBack(spans, span))) ||
+    (spans.has('versus') && spans.filter('name period').length === 1 && !spans.has('we measure hint dimension')) ||
     (hasOnlyRelativePeriod && previousPlan.periods.length > 0 && !spans.has('we'))
   );
 }

@@ -1,7 +1,7 @@
 import { COUNT_MEASURES } from '../measures.js';
 import { isTimeGrain } from '../queryPlan.js';
 import { isSpan } from './SpanList.js';
-import { convertToCount } from './wordSenses.js';
+import { convertToCount } from './countedNouns.js';
 
 const ATTRIBUTE =
   'number ordinal name period new lapsed loss profitable verb:sell verb:buy hint measure percent change money';
@@ -20,6 +20,7 @@ function getIntroduction(spans, noun) {
 
 /** Orders are rows only when they are ranked, listed or limited; otherwise the noun counts them or means nothing. */
 function resolveOrderNouns(spans) {
+  const asksForAmount = spans.has('measure hint') || (spans.has('wh:howMuch') && !spans.has('share percent change'));
   for (const noun of spans.filter('dimension:orderId')) {
     const introduction = getIntroduction(spans, noun);
     const isRows =
@@ -31,20 +32,22 @@ function resolveOrderNouns(spans) {
     const isListed =
       [spans.getPrevious(noun), spans.getNext(noun)].some((span) => isSpan(span, 'and')) && spans.has('measure hint');
     const isCount =
-      noun.form === 'plural' &&
-      !spans.has('negation lapsed') &&
-      (introduction === 'by' || isListed || !spans.has('measure hint wh:howMuch'));
+      noun.form === 'plural' && !spans.has('negation lapsed') && (introduction === 'by' || isListed || !asksForAmount);
     if (isCount) convertToCount(spans, noun);
     else Object.assign(noun, { type: 'verb', value: 'buy' });
   }
 }
 
+/** True for the noun in "across all regions", which lifts a filter and forms no group. */
+export function isUnrestrictedNoun(spans, noun) {
+  return spans.has('total wh:howMuch') && [-1, -2].some((offset) => /^alle?n?$/.test(spans.getWord(noun, offset)));
+}
+
 /** "Revenue from customers in Spain" and "across all regions" mention a noun without asking for its rows. */
 function isGenericNoun(spans, noun, hasRowSelection) {
   if (hasRowSelection || noun.isCounted || spans.has('rank sort split versus list wh:who')) return false;
-  if (!spans.has('measure hint wh:howMuch')) return false;
-  if (noun.value !== 'customer' && noun.value !== 'product')
-    return spans.has('total') && /^alle?n?$/.test(spans.getWord(noun, -1));
+  if (isUnrestrictedNoun(spans, noun)) return true;
+  if (!spans.has('measure hint wh:howMuch') || (noun.value !== 'customer' && noun.value !== 'product')) return false;
   return spans.has('name total wh:howMuch') || /^(company|firm|firma|unternehmen)$/.test(spans.getWord(noun));
 }
 

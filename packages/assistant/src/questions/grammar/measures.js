@@ -1,7 +1,7 @@
 import { COUNT_MEASURES } from '../measures.js';
 import { isProductField, isTimeGrain } from '../queryPlan.js';
 import { isSpan } from './SpanList.js';
-import { convertToCount } from './wordSenses.js';
+import { convertToCount } from './countedNouns.js';
 
 const RATIO_MEASURES = 'measure:margin measure:averageOrderValue measure:averagePrice';
 const AVERAGED_FIELDS = ['orderId', 'customer', 'product', 'salesRep'];

@@ -2,6 +2,7 @@ import { getDateParts } from '../../language/dates/index.js';
 import { isClosedPeriod, parsePeriodKey, shiftPeriod } from '../../language/periods/index.js';
 import { isChildField, isProductField, isTimeGrain } from '../queryPlan.js';
 import { findOpenReference } from './detectFollowUp.js';
+import { isUnrestrictedNoun } from './grouping.js';
 
 const COUNTED_FIELDS = {
   customerCount: 'customer',
@@ -33,7 +34,10 @@ function mergeFilters(previousFilters, filters, spans) {
         !isExcluded &&
         (field === previous.field || (!isNarrowing && !previous.isExcluded && areRelated(field, previous.field))),
     );
-    return sameKind || isReplaced ? [] : previous;
+    const isLifted = spans.spans.some(
+      (span) => span.type === 'dimension' && span.value === previous.field && isUnrestrictedNoun(spans, span),
+    );
+    return sameKind || isReplaced || isLifted ? [] : previous;
   });
   return [...keptFilters, ...mergedFilters];
 }
@@ -135,7 +139,7 @@ function switchPresentation(plan, request, spans) {
   }
   if (request.groupBy) return plan;
   if (spans.has('wh:howMany') && plan.groupBy.length === 1) return { ...plan, operation: 'count' };
-  if (!spans.has('total') || request.filters.length > 0 || request.periods) return plan;
+  if (!spans.has('total') || spans.has('dimension') || request.filters.length > 0 || request.periods) return plan;
   if (plan.groupBy.length > 0 && !(plan.periods.length > 0 && spans.hasWord(/^(overall|insgesamt)$/) && plan.ranking))
     return { ...plan, summary: 'total' };
   return plan.periods.length > 0 ? { ...plan, periods: [] } : { ...plan, filters: [] };

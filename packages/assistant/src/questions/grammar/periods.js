@@ -98,6 +98,15 @@ function joinOpenRanges(spans) {
   spans.remove(upper);
 }
 
+/** "The last week of May" reads as two periods, yet it lists or compares none. */
+function assertSeparatePeriods(spans) {
+  const [first, second] = spans.filter('period');
+  const hasLink = spans.has('and or but versus than bound change comparative negation lapsed share percent');
+  if (!second || hasLink || /[,/]/.test(spans.getText(first, second))) return;
+  if (first.periods[0].unit !== second.periods[0].unit)
+    throw new Refusal('invalidPeriod', { phrase: spans.getText(first, second) });
+}
+
 /** Gives each period span its `periods`: one, or the two ends of a comparison. `previousPeriod` anchors a follow-up. */
 export function resolvePeriods(spans, { today, previousPeriod }) {
   const periodSpans = spans.filter('period');
@@ -109,6 +118,7 @@ export function resolvePeriods(spans, { today, previousPeriod }) {
   for (const span of periodSpans) if (!span.periods) resolveSpan(spans, span, { anchor }, today);
   reconcileYears(spans);
   joinOpenRanges(spans);
+  assertSeparatePeriods(spans);
 }
 
 /** Consumes the remaining period spans. Returns undefined without any, and no period for "all time". */

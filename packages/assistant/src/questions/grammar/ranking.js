@@ -14,9 +14,23 @@ function isRankOrdinal(spans, ordinal) {
   );
 }
 
+/** True in "which of the three regions" and "welcher unserer Kunden", where the noun is the set to choose from. */
+function isPartitiveNoun(spans, noun) {
+  if (!noun || noun.form === 'singular' || !spans.has('wh:which wh:who')) return false;
+  const previous = spans.getPrevious(noun, 'number name');
+  if (isSpan(previous, 'wh:which') && /^(der|unserer|meiner)$/.test(spans.getWord(previous, 1))) return true;
+  return (
+    isSpan(previous, 'preposition:of') || /^(among|unter|welche[rsm])$/.test(previous ? spans.getWord(previous) : '')
+  );
+}
+
 /** Decides "der beste Kunde" against "die besten Kunden" where the noun alone does not. */
 function isSingularGroup(spans, noun) {
   if (spans.getSibling(noun, 'by')) return true;
+  if (isPartitiveNoun(spans, noun))
+    return (
+      !spans.has('grammaticalNumber:plural') && !spans.hasWord(/^(have|buy|spend|sell|make|bring|kaufen|bringen)$/)
+    );
   if (noun && noun.form !== 'either') return noun.form === 'singular';
   const precedingWords = noun ? [-3, -2, -1].map((offset) => spans.getWord(noun, offset)).join(' ') : '';
   if (/\b(welche[rsm]|dem|beim|vom|unser|unserem|mein|meinem)\b|ste[rs]?$/.test(precedingWords)) return true;
@@ -72,6 +86,8 @@ export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
     span.value > 0 &&
     (isSpan(spans.getPrevious(span), 'rank wh:which') ||
       isSpan(spans.getNext(span, 'name preposition'), 'rank dimension'));
+  const setSize = isPartitiveNoun(spans, group?.noun) && spans.getPrevious(group.noun, 'name');
+  if (isSpan(setSize, 'number')) spans.consume(setSize);
   const number = spans.filter('number').find(isRowCount);
   const ordinal = spans.find('ordinal');
   const newCount = !direction && previousRanking && spans.find('number ordinal');

@@ -2,7 +2,7 @@ import { COUNT_MEASURES } from '../measures.js';
 import { isTimeGrain } from '../queryPlan.js';
 import { takeConditions } from './conditions.js';
 import { takeGroups } from './grouping.js';
-import { convertToCount } from './wordSenses.js';
+import { convertToCount } from './countedNouns.js';
 
 /** Decides whether a counted noun is a measure ("customers per region") or the rows to count ("customers over 5,000"). */
 function resolveCounts(spans, groups, hasRowSelection) {

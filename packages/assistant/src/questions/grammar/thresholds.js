@@ -1,7 +1,7 @@
 import { COUNT_MEASURES } from '../measures.js';
 import { isProductField } from '../queryPlan.js';
 import { isSpan } from './SpanList.js';
-import { convertToCount } from './wordSenses.js';
+import { convertToCount } from './countedNouns.js';
 
 const CURRENCY = 'money hint:revenue';
 

@@ -1,8 +1,6 @@
 // Rules that give a word with several senses the type that its neighbours call for.
-import { COUNT_MEASURES } from '../measures.js';
-import { isSpan } from './SpanList.js';
-
-const retypeSpan = (span, type, value) => Object.assign(span, { type, value });
+import { resolveCountedNouns } from './countedNouns.js';
+import { isSpan, retypeSpan } from './SpanList.js';
 
 /** "Who orders most", "when did they last order": the noun "order" as a verb. */
 function resolveOrderVerbs(spans) {
@@ -64,55 +62,14 @@ function resolveGainAndLoss(spans) {
   if (decrease && spans.has('measure:revenue measure:profit')) retypeSpan(decrease, 'change', 'down');
 }
 
-/** Returns the plural noun that a counting word refers to: "how many German customers". */
-function findCountedNoun(spans, counter) {
-  const isLoose = isSpan(counter, 'wh:howMany countOf');
-  const noun = spans.getNext(
-    counter,
-    isLoose
-      ? 'name preposition:of new lapsed loss profitable period verb:buy comparative bound number times'
-      : 'new name',
-  );
-  const isAdjacent = isLoose || (noun && spans.tokens.slice(counter.endIndex, noun.startIndex).length <= 1);
-  if (isSpan(noun, 'dimension') && isAdjacent && (noun.form !== 'singular' || isLoose)) return noun;
-  const isTrailing = isSpan(counter, 'wh:howMany') && !isSpan(noun, 'name measure hint');
-  return isTrailing
-    ? spans
-        .listBetween(null, counter)
-        .find((span) => isSpan(span, 'dimension') && !isSpan(spans.getPrevious(span), 'by'))
-    : null;
-}
-
-/** Marks counted nouns, and turns them into measures where they cannot be the rows: "the most orders". */
-function resolveCountedNouns(spans) {
-  // In "model cars" the noun only describes the name.
-  spans.remove(
-    ...spans
-      .filter('dimension:product')
-      .filter(
-        (noun) =>
-          spans.getWord(noun) === 'model' &&
-          spans.getNext(noun)?.field === 'category' &&
-          spans.getNext(noun).startIndex === noun.endIndex,
-      ),
-  );
-  for (const counter of spans.filter('wh:howMany wh:howMuch countOf rank comparative')) {
-    if (isSpan(counter, 'rank') && counter.form !== 'quantifier') continue;
-    const noun = findCountedNoun(spans, counter);
-    if (!noun) continue;
-    if (isSpan(counter, 'wh countOf') && noun.value !== 'orderId' && !spans.has('rank')) noun.isCounted = true;
-    else if (COUNT_MEASURES[noun.value]) convertToCount(spans, noun);
-  }
-}
-
-/** Turns the noun for customers, products or orders into the measure that counts them. "Items" are units unless distinct. */
-export function convertToCount(spans, noun) {
-  const isUnits = spans.getSibling(noun, 'items') && !spans.has('distinct');
-  spans.remove(spans.getSibling(noun, 'hint'));
-  retypeSpan(noun, 'measure', isUnits ? 'quantity' : COUNT_MEASURES[noun.value]);
-}
-
 function resolveProfitability(spans) {
+  // "Wie viel Prozent Gewinn" and "what percent of revenue is profit" ask for the margin.
+  const [profit, percent] = [spans.find('measure:profit'), spans.find('percent share')];
+  const isRatio = profit && percent && (percent.endIndex === profit.startIndex || spans.has('measure:revenue'));
+  if (isRatio && !spans.has('change versus than bound and gain lose')) {
+    retypeSpan(profit, 'measure', 'margin');
+    spans.remove(...spans.filter('measure:revenue percent share'));
+  }
   for (const span of spans.filter('profitable')) {
     const previous = spans.getPrevious(span);
     if (isSpan(previous, 'negation')) {
@@ -156,6 +113,12 @@ function resolveSignWords(spans) {
 /** "How much does Spain account for" and "Was macht Spanien aus" ask for a share. */
 function resolveShareVerbs(spans) {
   if (!spans.has('name') || spans.has('share percent dimension rank versus change wh:who')) return;
+  const partitive = spans
+    .filter('wh:howMuch')
+    .map((span) => spans.getNext(span))
+    .find((span) => isSpan(span, 'preposition:of'));
+  if (partitive && isSpan(spans.getNext(partitive, 'name period'), 'measure hint'))
+    retypeSpan(spans.find('wh:howMuch'), 'share');
   const endsWithParticle = spans.tokens.findLast(({ type }) => type === 'word')?.value === 'aus';
   const verb = spans
     .filter('verb:link')
@@ -176,7 +139,30 @@ function resolveListEdges(spans) {
   }
 }
 
+/** The particle decides what a German verb means: "fiel … aus" is no fall, and "legen … drauf" is a loss. */
+function resolveSeparableVerbs(spans) {
+  const hasParticle = (pattern) =>
+    spans.tokens.some(
+      ({ value }, index) =>
+        pattern.test(value) && spans.tokens[index + 1]?.type !== 'word' && spans.tokens[index + 1]?.type !== 'number',
+    );
+  for (const verb of spans.filter('change')) {
+    const word = spans.getWord(verb);
+    if (word.startsWith('leg') && spans.hasWord(/^drauf$/) && !spans.has('versus measure:revenue'))
+      retypeSpan(verb, 'loss');
+    else if (/^(fiel|leg)/.test(word) && hasParticle(/^(aus|an|hin|vor)$/)) spans.remove(verb);
+  }
+}
+
+/** "First-time customers" are new; "when was the first time" asks for a date. */
+function resolveFirstTime(spans) {
+  const span = spans.filter('new').find((candidate) => spans.getWord(candidate) === 'first');
+  if (span && !spans.has('dimension:customer wh:who')) retypeSpan(span, 'edge', 'first');
+}
+
 export function resolveWordSenses(spans) {
+  resolveSeparableVerbs(spans);
+  resolveFirstTime(spans);
   resolveListEdges(spans);
   resolveRemovalVerbs(spans);
   resolveLimitWords(spans);

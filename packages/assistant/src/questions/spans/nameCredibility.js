@@ -72,7 +72,9 @@ function isCredibleHomonym(match, context) {
   );
   if ((isAnnounced && match.isComplete) || isCrediblePartOfName(match, context, tag)) return true;
   if (!match.isVerbatim) return false;
-  if (words.length > 1 || tag?.type === 'unsupported') return true;
+  // Joined, ordinary words can spell a town by accident.
+  if (words.length > 1) return field === 'customer' || /^(the|den)$/.test(words[0].value);
+  if (tag?.type === 'unsupported') return true;
   if (words[0].type === 'number')
     return /^(?!19|20)\d{3,}$/.test(words[0].value) && hasWordType(context, startIndex - 1, ['preposition']);
   if (tag?.type === 'hint')

@@ -12,6 +12,7 @@ const VALUES_BY_TOPIC = {
   measures: {
     'What is our total revenue?': 5300,
     'Wie viel haben wir 2026 verdient?': 750,
+    'Wie hoch fiel der Umsatz 2026 aus?': 3000,
     'margin in 2026': 25,
     'how many claw hammers have we sold': 60,
     'Wie viele Aufträge hatten wir letztes Jahr?': 4,
@@ -34,6 +35,7 @@ const VALUES_BY_TOPIC = {
     'revenue without leeds no sorry york': 4700,
   },
   shares: {
+    'Wie viel Prozent der Aufträge kamen 2026 aus dem Westen?': 25,
     'What share of 2026 revenue was furniture?': 50,
     'Welchen Anteil hatten Werkzeuge 2026 am Umsatz im Westen?': 6.25,
     'What percentage of furniture revenue comes from Germany?': 62.5,
@@ -57,6 +59,9 @@ const VALUES_BY_TOPIC = {
   },
   'follow-ups': {
     'Revenue in Germany in 2026 > and the year before?': 1000,
+    'Revenue in Germany in 2026 > How much profit did we make on that?': 470,
+    'Umsatz im Westen 2026 > Und über alle Regionen?': 3000,
+    'How many customers spent over 1000? > And over 1550?': 1,
     'Umsatz 2026 > nur im Westen': 1600,
     'Revenue in Germany in 2026 > what about Leeds?': 900,
     'Revenue in February 2026 > and July?': 1600,
@@ -82,6 +87,7 @@ const ROWS_BY_TOPIC = {
     'top two customers': [tri, 1600, kie, 1500],
     'Wer ist unser drittgrößter Kunde?': [ash, 1450],
     'Welches Land ist am umsatzschwächsten?': ['USA', 150],
+    'Of our three countries, which has the most revenue?': ['Germany', 3100],
     'Who orders most often?': [ash, 4],
     'Which tool sells best by units?': ['Claw Hammer', 60],
     'Rank the cities, first two only': ['Trier', 1600, 'Kiel', 1500],

@@ -38,7 +38,7 @@ function getTrie(lang) {
 export function parseTags(tags) {
   return tags.split(' ').map((tag) => {
     const [type, value, form] = tag.split(':');
-    return { type, value: type === 'number' ? Number(value) : value, form };
+    return { type, value: type === 'number' || type === 'ordinal' ? Number(value) : value, form };
   });
 }
 

@@ -75,5 +75,6 @@ export const FILLERS = {
     verhalf, bewegt(|e), bewegen, erbracht, erbring(t|en), erbrachte(|n), einbrachte(|n), reinbring(t|en), spül(t|te), gespült, abwickeln, wickel(t|n|te|ten)
     zusammenkam(|en), zusammenkommt, herauskommt, rauskommt, rausgesprungen, springt, sprang, abgefallen, anfiel, fällt, fallen, ausfiel, ausfällt, fährt, fuhr(|en)
     zugeordnet, zugerechnet, zuzurechnen, zurückzuführen, angesehen, genannt, gemeint, bekannt, interessant(e|en), gewünscht~, entsprechend~, zugehörig~
-    anschließend, zunächst, vorab, vorhin, neulich, damals, diesmal, ebenfalls, ebenso, genauso, sogar, selbstverständlich, möglichst, am liebsten, bitteschön`,
+    anschließend, zunächst, vorab, vorhin, neulich, damals, diesmal, ebenfalls, ebenso, genauso, sogar, selbstverständlich, möglichst, am liebsten, bitteschön
+    hinterher, voraus`,
 };

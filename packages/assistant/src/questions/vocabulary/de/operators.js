@@ -55,7 +55,8 @@ export const OPERATORS = {
   'change:up': `Wachstum(|s), (|an)gewachsen, wachs(en|end|ende|enden), wächst, wuchs(|en), (|an)gestiegen, steig(t|en|ern|erte|erten), stieg(|en), gesteigert
     Steigerung(|en|s), Anstieg, Zuwachs, Zuwächse(|n), Zunahme, zugenommen, zugelegt, zulegen, legte(|n), erhöht, verbessert, Aufsteiger, nach oben
     (hoch|rauf)gegangen, ausgebaut, Sprung, steigend~, (das|größte|größten|stärkste|höchste|ein) Plus
-    geklettert, kletterte, angezogen, aufgeholt, draufgepackt, Aufschwung, Verbesserung, Erhöhung, bergauf, hochgefahren, aufgestockt, legt`,
+    geklettert, kletterte, angezogen, aufgeholt, draufgepackt, Aufschwung, Verbesserung, Erhöhung, bergauf, hochgefahren, aufgestockt, legt
+    legen`,
   'change:down': `Rückgang(|s), Rückgänge(|n), zurückgegangen, rückläufig~, gesunken, sink(t|en), sinkend~, sank(|en), (|ab)gefallen, fiel(|en), geschrumpft, schrumpf(t|en)
     eingebrochen, Einbruch, Einbrüche, Einbußen, eingebüßt, nachgelassen, abgebaut, verschlechtert, Absteiger, nach unten, runtergegangen, abgerutscht
     abgesackt, reduziert, verringert, weggebrochen, zurückgefahren, abgestürzt
@@ -119,7 +120,8 @@ export const OPERATORS = {
   'verb:buy': `(|ein)(kauft|kaufen|kaufte|kauften|gekauft), gekauft~, (|nach)bestell(t|en|te|ten), bestellt~, geordert, order(t|n|te|ten), bezieh(t|en), bezogen
     abgenommen, abnehmen, abnimmt, aktiv~, gehört, gemeldet, probiert, aufgegeben, erteilt, platziert, getätigt, beauftragt
     zugeschlagen, geshoppt, angefordert, abgerufen, eingereicht, bestelle, nachgeordert, angerührt, ausprobiert, getestet, zugegriffen
-    (|ge|rein|zu)schick(t|en|te|ten), gesendet, kaufend~, bestellend~, reingegeben, ausgelöst(e|en), vergeben, unterschrieben`,
+    (|ge|rein|zu)schick(t|en|te|ten), gesendet, kaufend~, bestellend~, reingegeben, ausgelöst(e|en), vergeben, unterschrieben
+    aufgetaucht, blicken lassen`,
   'verb:buy exclusionVerb': 'nehmen, nimmt, nahm(|en), genommen',
   'verb:sell': `verkauf(e|en|t), verkauft~, abgeschlossen, geschrieben, vertrieben, betreut, bearbeitet, (rein|herein)geholt, losgeworden, beliefer(n|t)
     eingetütet, an Land gezogen, verkaufst, vertickt, bedien(t|en), vermittelt`,
@@ -155,4 +157,5 @@ export const OPERATORS = {
   reverse: 'umgekehrt, anders(| )(rum|herum), (am|das) andere(|n) Ende, Gegenteil',
   'and bound:gt': 'und mehr als',
   'and bound:lt': 'und weniger als',
+  'ordinal:2 rank:desc': 'Zweitplatzierte(|n|r), nächst(best|größer)~',
 };

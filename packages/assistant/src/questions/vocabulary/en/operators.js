@@ -114,9 +114,9 @@ export const OPERATORS = {
   'verb:buy': `buy(|s|ing), bought, ordered, ordering, purchas(ed|ing), reorder(|ed), shop(|s|ped), plac(e|es|ed|ing), active
     heard from, tried, touched, (come|came|been) back
     picked, chosen, chose, opted for, go for, went for, (do|did|done|doing) business, (put|puts|sent|send|sends) in, submitted, stocked up on
-    hear from`,
+    hear from, (showed|shown|turned) up`,
   'verb:buy exclusionVerb': 'take(|s|n), took, taking',
-  'verb:sell': 'sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written',
+  'verb:sell': 'sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written, shipped to',
   'verb:link': `(come|comes|came|coming) (from|out of|through), account(|s|ed|ing) for, (make|makes|made|making) up, represent(|s|ed)
     contribut(e|es|ed|ing), (go|goes|went) to, (generated|driven|made|brought in) by, (due|down|attributable) to, belongs to`,
   'verb:be grammaticalNumber:singular': 'is, was',
@@ -152,4 +152,5 @@ export const OPERATORS = {
   'lapsed verb:buy': '(stop|stopped|quit) (ordering|buying|purchasing)',
   'and bound:gt': 'and more than',
   'and bound:lt': 'and (less|fewer) than',
+  'ordinal:2 rank:desc': 'runner up, next (best|biggest|largest|highest)',
 };
