@@ -17,6 +17,7 @@ const MESSAGE_BUILDERS = {
   ambiguousColumn: ({ field, choices }) =>
     `${field} is ambiguous; pass --map ${field}=HEADER with one of ${quoteList(choices)}`,
   repeatedOrderTotal: () => 'the amount is an order total repeated on each of its lines; map a line amount with --map',
+  datedTotal: () => 'the row has a date but equals the total of all other rows; remove the row or its date',
   changedHeader: () => 'a second header row has different columns; import each table as a separate file',
   cellCount: ({ expectedCount, actualCount }) =>
     `expected ${expectedCount} cells, found ${actualCount}; a cell that contains the separator must be quoted`,

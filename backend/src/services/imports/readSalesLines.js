@@ -45,7 +45,7 @@ export async function readSalesLines(salesFile, options, onLines) {
   if (mappingError) throw mappingError;
   const amountGuard = createAmountGuard(salesFile, options.currency);
   amountGuard.checkHeader();
-  const readRow = createRowReader(salesFile, amountGuard);
+  const { readRow, checkTotals } = createRowReader(salesFile, amountGuard);
   const summaryBuilder = createSummaryBuilder();
   let formatOptions = options;
   let lineParser = createLineParser(mapping, formatOptions);
@@ -74,7 +74,7 @@ export async function readSalesLines(salesFile, options, onLines) {
     if (summaryBuilder.exceedsRowCount(LIMITS[table.rowLimit])) throw createImportLimitError(table.rowLimit);
     await onLines(lines);
   }
-  amountGuard.checkCreditNotes();
+  checkTotals();
   const summary = summaryBuilder.buildSummary();
   if (summary.rowCount === 0) throw createImportError('noRows');
   return summary;

@@ -44,6 +44,8 @@ describe('a file as users save it', () => {
     ['a labelled total', joinRows(HEADER, ROWS, 'Gesamtsumme:;;;1.949,75')],
     ['a total above the sales', joinRows(HEADER, ';;Grand Total;1.949,75', ROWS)],
     ['an unlabelled total', joinRows(HEADER, ROWS, ';;;1.949,75')],
+    ['a total with an unknown label', joinRows(HEADER, ROWS, 'Saldo;;;1.949,75')],
+    ['a second export appended', joinRows(HEADER, ROWS[0], '\uFEFF"Datum";Kunde;Artikel;Umsatz', ROWS.slice(1))],
     ['a total with a count', joinRows(HEADER, ROWS, ';Summe;3 Positionen;1.949,75')],
     ['a dated total', joinRows(HEADER, ROWS, '30.04.2026;Summe;;1.949,75')],
     [
@@ -96,6 +98,7 @@ describe('a file as users save it', () => {
   it('keeps the sales of names that contain "Total"', async () => {
     const rows = ['02.03.2026;Fjord Tools;Saw;10', '03.03.2026;Total;Saw;10', '04.03.2026;Total Energy;Clean Total;20'];
     expect(await readTestFile(joinRows(HEADER, rows))).toMatchObject({ rowCount: 3, totalRevenue: 40 });
+    expect((await readTestFile(joinRows(HEADER, rows[0], '03.03.2026;Total Energy;;10'))).rowCount).toBe(2);
   });
 
   it('sums four decimals exactly', async () => {
@@ -170,6 +173,8 @@ describe('a refusal', () => {
     ['Date;Qty;Price\n2026-03-14;-2;-5', 'invalidNumber'],
     ['Datum;Belegart;Netto\n2026-03-14;Rechnung;50\n2026-03-15;Gutschrift;5', 'unsignedCreditNotes'],
     ['Datum;Umsatz;Soll/Haben\n2026-03-14;50;H\n2026-03-15;5;S', 'unsignedCreditNotes'],
+    ['Date;Amount;X\n2026-03-14;5;EUR\n2026-03-15;5;TRY', 'foreignCurrency'],
+    ['Date;Customer;Amount\n2026-03-31;Total;30\n2026-03-14;A;10\n2026-03-15;B;20', 'datedTotal'],
     ['Date,Amount\n2026-03-14,12,50', 'cellCount'],
     ['Date;Amount\n', 'noRows'],
     ['', 'noRows'],

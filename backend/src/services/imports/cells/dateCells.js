@@ -87,7 +87,11 @@ function applyTimeZone(date, [, hour, minute, meridiem, zone, offset], timeZone)
  * year nor a month name fixes the order. A month without a day is its first day.
  */
 export function parseDateCell(cell, { dateOrder, timeZone = 'UTC', currentYear = MAX_YEAR }) {
-  const text = cleanText(cell).normalize('NFKC').toLowerCase().replace(/[‐-―]/g, '-');
+  const text = cleanText(cell)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‐-―]/g, '-')
+    .replace(/([ap])\.m\./, '$1m');
   if (text.length > MAX_CELL_LENGTH) return null;
   const timeMatch = TIME_PATTERN.exec(text);
   const date = parseCalendarDate(text.slice(0, timeMatch?.index).replace(WEEKDAY_PATTERN, ''), dateOrder, currentYear);

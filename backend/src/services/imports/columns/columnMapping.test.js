@@ -45,6 +45,9 @@ it.each([
   ['Date;Total;Sales Tax;Subtotal', '119;19;100'],
   ['Date;Line Total;Tax;Subtotal', '119;19;100'],
   ['Date;Total Amount;VAT Amount;Amount', '119;19;100'],
+  ['Datum;Umsatz;\n;brutto;netto', '119;100'],
+  ['Date;Invoice Value;Taxable Value', '118;100'],
+  ['Datum;Umsatz;Nettoumsatz Vorjahr', '100;80'],
   ['Date;Amount incl. VAT;Amount', '119;100'],
   ['Date;Order Total;Line Total', '500;100'],
   ['Date;Currency;Amount USD;Amount EUR', 'USD;110;100'],
@@ -73,6 +76,8 @@ it.each([
   ['Datum;Menge;Einzelpreis netto;Brutto\n2026-03-14;2;50;119', 'ambiguousColumn'],
   ['Date;Order;Item;Order Total\n2026-03-14;1;Saw;30\n2026-03-14;1;Axe;30', 'repeatedOrderTotal'],
   ['Date;Umsatz Vorjahr;Sales Target;Tax Amount\n2026-03-14;1;2;3', 'missingColumn'],
+  ['Datum;Menge;Preis;Endpreis nach Bonus\n2026-03-14;2;10;19', 'missingColumn'],
+  ['Datum;Rechnung;Menge;Rechnungssumme\n2026-03-14;1;2;30\n2026-03-14;1;1;30', 'repeatedOrderTotal'],
   ['Due Date;Revenue\n2026-03-14;1', 'missingColumn'],
 ])('asks instead of guessing for %j', async (content, cause) => {
   await expect(readTestFile(content)).rejects.toMatchObject({ details: { cause } });

@@ -4,7 +4,7 @@ const MAX_HEADER_LENGTH = 80;
 const TAX = '(?:vat|salestax|taxes|tax|gst|mwst|ust|steuern?|(?:umsatz|mehrwert)steuer)';
 const DISCOUNT = '(?:discounts?|rabatte?n?)';
 const NET_PATTERN = new RegExp(
-  `netto|(?:excluding|exclusive|exklusive|excl|exkl|exc|ex|ohne|o|without|before|pre|vor|zzgl|netof)${TAX}|(?:after|nach|netof|abzgl)${DISCOUNT}|untaxed|discounted`,
+  `netto|(?:excluding|exclusive|exklusive|excl|exkl|exc|ex|ohne|o|without|before|pre|vor|zzgl|netof)${TAX}|(?:after|nach|netof|abzgl)${DISCOUNT}|untaxed|taxable|discounted`,
   'g',
 );
 const GROSS_PATTERN = new RegExp(

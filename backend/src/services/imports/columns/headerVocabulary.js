@@ -9,9 +9,9 @@ const ORDER = '(?:(?:sales)?order|so|(?:kunden|verkaufs)?auftrags?|auftr|ord|bes
 const INVOICE = '(?:(?:sales)?invoice|inv|billing|bill|rechnungs?|rechn?|re|rg|faktura|fakt)';
 const DOCUMENT =
   '(?:(?:sales|billing)?doc(?:ument)?|transaction|trans|txn|sales?|purchase|receipt|(?:verkaufs)?beleg|vorgangs?|transaktions?|verkaufs?|kauf|bon)';
-const CUSTOMER = '(?:(?:sellto|soldto)?customer|cust|client|soldto(?:party)?|kunden?|kd|auftraggeber)';
+const CUSTOMER = '(?:(?:sellto|soldto)?customer|cust|client|soldto(?:party)?|kunden?|kd|auftraggeber|auftrgeb)';
 const ACCOUNT =
-  '(?:account|company|buyer|debtor|billto(?:customer)?|(?:business)?partner|organi[sz]ation|reseller|retailer|firma|firmen|debitor(?:en)?|kaufer|rechnungsempfanger|geschaftspartner|unternehmen|handler|abnehmer)';
+  '(?:account|company|buyer|debtor|party|billto(?:customer)?|(?:business)?partner|organi[sz]ation|reseller|retailer|firma|firmen|debitor(?:en)?|kaufer|rechnungsempfanger|geschaftspartner|unternehmen|handler|abnehmer)';
 const PRODUCT = '(?:product(?:service)?|prod|item|lineitem|article|material|produkt|artikel|art(?=.))';
 const REP =
   '(?:sales(?:rep|representative|person|man|agent|employee|executive)|rep|representative|(?:handels)?vertreter(?:in)?|verkaufer(?:in)?|(?:vertriebs|aussendienst|ad)mitarbeiter(?:in)?|aussendienst(?:ler)?|vertriebler|adm)';
@@ -58,7 +58,7 @@ export const PATTERNS_BY_FIELD = {
     DOCUMENT_AMOUNT,
   ),
   quantity: compilePatterns(
-    `${QUANTITY}(?:sold|invoiced|billed|verkauft)|(?:sold|invoiced?|billed|sales|verkaufte|verkaufs|absatz|fakturierte|faktura|rechnungs)${QUANTITY}`,
+    `${QUANTITY}(?:sold|invoiced|billed|verkauft)|(?:sold|invoiced?|billed|sales|verkaufte|verkaufs|absatz|fakturierte|faktura|fakt|rechnungs)${QUANTITY}`,
     `(?:${TOTAL}|line|item|lineitem|net)?${QUANTITY}|(?:unit|items)sold`,
     `${QUANTITY}(?:ordered|shipped|stk|stuck)|(?:${ORDER}|ordered|bestellte|shipped|liefer|gelieferte|numberof|noof)${QUANTITY}`,
   ),
@@ -134,7 +134,7 @@ export const [
   DEBIT_CREDIT_PATTERN,
   TAX_PATTERN,
 ] = compilePatterns(
-  `(?:${ORDER}|${INVOICE}|${DOCUMENT})?(?:currency|curr|ccy|wahrungs?|whg|wkz|waerk|wark|wars)(?:${ID}|iso(?:code)?|kennzeichen|schlussel)?`,
+  `(?:${ORDER}|${INVOICE}|${DOCUMENT})?(?:currency|curr?|crcy|ccy|wahrungs?|wahrg?|whg|wkz|waerk|wark|wars)(?:${ID}|iso(?:code)?|kennzeichen|schlussel)?`,
   '.*(?:discount|rabatt|nachlass).*|disc(?:percent|pct)?',
   'priceunit|preiseinheit|pe|per',
   `(?:${ORDER}|${INVOICE}|${DOCUMENT}|buchungs)?(?:type|typ|art)`,

@@ -30,10 +30,22 @@ export function findHeaderRow({ headRows }, expectedHeaders) {
   return { headerIndex: scores.indexOf(score), score };
 }
 
+/** Joins a header that spans columns ("Revenue") with a second header row that divides it ("gross", "net"). */
+function readHeaders(headerRow, nextRow) {
+  const [texts, nextTexts] = [headerRow, nextRow].map(
+    (row) => row?.cells.slice(0, MAX_COLUMN_COUNT).map(cleanText) ?? [],
+  );
+  const isQualifier = (text) => ['net', 'gross'].includes(getHeaderKey(text ?? ''));
+  if (nextTexts.some((text) => /\d/.test(text))) return texts;
+  return texts.map((text, index) =>
+    isQualifier(nextTexts[index]) ? `${texts.slice(0, index + 1).findLast(Boolean) ?? ''} ${nextTexts[index]}` : text,
+  );
+}
+
 /** Describes the columns below a header row. An empty or repeated header gets its position, as in `Amount #4`. */
 export function describeLayout({ headRows }, headerIndex) {
   const headerRow = headRows[headerIndex];
-  const texts = headerRow.cells.slice(0, MAX_COLUMN_COUNT).map((cell) => truncateValue(cleanText(cell)));
+  const texts = readHeaders(headerRow, headRows[headerIndex + 1]).map(truncateValue);
   const lowerCaseTexts = texts.map((text) => text.toLowerCase());
   const bodyRows = headRows.slice(headerIndex + 1).filter(({ cells }) => cells.some(cleanText));
   const datedRows = bodyRows.filter(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT).some(isDateCell));

@@ -1,7 +1,7 @@
 import { findCurrencyMarkers, isCurrencyMarker, matchesCurrency } from '../cells/currencies.js';
 import { estimateNumber } from '../cells/numberCells.js';
 import { cleanText, memoizeCellParser, parseTextCell } from '../cells/textCells.js';
-import { findHeaderCurrencies, isInCurrency } from '../columns/columnMapping.js';
+import { findHeaderCurrencies, isInCurrency } from '../columns/columnRanking.js';
 import { SCALE_PATTERN, separateWords } from '../columns/headerKeys.js';
 import { CURRENCY_PATTERN, DISCOUNT_PATTERN, PRICE_UNIT_PATTERN } from '../columns/headerVocabulary.js';
 import { createCellError, createImportError } from '../importErrors.js';
@@ -11,8 +11,9 @@ import { createCreditNoteGuard } from './creditNoteGuard.js';
 const NAME_WORD_PATTERN = /(?<!\b[Ii]n |urrency:? |hrung:? |[([])\b\p{Lu}\p{Ll}+/gu;
 
 function isCurrencyColumn({ key, samples }) {
+  const texts = samples.map(cleanText);
   const isMarker = (text) => findCurrencyMarkers(text)[0] === text;
-  return CURRENCY_PATTERN.test(key) || (samples.length > 0 && samples.map(cleanText).every(isMarker));
+  return CURRENCY_PATTERN.test(key) || (texts.some(isMarker) && texts.every(isCurrencyMarker));
 }
 
 /** Returns `{ column, cause, isInvalid(cell) }` for each unmapped column that can contradict the amounts. */
@@ -76,5 +77,5 @@ export function createAmountGuard({ table, layout, mapping }, currency) {
     creditNoteGuard.recordSale(row, revenue);
   }
 
-  return { checkHeader, checkNoteRow, checkSalesRow, checkCreditNotes: creditNoteGuard.checkTotals };
+  return { checkHeader, checkNoteRow, checkSalesRow, checkTotals: creditNoteGuard.checkTotals };
 }

@@ -2,7 +2,7 @@ import { DATE_ORDERS, DECIMAL_MARKS } from '@roadlark/protocol';
 import { parseDateCell } from '../cells/dateCells.js';
 import { parseNumberCell } from '../cells/numberCells.js';
 import { memoizeCellParser } from '../cells/textCells.js';
-import { NUMERIC_FIELDS } from '../columns/columnMapping.js';
+import { NUMERIC_FIELDS } from '../columns/columnRanking.js';
 
 /** Reads `columns` until their cells leave one of `formats`, and returns those that remain. */
 async function eliminateFormats(table, columns, formats, parseCell) {

@@ -4,7 +4,7 @@ import { matchesCurrency } from '../cells/currencies.js';
 import { parseDateCell } from '../cells/dateCells.js';
 import { parseNumberCell } from '../cells/numberCells.js';
 import { cleanText, memoizeCellParser, parseTextCell } from '../cells/textCells.js';
-import { NUMERIC_FIELDS } from '../columns/columnMapping.js';
+import { NUMERIC_FIELDS } from '../columns/columnRanking.js';
 import { createCellError } from '../importErrors.js';
 
 const MAX_TEXT_LENGTH = 300;

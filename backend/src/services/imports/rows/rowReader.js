@@ -19,7 +19,7 @@ function resemblesShiftedSale(cells) {
   return dateIndex !== -1 && parts.some((part, index) => index !== dateIndex && estimateNumber(part) !== null);
 }
 
-/** Returns `readRow(row, lineParser)`, which gives a sales line or `{ skipReason }`, and throws for a bad row. */
+/** `readRow` returns a sales line or `{ skipReason }`, and throws for a bad row. `checkTotals` follows the last row. */
 export function createRowReader({ layout, mapping }, amountGuard) {
   const headerCells = layout.headerRow.cells;
   const amountField = mapping.revenue ? 'revenue' : 'unitPrice';
@@ -85,20 +85,28 @@ export function createRowReader({ layout, mapping }, amountGuard) {
     return isHeading || FOOTER_LABEL_PATTERN.test(cleanText(cells[mapping.date.index - 1]));
   }
 
-  return function readRow(row, lineParser) {
+  function readRow(row, lineParser) {
     const date = lineParser.readDate(row);
     if (date === null) return { skipReason: classifyUndatedRow(row, lineParser) };
     if (isDatedNote(row)) return { skipReason: 'note' };
     assertCellCount(row);
-    if (row.lineCount > 1 && row.cells.some(enclosesRow))
+    if (row.lineCount > 1 && row.cells.some(enclosesRow)) {
       throw createImportError('invalidQuotes', { lineNumber: row.lineNumber });
+    }
     const line = lineParser.parseLine(row, date);
     if (totalsDetector.isDatedTotal(row.cells, line)) {
       totalsDetector.recordTotal();
       return { skipReason: 'total' };
     }
     amountGuard.checkSalesRow(row, line.revenue);
-    totalsDetector.recordSale(row.cells, line.revenue);
+    totalsDetector.recordSale(row, line.revenue);
     return line;
-  };
+  }
+
+  function checkTotals() {
+    totalsDetector.assertNoTotalCounted();
+    amountGuard.checkTotals();
+  }
+
+  return { readRow, checkTotals };
 }

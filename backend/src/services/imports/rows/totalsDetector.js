@@ -2,10 +2,11 @@ import { DECIMAL_MARKS } from '@roadlark/protocol';
 import { toScaledAmount } from '../../sales/scaledAmounts.js';
 import { estimateNumber, parseNumberCell } from '../cells/numberCells.js';
 import { cleanText } from '../cells/textCells.js';
+import { createImportError } from '../importErrors.js';
 import { listNameFields } from './lineParser.js';
 
 const TOTAL_WORD =
-  '(?:(?:grand |sub[- ]?|report |overall )?totals?|sum|(?:gesamt|zwischen|end|netto|brutto|rechnungs|monats|jahres|tages|seiten|teil)?(?:summen?|ergebnis)|gesamt(?:betrag|umsatz|wert)?|insgesamt|übertrag|average|durchschnitt|mittelwert|count|anzahl|[∑σ])';
+  '(?:(?:grand |sub[- ]?|report |overall )?totals?|sum|(?:gesamt|zwischen|end|netto|brutto|rechnungs|monats|jahres|tages|seiten|teil)?(?:summen?|ergebnis)|gesamt(?:betrag|umsatz|wert|total)?|insgesamt|übertrag|average|durchschnitt|mittelwert|count|anzahl|[∑σ])';
 const EXACT_LABEL_PATTERN = new RegExp(
   `^[*= -]{0,10}(?:net |gross )?${TOTAL_WORD}(?: (?:net|gross|netto|brutto|sales|revenue|umsatz|\\d{4}))?[*=:. -]{0,10}$|^\\*{1,4}$`,
   'iu',
@@ -31,6 +32,7 @@ export function createTotalsDetector(mapping) {
   let runningTotal = 0;
   let saleCount = 0;
   let previousCells = [];
+  let largestSale = { revenue: 0 };
 
   const matchesSubtotal = (amount) => boundaries.some((boundary) => isRoundedSum(amount, runningTotal - boundary));
 
@@ -39,7 +41,7 @@ export function createTotalsDetector(mapping) {
     const names = nameIndexes.map((index) => cleanText(cells[index])).filter(Boolean);
     const hasLabel = cells.some(containsLabel);
     if (hasLabel && names.every((name) => isLabel(name) || estimateNumber(name) !== null)) return true;
-    if (!hasLabel && (names.length > 0 || cleanText(cells[mapping.date.index]) !== '')) return false;
+    if (!hasLabel && (names.length > 0 || /\d/.test(cleanText(cells[mapping.date.index])))) return false;
     if (!mapping.revenue) return nameIndexes.length > 0 && names.length === 0;
     const amounts = DECIMAL_MARKS.flatMap((mark) => parseNumberCell(cells[mapping.revenue.index] ?? '', mark) ?? []);
     return amounts.some(({ value }) => matchesSubtotal(toScaledAmount(value)));
@@ -54,12 +56,13 @@ export function createTotalsDetector(mapping) {
     if (!isSum) return false;
     if (countFilledCells(cells) < countFilledCells(previousCells)) {
       const hasNoNames = nameIndexes.length > 0 && [orderId, ...names].every((name) => name === null);
-      return cells.some(containsLabel) || (hasNoNames && saleCount > 1);
+      return cells.some(isLabel) || (saleCount > 1 && (hasNoNames || cells.some(containsLabel)));
     }
     return saleCount > 1 && cells.some((cell, index) => cell !== previousCells[index] && isLabel(cell));
   }
 
-  function recordSale(cells, revenue) {
+  function recordSale({ lineNumber, cells }, revenue) {
+    if (revenue > largestSale.revenue) largestSale = { lineNumber, cells, revenue };
     runningTotal += revenue;
     saleCount += 1;
     previousCells = cells;
@@ -70,5 +73,13 @@ export function createTotalsDetector(mapping) {
     boundaries.push(runningTotal);
   }
 
-  return { isUndatedTotal, isDatedTotal, recordSale, recordTotal };
+  /** A dated total above the sales can be recognised only after the last row, when it is half of the sum. */
+  function assertNoTotalCounted() {
+    const { lineNumber, cells, revenue } = largestSale;
+    if (saleCount > 2 && isRoundedSum(2 * revenue, runningTotal) && cells?.some(isLabel)) {
+      throw createImportError('datedTotal', { lineNumber });
+    }
+  }
+
+  return { isUndatedTotal, isDatedTotal, recordSale, recordTotal, assertNoTotalCounted };
 }

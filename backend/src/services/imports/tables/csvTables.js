@@ -7,7 +7,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const HEAD_LENGTH = 2 * LIMITS.csvRowBytes;
 const MAX_BYTES_PER_CHARACTER = 3;
 
-/** Yields the decoded text of `file` with every line end as `\n`. */
+/** Yields the decoded text of `file` with every line end as `\n`, and without the BOMs of concatenated exports. */
 async function* readTextChunks(file, encoding) {
   const decoder = new TextDecoderStream(encoding, { fatal: true });
   let endsWithReturn = false;
@@ -15,7 +15,7 @@ async function* readTextChunks(file, encoding) {
     for await (const chunk of ReadableStream.from(Readable.from(file.readChunks())).pipeThrough(decoder)) {
       const text = endsWithReturn && chunk.startsWith('\n') ? chunk.slice(1) : chunk;
       endsWithReturn = chunk.endsWith('\r');
-      yield text.replace(/\r\n?/g, '\n');
+      yield text.replace(/\r\n?/g, '\n').replaceAll('\uFEFF', '');
     }
   } catch (error) {
     if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') throw createImportError('invalidEncoding', { encoding });
