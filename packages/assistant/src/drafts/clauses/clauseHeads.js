@@ -17,7 +17,7 @@ export function readReminderHead(tokens, index, clause, vocabulary) {
   const { determiners, negations, prepositions, auxiliaries, reminderRequests } = vocabulary;
   const isGoverned =
     [determiners, negations, prepositions, auxiliaries].some((words) => words.has(previous)) ||
-    /^(further|corrective|take|took|taken|payment)$/.test(previous?.value ?? '');
+    vocabulary.reminderNounPrefixes.has(previous);
   const continuesClause = clause.expectsVerb && clause.subject === 'speaker' && clause.form !== 'reminder';
   if (
     (isGoverned || continuesClause) &&

@@ -17,7 +17,7 @@ function splitSentences(tokens) {
 }
 
 /** Moves `startIndex` left over "and then", "so tomorrow" and the like. */
-function includeLeadWords(tokens, startIndex, clause, { conjunctions, discourseMarkers }) {
+function includeLeadWords(tokens, startIndex, clause, { conjunctions, discourseMarkers, trailingAdverbs }) {
   const measureLead = (index) =>
     conjunctions.has(tokens[index - 1]) ? 1 : discourseMarkers.measureBefore(tokens, index);
   let index = startIndex;
@@ -30,7 +30,7 @@ function includeLeadWords(tokens, startIndex, clause, { conjunctions, discourseM
       !clause.verb &&
       (tokens[index - 2]?.type === 'time' ? index === 2 : measureLead(index - 1) > 0);
     const length = isFrontedTime || isInnerComma ? 1 : measureLead(index);
-    const isAdverb = /^(well|right|now)$/.test(tokens[index - 1]?.value ?? '') && clause.verb;
+    const isAdverb = trailingAdverbs.has(tokens[index - 1]) && clause.verb;
     if (length === 0 || isAdverb || index - length < clause.floorIndex) return index;
     index -= length;
   }

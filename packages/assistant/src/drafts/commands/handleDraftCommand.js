@@ -65,12 +65,10 @@ async function handleOpeningSwitch(turn, draft) {
   const { scenario, nextToken } = readOpeningSwitch(opening, turn.event.lang) ?? {};
   if (!nextToken) return null;
   const catalog = await getDraftCatalog(turn);
-  const { tokens, clauses } = analyzeDictation(opening, createAnalysisOptions(turn, catalog, scenario));
+  const { tokens, clauses, vocabulary } = analyzeDictation(opening, createAnalysisOptions(turn, catalog, scenario));
   const next = tokens.find(({ start }) => start === nextToken.start) ?? nextToken;
   const isHeading =
-    isPunctuation(next) ||
-    ['customer', 'number'].includes(next.type) ||
-    /^(for|to|at|fuer|an|bei|beim|zu|ueber|ohne|without)$/.test(next.value);
+    isPunctuation(next) || ['customer', 'number'].includes(next.type) || vocabulary.headingPrepositions.has(next);
   const isPlanned =
     clauses[0].tokens.slice(0, 10).some((token) => isDueDay(token) && token.time.futureDate > turn.today) &&
     !tokens.some(({ type }) => type === 'money');

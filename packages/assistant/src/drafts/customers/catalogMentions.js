@@ -33,7 +33,7 @@ function findBestSpan(tokens, index, { catalog, vocabulary }) {
   const isBoundary = (token) =>
     (isPunctuation(token) && token.value !== '-') ||
     [prepositions, determiners, auxiliaries, otherPronouns, speakerPronouns].some(
-      (words) => words.has(token) && !/^(of|von|a)$/.test(token.value),
+      (words) => words.has(token) && !vocabulary.nameParticles.has(token),
     );
   const nameTokens = takeNeighbors(tokens, index - 1, { step: 1, maxCount: MAX_NAME_TOKEN_COUNT, isBoundary });
   const isCommon = (offset) => offset >= MAX_FUZZY_TOKEN_COUNT || isCommonWord(nameTokens[offset], vocabulary);
@@ -98,9 +98,9 @@ export function readCatalogMention(tokens, index, options) {
     properWords.length === 0 && !bestMatch.isComplete && !(bestMatch.isPrefix && bestMatch.matchedWordCount > 1);
   // "Bei Klein" and "visited Brown" name a customer; "for brown boxes" does not.
   const isUsedAsName =
-    /^(bei|firma|visited|at)$/.test(tokens[index - 1]?.value ?? '') &&
+    vocabulary.namePrepositions.has(tokens[index - 1]) &&
     !vocabulary.commonNouns.has(words[0]) &&
-    !/^(first|last|best|short|full|next)$/.test(words[0].value);
+    !vocabulary.idiomNouns.has(words[0]);
   const isOrdinaryWord = words.length === 1 && isCommonWord(words[0], vocabulary) && !isUsedAsName;
   if (words.every(({ value }) => isLegalForm(value)) || (isOrdinaryWord && !bestMatch.isComplete)) return null;
 

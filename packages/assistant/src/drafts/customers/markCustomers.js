@@ -19,7 +19,7 @@ function isOpening(tokens, index, vocabulary) {
   const isPreamble = (token) =>
     isPunctuation(token) || resemblesCommonWord(token, vocabulary) || vocabulary.descriptionNoise.has(token);
   const previous = tokens[index - 1];
-  const hasArticle = /^(der|die|das)$/.test(previous?.value ?? '') && isCompanyWord(tokens[index]);
+  const hasArticle = vocabulary.nameArticles.has(previous) && isCompanyWord(tokens[index]);
   const isGoverned = [vocabulary.determiners, vocabulary.prepositions, vocabulary.auxiliaries].some((words) =>
     words.has(previous),
   );
@@ -51,7 +51,7 @@ function rankCatalogMention({ isFullName, isKeyWord, similarity }, lead, previou
   return isExact && !(vocabulary.lang === 'en' && vocabulary.determiners.has(previous)) ? RANKS.unintroduced : null;
 }
 
-function rankNewName({ isCompanyName, endIndex }, lead, tokens, index, { isCased, hasNewCustomerCue }) {
+function rankNewName({ isCompanyName, endIndex }, lead, tokens, index, { isCased, hasNewCustomerCue, vocabulary }) {
   const isEarly = index < OPENING_TOKEN_COUNT;
   if (lead === 'declaration') return RANKS.introduced;
   if (lead === 'thirdParty' || lead === 'person') return null;
@@ -64,10 +64,9 @@ function rankNewName({ isCompanyName, endIndex }, lead, tokens, index, { isCased
     isCased &&
     (isEarly || hasNewCustomerCue) &&
     endIndex > index + 1 &&
-    tokens.slice(Math.max(0, index - 2), index).some(({ value }) => /^(at|into|for|bei|beim|im|fuer)$/.test(value));
-  const hasArticle = /^(the|der|die|das|den|dem)$/.test(tokens[index - 1]?.value ?? '') && endIndex === index + 1;
-  const isNamed =
-    lead === 'strong' && !hasArticle && (isEarly || /^(firma|called|named|namens)$/.test(tokens[index - 1].value));
+    tokens.slice(Math.max(0, index - 2), index).some(vocabulary.venuePrepositions.has);
+  const hasArticle = vocabulary.definiteArticles.has(tokens[index - 1]) && endIndex === index + 1;
+  const isNamed = lead === 'strong' && !hasArticle && (isEarly || vocabulary.namingWords.has(tokens[index - 1]));
   return isHeading || isNamed || isVisitedPlace ? (hasNewCustomerCue ? RANKS.introduced : RANKS.person) : null;
 }
 

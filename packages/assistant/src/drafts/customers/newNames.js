@@ -23,7 +23,7 @@ function findCapitalizedEnd(tokens, index, vocabulary) {
     isLegalForm(token?.value);
   let endIndex = index;
   while (endIndex < index + MAX_NAME_TOKEN_COUNT && (endIndex === index || !tokens[endIndex]?.isLineStart)) {
-    const isJoined = endIndex > index && /^(&|and|und)$/.test(tokens[endIndex]?.value ?? '');
+    const isJoined = endIndex > index && vocabulary.nameConjunctions.has(tokens[endIndex]);
     if (!isNameWord(tokens[endIndex + Number(isJoined)])) break;
     endIndex += 1 + Number(isJoined);
   }
@@ -40,7 +40,7 @@ function findLowercaseEnd(tokens, index, vocabulary) {
   const skipCompanyWords = (startIndex) => {
     let endIndex = startIndex;
     while (endIndex < index + MAX_NAME_TOKEN_COUNT) {
-      const nextIndex = endIndex + Number(/^(&|and|und)$/.test(tokens[endIndex]?.value ?? ''));
+      const nextIndex = endIndex + Number(vocabulary.nameConjunctions.has(tokens[endIndex]));
       if (!isCompanyWord(tokens[nextIndex]) || isFunctionWord(tokens[nextIndex], vocabulary)) break;
       endIndex = nextIndex + 1;
     }
@@ -52,12 +52,12 @@ function findLowercaseEnd(tokens, index, vocabulary) {
   }
   for (let endIndex = index + 1; endIndex <= index + 3; endIndex += 1) {
     const token = tokens[endIndex - 1];
-    const isJoined = endIndex === index + 2 && /^(&|and|und)$/.test(token?.value ?? '');
+    const isJoined = endIndex === index + 2 && vocabulary.nameConjunctions.has(token);
     if (!isProperWord(endIndex - 1) && !isJoined) break;
     if (!isJoined && skipCompanyWords(endIndex) > endIndex) return skipCompanyWords(endIndex);
   }
   const wordCount = [0, 1, 2, 3].findIndex((offset) => !isProperWord(index + offset));
-  const isNamed = /^(called|named|namens)$/.test(tokens[index - 1]?.value ?? '');
+  const isNamed = vocabulary.namingParticiples.has(tokens[index - 1]);
   return index + (isNamed && wordCount > 0 ? wordCount : Number(wordCount !== 0));
 }
 

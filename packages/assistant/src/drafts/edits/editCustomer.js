@@ -31,7 +31,7 @@ function readUnlistedName(tokens, { vocabulary }, catalog) {
   );
   const isNameWord = (word) =>
     word.value === '&' ||
-    (word.type === 'word' && (!isFunctionWord(word, vocabulary) || /^(and|und|of|von)$/.test(word.value)));
+    (word.type === 'word' && (!isFunctionWord(word, vocabulary) || vocabulary.nameFunctionWords.has(word)));
   const isProperWord = (word) =>
     !resemblesCommonWord(word, vocabulary) &&
     (/^[^a-zäöü]/.test(word.raw) ||
@@ -53,7 +53,7 @@ function findSpokenCustomer(draft, edit, catalog) {
   const isOnlyValue =
     values.length === 1 &&
     listTargetWords(edit, [vocabulary.customerEditLeads]).length <=
-      Number(tokens.some(({ value }) => /^(in|aus)$/.test(value)));
+      Number(tokens.some(vocabulary.townPrepositions.has));
   const knownToken = isOnlyValue && values[0].type === 'customer' && !values[0].isNew ? values[0] : null;
   if (knownToken || (draft.record.customer && leadEndIndex - startIndex < 2)) return knownToken;
   const token = readUnlistedName(tokens.slice(leadEndIndex), edit, catalog);

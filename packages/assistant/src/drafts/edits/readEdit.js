@@ -18,7 +18,7 @@ function splitValues(tokens, vocabulary) {
     values.length === 2 &&
     tokens
       .slice(tokens.indexOf(first) + 1, tokens.indexOf(second) + 1)
-      .some(({ parts = [], value }) => /^(to|auf|mach|mache)$/.test(parts[0]?.value ?? value));
+      .some(({ parts = [], value }) => vocabulary.changeMarkers.has({ value: parts[0]?.value ?? value }));
   const oldValue =
     retractedValues[0] ??
     (isChange && Boolean(first.time) === Boolean(second.time) && first.type !== 'customer' ? first : null);
@@ -45,7 +45,7 @@ export function readEdit(text, options) {
   const { values, oldValue } = splitValues(tokens, vocabulary);
   const isPronoun = (token) =>
     token.raw.toLowerCase() === 'one' &&
-    (positions.some(Boolean) || /^(the|that)$/.test(tokens[tokens.indexOf(token) - 1]?.value ?? ''));
+    (positions.some(Boolean) || vocabulary.demonstratives.has(tokens[tokens.indexOf(token) - 1]));
   return {
     text,
     tokens,

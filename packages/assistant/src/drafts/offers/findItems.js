@@ -12,10 +12,6 @@ import { isFunctionWord } from '../vocabulary/index.js';
 
 const MAX_DESCRIPTION_WORD_COUNT = 9;
 const MAX_DESCRIPTION_LENGTH = 200;
-const ARTICLE_PATTERN = /^(an?|eine?n?|ne|nen|einmal)$/;
-const NESTING_PATTERN = /^(of|with|mit|a|je|zu|x)$/;
-const ATTRIBUTE_PATTERN =
-  /^(the|their|his|her|all|in|on|over|about|die|der|den|ihre|seine|ab|bei|auf|ueber|including|inklusive|inkl|incl|ohne|without|free)$/;
 
 export const isContentWord = (token, vocabulary) =>
   token?.type === 'word' &&
@@ -59,9 +55,9 @@ export function readDescriptionTokens(tokens, index, { vocabulary, clausesByToke
   const words = takeNeighbors(tokens, index - 1, { step: 1, maxCount: MAX_DESCRIPTION_WORD_COUNT, isBoundary });
   const startsNext = (word, offset) =>
     (vocabulary.additionCues.has(word) &&
-      !/^(with)$/.test(word.value) &&
+      !vocabulary.accessoryPrepositions.has(word) &&
       (words[offset + 1]?.type === 'number' ||
-        ARTICLE_PATTERN.test(words[offset + 1]?.value ?? '') ||
+        vocabulary.itemArticles.has(words[offset + 1]) ||
         vocabulary.serviceWords.has(words[offset + 1]))) ||
     (offset > 0 && vocabulary.unitPricePrefixes.matchAt(words, offset) === words.length);
   const endOffset = words.findIndex(startsNext);
@@ -70,15 +66,13 @@ export function readDescriptionTokens(tokens, index, { vocabulary, clausesByToke
 
 function isLabel(tokens, index, vocabulary) {
   const isDimension = (offset) =>
-    /^(x|mal|auf)$/.test(tokens[index + offset]?.value ?? '') && tokens[index + 2 * offset]?.type === 'number';
+    vocabulary.dimensionSigns.has(tokens[index + offset]) && tokens[index + 2 * offset]?.type === 'number';
   const isPackSize = isDimension(1) && vocabulary.units.has(tokens[index + 3]) && !/^met/.test(tokens[index + 3].value);
   if (!isPackSize && (isDimension(-1) || (isDimension(1) && Number.isInteger(tokens[index + 2].amount)))) return true;
-  const isRangeEnd =
-    /^(to|bis|-|–|\/|by|and|und|,)$/.test(tokens[index - 1]?.value ?? '') && tokens[index - 2]?.type === 'number';
-  const isListed = isRangeEnd && /^(and|und|,)$/.test(tokens[index - 1].value);
+  const isRangeEnd = vocabulary.numberJoiners.has(tokens[index - 1]) && tokens[index - 2]?.type === 'number';
+  const isListed = isRangeEnd && vocabulary.listJoiners.has(tokens[index - 1]);
   if (isListed) return !isContentWord(tokens[index + 1], vocabulary) && !vocabulary.units.has(tokens[index + 1]);
-  const isRangeStart =
-    /^(to|bis|-|–|\/|by)$/.test(tokens[index + 1]?.value ?? '') && tokens[index + 2]?.type === 'number';
+  const isRangeStart = vocabulary.rangeJoiners.has(tokens[index + 1]) && tokens[index + 2]?.type === 'number';
   return (
     isRangeEnd ||
     isRangeStart ||
@@ -108,26 +102,26 @@ function readCountedItem(tokens, index, options) {
     token.duration && vocabulary.otherDurationCues.occursIn(tokens.slice(Math.max(0, index - 2), index + 4));
   if ((isMeasure && !unit && !token.duration) || isOtherDuration) return null;
   const descriptionTokens = readDescriptionTokens(tokens, index + (unit ? 2 : 1), options);
-  const isUnnamed = !unit && !isContentWord(next, vocabulary) && !/^(of|davon|von)$/.test(next?.value ?? '');
+  const isUnnamed = !unit && !isContentWord(next, vocabulary) && !vocabulary.partitives.has(next);
   if (
     isUnnamed &&
-    (ATTRIBUTE_PATTERN.test(previous?.value ?? '') ||
+    (vocabulary.attributeWords.has(previous) ||
       vocabulary.auxiliaries.has(previous) ||
       vocabulary.referenceCues.has(previous))
   )
     return null;
   const isNested =
-    NESTING_PATTERN.test(previous?.value ?? '') ||
+    vocabulary.nestingWords.has(previous) ||
     (unit &&
-      /^(each|per|pro)$/.test(tokens[index + 2]?.value ?? '') &&
+      vocabulary.distributives.has(tokens[index + 2]) &&
       !figureTokens.has(tokens[index + 3]) &&
       !figureTokens.has(tokens[index + 4])) ||
     (previous?.type === 'number' && !figureTokens.has(previous) && !isLabel(tokens, index - 1, vocabulary));
   const isAttribute =
     isNested ||
     isMeasure ||
-    /^(for|fuer)$/.test(previous?.value ?? '') ||
-    ATTRIBUTE_PATTERN.test(previous?.value ?? '') ||
+    vocabulary.purposePrepositions.has(previous) ||
+    vocabulary.attributeWords.has(previous) ||
     (!unit && !isContentWord(next, vocabulary) && next?.value !== 'of');
   return {
     index,
@@ -135,9 +129,7 @@ function readCountedItem(tokens, index, options) {
     unit,
     descriptionTokens,
     isCounted: true,
-    isRestated:
-      /^(that's|is|so|makes|sind|also|macht|entspricht|=)$/.test(previous?.value ?? '') &&
-      descriptionTokens.length === 0,
+    isRestated: vocabulary.equationWords.has(previous) && descriptionTokens.length === 0,
     isNested,
     isAttribute,
     isMeasure,
@@ -149,8 +141,7 @@ function readCountedItem(tokens, index, options) {
 function readSingleItem(tokens, index, options) {
   const { vocabulary } = options;
   const [previous, token] = [tokens[index - 1], tokens[index]];
-  const hasArticle =
-    ARTICLE_PATTERN.test(token.value) && (vocabulary.lang === 'en' || token.value.length > 2 || token.value === 'ne');
+  const hasArticle = vocabulary.itemArticles.has(token);
   const nounIndex = hasArticle ? index + 1 : index;
   if (
     hasArticle

@@ -14,9 +14,7 @@ function extractRemark(clause, { sourceTokens, keepsAll }, vocabulary) {
   const isInformative = (token) =>
     token.type === 'time' ||
     token.amount !== undefined ||
-    (isContentWord(token, vocabulary) &&
-      !vocabulary.wholeOfferCues.has(token) &&
-      !/^(laufzeit|term|contract)$/.test(token.value));
+    (isContentWord(token, vocabulary) && !vocabulary.wholeOfferCues.has(token) && !vocabulary.termNouns.has(token));
   const isForCustomer =
     keepsAll || clause.tokens.some((token) => sourceTokens.has(token)) || vocabulary.remarkCues.occursIn(tokens);
   return isForCustomer && tokens.some(isInformative) ? { ...clause, tokens } : null;

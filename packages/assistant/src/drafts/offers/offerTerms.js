@@ -11,7 +11,7 @@ const MAX_TERM_DISTANCE = 30;
 function readTerm(tokens, index, vocabulary) {
   const compound = /^(ein|zwei|drei|vier|fuenf)?jahres.*vertrag$/.exec(tokens[index].value);
   if (compound) return { count: YEAR_COUNTS_BY_PREFIX[compound[1] ?? 'ein'], unit: 'year' };
-  const isIntroduced = /^(for|over|fuer|auf|ueber|laufzeit|von|bei|mit)$/.test(tokens[index - 1]?.value ?? '');
+  const isIntroduced = vocabulary.termPrefixes.has(tokens[index - 1]);
   const duration = tokens[index].duration ?? (isIntroduced && readDuration(tokens, index, { vocabulary }));
   const neighbors = [-1, 1].flatMap((step) =>
     takeNeighbors(tokens, index, { step, maxCount: 2, isBoundary: isPunctuation }),
@@ -55,7 +55,7 @@ export function findValidity(tokens, { vocabulary, today }) {
 export function findNamedCurrency(tokens, vocabulary) {
   const matches = tokens.map(
     ({ value }, index) =>
-      /^(in|to|auf|currency|waehrung)$/.test(value) && matchKey(vocabulary.currencies, tokens, index + 1),
+      vocabulary.currencyPrefixes.has({ value }) && matchKey(vocabulary.currencies, tokens, index + 1),
   );
   return matches.findLast(Boolean)?.key ?? null;
 }

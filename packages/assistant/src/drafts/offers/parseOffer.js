@@ -15,7 +15,7 @@ function findDiscountedLines(discount, lines, vocabulary) {
   const nouns = nearTokens.filter(
     (token, offset) =>
       isContentWord(token, vocabulary) &&
-      nearTokens.slice(Math.max(0, offset - 3), offset).some(({ value }) => /^(on|off|auf|bei|for|fuer)$/.test(value)),
+      nearTokens.slice(Math.max(0, offset - 3), offset).some(vocabulary.discountTargetPrepositions.has),
   );
   const namedLines = lines.filter(({ sourceTokens }) =>
     sourceTokens.some(
@@ -23,12 +23,10 @@ function findDiscountedLines(discount, lines, vocabulary) {
     ),
   );
   if (namedLines.length > 0 && namedLines.length < lines.length) {
-    const isException = nearTokens.some(({ value }) => /^(except|excluding|ausser|ausgenommen)$/.test(value));
+    const isException = nearTokens.some(vocabulary.exceptionWords.has);
     return isException ? lines.filter((line) => !namedLines.includes(line)) : namedLines;
   }
-  const isPointed =
-    nearTokens.some(({ value }) => /^(those|these|darauf|dadrauf)$/.test(value)) &&
-    nearTokens.some(({ value }) => /^(only|just|nur|those|these)$/.test(value));
+  const isPointed = nearTokens.some(vocabulary.linePronouns.has) && nearTokens.some(vocabulary.restrictionWords.has);
   const isBetweenLines = precedingLine && precedingLine !== lines.at(-1);
   if (vocabulary.wholeOfferCues.occursIn(nearTokens) || !precedingLine) return [];
   return isBetweenLines || (isPointed && lines.length > 1) ? [precedingLine] : [];
@@ -45,9 +43,7 @@ function applyDiscount(offer, discount, vocabulary) {
   }
   for (const line of discountedLines) line.discountPercent = amount;
   if (discountedLines.length > 0) return;
-  const isStacked = [...discount.before, ...discount.after].some(({ value }) =>
-    /^(another|extra|further|additional|weitere|zusaetzlich|nochmal|obendrauf)$/.test(value),
-  );
+  const isStacked = [...discount.before, ...discount.after].some(vocabulary.stackingWords.has);
   if (isStacked) for (const line of offer.lineItems) line.discountPercent ??= offer.discountPercent;
   offer.discountPercent = amount;
 }
@@ -78,7 +74,7 @@ function settleLoosePrice(offer, line, vocabulary) {
     return true;
   }
   const isSum = mode === 'total' || vocabulary.sumCues.occursIn(before.slice(-3));
-  const isGross = [...before, ...after].some(({ value }) => /^(gross|vat|brutto|mehrwertsteuer)$/.test(value));
+  const isGross = [...before, ...after].some(vocabulary.grossPriceWords.has);
   if (
     isConditional ||
     isGross ||

@@ -55,7 +55,7 @@ function isAppointment(clause, isFirstClause, vocabulary) {
   const isAttended =
     vocabulary.participationCues.occursIn(tokens) ||
     (!/^(their|his|her|he|she|they)/.test(tokens[0].value) &&
-      tokens.some(({ value }, index) => value === 'with' && /^(their|his|her)$/.test(tokens[index + 1]?.value ?? '')) &&
+      tokens.some(({ value }, index) => value === 'with' && vocabulary.thirdPersonPossessives.has(tokens[index + 1])) &&
       clause.subject !== 'other');
   const canBeThisVisit =
     day.time.pastDate &&
@@ -70,9 +70,9 @@ function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, fo
   const action = { titleTokens: tokens, isImplied: true };
   const hasPrice = filterByType(tokens, 'money').length > 0;
   const isOwedToSpeaker = tokens.some(
-    ({ value }, index) => /^(us|uns)$/.test(value) && !/^(from|von|by)$/.test(tokens[index - 1]?.value ?? ''),
+    ({ value }, index) => vocabulary.teamObjects.has({ value }) && !vocabulary.agentPrepositions.has(tokens[index - 1]),
   );
-  const isPast = clause.isPast && !/^(wird|werden)$/.test(clause.verb?.value ?? '');
+  const isPast = clause.isPast && !vocabulary.passiveAuxiliaries.has(clause.verb);
   if ([tokens, clause.tokens].some(vocabulary.obligationCues.occursIn) && !isPast && !hasPrice && !isOwedToSpeaker)
     return action;
   if (vocabulary.promiseCues.occursIn(tokens)) return { ...action, isTentative: true, needsObject: true };
@@ -88,9 +88,7 @@ function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, fo
   )
     return action;
   const deliverable =
-    isOwedToSpeaker || tokens.some(({ value }) => /^(me|mir)$/.test(value))
-      ? null
-      : vocabulary.deliverables.findIn(tokens);
+    isOwedToSpeaker || tokens.some(vocabulary.speakerRecipients.has) ? null : vocabulary.deliverables.findIn(tokens);
   const hasDeadline =
     vocabulary.earlierDateCues.occursIn(tokens) ||
     clause.tokens.some((token) => isDueDay(token) && token.time.role === 'deadline');
@@ -113,10 +111,8 @@ function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, fo
     return action;
   if (type === 'offer') return null;
   const hasOwnAction =
-    (clause.infinitive && !/^(haben|sehen)$/.test(clause.infinitive.value)) ||
-    (clause.hasInfinitive &&
-      !/^(like|see|have|get|need|want)$/.test(clause.verb?.value ?? '') &&
-      !vocabulary.requestVerbs.has(clause.verb));
+    (clause.infinitive && !vocabulary.receivingVerbs.has(clause.infinitive)) ||
+    (clause.hasInfinitive && !vocabulary.receivingVerbs.has(clause.verb) && !vocabulary.requestVerbs.has(clause.verb));
   const isRequest =
     clause.subject === 'other' && vocabulary.requestVerbs.occursIn(tokens.slice(0, deliverable.startIndex));
   return isRequest && !hasOwnAction ? { ...action, isTentative: true, needsDueDate: true } : null;

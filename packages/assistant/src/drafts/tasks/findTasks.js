@@ -1,65 +1,8 @@
-import { isPunctuation, omitPhrases, omitPunctuation, skipPhrases } from '../text/tokenLists.js';
+import { isPunctuation } from '../text/tokenLists.js';
 import { detectAction } from './detectAction.js';
-import { isDueDay, selectDueTokens } from './dueTimes.js';
+import { isDueDay } from './dueTimes.js';
 import { hasObject } from './taskTitle.js';
-
-const MAX_RELATIVE_CLAUSE_LENGTH = 6;
-
-/** Returns whether `clause` only says when the preceding task is due: "deadline is Friday", "und zwar heute". */
-function isDueDateClause(clause, action, vocabulary) {
-  const { tokens } = clause;
-  if (selectDueTokens(tokens).length === 0 || (action && !action.isImplied && hasObject(action, vocabulary)))
-    return false;
-  const leadIndex = skipPhrases(tokens, 0, [vocabulary.conjunctions, vocabulary.titleNoise]);
-  const isBareTime = omitPunctuation(omitPhrases(tokens, [vocabulary.titleNoise, vocabulary.adverbs])).every(
-    ({ type }) => type === 'time',
-  );
-  const refersBack =
-    /^(that|that's|that'll|das|reicht)$/.test(tokens[leadIndex]?.value ?? '') &&
-    tokens.length - leadIndex <= MAX_RELATIVE_CLAUSE_LENGTH &&
-    !clause.isPast;
-  return (
-    isBareTime ||
-    refersBack ||
-    [0, leadIndex, leadIndex + Number(!vocabulary.followUpCues.has(tokens[leadIndex]))].some((index) =>
-      vocabulary.dueDateLeads.matchAt(tokens, index),
-    )
-  );
-}
-
-/** Returns whether `clause` is a relative clause without a pronoun, as in "the samples she asked for". */
-function isContactClause(clause, previousClause, vocabulary) {
-  const isAttached =
-    !clause.opensSentence &&
-    previousClause.tokens.at(-1).type === 'word' &&
-    !vocabulary.conjunctions.has(clause.tokens[0]);
-  const words = omitPunctuation(clause.tokens).filter(({ type }) => type !== 'time');
-  const lacksObject = words.at(-1) === clause.verb || vocabulary.prepositions.has(words.at(-1));
-  return (
-    vocabulary.lang === 'en' &&
-    isAttached &&
-    clause.form === 'finite' &&
-    lacksObject &&
-    !clause.isProspective &&
-    words.length <= MAX_RELATIVE_CLAUSE_LENGTH
-  );
-}
-
-/** Returns whether `action` continues `task`, as in "call him and ask" or "write the letter and post it". */
-function continuesTask(task, action, clause, vocabulary) {
-  const joiner = clause.tokens[0];
-  if (
-    !clause.isCoordinated ||
-    !vocabulary.conjunctions.has(joiner) ||
-    (task.dueTokens.some(isDueDay) && action.dueTokens.some(isDueDay))
-  )
-    return false;
-  const isPurpose =
-    vocabulary.contactVerbs.has({ value: task.verb ?? '' }) &&
-    vocabulary.purposeVerbs.has({ value: action.verb ?? '' });
-  const refersBack = !hasObject(action, vocabulary) && !vocabulary.contactVerbs.has({ value: action.verb ?? '' });
-  return isPurpose || refersBack || (!hasObject(task, vocabulary) && task.dueTokens.length === 0);
-}
+import { extendTask } from './extendTask.js';
 
 /** A date before the first of two coordinated actions covers both. */
 function sharesDueDate(task, clause, vocabulary) {
@@ -76,53 +19,15 @@ function sharesDueDate(task, clause, vocabulary) {
   );
 }
 
-/** Adds `clause` to the directly preceding `task` if it belongs to it. Returns whether it did. */
-function extendTask(task, clause, action, vocabulary) {
-  const dueTokens = selectDueTokens(clause.tokens);
-  const isUndated = !task.dueTokens.some(isDueDay);
-  const adoptDueDate = () =>
-    Object.assign(task, {
-      dueTokens: selectDueTokens([...dueTokens, ...task.dueTokens.filter((token) => !isDueDay(token))]),
-    });
-  const isEmptyReminder = task.clauses[0].form === 'reminder' && omitPunctuation(task.titleTokens).length === 0;
-  const fulfilsRequest =
-    action &&
-    task.isTentative &&
-    (!hasObject(action, vocabulary) ||
-      vocabulary.deliverables.occursIn(clause.tokens) ||
-      (vocabulary.anaphors.occursIn(action.titleTokens.slice(0, 2)) && vocabulary.lang === 'en') ||
-      task.needsObject);
-  if (action && (isEmptyReminder || fulfilsRequest)) {
-    const context = task.isTentative ? task.titleTokens : task.contextTokens;
-    Object.assign(task, { isTentative: false, needsObject: false, isImplied: false }, action, {
-      contextTokens: context,
-      dueTokens: dueTokens.length > 0 && (isUndated || task.isTentative) ? dueTokens : task.dueTokens,
-    });
-  } else if (isDueDateClause(clause, action, vocabulary) && (isUndated || !action?.isAppointment)) {
-    if (isUndated || action) adoptDueDate();
-  } else if (clause.isSubordinate || (!action && isContactClause(clause, task.clauses.at(-1), vocabulary))) {
-    const isReason = vocabulary.reasonSubordinators.has({ value: clause.subordinator ?? '' });
-    if (isUndated && !isReason) adoptDueDate();
-    task.titleTokens.push(...clause.tokens.filter((token) => !task.dueTokens.includes(token)));
-  } else if (action && continuesTask(task, action, clause, vocabulary)) {
-    if (isUndated) adoptDueDate();
-    task.titleTokens.push(clause.tokens[0], ...action.titleTokens.filter((token) => token !== clause.tokens[0]));
-  } else {
-    return false;
-  }
-  task.clauses.push(clause);
-  return true;
-}
-
 /** Without punctuation, the date of "she liked it tomorrow I'll call" ends up in the first clause. */
-function findStrandedDueTokens(clause, previousClause) {
+function findStrandedDueTokens(clause, previousClause, vocabulary) {
   const token = previousClause?.tokens.at(-1);
   if (
     !token ||
     clause.opensSentence ||
     !isDueDay(token) ||
     clause.isSubordinate ||
-    /^(so|and|but|also|und)$/.test(clause.tokens[0].value)
+    vocabulary.clauseOpeners.has(clause.tokens[0])
   )
     return [];
   const hasOwnDate = previousClause.tokens.filter(({ time }) => time?.hasDay).length > 1;
@@ -145,8 +50,7 @@ function splitByDueDates(task, vocabulary) {
       (isDueDay(token) || (token.time?.dayPart && token.time.role === 'deadline')) && token.time.role !== 'purpose',
   );
   const between = tokens.slice(tokens.indexOf(days[0]) + 1, tokens.indexOf(days[1]));
-  const joiner =
-    days.length === 2 && between.find((token) => /^(and|und|,|then|dann|danach|sowie|plus)$/.test(token.value));
+  const joiner = days.length === 2 && between.find((token) => vocabulary.taskJoiners.has(token));
   if (!joiner || vocabulary.auxiliaries.occursIn(tokens.slice(tokens.indexOf(joiner)))) return task;
   const isFirstPart = (token) => token.start < joiner.start;
   const verb = task.titleTokens.find(({ value }) => value === task.verb);
@@ -219,7 +123,9 @@ export function findTasks(clauses, { vocabulary, type }) {
       const isShared = adjacentTask && sharesDueDate(adjacentTask, clause, vocabulary);
       task.dueTokens = isShared
         ? adjacentTask.dueTokens.filter(isDueDay)
-        : findStrandedDueTokens(clause, previousClause).filter((token) => !adjacentTask?.dueTokens.includes(token));
+        : findStrandedDueTokens(clause, previousClause, vocabulary).filter(
+            (token) => !adjacentTask?.dueTokens.includes(token),
+          );
     }
     if (
       lastTask?.isTentative &&

@@ -9,7 +9,7 @@ export function hasObject({ verb, titleTokens }, vocabulary) {
     token.value !== verb &&
     !isFunctionWord(token, vocabulary) &&
     !vocabulary.anaphors.has(token) &&
-    !/^(done|sorted|promised|versprochen|zugesagt|lassen)$/.test(token.value) &&
+    !vocabulary.emptyTaskWords.has(token) &&
     token.amount !== 1;
   return titleTokens.some(isContent);
 }

@@ -41,7 +41,7 @@ export function formatSentence(clauses, vocabulary) {
     const needsComma =
       vocabulary.lang === 'de' &&
       index > 0 &&
-      (clause.isSubordinate || /^(aber|sondern|denn)$/.test(clause.tokens[0].value));
+      (clause.isSubordinate || vocabulary.contrastConjunctions.has(clause.tokens[0]));
     return needsComma && !isPunctuation(clauses[index - 1].tokens.at(-1)) ? [COMMA, ...clause.tokens] : clause.tokens;
   });
   const startIndex = vocabulary.sentenceFillers.matchAt(tokens, 0)
@@ -52,7 +52,7 @@ export function formatSentence(clauses, vocabulary) {
     (isPunctuation(tokens[startIndex - 1]) ||
       tokens[startIndex].type !== 'word' ||
       vocabulary.speakerPronouns.has(tokens[startIndex]) ||
-      /^(ok|okay)$/.test(tokens[0].value));
+      vocabulary.acknowledgements.has(tokens[0]));
   const text = capitalizeText(joinTokens(tokens.slice(isFiller ? startIndex : 0)).replace(/^, ?|,$/g, ''));
   return /[.!?:;…]["'“”»«)]?$/.test(text) ? text.replace(/;$/, '.') : `${text}.`;
 }

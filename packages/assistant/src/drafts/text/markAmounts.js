@@ -49,7 +49,7 @@ function readCents(tokens, index, vocabulary) {
 
 /** Reads "twelve fifty", which an English speaker can also mean as 1250; that reading is `alternativeAmount`. */
 function readColloquialPrice(tokens, index, number, vocabulary) {
-  const hasZero = /^(oh|null)$/.test(tokens[number.endIndex]?.value ?? '');
+  const hasZero = vocabulary.spokenZeros.has(tokens[number.endIndex]);
   const cents = readCardinal(tokens, number.endIndex + Number(hasZero), vocabulary);
   if (!cents || ![number.value, cents.value].every(Number.isInteger) || vocabulary.labelWords.has(tokens[index - 1]))
     return null;

@@ -13,15 +13,14 @@ function isVisitDay({ time }, today) {
 function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
   const tokens = omitPunctuation(clause.tokens);
   const dayIndex = tokens.indexOf(day);
-  if (/^(since|seit|ab|after|nach)$/.test(day.parts[0].value) || vocabulary.otherVisitCues.occursIn(tokens))
-    return false;
+  if (vocabulary.sinceWords.has(day.parts[0]) || vocabulary.otherVisitCues.occursIn(tokens)) return false;
   if (/['’]s$/.test(day.raw)) return vocabulary.visitCues.occursIn(tokens.slice(dayIndex + 1, dayIndex + 3));
   const owner = tokens.slice(Math.max(0, dayIndex - 2), dayIndex);
   if (day.time.role === 'origin')
     return (
       vocabulary.visitCues.occursIn(owner) ||
       owner.includes(customerToken) ||
-      (isOpening && /^(is|one's|was|ist|noch|war)$/.test(owner.at(-1)?.value ?? 'is'))
+      (isOpening && vocabulary.originVerbs.has({ value: owner.at(-1)?.value ?? 'is' }))
     );
   if (vocabulary.presenceCues.occursIn(tokens) && (isOpening || tokens.length <= 6)) return true;
   const customerDistance = Math.abs(tokens.indexOf(customerToken) - dayIndex);

@@ -110,7 +110,7 @@ function readTimeExpression(tokens, index, options) {
   if (vocabulary.correctionMarkers.matchAt(tokens, index - 1) > index) return null;
   const candidate = readParts(tokens, index, { ...options, allowsBareHour: true });
   if (!candidate) return null;
-  const allowsBareHour = options.allowsBareHour && /^(at|um|gegen|by)$/.test(tokens[index].value);
+  const allowsBareHour = options.allowsBareHour && vocabulary.bareHourPrepositions.has(tokens[index]);
   const expression =
     hasDay(candidate.parts) || candidate.parts.dayPart
       ? candidate
@@ -120,7 +120,7 @@ function readTimeExpression(tokens, index, options) {
   const { clock, dayPart, offset } = parts;
   const isAttribute = !role && isPrefixed && !parts.day && !parts.week;
   const modifiesNoun =
-    !role && parts.weekday && /^(the|their|our|a)$/.test(previous?.value ?? '') && tokens[endIndex]?.type === 'word';
+    !role && parts.weekday && vocabulary.weekdayDeterminers.has(previous) && tokens[endIndex]?.type === 'word';
   if (modifiesNoun) return null;
   const isLoneNoun = !hasDay(parts) && !clock && endIndex === index + 1 && !/s$|^eod$|^cob$/.test(tokens[index].value);
   if (isAttribute || isLoneNoun || (dayPart && /^shifts?$/.test(tokens[endIndex]?.value ?? ''))) return null;

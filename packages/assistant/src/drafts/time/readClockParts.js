@@ -16,15 +16,15 @@ function isCounting(tokens, index, vocabulary) {
   const { units, measureWords, percentWords, unitPriceSuffixes, currencies, minorUnits, timeUnits } = vocabulary;
   return (
     [units, measureWords, percentWords, unitPriceSuffixes].some(
-      (words) => words.matchAt(tokens, index) && !/^(mal|er|set)$/.test(tokens[index].value),
+      (words) => words.matchAt(tokens, index) && !vocabulary.clockUnitHomonyms.has(tokens[index]),
     ) ||
     [currencies, minorUnits, timeUnits].some((wordsByKey) => matchKey(wordsByKey, tokens, index)) ||
-    (/^(a|per|pro|je)$/.test(tokens[index]?.value ?? '') && units.has(tokens[index + 1]))
+    (vocabulary.ratePrepositions.has(tokens[index]) && units.has(tokens[index + 1]))
   );
 }
 
 function readMinutes(tokens, index, vocabulary) {
-  const hasZero = /^(oh|o|null)$/.test(tokens[index]?.value ?? '');
+  const hasZero = vocabulary.spokenZeros.has(tokens[index]);
   const minutes = readInteger(tokens, hasZero ? index + 1 : index, hasZero ? { min: 1, max: 9 } : { min: 10, max: 59 });
   return minutes && minutes.value % 5 === 0 && !isCounting(tokens, minutes.endIndex, vocabulary) ? minutes : null;
 }

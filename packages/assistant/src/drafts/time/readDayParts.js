@@ -102,8 +102,7 @@ function isPlausibleDate(tokens, index, { endIndex, hasMonth }, vocabulary) {
     !WEEKDAY_NUMBERS.has(tokens[index - 3]?.value);
   if (isOrdinalOfList) return false;
   if (next?.type !== 'word' || vocabulary.actionVerbs.has(next)) return true;
-  if (matchKey(vocabulary.timeUnits, tokens, endIndex) || /^(one|mal|floor|stock|thing|time|kw)$/.test(next.value))
-    return false;
+  if (matchKey(vocabulary.timeUnits, tokens, endIndex) || vocabulary.ordinalNouns.has(next)) return false;
   return isFunctionWord(next, vocabulary) || readNumber(tokens, index, vocabulary).value > 3;
 }
 
@@ -144,8 +143,7 @@ function readCalendarWeek(tokens, index, { vocabulary, today }) {
   const labelEndIndex = vocabulary.calendarWeeks.matchAt(tokens, index);
   const number = readNumber(tokens, labelEndIndex || index, vocabulary);
   if (!number || !Number.isInteger(number.value) || number.value < 1 || number.value > 53) return null;
-  const isRate =
-    /^(a|per|pro|die|je)$/.test(tokens[index - 1]?.value ?? '') && vocabulary.timeUnits.week.has(tokens[index]);
+  const isRate = vocabulary.rateWords.has(tokens[index - 1]) && vocabulary.timeUnits.week.has(tokens[index]);
   const endIndex = labelEndIndex
     ? number.endIndex
     : number.isOrdinal && vocabulary.calendarWeeks.matchAt(tokens, number.endIndex);
@@ -171,7 +169,7 @@ function readRelativePeriod(tokens, index, { vocabulary, today }, position) {
 
 function readMonth(tokens, index, { vocabulary, today }, position) {
   const month = MONTH_NUMBERS.get(tokens[index]?.value);
-  if (!month || !(position || /^(in|im|by|bis|until|till)$/.test(tokens[index - 1]?.value ?? ''))) return null;
+  if (!month || !(position || vocabulary.monthPrepositions.has(tokens[index - 1]))) return null;
   const current = getDateParts(today);
   const { year = current.year + Number(month < current.month), endIndex = index + 1 } =
     readYear(tokens, index + 1, vocabulary) ?? {};

@@ -1,3 +1,4 @@
+import { isPunctuation } from '../../text/tokenLists.js';
 import * as vocabulary from '../../vocabulary/en/index.js';
 import { isFunctionWord } from '../../vocabulary/index.js';
 
@@ -57,4 +58,22 @@ export function findNounPhrase(tokens, index, floorIndex) {
     nounIndex > floorIndex &&
     [vocabulary.determiners, vocabulary.personTitles].some((words) => words.has(tokens[nounIndex - 1]));
   return { startIndex: nounIndex - Number(hasDeterminer), nounIndex, endIndex };
+}
+
+export const PLURAL_PATTERN = /s$|^(people|staff|team|purchasing|procurement|finance|management)$/;
+export const isPresentOrAuxiliary = (token) => vocabulary.auxiliaries.has(token) || vocabulary.presentVerbs.has(token);
+export const isModifier = (token) =>
+  [vocabulary.determiners, vocabulary.adjectives].some((words) => words.has(token)) ||
+  token?.type === 'number' ||
+  /'s$/.test(token?.value ?? '');
+export const isLeadWord = (tokens, index) =>
+  isPunctuation(tokens[index]) ||
+  vocabulary.conjunctions.has(tokens[index]) ||
+  vocabulary.discourseMarkers.measureBefore(tokens, index + 1) > 0;
+
+/** Returns whether the noun phrase at `startIndex` completes the current clause and so cannot be a new subject. */
+export function isComplement(tokens, startIndex, clause) {
+  const previous = tokens[startIndex - 1];
+  if (vocabulary.subordinators.has(previous) || vocabulary.reportingVerbs.has(previous)) return false;
+  return vocabulary.prepositions.has(previous) || Boolean(clause.verb && startIndex === clause.floorIndex);
 }

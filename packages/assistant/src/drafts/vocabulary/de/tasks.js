@@ -91,3 +91,4 @@ export const earlierDateCues = definePhrases('bis dahin');
 export const urgencyCues = defineWords('wichtig dringend unbedingt');
 /** A subordinate clause after one of these describes something that will not happen. */
 export const counterfactualCues = definePhrases('dachte|gedacht|befürchtet, glaube|glaub|will|möchte|wollen nicht');
+export const preferredDateCues = definePhrases('am_besten|am_liebsten|möglichst gleich|noch? <time>');

@@ -1,4 +1,5 @@
 export * from './commands.js';
+export * from './contextWords.js';
 export * from './grammar.js';
 export * from './offers.js';
 export * from './tasks.js';

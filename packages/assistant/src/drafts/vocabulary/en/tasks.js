@@ -92,3 +92,4 @@ export const urgencyCues = defineWords('urgent important priority');
 export const counterfactualCues = definePhrases(
   "thought|assumed|feared|doubt, don't|didn't|not|never think|say|said|promise|promised|sure",
 );
+export const preferredDateCues = definePhrases('ideally|preferably <time>');
