@@ -3,7 +3,7 @@ export default function FigureRow({ figures }) {
   return (
     <dl className="flex flex-wrap gap-px bg-slate-200">
       {figures.map(({ label, value, caption }) => (
-        <div key={label} className="min-w-44 grow bg-white p-5">
+        <div key={label} className="min-w-fit grow basis-40 bg-white p-5">
           <dt className="text-slate-600">{label}</dt>
           <dd className="mt-1 text-2xl font-semibold tracking-tight">{value}</dd>
           {caption && <dd className="mt-1 text-[13px] text-slate-500">{caption}</dd>}

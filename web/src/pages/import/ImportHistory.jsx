@@ -32,7 +32,7 @@ function RevertButton({ id, fileName, summary, replacedRowCount }) {
 
 export default function ImportHistory({ items }) {
   const { t } = useTranslation('import');
-  const { formatCurrency, formatDate, formatDateTime, formatNumber } = useFormat();
+  const { formatCurrency, formatDate, formatDateTime } = useFormat();
   if (items.length === 0)
     return <EmptyState icon={History} title={t('history.emptyTitle')} description={t('history.emptyDescription')} />;
 
@@ -51,17 +51,13 @@ export default function ImportHistory({ items }) {
       title: t('summary.period'),
       key: 'period',
       className: 'whitespace-nowrap',
-      render: ({ summary }) => `${formatDate(summary.firstDate)} – ${formatDate(summary.lastDate)}`,
-    },
-    {
-      title: t('summary.rows'),
-      key: 'rows',
-      align: 'right',
-      className: 'whitespace-nowrap tabular-nums',
       render: ({ summary, replacedRowCount }) => (
         <>
-          {formatNumber(summary.rowCount)}
-          {replacedRowCount > 0 && <Caption>{t('history.replaced', { count: replacedRowCount })}</Caption>}
+          {`${formatDate(summary.firstDate)} – ${formatDate(summary.lastDate)}`}
+          <Caption>
+            {t('history.rows', { count: summary.rowCount })}
+            {replacedRowCount > 0 && ` · ${t('history.replaced', { count: replacedRowCount })}`}
+          </Caption>
         </>
       ),
     },
@@ -76,12 +72,12 @@ export default function ImportHistory({ items }) {
       title: t('history.status'),
       key: 'status',
       render: (item) => (
-        <div className="flex items-center justify-between gap-3">
+        <div className="flex flex-wrap items-center justify-between gap-2">
           <Tag color={item.status === 'completed' ? 'success' : 'default'}>{t(`history.${item.status}`)}</Tag>
           {item.canRevert && <RevertButton {...item} />}
         </div>
       ),
     },
   ];
-  return <DataTable columns={columns} dataSource={items} minWidth={920} />;
+  return <DataTable columns={columns} dataSource={items} minWidth={760} />;
 }

@@ -1,4 +1,4 @@
-import { Button, Steps } from 'antd';
+import { Button, Grid, Steps } from 'antd';
 import { CircleCheck } from 'lucide-react';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,6 +58,7 @@ function WizardStep({ status, upload, wizard }) {
 export default function ImportWizard({ importId }) {
   const { t } = useTranslation('import');
   const wizard = useImportWizard(importId);
+  const isNarrow = Grid.useBreakpoint().xs;
   const upload = wizard.query.data;
   const status = upload?.status === 'checked' && wizard.isEditing ? 'uploaded' : upload?.status;
   const errorKey = JSON.stringify(upload?.error);
@@ -71,7 +72,13 @@ export default function ImportWizard({ importId }) {
       <QueryState query={wizard.query}>
         {() => (
           <>
-            <Steps size="small" current={STEP_INDEXES_BY_STATUS[status] ?? steps.length} items={steps} />
+            <Steps
+              size="small"
+              responsive={false}
+              titlePlacement={isNarrow ? 'vertical' : 'horizontal'}
+              current={STEP_INDEXES_BY_STATUS[status] ?? steps.length}
+              items={steps}
+            />
             <WizardStep status={status} upload={upload} wizard={wizard} />
           </>
         )}
