@@ -40,6 +40,12 @@ describe('the customer of a dictation', () => {
     expect((await dictate(turns)).record.customer).toBe('Kettleby Plumbing');
   });
 
+  it('proposes a name that could be a person and takes it after a yes', async () => {
+    const text = 'Had a long meeting with Pemberly this morning.';
+    expect((await dictate(text)).record.customer).toBeNull();
+    expect((await dictate([text, 'yes'])).record.customer).toBe('Pemberly');
+  });
+
   it('takes names from the draft catalog and not from the sales source', async () => {
     const draftCatalog = { currency: 'CHF', values: { customer: ['Zwyssig Optik AG'], product: [] }, synonyms: [] };
     const { record } = await dictate('angebot für zwissig zwei leitern', {

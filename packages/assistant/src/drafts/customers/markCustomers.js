@@ -13,7 +13,7 @@ const MAX_LOOKUP_COUNT = 24;
 const EXACT_SIMILARITY = 0.95;
 
 /** How strongly the words around a name say that it is the record's customer. */
-export const RANKS = { thirdParty: 0, person: 1, unintroduced: 2, introduced: 3, declared: 4 };
+export const RANKS = { thirdParty: 0, proposed: 1, person: 2, unintroduced: 3, introduced: 4, declared: 5 };
 
 function isOpening(tokens, index, vocabulary) {
   const isPreamble = (token) =>
@@ -102,7 +102,17 @@ function readMention(tokens, index, lead, options) {
       spokenName: newName?.spokenName,
     };
   }
-  if (!newRank) return null;
+  if (!newRank) {
+    const isPossible =
+      newName &&
+      options.isCased &&
+      lead !== 'thirdParty' &&
+      index < OPENING_TOKEN_COUNT &&
+      vocabulary.possibleCustomerLeads.measureBefore(tokens, index);
+    return isPossible
+      ? { endIndex: newName.endIndex, rank: RANKS.proposed, name: null, candidates: [newName.spokenName], isNew: true }
+      : null;
+  }
   // "Bakery Hallam" can be a known "Hallam" with a loosely spoken line of business.
   for (let innerIndex = index + 1; innerIndex < newName.endIndex; innerIndex += 1) {
     const inner = readCatalogMention(tokens, innerIndex, options);

@@ -46,7 +46,7 @@ function findLowercaseEnd(tokens, index, vocabulary) {
     }
     return endIndex;
   };
-  if (isTradeWord(tokens[index]) && vocabulary.lang === 'de') {
+  if (vocabulary.leadingTradeWords.has(tokens[index])) {
     const nameIndex = skipCompanyWords(index);
     return isProperWord(nameIndex) ? skipCompanyWords(nameIndex + 1) : nameIndex;
   }
@@ -57,7 +57,9 @@ function findLowercaseEnd(tokens, index, vocabulary) {
     if (!isJoined && skipCompanyWords(endIndex) > endIndex) return skipCompanyWords(endIndex);
   }
   const wordCount = [0, 1, 2, 3].findIndex((offset) => !isProperWord(index + offset));
-  const isNamed = vocabulary.namingParticiples.has(tokens[index - 1]);
+  const isNamed =
+    vocabulary.namingParticiples.has(tokens[index - 1]) ||
+    (wordCount === 2 && vocabulary.newCustomerCues.measureBefore(tokens, index));
   return index + (isNamed && wordCount > 0 ? wordCount : Number(wordCount !== 0));
 }
 

@@ -1,4 +1,4 @@
-import { isPunctuation, isSentenceEnd, takeNeighbors } from '../text/tokenLists.js';
+import { isPunctuation, isSentenceEnd, skipPhrases, takeNeighbors } from '../text/tokenLists.js';
 import { isContentWord } from './findItems.js';
 import { readPerPhrase, readPrice } from './readPrice.js';
 
@@ -83,7 +83,14 @@ function readFigure(tokens, index, surroundings, vocabulary) {
     (tokens[index + 1]?.value === 'off'
       ? !vocabulary.deductionVerbs.has(tokens[index - 1])
       : !vocabulary.discountSuffixes.has(tokens[index + 1]) && tokens[index + 1]?.type === 'word');
-  if (!isDeducted || isCount) return readPrice(tokens, index, surroundings, vocabulary);
+  // In "600 euros less 3%" the deduction is the next figure.
+  const precedesDeduction =
+    vocabulary.discountCues.has(tokens[index + 1]) &&
+    tokens[skipPhrases(tokens, index + 2, [vocabulary.priceLinks, vocabulary.bareArticles])]?.amount !== undefined &&
+    vocabulary.discountPrefixes.has(tokens[index + 1]) &&
+    !isSentenceEnd(tokens[index + 2]) &&
+    !surroundings.hasPrefix(vocabulary.discountPrefixes);
+  if (!isDeducted || isCount || precedesDeduction) return readPrice(tokens, index, surroundings, vocabulary);
   const per = [1, 2]
     .map((offset) => readPerPhrase(tokens, index + offset, vocabulary))
     .find((phrase, offset) => phrase && tokens[index + offset + 1].value !== 'the');

@@ -18,6 +18,8 @@ describe('the net total', () => {
       6240,
       'EUR',
     ],
+    ['4 desks at 250 euros less 2%', 980, 'EUR'],
+    ['vier tische zu 250 euro rabatt 50 euro', 950, 'EUR'],
     ['20 Eimer zu 15 Euro, 3 Prozent Skonto', 300, 'EUR'],
     ['two coffee machines at 65 euros a month each for three years', 4680, 'EUR'],
     ['drei paletten mit je vierzig säcken der sack zu sechs euro', 720, 'EUR'],

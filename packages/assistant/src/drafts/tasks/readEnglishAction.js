@@ -77,7 +77,8 @@ export function readEnglishAction(clause, tokens) {
     vocabulary.negations.has(verb) ||
     (clause.form !== 'reminder' && vocabulary.negations.occursIn(tokens.slice(0, intentEndIndex)));
   if (isNegated) return null;
-  if (clause.form === 'reminder') return { verb: verb?.value, titleTokens };
+  if (clause.form === 'reminder')
+    return { verb: isBaseVerb(verb) || verb?.value === 'have' ? verb.value : undefined, titleTokens };
   if (!verb || vocabulary.nonActions.matchAt(tokens, verbIndex) || !(isNominal(verb) || isBaseVerb(verb))) return null;
   const isUncertain =
     verb.value === 'be' ||

@@ -1,5 +1,6 @@
 import { countDaysBetween } from '../../language/dates/index.js';
 import { omitPunctuation } from '../text/tokenLists.js';
+import { isFunctionWord } from '../vocabulary/index.js';
 
 const OPENING_CLAUSE_COUNT = 2;
 // A day without a year that lies further back is more likely a future one.
@@ -31,8 +32,13 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
     (!day.time.futureDate || clause.isPast) &&
     vocabulary.lang === 'en';
   if (followsCustomer || vocabulary.omissionCues.measureBefore(tokens, dayIndex)) return followsCustomer;
+  // "Hallam, stocktake on Friday" dates the stocktake.
+  const previous = tokens[dayIndex - 1];
+  const datesOtherEvent =
+    day.time.futureDate > day.time.pastDate && previous?.type === 'word' && !isFunctionWord(previous, vocabulary);
   const isHeading =
     !clause.verb &&
+    !datesOtherEvent &&
     (isOpening ? dayIndex < 3 || (hasCustomer && customerDistance <= 3) : hasCustomer && customerDistance <= 2);
   return (
     isHeading ||

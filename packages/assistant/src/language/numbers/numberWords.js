@@ -41,7 +41,7 @@ export const INDEFINITE_ARTICLES = new Set('a an ein eine einen einem einer eine
 /** Words that multiply the preceding number. */
 export const SCALE_WORDS = new Map([
   ...indexWords('dozen|dutzend', () => 12),
-  ...indexWords('hundred|hundert thousand|tausend|tsd|k|grand', (index) => 10 ** (index + 2)),
+  ...indexWords('hundred|hundert thousand|tausend|tsd|k|grand|mille', (index) => 10 ** (index + 2)),
   ...indexWords(
     'million|millions|millionen|mio|mn billion|bn|milliarde|milliarden|mrd',
     (index) => 1000 ** (index + 2),

@@ -17,7 +17,7 @@ export const reminderLeads = definePhrases(`${REMINDER_REQUESTS}, kannst|könnte
   erinnerung|merker|merken|wiedervorlage, mein|der|die? nächster|nächste schritt|schritte ist|sind?,
   was ich ~ muss|soll|werde|mache ist, sag mir <time> bescheid, offener|offene punkt|punkte für_mich|meinerseits?, zu erledigen|tun :,
   für mich bleibt|heißt_das, bleibt für mich, maßnahme|maßnahmen|aktion|wv :, bitte notieren|eintragen|vormerken|merken|erinnern|einplanen,
-  notieren|eintragen|vormerken|notiere|notier|kalendereintrag :|<time>, trag|trage bitte? ein`);
+  notieren|eintragen|vormerken|notiere|notier|kalendereintrag :|<time>, trag|trage bitte? ein, für mich :`);
 
 /** Another person's request; the speaker's action follows. */
 export const requestLeads = definePhrases(`will|wollen|möchte|möchten|erwartet|erwarten|wünscht|bittet ~ dass ich,

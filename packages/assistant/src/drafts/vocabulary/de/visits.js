@@ -7,7 +7,7 @@ export const customerLeads = definePhrases(`firma|fa,
   besuch|kaltbesuch|erstbesuch|termin|ersttermin|stopp|gespräch|kaltakquise|war|gerade|eben|grad bei ${ARTICLE}?,
   bericht|besuchsbericht|notiz|nachtrag|angebot|angebotsentwurf|offerte|kostenvoranschlag für|an|zu|zur|zum|fürs? ${ARTICLE}?,
   kunde|kundin|kunden|neukunde|neukunden|neukundin|interessent|interessenten ist|war|heißt? ${ARTICLE}?,
-  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heißen|heißt, bericht|besuchsbericht über ${ARTICLE}?, gesprächsnotiz|aktennotiz|protokoll|preisangebot|kurzbericht für|an|zu|zur|zum? ${ARTICLE}?, angebot|offerte geht an ${ARTICLE}?`);
+  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heißen|heißt, bericht|besuchsbericht über ${ARTICLE}?, gesprächsnotiz|aktennotiz|protokoll|preisangebot|kurzbericht für|an|zu|zur|zum? ${ARTICLE}?, angebot|offerte geht an ${ARTICLE}?, kaltbesuch|kaltakquise|erstbesuch|erstkontakt|neukontakt`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases(`bei|für|mit|von|an|in|zu|war|ist|besuch|termin|auf ${ARTICLE}?,
   beim|im|vom|zur|zum|fürs|ans`);
@@ -41,7 +41,7 @@ export const tradeWords =
   elektronik automotive catering solar energie kfz verpackung bedachungen *schmiede *stube *laden *kontor *vertrieb *verleih
   *vermietung *verlag *institut *anlagen *geräte *teile *produkte *industrie *großküche *park *bad *stift *verein
   *verwaltung *gesellschaft *montagen *metall *stahl *holz *druck *guss *design installateur elektriker tischler
-  schlosser zimmerer pension gaststätte feinkost obst fleisch beton kies garage carrosserie autoteile`);
+  schlosser zimmerer pension gaststätte feinkost obst fleisch beton kies garage carrosserie autoteile *zucht *anstalt *agentur *shop`);
 
 /** Phrases that date the visit wherever they stand. */
 export const presenceCues = definePhrases(`ich war ~ dort|da|vor_ort|bei_denen, war ich ~ dort|da|vor_ort|bei_denen,
@@ -55,3 +55,7 @@ export const otherVisitCues = definePhrases(`letzter|letzten|letztes|letzte|vori
   besuch|termin|mal|gespräch|treffen, folgetermin|zuletzt|abgesagt|verschoben`);
 /** A date after one of these is when the report should have been made. */
 export const omissionCues = definePhrases('wollte|wollt|hätte ich|das|den_bericht eigentlich|schon?');
+/** Lines of business that can precede the name. */
+export const leadingTradeWords = tradeWords;
+/** A capitalised name after one of these may be the customer or a person, so it is only proposed. */
+export const possibleCustomerLeads = definePhrases('gespräch|termin|treffen|telefonat mit');

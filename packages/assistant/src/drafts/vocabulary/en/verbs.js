@@ -24,7 +24,7 @@ export const auxiliaries = defineWords(`is are was were am has have had does did
 export const presentVerbs = defineWords(`wants want needs need says thinks think reckons reckon likes loves prefers
   prefer expects expect seems seem looks goes comes gets sends buys buy uses use takes makes gives knows know feels
   keeps opens starts ends expires decides decide meets asks tells brings pays arrives runs leaves retires hopes
-  agrees confirms handles manages closes begins finishes lands launches shuts returns happens sits signs gives tries believes wonders understands includes owns likes hates`);
+  agrees confirms handles manages closes begins finishes lands launches shuts returns happens sits signs gives tries believes wonders understands includes owns likes hates love hate`);
 
 export const pastVerbs = defineWords(`was were had did wasn't weren't didn't saw met went came spoke said told gave
   took got sent left made rang brought bought sold thought found knew kept felt paid won lost wrote drove ran sat
@@ -54,7 +54,7 @@ export const intentLeads = definePhrases(`
   i|we|i've|we've|i'd|we'd|i'll|we'll? ${ADVERBS}? ${ADVERBS}? will? ${NECESSITY},
   i|we? ${ADVERBS}? will|shall|want_to|plan_to|intend_to|aim_to|would_like_to, i'll|we'll|let's|let_me,
   i'd|we'd ${ADVERBS}? like to,
-  i'm|we're|i_am|we_are? ${ADVERBS}? going_to|gonna|planning_to|supposed_to|meant_to|due_to, i'm|i_am to,
+  i'm|we're|i_am|we_are? ${ADVERBS}? going_to|gonna|planning_to, i'm|i_am supposed|meant|due? to,
   i|we|i've|we've|i_have? ${ADVERBS}? promised|agreed|offered|arranged|committed him|her|them? to,
   i have yet to, i've yet to, i can, i|we|i've|we've|i_have? also? undertook|undertaken|volunteered|pledged|decided to,
   i|we hope|propose|mean to, i was|am asked|told|tasked to, i've|i_have been asked|told|tasked to, i'd|we'd best`);

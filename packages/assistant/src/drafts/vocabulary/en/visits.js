@@ -61,3 +61,7 @@ export const otherVisitCues = definePhrases(`last|previous|next|earlier visit|me
   supposed|meant to, cancelled|postponed`);
 /** A date after one of these is when the report should have been made. */
 export const omissionCues = definePhrases('do|log|dictate|write|record|file this|it|these|notes up?');
+/** Lines of business that can precede the name. */
+export const leadingTradeWords = defineWords('hotel cafe restaurant studio');
+/** A capitalised name after one of these may be the customer or a person, so it is only proposed. */
+export const possibleCustomerLeads = definePhrases('meeting|call|met|lunch|review with, from|at|offer|quote');
