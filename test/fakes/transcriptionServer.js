@@ -1,5 +1,5 @@
-import { once } from 'node:events';
 import express from 'express';
+import { listenOnLoopback } from '../support/loopbackServer.js';
 
 /**
  * Starts a scripted speech-to-text server on a free loopback port. Each request is recorded with its form fields and
@@ -21,15 +21,6 @@ export async function startTranscriptionServer() {
     if (typeof reply === 'function') reply(request, response);
     else response.json({ text: reply });
   });
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    baseUrl: `http://127.0.0.1:${server.address().port}/v1`,
-    requests,
-    enqueueReplies: (...entries) => replies.push(...entries),
-    close() {
-      server.closeAllConnections();
-      return new Promise((resolve) => server.close(resolve));
-    },
-  };
+  const { origin, close } = await listenOnLoopback(app);
+  return { baseUrl: `${origin}/v1`, requests, enqueueReplies: (...entries) => replies.push(...entries), close };
 }

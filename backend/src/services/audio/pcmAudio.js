@@ -2,28 +2,6 @@ export const BYTES_PER_SAMPLE = 2;
 
 const WAV_SAMPLE_RATE = 16_000;
 const WAV_HEADER_BYTES = 44;
-const FRAMES_PER_SECOND = 50;
-const MIN_AUDIBLE_FRAME_COUNT = 5;
-/** About -55 dBFS. iOS records without gain control, so quiet speech can be as low as -45 dBFS. */
-const MIN_AUDIBLE_RMS = 60;
-
-/** Tells whether the Int16Array `samples` holds at least 100 ms of sound. A constant offset is not sound. */
-export function containsSound(samples, sampleRate) {
-  const frameLength = Math.round(sampleRate / FRAMES_PER_SECOND);
-  let audibleFrameCount = 0;
-  for (let startIndex = 0; startIndex + frameLength <= samples.length; startIndex += frameLength) {
-    let sum = 0;
-    let squareSum = 0;
-    for (let index = startIndex; index < startIndex + frameLength; index += 1) {
-      sum += samples[index];
-      squareSum += samples[index] * samples[index];
-    }
-    const variance = squareSum / frameLength - (sum / frameLength) ** 2;
-    if (variance >= MIN_AUDIBLE_RMS ** 2) audibleFrameCount += 1;
-    if (audibleFrameCount >= MIN_AUDIBLE_FRAME_COUNT) return true;
-  }
-  return false;
-}
 
 /** Each output sample is the mean of the input interval that it covers, which also attenuates aliasing. */
 function resample(samples, sampleRate) {

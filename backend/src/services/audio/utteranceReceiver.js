@@ -1,5 +1,6 @@
 import { LIMITS, RoadlarkError } from '@roadlark/protocol';
-import { BYTES_PER_SAMPLE, containsSound, encodeWavFile } from './pcmAudio.js';
+import { BYTES_PER_SAMPLE, encodeWavFile } from './pcmAudio.js';
+import { mayContainSpeech } from './speechDetection.js';
 import { cleanTranscript } from './transcriptCleanup.js';
 
 const MAX_OPEN_UTTERANCE_COUNT = 2;
@@ -37,8 +38,8 @@ function appendChunk(utterance, { chunkIndex, sampleRate, audioBase64 }) {
 
 async function transcribeUtterance(transcriptionClient, { buffer, byteCount, sampleRate }, { lang, signal }) {
   const samples = new Int16Array(buffer.buffer, buffer.byteOffset, byteCount / BYTES_PER_SAMPLE);
-  // A trained model invents text for silence, so silence never reaches it.
-  if (!containsSound(samples, sampleRate)) return '';
+  // A trained model invents text for silence and noise, so neither reaches it.
+  if (!mayContainSpeech(samples, sampleRate)) return '';
   const durationMs = (samples.length / sampleRate) * 1000;
   const file = encodeWavFile(samples, sampleRate);
   return cleanTranscript(await transcriptionClient.transcribeAudio(file, { lang, durationMs, signal }));

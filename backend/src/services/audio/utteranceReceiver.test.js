@@ -1,8 +1,10 @@
+import { createHash } from 'node:crypto';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createAudioChunks, createTone } from '../../../../test/support/audio.js';
 import { createUtteranceReceiver } from './utteranceReceiver.js';
 
 const SPEECH = createTone({ durationMs: 500 });
+const NOISE = Int16Array.from(createHash('shake256', { outputLength: 32_000 }).digest(), (byte) => (byte - 128) * 20);
 
 function createReceiver(text = 'Top customers') {
   const transcribeAudio = vi.fn(async () => text);
@@ -33,11 +35,17 @@ describe('audio', () => {
     ['digital silence', new Int16Array(16_000)],
     ['a constant offset', new Int16Array(16_000).fill(900)],
     ['a faint hum', createTone({ durationMs: 1000, amplitude: 40 })],
+    ['steady loud noise', NOISE],
     ['a click', createTone({ durationMs: 50 })],
   ])('returns no text and asks no server for %s', async (_name, samples) => {
     const { receiveChunks, transcribeAudio } = createReceiver();
     expect(await receiveChunks(createAudioChunks(samples))).toBe('');
     expect(transcribeAudio).not.toHaveBeenCalled();
+  });
+
+  it('transcribes noise in which one syllable stands out', async () => {
+    const samples = NOISE.map((sample, index) => (index > 8000 && index < 12_000 ? sample * 1.5 : sample));
+    expect(await createReceiver().receiveChunks(createAudioChunks(samples))).toBe('Top customers');
   });
 
   it.each([
