@@ -290,7 +290,7 @@ CREATE INDEX "records_date_index" ON "records" USING btree ("workspace_id","date
 CREATE INDEX "sales_lines_date_index" ON "sales_lines" USING btree ("workspace_id","date");--> statement-breakpoint
 CREATE INDEX "sales_lines_customer_index" ON "sales_lines" USING btree ("customer_key");--> statement-breakpoint
 CREATE INDEX "sales_lines_product_index" ON "sales_lines" USING btree ("product_key");--> statement-breakpoint
-CREATE INDEX "sales_rollups_date_index" ON "sales_rollups" USING btree ("workspace_id","rollup_id","date");--> statement-breakpoint
+CREATE INDEX "sales_rollups_date_index" ON "sales_rollups" USING btree ("workspace_id","rollup_id","date","region_key","sales_rep_key","category_key");--> statement-breakpoint
 CREATE INDEX "sales_rollups_customer_index" ON "sales_rollups" USING btree ("customer_key") WHERE customer_key IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_sequence_index" ON "webhook_deliveries" USING btree ("workspace_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_ordering_index" ON "webhook_deliveries" USING btree ("workspace_id","ordering_key","sequence_number");

@@ -79,7 +79,14 @@ export const salesRollups = pgTable(
     orderId: bytewiseText(),
   },
   (table) => [
-    index('sales_rollups_date_index').on(table.workspaceId, table.rollupId, table.date),
+    index('sales_rollups_date_index').on(
+      table.workspaceId,
+      table.rollupId,
+      table.date,
+      table.regionKey,
+      table.salesRepKey,
+      table.categoryKey,
+    ),
     index('sales_rollups_customer_index')
       .on(table.customerKey)
       .where(sql`customer_key IS NOT NULL`),
