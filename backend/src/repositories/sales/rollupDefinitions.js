@@ -2,24 +2,39 @@ import { SALES_DIMENSIONS } from '@roadlark/protocol';
 
 export const KEY_FIELDS = [...SALES_DIMENSIONS, 'customerNumber'];
 
-/** Fields that usually have one value per order. */
-export const ORDER_FIELDS = ['customer', 'customerNumber', 'city', 'country', 'segment', 'region', 'salesRep'];
+/** Fields that usually differ between the lines of an order. */
+export const LINE_FIELDS = ['product', 'category'];
+
+const SCOPE_FIELDS = ['region', 'salesRep'];
 
 /**
  * A rollup has one row per `grain` and combination of `fields`. `region` and `salesRep` let it answer for a scoped
  * member. An `id` is stored, so a changed definition needs a new one.
  *
- * Order counts are not additive, so a rollup with `hasOrders` counts only the orders that lie wholly in one month
- * and one combination of `ORDER_FIELDS`. The parts of any other order are rows of their own that keep `order_id`.
+ * Order counts are not additive. With `hasOrders`, a row counts only the orders that lie wholly in one month and one
+ * combination of fields, apart from `LINE_FIELDS`. The parts of any other order are rows that keep `order_id`.
+ *
+ * The rollups of a group are built in one pass over the lines, so they must have the same `LINE_FIELDS`.
  */
-export const ROLLUPS = [
-  { id: 1, grain: 'month', fields: ['country', 'segment', 'region', 'salesRep'], hasOrders: true },
-  { id: 2, grain: 'quarter', fields: ORDER_FIELDS, hasOrders: true },
-  { id: 3, grain: 'month', fields: ['category', 'region', 'salesRep'] },
-  { id: 4, grain: 'quarter', fields: ['product', 'category'] },
-  { id: 5, grain: 'year', fields: ['product', 'category', 'region', 'salesRep'] },
-  { id: 6, grain: 'year', fields: ['customer', 'category', 'region', 'salesRep'] },
+export const ROLLUP_GROUPS = [
+  [
+    { id: 1, grain: 'month', fields: SCOPE_FIELDS, hasOrders: true },
+    { id: 2, grain: 'month', fields: ['country', 'segment', ...SCOPE_FIELDS], hasOrders: true },
+    {
+      id: 3,
+      grain: 'quarter',
+      fields: ['customer', 'customerNumber', 'city', 'country', 'segment', ...SCOPE_FIELDS],
+      hasOrders: true,
+    },
+    { id: 4, grain: 'year', fields: ['customer', ...SCOPE_FIELDS], hasOrders: true },
+  ],
+  [{ id: 5, grain: 'month', fields: ['category', ...SCOPE_FIELDS], hasOrders: true }],
+  [{ id: 6, grain: 'year', fields: ['product', 'category', ...SCOPE_FIELDS] }],
+  [{ id: 7, grain: 'year', fields: ['customer', 'category', ...SCOPE_FIELDS] }],
+  [{ id: 8, grain: 'quarter', fields: ['product', 'category'] }],
 ];
+
+export const ROLLUPS = ROLLUP_GROUPS.flat();
 
 /** For each rollup column: its value for a single line, and the aggregate function that merges rows. */
 export const MEASURE_COLUMNS = {

@@ -2,16 +2,10 @@ import pLimit from 'p-limit';
 import { lockKey } from '../../repositories/advisoryLocks.js';
 import { getDataset, publishRollups, saveDataset } from '../../repositories/sales/datasetRepository.js';
 import { summarizeLines } from '../../repositories/sales/lineRepository.js';
-import { ROLLUPS } from '../../repositories/sales/rollupDefinitions.js';
+import { ROLLUPS, ROLLUP_GROUPS } from '../../repositories/sales/rollupDefinitions.js';
 import { rebuildRollups } from '../../repositories/sales/rollupRepository.js';
 
 const MAX_CONCURRENT_BUILDS = 4;
-
-// The rollups with order counts share one pass over the lines.
-const BUILD_GROUPS = [
-  ROLLUPS.filter(({ hasOrders }) => hasOrders),
-  ...ROLLUPS.filter(({ hasOrders }) => !hasOrders).map((rollup) => [rollup]),
-];
 
 const lacksRollups = ({ dataVersion, rollupRowCounts }, rollups) =>
   dataVersion > 0 && rollups.some(({ id }) => !(id in rollupRowCounts));
@@ -30,7 +24,7 @@ export async function buildMissingRollups({ config, database }, workspaceId) {
   const vacuumTable = (tableName) => database.runAsOwner(`VACUUM (ANALYZE, TRUNCATE false) ${tableName}`);
   await Promise.all([
     vacuumTable('sales_lines'),
-    ...BUILD_GROUPS.map((rollups) =>
+    ...ROLLUP_GROUPS.map((rollups) =>
       limitConcurrency(() => database.withWorkspace(workspaceId, (transaction) => buildGroup(transaction, rollups))),
     ),
   ]);

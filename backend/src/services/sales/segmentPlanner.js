@@ -1,10 +1,18 @@
 import { addDays, countDaysBetween, getPeriodEnd, getPeriodStart } from '@roadlark/assistant/language/dates';
 import { isTimeGrain } from '../../repositories/sales/aggregateRepository.js';
-import { ROLLUPS } from '../../repositories/sales/rollupDefinitions.js';
+import { LINE_FIELDS, ROLLUPS } from '../../repositories/sales/rollupDefinitions.js';
 
 const NESTED_GRAINS = ['month', 'quarter', 'year'];
 const FIELDS_BY_METRIC = { customerCount: 'customer', productCount: 'product' };
 const ORDER_METRICS = ['orderCount', 'orderLineCount'];
+
+/** An order counts once in each of its categories, so the counts of different categories must not be added. */
+function canCountOrders({ hasOrders, fields }, { groupBy, filters }) {
+  const hasOneValuePerGroup = (field) =>
+    groupBy.includes(field) ||
+    filters.some((filter) => filter.field === field && !filter.isExcluded && filter.values.length === 1);
+  return hasOrders && fields.filter((field) => LINE_FIELDS.includes(field)).every(hasOneValuePerGroup);
+}
 
 function canAnswer(rollup, { groupBy, metrics, filters }) {
   const fields = [
@@ -16,7 +24,10 @@ function canAnswer(rollup, { groupBy, metrics, filters }) {
     isTimeGrain(field)
       ? NESTED_GRAINS.indexOf(field) >= NESTED_GRAINS.indexOf(rollup.grain)
       : rollup.fields.includes(field);
-  return fields.every(hasField) && (rollup.hasOrders || !metrics.some((metric) => ORDER_METRICS.includes(metric)));
+  return (
+    fields.every(hasField) &&
+    (canCountOrders(rollup, { groupBy, filters }) || !metrics.some((metric) => ORDER_METRICS.includes(metric)))
+  );
 }
 
 /** Covers `range` with whole periods of `rollup` and lines at both ends. A period is whole once it holds all its data. */

@@ -1,6 +1,7 @@
 const NULL_MARKER_PATTERN = /^(?:-+|null|\\n|#?n\/a|#nv|nan|\((?:blank|leer)\))$/i;
 const PLAIN_IDENTIFIER_PATTERN = /^[\w/-]*\d$/;
 const MAX_CACHE_SIZE = 100_000;
+const MAX_CACHED_LENGTH = 300;
 
 /** Returns `cell` as one line of NFC text without padding, control characters or Excel's `="007"` wrapper. */
 export function cleanText(cell) {
@@ -44,7 +45,7 @@ export function memoizeCellParser(parseCell) {
       // A V8 substring retains its whole parent chunk; the clone does not.
       const cellCopy = structuredClone(cell);
       value = parseCell(cellCopy);
-      cache.set(cellCopy, value);
+      if (String(cell).length <= MAX_CACHED_LENGTH) cache.set(cellCopy, value);
     }
     lastCell = cell;
     lastValue = value;

@@ -5,6 +5,7 @@ import { separateWords } from './headerKeys.js';
 import { DOCUMENT_TOTAL_PATTERN, TAX_PATTERN } from './headerVocabulary.js';
 
 const ROUNDING_TOLERANCE = 0.011;
+const MAX_TAX_COLUMN_COUNT = 6;
 const NET_HEADER_PATTERN = /netto|\bnet\b/i;
 const AMOUNT_HEADER_PATTERN =
   /netto|\bnet\b|total|amount|value|revenue|gesamt|summe|betrag|wert\b|umsatz|erlös|endpreis|final/i;
@@ -32,7 +33,7 @@ function findUntaxedColumn({ revenue }, { columns, sampleRows }, currency) {
     });
     return 2 * matchingRows.length > sampleRows.length;
   }
-  const taxColumns = revenue ? columns.filter(({ key }) => TAX_PATTERN.test(key)) : [];
+  const taxColumns = revenue ? columns.filter(({ key }) => TAX_PATTERN.test(key)).slice(0, MAX_TAX_COLUMN_COUNT) : [];
   const isAmount = (column) => findBestColumns('revenue', [column], currency).length > 0;
   return columns.find((column) => isAmount(column) && taxColumns.some((taxColumn) => addsUp(column, taxColumn)));
 }
