@@ -20,16 +20,12 @@ const NEGATABLE_CONCEPTS = new Set([
   'ownership',
 ]);
 
-/** Moves that one concept proves, by move. */
-const CONCEPTS_BY_MOVE = {
-  ...Object.fromEntries(
-    ['acknowledgement', 'ownership', 'honesty', 'benefit', 'reference', 'trial', 'insult', 'blame']
-      .concat('overclaim', 'deflection', 'boasting', 'resignation')
-      .map((name) => [name, [name]]),
-  ),
-  disparagement: ['disparagement', 'dismissal'],
-  pressure: ['pressure', 'pleading'],
-};
+const DIRECT_SKILLS = ['acknowledgement', 'ownership', 'honesty', 'benefit', 'reference', 'trial'];
+const DIRECT_FAULTS = ['insult', 'blame', 'pressure', 'deflection'];
+/** The words of these faults are harmless inside an open question, as in "What makes their service useless to you?". */
+const STATEMENT_FAULTS = ['overclaim', 'boasting', 'resignation', 'disparagement'];
+/** Concepts that are listed separately because their phrases contain a negation or must survive one. */
+const MOVES_BY_CONCEPT = { dismissal: 'disparagement', pleading: 'pressure' };
 
 /** Splits the words into sentences, each with its text, its concepts and its question type. */
 function readSentences(text, words, vocabulary) {
@@ -54,6 +50,7 @@ function readSentences(text, words, vocabulary) {
 }
 
 function classifyStep({ concepts, questionType }, { hasTime, isTimeExpected }) {
+  if (concepts.has('opener') && !hasTime && !concepts.has('roughTime')) return null;
   if (concepts.has('vagueness') && !hasTime) return questionType === 'open' ? null : 'vagueStep';
   const hasSubject = concepts.has('meeting') || concepts.has('closing');
   const isProposal = concepts.has('proposal');
@@ -74,9 +71,10 @@ function classifyQuestion({ concepts, questionType, words }) {
 function listSentenceMoves(sentence, turnFacts) {
   const { concepts, words, questionType } = sentence;
   const step = classifyStep(sentence, turnFacts);
-  const moves = Object.keys(CONCEPTS_BY_MOVE).filter((move) =>
-    CONCEPTS_BY_MOVE[move].some((name) => concepts.has(name)),
-  );
+  const directMoves = [...DIRECT_SKILLS, ...DIRECT_FAULTS, ...(questionType === 'open' ? [] : STATEMENT_FAULTS)];
+  const moves = [...concepts]
+    .map((concept) => MOVES_BY_CONCEPT[concept] ?? concept)
+    .filter((move) => directMoves.includes(move));
   moves.push(...(step ? [step] : classifyQuestion(sentence)));
   if (concepts.has('paraphrase') && words.length > MIN_QUESTION_WORD_COUNT) moves.push('reflection');
   if (concepts.has('discount') && !turnFacts.hasTradeOff) moves.push('discount');
@@ -90,8 +88,8 @@ function isInterrogation(sentences, moves, previousTurns) {
     turnMoves.closedQuestion && !turnMoves.openQuestion && !turnMoves.reflection;
   const recentMoves = [...previousTurns.slice(1 - INTERROGATION_QUESTION_COUNT).map((turn) => turn.moves), moves];
   return (
-    sentences.filter(({ questionType }) => questionType).length >= INTERROGATION_QUESTION_COUNT ||
-    recentMoves.filter(isBareClosedQuestion).length === INTERROGATION_QUESTION_COUNT
+    sentences.filter(({ questionType, concepts }) => questionType && !concepts.has('smallTalk')).length >=
+      INTERROGATION_QUESTION_COUNT || recentMoves.filter(isBareClosedQuestion).length === INTERROGATION_QUESTION_COUNT
   );
 }
 
