@@ -1,1 +1,2 @@
-export {};
+export { analyzeBusinessCard, parseBusinessCard } from './parseBusinessCard.js';
+export { formatPhoneNumber, normalizePhoneNumber } from './phoneNumbers.js';
