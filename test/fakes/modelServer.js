@@ -1,5 +1,5 @@
-import { once } from 'node:events';
 import express from 'express';
+import { listenOnLoopback } from '../support/loopbackServer.js';
 
 export const writeStreamEvent = (response, payload) => response.write(`data: ${JSON.stringify(payload)}\n\n`);
 
@@ -27,21 +27,6 @@ export function createReplyHandler(content, { finishReason = 'stop' } = {}) {
   };
 }
 
-/** Serves `app` on a free loopback port and exposes its recorded `requests` and its queue of `replies`. */
-export async function startScriptedServer(app, { requests, replies }) {
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    baseUrl: `http://127.0.0.1:${server.address().port}/v1`,
-    requests,
-    enqueueReplies: (...entries) => replies.push(...entries),
-    close() {
-      server.closeAllConnections();
-      return new Promise((resolve) => server.close(resolve));
-    },
-  };
-}
-
 /**
  * Starts a scripted OpenAI-compatible server on a free loopback port. Each chat request consumes the next entry
  * passed to `enqueueReplies`: an Express handler, or content for `createReplyHandler`. With none left it answers 500.
@@ -64,5 +49,6 @@ export async function startModelServer({ modelIds = ['test-model'], apiKey, rout
     if (reply === undefined) response.status(500).json({ error: { message: 'no reply is scripted' } });
     else (typeof reply === 'function' ? reply : createReplyHandler(reply))(request, response);
   });
-  return startScriptedServer(app, { requests, replies });
+  const { origin, close } = await listenOnLoopback(app);
+  return { baseUrl: `${origin}/v1`, requests, enqueueReplies: (...entries) => replies.push(...entries), close };
 }
