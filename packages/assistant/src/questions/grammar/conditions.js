@@ -57,8 +57,17 @@ function splitItems(spans, items, negation, subjectNoun) {
 
 function takeNegatedConditions(spans, items, { negation, subjectNoun, today }) {
   const { positiveItems, negativeItems } = splitItems(spans, items, negation, subjectNoun);
+  const isRepeatedName = ({ type, value }) =>
+    type === 'name' &&
+    negativeItems.some((item) => item.value === value) &&
+    positiveItems.some((item) => item.type === 'name' && item.value !== value);
   const negative = takeCondition(spans, 'notOrdered', negativeItems);
-  const positive = takeCondition(spans, 'ordered', positiveItems);
+  const positive = takeCondition(
+    spans,
+    'ordered',
+    positiveItems.filter((item) => !isRepeatedName(item)),
+  );
+  spans.consume(...positiveItems);
   const words = spans.tokens.map(({ value }) => value).join(' ');
   const hasStopped = spans.has('lapsed') || /\b(no longer|any ?more|mehr)\b/.test(words);
   const isNever = spans.has('negation:never') || /\b(ever|jemals)\b/.test(words);

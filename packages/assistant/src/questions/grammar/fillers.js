@@ -10,7 +10,12 @@ const FOLLOW_UP_PARTS =
 /** A harmless word counts as unknown where it would restrict the result: "big customers", "revenue for books". */
 export function markRestrictiveFillers({ tokens, spans }) {
   spans.forEach((span, index) => {
-    if (span.type !== 'filler') return;
+    // "The 50,000 mark" counts nothing.
+    if (
+      span.type !== 'filler' ||
+      (isSpan(spans[index - 1], 'number') && /^(marke?|grenze|schwelle|level)$/.test(tokens[span.startIndex].value))
+    )
+      return;
     const { isInflected } = tokens[span.startIndex];
     const modifiesNoun =
       isSpan(spans[index + 1], isInflected ? 'dimension' : 'dimension hint') && !isTimeGrain(spans[index + 1].value);
@@ -25,34 +30,41 @@ export function markRestrictiveFillers({ tokens, spans }) {
   });
 }
 
-/**
- * Refuses small talk and other topics. Without a sales word, a name or a period counts only among the plainest
- * words: "How did we do in Leeds?" but not "Find a lunch spot in Leeds". `allSpans` includes the fillers.
- */
-export function assertSalesQuestion(spans, allSpans, hasPreviousPlan) {
-  const isSalesNoun = (noun) => !spans.getSibling(noun, 'vague') && !isTimeGrain(noun.value);
-  if (spans.has(SALES_WORDS) || spans.filter('dimension').some(isSalesNoun)) return;
-  const hasPerformanceWord = allSpans.some((span) => isSpan(span, 'filler:performance'));
-  const isContentWord = (span) => isSpan(span, 'situation vague filler:noun filler:adjective filler:other');
+/** Without a sales word, a name or period counts only among plain words: not in "Find a lunch spot in Leeds". */
+function asksForUnnamedFigure(spans, fillers) {
+  const hasFiller = (selector) => fillers.some((span) => isSpan(span, selector));
+  const isAboutPerformance =
+    hasFiller('filler:performance') || (spans.hasWord(/^(how|wie)$/) && spans.hasWord(/^(was|war)$/));
+  const hasOperation = spans.has(OPERATIONS) || (spans.has('new') && spans.has('wh:who'));
   const asksForFigure =
-    hasPerformanceWord ||
-    spans.has('we wh:howMuch wh:who wh:where versus dimension') ||
-    (spans.hasWord(/^(how|wie)$/) && spans.hasWord(/^(was|war)$/));
-  const hasScope = spans.has(`name ${OPERATIONS}`) || (asksForFigure && spans.has('period total rank by bound than'));
-  const isPlain = !allSpans.some(isContentWord) || (spans.has('we') && (hasPerformanceWord || spans.has('wh:howMuch')));
+    isAboutPerformance || spans.has('we wh:howMuch wh:who wh:where versus dimension total verb:link');
+  if (!hasOperation && !spans.has('name') && !(asksForFigure && spans.has('period total rank by bound than')))
+    return false;
   if (
-    hasScope &&
-    (isPlain ||
-      spans.has(`${OPERATIONS} total versus percent`) ||
-      (spans.has('wh:who') && spans.has('number rank') && !spans.has('name')))
+    hasOperation ||
+    spans.has('total versus percent') ||
+    (spans.hasWord(/^(we|our|wir)$/) && (isAboutPerformance || spans.has('wh:howMuch')))
   )
+    return true;
+  if (spans.has('situation vague') || hasFiller('filler:noun filler:adjective')) return false;
+  const hasPastPeriod = spans.filter('period').some(({ expression }) => expression.resolve()?.unit !== 'day');
+  return !hasFiller('filler:other') || hasPastPeriod || (spans.has('rank number') && !spans.has('name'));
+}
+
+function continuesPreviousQuestion(spans, fillers) {
+  if (spans.has('name')) return spans.has('followUp only exclusion opener reference');
+  return (
+    spans.has(FOLLOW_UP_PARTS) ||
+    (spans.has('wh') && spans.has('reference') && fillers.every(({ value }) => value === 'plain'))
+  );
+}
+
+/** Refuses small talk and other topics. `allSpans` includes the fillers. */
+export function assertSalesQuestion(spans, allSpans, hasPreviousPlan) {
+  const fillers = allSpans.filter(({ type }) => type === 'filler');
+  const isSalesNoun = (noun) => !spans.getSibling(noun, 'vague') && !isTimeGrain(noun.value);
+  if (spans.has(SALES_WORDS) || spans.filter('dimension').some(isSalesNoun) || asksForUnnamedFigure(spans, fillers))
     return;
-  if (
-    hasPreviousPlan &&
-    (spans.has('name')
-      ? spans.has('followUp only exclusion opener reference')
-      : spans.has(FOLLOW_UP_PARTS) || (isPlain && spans.has('wh') && spans.has('reference')))
-  )
-    return;
+  if (hasPreviousPlan && continuesPreviousQuestion(spans, fillers)) return;
   throw new Refusal('smallTalk', { topic: spans.find('smallTalk')?.value ?? 'offTopic' });
 }

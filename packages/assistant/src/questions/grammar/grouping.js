@@ -125,7 +125,9 @@ export function takeGroups(spans, { catalog, hasRowSelection, isFollowUp }) {
   // Beside an introduced noun, a bare one is descriptive: "which products do customers in Spain buy".
   const isDescriptive = ({ field, noun, introduction }) =>
     !introduction && !noun.isCounted && (field === 'customer' || field === 'product');
-  const hasAskedGroup = groups.some(({ introduction }) => introduction === 'rank' || introduction === 'question');
+  const hasAskedGroup = groups.some(
+    ({ noun, introduction }) => noun.isCounted || introduction === 'rank' || introduction === 'question',
+  );
   const keptGroups = groups.filter(
     (group) =>
       !(

@@ -101,8 +101,8 @@ function isStrayWord(spans, span) {
   const { raw, start } = spans.tokens[span.startIndex];
   const previous = spans.getPrevious(span);
   const isObject =
-    isSpan(previous, 'preposition by and exclusion versus') ||
-    /^(did|does|has|hat|hatte|about)$/.test(spans.getWord(span, -1));
+    isSpan(previous, 'preposition by and exclusion versus wh:howMany wh:which') ||
+    /^(did|does|has|hat|hatte|about|the)$/.test(spans.getWord(span, -1));
   return (raw === raw.toLowerCase() || start === 0) && !isObject && spans.has('name period rank by');
 }
 
@@ -146,7 +146,9 @@ export function assertKnownWords(spans, nameCandidates) {
     ...describeRange(spans, run[0], run.at(-1)),
     matches: selectPlausibleMatches(candidate?.matches.filter(isSuggestible) ?? []),
     isStrayWord: unknownSpans.length === 1 && run.length === 1 && isStrayWord(spans, run[0]),
-    isSalesQuestion: spans.has('measure hint dimension verb:buy verb:sell followUp') || isSpan(spans.spans[0], 'and'),
+    isSalesQuestion:
+      spans.has('measure hint dimension verb:buy verb:sell followUp lapsed change share') ||
+      isSpan(spans.spans[0], 'and'),
   });
 }
 

@@ -31,6 +31,12 @@ function isSingularGroup(spans, noun) {
     return (
       !spans.has('grammaticalNumber:plural') && !spans.hasWord(/^(have|buy|spend|sell|make|bring|kaufen|bringen)$/)
     );
+  const isAfterthought =
+    spans.has('wh:who wh:where') &&
+    !spans.has('verb:be') &&
+    noun &&
+    !isSpan(spans.getPrevious(noun, 'name measure hint verb'), 'rank');
+  if (isAfterthought && !spans.has('wh:which')) return true;
   if (noun && noun.form !== 'either') return noun.form === 'singular';
   const precedingWords = noun ? [-3, -2, -1].map((offset) => spans.getWord(noun, offset)).join(' ') : '';
   if (/\b(welche[rsm]|dem|beim|vom|unser|unserem|mein|meinem)\b|ste[rs]?$/.test(precedingWords)) return true;

@@ -3,6 +3,8 @@ import { isSpan } from './SpanList.js';
 const CORRECTABLE = 'name period number measure hint dimension rank';
 const CONNECTIVE = 'preposition boundary hesitation correction by';
 
+const ASIDE_PATTERN = /^(i|im|ill|before|when|after|bin|bevor|ehe|muss|fahre?|treffe?|stehe?|sitze?)$/;
+
 const getKind = (span) => (isSpan(span, 'hint') ? 'measure' : span.type);
 
 function haveSameKind(left, right) {
@@ -77,8 +79,11 @@ function removeVisitDates(spans, today) {
     const isVisitDate = ({ expression }) =>
       expression && (expression.isWeekday || expression.resolve()?.endDate >= today);
     if (isSpan(clauseStart, 'wh') || !clauseEnd) {
-      if (/^(visit|besuch|kundenbesuch)/.test(spans.getWord(marker)) && isSpan(clauseStart, 'wh'))
-        marker.type = 'unknown';
+      // Inside the question itself, a visit or a call is what is asked about, and the data has neither.
+      const isAside = [...spans.listBetween(clauseStart, marker), marker].some(
+        (span) => isSpan(span, 'situation') && ASIDE_PATTERN.test(spans.getWord(span)),
+      );
+      if (isSpan(clauseStart, 'wh') && !isAside) marker.type = 'unknown';
       continue;
     }
     spans.remove(

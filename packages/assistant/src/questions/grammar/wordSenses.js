@@ -19,7 +19,7 @@ function resolveOrderVerbs(spans) {
     const isInfinitive =
       !isPlural &&
       hasAuxiliary &&
-      (followsName || /^(they|he|she|not|ever|never|usually|only|also|.+nt)$/.test(previousWord));
+      (followsName || /^(they|he|she|to|not|ever|never|usually|only|also|.+nt)$/.test(previousWord));
     if (followsSubject || isInfinitive || /^(never|only|also)$/.test(previousWord)) retypeSpan(span, 'verb', 'buy');
   }
 }
@@ -130,6 +130,13 @@ function resolveShareVerbs(spans) {
 function resolveListEdges(spans) {
   for (const edge of spans.filter('edge')) {
     const number = [spans.getNext(edge), spans.getPrevious(edge)].find((span) => isSpan(span, 'number'));
+    const isFinalWord = spans.tokens.slice(edge.endIndex).every(({ type }) => type === 'symbol');
+    const namesLastPlace =
+      edge.value === 'last' &&
+      isFinalWord &&
+      spans.has('wh:who wh:which') &&
+      !spans.has('verb:buy verb:sell dimension:orderId');
+    if (namesLastPlace) retypeSpan(edge, 'rank', 'asc');
     const countsOrders = isSpan(spans.getNext(edge, 'number name'), 'dimension:orderId times') && !spans.has('sort');
     const isListEnd = edge.value === 'first' ? !spans.has('verb:buy') : !spans.has('verb:buy verb:sell');
     if (number && !countsOrders && (isListEnd || spans.has('sort rank'))) {

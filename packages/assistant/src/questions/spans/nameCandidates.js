@@ -3,6 +3,9 @@ import { findNameSpans, getCatalogNameIndex } from '../../language/names/index.j
 import { isCredibleMatch } from './nameCredibility.js';
 import { listNameTokens } from './questionTokens.js';
 
+// Bounds the cost of a text that is no question at all.
+const MAX_MISSPELLED_WORDS = 12;
+
 /** Returns the best similarity of `span` without its first or last word, where that is an ordinary word. */
 function findInnerSimilarity({ startIndex, endIndex }, spans, isKnown) {
   const isInner = (span) =>
@@ -30,7 +33,10 @@ function findSpansByField(tokens, isKnown, { catalog, isSpoken }) {
     // A recogniser's spelling does not rule out a homophone in the same field.
     const isExplained = (index) =>
       isKnown[index] || (fieldsByIndex.has(index) && !(isSpoken && fieldsByIndex.get(index) === result.field));
-    return tokens.every((_, index) => isExplained(index)) ? result : search(result.field, isExplained);
+    const unexplainedCount = tokens.filter((_, index) => !isExplained(index)).length;
+    return unexplainedCount > 0 && unexplainedCount <= MAX_MISSPELLED_WORDS
+      ? search(result.field, isExplained)
+      : result;
   });
 }
 

@@ -77,8 +77,7 @@ function isCredibleHomonym(match, context) {
   if (tag?.type === 'unsupported') return true;
   if (words[0].type === 'number')
     return /^(?!19|20)\d{3,}$/.test(words[0].value) && hasWordType(context, startIndex - 1, ['preposition']);
-  if (tag?.type === 'hint')
-    return lang === 'en' && isCapitalized(tokens, startIndex) && hasWordType(context, startIndex - 1, ['preposition']);
+  if (tag?.type === 'hint' || tag?.type === 'measure') return hasWordType(context, startIndex - 1, ['preposition']);
   return tag?.type === 'filler' && isUsedAsNoun(context);
 }
 
@@ -96,6 +95,9 @@ function isCredibleSingleWord(match, context) {
   const isSmallCatalog = catalog.values[field].length <= SMALL_CATALOG_SIZE;
   const { length } = words.map(({ value }) => value).join('');
   if (length < 3 || match.similarity < SINGLE_WORD_SIMILARITY) return false;
+  // Many short words sound like the start or the end of some name.
+  const isMarkedAsName = isCapitalized(context.tokens, context.startIndex) || isInCustomerPosition(context);
+  if (!isExact(match) && length < DISTINCTIVE_WORD_LENGTH && !isMarkedAsName) return false;
   if (match.isPrefix || match.isSuffix) return isSmallCatalog || match.wordCount <= 3;
   return isSmallCatalog && isExact(match) && length >= DISTINCTIVE_WORD_LENGTH;
 }

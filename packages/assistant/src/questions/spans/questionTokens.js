@@ -33,6 +33,7 @@ export function tokenizeQuestion(text) {
   return tokenizeText(text)
     .filter((token, index, tokens) => !isWordHyphen(token, tokens[index - 1], tokens[index + 1]))
     .filter(({ value }, index, tokens) => value !== '.' || !ABBREVIATION_PATTERN.test(tokens[index - 1]?.value))
+    .filter(({ value, start }, index, tokens) => value !== 'er' || tokens[index - 1]?.end !== start)
     .map((token, index, tokens) => {
       const value = token.type === 'word' ? token.value.replace(/'(s|d|re|ve)$|'/g, '') : token.value;
       return {

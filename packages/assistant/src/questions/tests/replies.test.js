@@ -86,6 +86,7 @@ describe('refusals', () => {
     ['Umsatz mit stornierten Aufträgen', 'unsupported', 'order status'],
     ['revenue next quarter', 'unsupported', 'no forecasts'],
     ['revenue in 2019', 'unsupported', 'The data runs from 6 January 2025'],
+    ['Welche Kunden haben einen Termin?', 'unsupported', '“Termin”'],
     ['Find a lunch spot in Leeds', 'unsupported', 'your sales data'],
     ['revenue '.repeat(100), 'unsupported', '600 characters'],
     ['revenue in 2026 excluding July', 'clarify', '“excluding”'],

@@ -2,7 +2,7 @@
 export const FILLERS = {
   'filler:performance': `läuft(|s), lief(|en|s), laufen, gelaufen, Zahlen, Ergebnis(|se), Geschäft(|e), gemacht
     bring(t|en), brachte(|n), (|ein|rein)gebracht, (|rein|zusammen)gekommen, rein, erzielt, erwirtschaftet, geschafft
-    abgeschnitten, steh(t|en|ts), Stand, eingefahren, eingespielt`,
+    abgeschnitten, steh(t|en|ts), Stand, eingefahren, eingespielt, Zahl, Bilanz, Zwischenstand, Ausbeute`,
   'filler:plain': `der, die, den, dem, ein, eine(|n), mir, uns, du, bitte, okay, ok, na, so, denn, doch, eigentlich
     schon, noch, auch, wie, bisher, bislang, hab(|e|en), hat, hatte(|n), zeig(|e), gib, sag, kannst, mach, kurz, sieht
     sah, alles, sich, Roadlark`,
@@ -76,5 +76,5 @@ export const FILLERS = {
     zusammenkam(|en), zusammenkommt, herauskommt, rauskommt, rausgesprungen, springt, sprang, abgefallen, anfiel, fällt, fallen, ausfiel, ausfällt, fährt, fuhr(|en)
     zugeordnet, zugerechnet, zuzurechnen, zurückzuführen, angesehen, genannt, gemeint, bekannt, interessant(e|en), gewünscht~, entsprechend~, zugehörig~
     anschließend, zunächst, vorab, vorhin, neulich, damals, diesmal, ebenfalls, ebenso, genauso, sogar, selbstverständlich, möglichst, am liebsten, bitteschön
-    hinterher, voraus`,
+    hinterher, voraus, herrscht, an Bord, sprich, das heißt, und zwar`,
 };

@@ -61,8 +61,8 @@ export const NOUNS = {
     Kollegen`,
   'dimension:salesRep:plural': `Verkäufer(n|innen), (|Vertriebs|Außendienst)mitarbeiter(n|innen), Vertretern, Vertrieblern, Außendienstlern
     Vertriebsleute(|n), Mitarbeitende(|n)`,
-  'wh:which dimension:salesRep:either':
-    'wer (im|vom|aus dem|in unserem|von unserem|aus unserem) (Team|Vertrieb|Außendienst|Vertriebsteam), wer von uns',
+  'wh:which dimension:salesRep:either': `wer (im|vom|aus dem|in unserem|von unserem|aus unserem) (Team|Vertrieb|Außendienst|Vertriebsteam), wer von uns
+    wer (ist|war|hat|liegt) im (Team|Vertrieb|Außendienst)`,
   'wh:which dimension:salesRep:plural': 'wer (betreut|ist zuständig für)',
   'dimension:orderId:singular': '(|Einzel)auftrag(|s|es), (|Einzel)bestellung, Bestell, Order, Rechnung, Abschluss',
   'dimension:orderId:plural':

@@ -21,7 +21,7 @@ export const OPERATORS = {
   'sort:asc': 'aufsteigend~',
   'rank:desc': `top, (|aller)(best|größt|höchst|stärkst)~, (wichtigst|wertvollst|erfolgreichst|beliebtest|dickst|gefragtest|kräftigst|deutlichst)~, führend~
     führ(t|en|te), Spitze(|n), Spitzenreiter(|in), (|ganz) vorn(|e), ganz oben, (Nummer|Platz|Nr) (eins|1), Haupt, Lieblings, Rekord, Sieger, die Nase vorn
-    Zugpferd(|e), Maximum
+    Maximum
     (fleißigst|fettest|oberst|bedeutendst|heftigst|massivst)~, Primus, Champion, Favorit(|en), Höhepunkt, Bestwert, dominier(t|te), Platzhirsch, erste(n|r) (Platz|Stelle)
     am (tiefsten|weitesten|härtesten), ober(e|en) Ende, Tabellenführer, Spitzenplatz, Spitzengruppe`,
   'rank:desc:quantifier': 'meist~',
@@ -49,7 +49,8 @@ export const OPERATORS = {
   new: 'neu~, akquiriert, frisch~, angeworben, geworben, eingestiegen',
   lapsed: `inaktiv~, abgewandert~, abgesprungen~, eingeschlafen~, schlafend~, ruhend~, verloren(e|en), still, verstummt, Funkstille
     aufgehört, weggeblieben, Karteileichen
-    abgetaucht, untergetaucht, verschwunden, weggefallen, passiv~, ruhig geworden, (sich|uns) verabschiedet, ferngeblieben`,
+    abgetaucht, untergetaucht, verschwunden, weggefallen, passiv~, ruhig geworden, (sich|uns) verabschiedet, ferngeblieben
+    Flaute, Sendepause, Ebbe, Stille`,
   gain: '(|dazu|hinzu)(gewonnen|gewinnen), (dazu|hinzu)(gekommen|kamen), hinzu, Gewinner, gewann(|en)',
   lose: 'verloren, verlier(e|en|t|er), verlor',
   'change:up': `Wachstum(|s), (|an)gewachsen, wachs(en|end|ende|enden), wächst, wuchs(|en), (|an)gestiegen, steig(t|en|ern|erte|erten), stieg(|en), gesteigert
@@ -64,7 +65,8 @@ export const OPERATORS = {
   'change:up measure:revenue': 'Umsatz(plus|gewinner), Mehrumsatz',
   'change:down measure:revenue': 'Umsatz(minus|verlust|verluste|verlierer)',
   change: `Veränderung(|en), verändert(|e), Änderung, geändert, Abweichung, (gestiegen|gewachsen) oder (gesunken|gefallen|geschrumpft)
-    (rauf|hoch) oder runter, (|im) Plus oder (|im) Minus`,
+    (rauf|hoch) oder runter, (|im) Plus oder (|im) Minus
+    weich(t|en), wich(|en), abgewichen, (vor|über) oder (hinter|unter), besser oder schlechter`,
   'change step:year': 'Vorjahresvergleich',
   'versus step:year': 'Jahresvergleich',
   'change step:month': 'Vormonatsvergleich',
@@ -158,4 +160,9 @@ export const OPERATORS = {
   'and bound:gt': 'und mehr als',
   'and bound:lt': 'und weniger als',
   'ordinal:2 rank:desc': 'Zweitplatzierte(|n|r), nächst(best|größer)~',
+  'rank:desc dimension:product:singular': 'Zugpferd',
+  'rank:desc dimension:product:plural': 'Zugpferde',
+  'bound:gte number:10000': 'fünfstellig~',
+  'bound:gte number:100000': 'sechsstellig~',
+  'bound:gte number:1000000': 'siebenstellig~',
 };

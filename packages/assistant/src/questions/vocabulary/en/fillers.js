@@ -3,7 +3,8 @@ export const FILLERS = {
   'filler:performance': `do, doing, done, perform(|s|ed|ing|ance|er), fare(|d), figures, numbers, result(|s), stats
     business, go, going, went, look(|s|ed|ing) like, looking, make(|s), made, making, bring(|s|ing) (|in)
     brought (|in), (come|comes|came|coming) in, generat(e|es|ed|ing), pull(|s|ed|ing) in, (take|took|taken) in
-    (made|make|makes|bring|brings|brought) us, book(ed), stand`,
+    (made|make|makes|bring|brings|brought) us, book(ed), stand
+    figure, number, tally, haul, (turn|turned|shape|shaped|shaping) (out|up), picture`,
   'filler:plain': `a, an, the, all, me, us, (with|from|for|to|give|show|tell) us, you, please, ok, okay, alright, well
     so, oh, how, hows, did, does, has, have, had, been, show, give, tell, can, could, about, so far, to date, yet
     again, quickly, lets, see, check, try, pull up, need, want, id, like, roadlark`,
@@ -38,7 +39,7 @@ export const FILLERS = {
     manag(e|ed), process(|ed), driv(e|es), drove, put, turn(|s|ed) (|out), stand(|s), stood, sit(|s), finish(|ed)
     serv(e|ed), suppl(y|ied), appear(|s), track(|ing), ship to, deliver to, based (|on|in), located, situated
     measured, according to, in terms of, terms, wise, regarding, concerning, when it comes to, as for, as, going by
-    judging by, figure(|s), number(|s), everything, something, goods, here, howd, if, whether, theres, single
+    judging by, figure(|s), number(|s), something, goods, here, howd, if, whether, theres, single
     a single, in particular, general(|ly), usually, normally, typically, mainly, mostly, net, cool, perfect, called
     named, back, off, away, along, such, inclusive, course, sec, (a|one) (second|moment), hang on, for a moment
     bottom line it, completely, entirely, totally, whatsoever, historically, in the past, respective, got it, guys
@@ -74,5 +75,7 @@ export const FILLERS = {
     obtain, retrieve, compile, prepare, build, create, whip up, put together, draw up, quantify, gauge, establish, pinpoint, flag, highlight, single out, point out
     advise, inform, enlighten, refresh, memory, jog, learn, understand, care, appreciate, fancy, require, wish, prefer, be able to, able, happen to, possibly
     offhand, handy, at hand, at a glance, in a nutshell, for me, for context, for reference, for the record, as it stands, as things stand, at present, at this point
-    quick`,
+    quick
+    left (|over), once (you|we), on file, tend(|s) to, tend(|s)
+    as in, wide, broad, meaning, namely, in other words, that is to say, or so, or something, and so on`,
 };

@@ -4,7 +4,7 @@ export const OPERATORS = {
   'wh:which': 'which, whose',
   'wh:which grammaticalNumber:singular': 'which one',
   'wh:which grammaticalNumber:plural': 'which ones',
-  'wh:what': 'what, whats, whatd',
+  'wh:what': 'what, whats, whatd, everything',
   'wh:when': 'when, whens, date(|s), how long (|ago|has it been), how recently',
   'wh:when edge:first verb:buy': 'since when, (been|become|became) (a|our) (customer|client), customer since',
   'wh:where': 'where, wheres',
@@ -33,22 +33,26 @@ export const OPERATORS = {
   'rank:asc': `bottom, worst, smallest, lowest, weakest, poorest, slowest, minimum, last place, laggard(|s), flop(|s)
     (come|comes|came|ranks|ranked) (|in) last, dead last, (bring|brings|bringing|brought) up the rear, thinnest, quietest
     least (important|valuable|successful|popular), trails, slimmest, tiniest, leanest
-    trail(ed|ing), lag(|s|ged|ging) (|behind), at the bottom, underperform(|s|ed|ing|er|ers), struggl(e|es|ed|ing), softest, lightest, wooden spoon`,
+    trail(ed|ing), lag(|s|ged|ging) (|behind), at the bottom, underperform(|s|ed|ing|er|ers), struggl(e|es|ed|ing), softest, lightest, wooden spoon
+    (back|bottom|foot) of the (pack|field|table|pile|list|league)`,
   'rank:asc:quantifier': 'least, fewest',
   'edge:last': 'last (|time), latest, most recent(|ly), newest',
   'edge:first': '(|very) first, earliest, oldest',
   'edge:first verb:buy': '(start|started|began|begin) (buying|ordering|purchasing)',
   longest: 'longest',
   new: `new(|ly), brand new, first time(|rs), newcomers, acquire(|d), onboard(|ed), sign(|ed) up, (came|come) on board
-    joined, became customers, debut(|s|ed), fresh, new logos, never ordered before`,
+    joined, became customers, debut(|s|ed), fresh, new logos, never ordered before
+    opened, sign(|ed) on, signed, started with us`,
   lapsed: `lapsed, inactive, dormant, churn(|ed), (gone|went|go|been|fallen|fell) (quiet|silent|cold|dark), silent, quiet
     sleeping, dropped off the radar, idle
-    drifted (away|off), (dropped|fallen|fell) off (the|our) (map|radar), disappeared, vanished, ghosted, (gone|went) (inactive|dormant|missing|awol), dried up, stale, stopped`,
+    drifted (away|off), (dropped|fallen|fell) off (the|our) (map|radar), disappeared, vanished, ghosted, (gone|went) (inactive|dormant|missing|awol), dried up, stale, stopped
+    (|over)due for (an|a|another) (order|reorder)`,
   gain: 'gain(|s|ed|ing), add(|s|ed|ing), win, won, pick(|ed) up, put on, land(|ed), gainer(|s)',
   lose: 'lose(|s), lost, losing, loser(|s), shed, bleed(|s|ing), cost(|s|ing) us',
   'change:up': `grow(|s|n|th|ing), grew, grower(|s), increas(e|es|ed|ing), rise(|s|n), rose, rising, improv(e|es|ed|ing|ement)
     (go|goes|going|gone|went) up, jump(|s|ed), climb(|s|ed|er|ers), uplift, boost(|ed), expand(|ed), riser(|s), ramped up
-    surg(e|ed), soar(|ed), (shot|stepped|moved) up, spik(e|ed), rebound(|ed), bump, upswing, progress(|ed), lift(|ed)`,
+    surg(e|ed), soar(|ed), (shot|stepped|moved) up, spik(e|ed), rebound(|ed), bump, upswing, progress(|ed), lift(|ed)
+    leap(|t|ed), stride(|s), headway`,
   'change:down': `declin(e|es|ed|ing|er|ers), decreas(e|es|ed|ing), drop(|s|ped|ping) (|off), (fall|falls|fallen|falling|fell) (|off)
     shrink(|s|ing), shrank, shrunk, (go|goes|going|gone|went) (down|backwards), slip(|s|ped|ping), slump(|ed), dip(|ped)
     cut (|back), reduc(e|ed|tion), slid(|e)
@@ -62,8 +66,8 @@ export const OPERATORS = {
   likeForLike: 'like for like',
   'particle:up': 'up, ahead',
   'particle:down': 'down, behind',
-  trend:
-    'trend(|s|ed|ing), over time, develop(|s|ed|ing|ment), evolv(e|ed|ing), evolution, history, timeline, trajectory, progression, curve',
+  trend: `trend(|s|ed|ing), over time, develop(|s|ed|ing|ment), evolv(e|ed|ing), evolution, timeline, trajectory, progression, curve
+    (sales|revenue|profit) history`,
   versus: `versus, vs, v, against, compar(e|es|ed|ing|ison), relative to, side by side, head to head, stack(|s|ed) up
     next to, as opposed to, contrast, alongside, beat(|s), outsell, outsold, outperform(|ed)
     (measure|measures|measured|hold|holds|held|line|lines|match|matches) up, matchup, face off, set against, beside, benchmark(|ed), differences`,
@@ -101,7 +105,8 @@ export const OPERATORS = {
     (not|dont) (counting|including|count|include), (leave|leaving|take|taking|strip|stripping|filter|filtering|cut|throw|back|knock) out
     ignor(e|ing), omit(|ting), remov(e|ing), skip(|ping), bar(|ring), net of, with the exception of, disregard(|ing)
     (everything|everywhere|everyone|anything|anywhere|all) but
-    (get|getting) rid of, ditch, forget (|about), subtract(|ing), save for, sans`,
+    (get|getting) rid of, ditch, forget (|about), subtract(|ing), save for, sans
+    (everyone|everybody|everything) (apart from|aside from|except|except for|other than|besides)`,
   trailingExclusion: 'excluded, (left|taken|stripped|filtered) out, aside, removed, omitted, not (included|counted)',
   exclusionVerb: 'leav(e|ing), strip(|ping)',
   exclusionParticle: 'out',
@@ -114,7 +119,7 @@ export const OPERATORS = {
   'verb:buy': `buy(|s|ing), bought, ordered, ordering, purchas(ed|ing), reorder(|ed), shop(|s|ped), plac(e|es|ed|ing), active
     heard from, tried, touched, (come|came|been) back
     picked, chosen, chose, opted for, go for, went for, (do|did|done|doing) business, (put|puts|sent|send|sends) in, submitted, stocked up on
-    hear from, (showed|shown|turned) up`,
+    hear from, (showed|shown|turned) up, (purchase|order|buying) history, to order`,
   'verb:buy exclusionVerb': 'take(|s|n), took, taking',
   'verb:sell': 'sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written, shipped to',
   'verb:link': `(come|comes|came|coming) (from|out of|through), account(|s|ed|ing) for, (make|makes|made|making) up, represent(|s|ed)
@@ -153,4 +158,8 @@ export const OPERATORS = {
   'and bound:gt': 'and more than',
   'and bound:lt': 'and (less|fewer) than',
   'ordinal:2 rank:desc': 'runner up, next (best|biggest|largest|highest)',
+  'rank:desc verb:sell': '(fly|flies|flying|flew) off the shelves',
+  'bound:gte number:10000': 'five figures',
+  'bound:gte number:100000': 'six figures',
+  'bound:gte number:1000000': 'seven figures',
 };

@@ -7,8 +7,8 @@ export const UNSUPPORTED_TOPICS = {
     'target(|s), quota(|s), budget(|s|ed), goal(|s), plan(|ned), on track, commission(|s), bonus(|es), salary',
   'unsupported:payment': `paid (by|with|in|late), pay(|s) (by|late), unpaid, payment(|s), overdue, outstanding, owe(|s|d), credit, receivable(|s)
     paypal, tax(|es), vat, gross`,
-  'unsupported:delivery': `ship(ped|ping|ment|ments), ship mode, deliver(|ed|y|ies), freight, return(s|ed), return rate, refund(|s|ed)
-    cancel(led|ed|lation|lations), complaint(|s), pending, open, on hold, disputed, status, late, delayed, express
+  'unsupported:delivery': `ship(ped|ping|ment|ments), ship mode, deliver(ed|y|ies), freight, return(s|ed), return rate, refund(|s|ed)
+    cancel(led|ed|lation|lations), complaint(|s), pending, still open, open (orders|invoices|deals|quotes), on hold, disputed, status, late, delayed, express
     (first|second|standard) class, same day, backlog`,
   'unsupported:price':
     'discount(|s|ed), price(|s|d), pricing, cost(|s), expens(e|es|ive), cheap(|er|est), rebate(|s), msrp, promotion(|s), promo, coupon(|s)',
