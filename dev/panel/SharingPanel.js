@@ -6,7 +6,7 @@ export default function SharingPanel({ services }) {
   const { sharedText } = useObservableState(services.sharing.simulation);
   return (
     <Section title="Share sheet">
-      <ListRow title="Last shared text" subtitle={sharedText ?? 'Nothing yet. A shared PDF is downloaded.'} />
+      <ListRow title="Last shared text" subtitle={sharedText ?? 'Nothing yet. A shared file is downloaded.'} />
     </Section>
   );
 }

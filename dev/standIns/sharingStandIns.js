@@ -1,7 +1,7 @@
 import { showToast } from '../../mobile/src/components/toasts';
 import { createObservableState } from './observableState';
 
-/** Shows shared text in the development panel, and downloads a shared PDF. */
+/** Shows shared text in the development panel, and downloads a shared file. */
 export function createSharingStandIns() {
   const simulation = createObservableState({ sharedText: null });
   const sharing = {
@@ -11,8 +11,8 @@ export function createSharingStandIns() {
       simulation.updateState({ sharedText: text });
       showToast('A phone opens its share sheet here.', { type: 'info' });
     },
-    async sharePdf({ fileName, bytes }) {
-      const href = URL.createObjectURL(new Blob([bytes], { type: 'application/pdf' }));
+    async shareFile({ fileName, bytes, mimeType }) {
+      const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
     },
   };

@@ -77,3 +77,15 @@ test('a restored offer is shared as PDF, and changes from another phone are put 
   await expect(page.getByTestId('record-status')).toContainText('Filed in the workspace');
   expect(await listFiledRecords()).toMatchObject([{ title: 'Kept' }]);
 });
+
+test('a rejected record shows the reason and is filed after an edit', async ({ page, backend, member }) => {
+  await connectPhone(page, backend, member);
+  const invalidateTitle = (route) => route.continue({ postData: { ...route.request().postDataJSON(), title: '' } });
+  await page.route('**/api/v1/records', invalidateTitle, { times: 1 });
+  await openRecords(page);
+  await fileReportByForm(page, 'Brightmoor Bakery');
+  await getButton(page, 'Review').click();
+  await expect(page.getByText('Your workspace did not accept this record. Please edit: Title.')).toBeVisible();
+  await editTitle(page, 'Samples');
+  await expect(page.getByTestId('record-status')).toContainText('Filed in the workspace');
+});

@@ -113,7 +113,29 @@ test('an offer from the form is validated, found, edited, shared and copied with
   await editTitle(page, 'Shelving');
   await getButton(page, 'Share as text').click();
   await getButton(page, 'Copy text').click();
+  await expect(page.getByText('Copied')).toBeVisible();
   const { sharedText } = await page.evaluate(() => window.roadlarkServices.sharing.simulation.getState());
   expect(sharedText).toMatch(/^Offer: Shelving\nCustomer: Mühlbach KG\n.*Net total: €53\.97$/s);
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(sharedText);
+});
+
+test('text typed into the form survives a restart until it is discarded', async ({ page }) => {
+  await page.clock.install();
+  await openRecords(page);
+  await fileReportByForm(page, 'Brightmoor Bakery');
+  await getButton(page, 'New record').click();
+  await expect(getButton(page, 'Brightmoor Bakery')).toBeVisible();
+  await getField(page, 'Report text').fill('Half a report');
+  await page.clock.runFor(1000);
+  // Statements run in order, so the text is stored once the suggestions have been read again.
+  await getField(page, 'Customer').fill('Q');
+  await expect(getButton(page, 'Brightmoor Bakery')).toBeHidden();
+  await page.reload();
+  await openRecords(page);
+  await getButton(page, 'New record').click();
+  await expect(getField(page, 'Report text')).toHaveValue('Half a report');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'New record').click();
+  await expect(getField(page, 'Report text')).toHaveValue('');
 });

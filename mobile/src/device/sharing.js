@@ -16,13 +16,13 @@ export function createSharing({ Share, Sharing, FileSystem: { Directory, File, P
     },
 
     /** The receiving app can read the file after the sheet has closed, so it is deleted only before the next share. */
-    async sharePdf({ fileName, bytes }) {
+    async shareFile({ fileName, bytes, mimeType, UTI }) {
       deleteSharedFiles();
       getDirectory().create();
       const file = new File(getDirectory(), fileName);
       file.create();
       file.write(bytes);
-      await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+      await Sharing.shareAsync(file.uri, { mimeType, UTI });
     },
   };
 }

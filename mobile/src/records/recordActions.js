@@ -45,5 +45,10 @@ export async function shareOfferPdf({ database, recordSync, session, services },
   const bytes = await session.request('GET', `/records/${id}/pdf?lang=${lang}&includesNotes=${includesNotes}`, options);
   if (String.fromCharCode(...bytes.subarray(0, 4)) !== '%PDF')
     throw new RoadlarkError('OFFLINE', 'response is not a PDF');
-  await services.sharing.sharePdf({ fileName: getOfferFileName(offer, lang), bytes });
+  await services.sharing.shareFile({
+    fileName: getOfferFileName(offer, lang),
+    bytes,
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+  });
 }

@@ -1,4 +1,4 @@
-import { countOutboxEntries, listRefusedEntries } from '../db/repositories/outboxRepository';
+import { countPostponedEntries, listRefusedEntries } from '../db/repositories/outboxRepository';
 import { countLocalRecords } from '../db/repositories/recordQueryRepository';
 import { readStoredValue, writeStoredValue } from '../db/repositories/storedValueRepository';
 import { selectOwnerKey } from '../redux/slices/workspaceSlice';
@@ -19,11 +19,11 @@ export async function getSyncSummary({ database, select }) {
   const ownerKey = select(selectOwnerKey);
   if (!ownerKey) return null;
   const localCount = await countLocalRecords(database);
-  const refusedEntries = await listRefusedEntries(database, ownerKey);
+
   return {
     localCount,
-    refusedEntries,
-    waitingCount: (await countOutboxEntries(database, ownerKey)) - refusedEntries.length,
+    refusedEntries: await listRefusedEntries(database, ownerKey),
+    waitingCount: await countPostponedEntries(database, ownerKey),
     isRestoring: (await readRestoreProgress(database, ownerKey)).nextAttemptAt !== null,
     isUploadQuestionOpen: localCount > 0 && (await readStoredValue(database, ANSWERED_OWNER_KEY)) !== ownerKey,
   };

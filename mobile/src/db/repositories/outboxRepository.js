@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, min, or, sql } from 'drizzle-orm/sql';
+import { and, eq, gt, inArray, isNull, lte, min, or, sql } from 'drizzle-orm/sql';
 import { addMilliseconds } from '../../domain/localCalendar';
 import { computeUploadDelayMs } from '../../domain/recordRules';
 import { outboxEntries, records } from '../tables/records';
@@ -99,6 +99,13 @@ export async function makeEntriesDue(database, ownerKey, { now, includesRejected
 /** Counts the entries of `ownerKey`, or of every owner when it is null. */
 export const countOutboxEntries = (database, ownerKey) =>
   database.$count(outboxEntries, ownerKey ? matchOwner(ownerKey) : undefined);
+
+export function countPostponedEntries(database, ownerKey) {
+  return database.$count(
+    outboxEntries,
+    and(matchOwner(ownerKey), gt(outboxEntries.attemptCount, 0), isNull(outboxEntries.refusal)),
+  );
+}
 
 export function listRefusedEntries(database, ownerKey) {
   const { recordId, revision, refusal } = outboxEntries;

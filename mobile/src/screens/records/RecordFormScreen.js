@@ -16,11 +16,5 @@ export default function RecordFormScreen({ route }) {
   } = useGetFormSubjectQuery({ routeKey: route.key, params: route.params });
   if (!subject)
     return <Screen title="">{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}</Screen>;
-  return (
-    <RecordForm
-      record={subject.record}
-      isNew={subject.isNew}
-      onSave={(content) => saveFormSubject(runtime, subject, content)}
-    />
-  );
+  return <RecordForm subject={subject} onSave={(content) => saveFormSubject(runtime, subject, content)} />;
 }

@@ -1,6 +1,7 @@
 import { computeLineTotal, computeOfferBreakdown } from '../drafts/offers/offerTotals.js';
 import { formatCurrency, formatDate, formatNumber, formatPercent } from '../language/format.js';
 import { RECORD_LABELS } from './recordLabels.js';
+import { getCustomTitle } from './recordTitles.js';
 
 const MAX_FRACTION_DIGITS = 6;
 
@@ -83,7 +84,7 @@ function formatOfferTerms(offer, lang) {
 export function formatRecordAsText(record, lang) {
   const labels = RECORD_LABELS[lang];
   const header = joinFields([
-    { label: labels[record.type], value: record.title },
+    { label: labels[record.type], value: getCustomTitle(record) },
     { label: labels.customer, value: record.customer },
     { label: labels.date, value: formatDate(record.date, { lang }) },
   ]);

@@ -11,19 +11,23 @@ import TextField from '../../../components/TextField';
 import { showErrorToast, showToast } from '../../../components/toasts';
 import { createRecordFormSchema, toFormValues } from '../../../domain/recordForm';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormRecovery } from '../hooks/useFormRecovery';
 import { useRecordTranslation } from '../hooks/useRecordTranslation';
 import OfferFields from './OfferFields';
 
 const REPORT_BODY_STYLE = { minHeight: 240 };
 
-/** Edits `record`, passes the new content to `onSave` and goes back. The type can be chosen only with `isNew`. */
-export default function RecordForm({ record, isNew = false, onSave }) {
+/** Edits `subject.record`, passes the new content to `onSave` and goes back. */
+export default function RecordForm({ subject, onSave }) {
+  const { record, isNew } = subject;
   const { t, lang, labels } = useRecordTranslation();
   const navigation = useNavigation();
-  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+  const form = useForm({
     defaultValues: toFormValues(record, lang),
     resolver: (values, ...options) => zodResolver(createRecordFormSchema(values.type, lang))(values, ...options),
   });
+  const { control, handleSubmit, getValues, setValue, formState } = form;
+  useFormRecovery(form, subject);
   const type = useWatch({ control, name: 'type' });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 

@@ -9,6 +9,7 @@ import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
 import SwitchRow from '../../../components/SwitchRow';
 import { showErrorToast } from '../../../components/toasts';
+import { requireRecord } from '../../../db/repositories/recordQueryRepository';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { shareOfferPdf } from '../../../records/recordActions';
 import { selectOwnerKey } from '../../../redux/slices/workspaceSlice';
@@ -54,18 +55,29 @@ function SharePdfRow({ offer }) {
 
 export default function ShareSection({ record }) {
   const { t, lang } = useRecordTranslation();
-  const { services, reportError } = useRuntime();
+  const { database, services, reportError } = useRuntime();
   const copyText = useCopyText();
-  const shareText = () =>
-    services.sharing.shareText({ title: record.title, text: formatRecordAsText(record, lang) }).catch(reportError);
+
+  // The record is read again, because the screen lags a moment behind an edit that was just saved.
+  function exportText(deliverText) {
+    requireRecord(database, record.id)
+      .then((storedRecord) => deliverText({ title: storedRecord.title, text: formatRecordAsText(storedRecord, lang) }))
+      .catch(reportError);
+  }
+
   return (
     <Section title={t('share.title')}>
-      <ListRow icon={Share} title={t('share.text')} trailing={null} onPress={shareText} />
+      <ListRow
+        icon={Share}
+        title={t('share.text')}
+        trailing={null}
+        onPress={() => exportText(services.sharing.shareText)}
+      />
       <ListRow
         icon={Copy}
         title={t('share.copy')}
         trailing={null}
-        onPress={() => copyText(formatRecordAsText(record, lang))}
+        onPress={() => exportText(({ text }) => copyText(text))}
       />
       {record.type === 'offer' && <SharePdfRow offer={record} />}
     </Section>
