@@ -12,7 +12,7 @@ function expandAlternatives(pattern) {
  * Expands a list of patterns, separated by commas or line breaks, into folded phrases. `(a|b)` gives alternatives,
  * of which one may be empty, and `~` stands for the German adjective endings.
  */
-export function expandPhrasePatterns(patterns) {
+function expandPhrasePatterns(patterns) {
   return foldText(patterns).replace(/~/g, ADJECTIVE_ENDINGS).split(/[,\n]/).flatMap(expandAlternatives).filter(Boolean);
 }
 

@@ -12,7 +12,7 @@ const periodSchema = z
   .object({ startDate: boundSchema, endDate: boundSchema, unit: z.enum(PERIOD_UNITS).nullable() })
   .refine(({ startDate, endDate, unit }) => (startDate && endDate ? startDate <= endDate : unit === null));
 
-export const filterSchema = z.object({
+const filterSchema = z.object({
   field: z.enum(SALES_DIMENSIONS),
   values: z.array(z.string()).min(1).max(50),
   isExcluded: z.boolean(),
