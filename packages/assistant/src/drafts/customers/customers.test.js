@@ -13,6 +13,7 @@ describe('the customer of a dictation', () => {
     ['Notes for Darlowe Foundry, I beg your pardon, Darlowe Textiles.', 'Darlowe Textiles Ltd'],
     ['Visited Halverton Bakery today.', 'Halverton Bakery'],
     ['Visited Hotel Eschenhain today. I need to send samples by Friday.', 'Hotel Eschenhain'],
+    ['war heute im hotel birkenhof', 'Hotel Birkenhof'],
     ['erstbesuch bei der tischlerei sommerfeld sechs leute', 'Tischlerei Sommerfeld'],
     ['Heute beim Weingut Lorenzen, Empfehlung von Quellhorst.', 'Weingut Lorenzen'],
     ['she was pleased with the green aprons', null],

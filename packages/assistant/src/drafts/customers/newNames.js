@@ -68,9 +68,15 @@ export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
   const endIndex = (isCased ? findCapitalizedEnd : findLowercaseEnd)(tokens, index, vocabulary);
   const words = tokens.slice(index, endIndex);
   const isProperWord = (word) =>
-    word.type === 'word' && !isCompanyWord(word) && !(isCased ? isCommonWord : resemblesCommonWord)(word, vocabulary);
+    word.type === 'word' &&
+    !isCompanyWord(word) &&
+    !vocabulary.commonNouns.has(word) &&
+    !(isCased ? isCommonWord : resemblesCommonWord)(word, vocabulary);
   const isCompanyName = words.length > 1 && words.some(isCompanyWord);
-  if (!words.some(isProperWord) && !(isCased && isCompanyName)) return null;
+  // The name in "Hotel Birkenhof" has the ending of a line of business.
+  const followsTrade =
+    vocabulary.leadingTradeWords.has(words[0]) && !vocabulary.commonNouns.has(words[0]) && isTradeWord(words[1]);
+  if (!words.some(isProperWord) && !((isCased || followsTrade) && isCompanyName)) return null;
   const opensSentence = words[0].isLineStart || isPunctuation(tokens[index - 1]);
   const isOpeningWord =
     opensSentence &&
@@ -83,6 +89,7 @@ export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
     vocabulary.serviceWords.has(word) || getCatalogNameIndex(catalog, 'product').entriesByTerm.has(word.value);
   const isGoods =
     (!isCased || !isCompanyName) &&
+    !followsTrade &&
     words.filter(isProperWord).every(namesGoods) &&
     !words.some(({ value }) => isLegalForm(value));
   return isGoods || (!isCompanyName && isProduct()) ? null : { endIndex, spokenName, isCompanyName };

@@ -31,7 +31,9 @@ function listFieldNames(value, { tokens, vocabulary }) {
     tokens.slice(index + 1).some(({ type }) => type === 'money')
   )
     return ['quantity'];
-  return vocabulary.priceWords.occursIn(tokens) ? ['unitPrice'] : ['unitPrice', 'quantity'];
+  return vocabulary.priceWords.occursIn(tokens) || vocabulary.totalCues.occursIn(tokens)
+    ? ['unitPrice']
+    : ['unitPrice', 'quantity'];
 }
 
 function selectField(lines, value, edit) {

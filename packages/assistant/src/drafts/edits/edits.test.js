@@ -11,6 +11,7 @@ describe('a later turn on an offer', () => {
     ['not 10, 20', 950],
     ['the stools are 27.50', 641.25],
     ['mach 400 draus', 1045],
+    ['the stools are 200 in total', 570],
     ['no discount', 700],
     ['remove the stools', 380],
     ['add 2 tables at 150 euros', 950],

@@ -41,9 +41,11 @@ export function isCommonWord(token, vocabulary) {
   );
 }
 
-/** Like `isCommonWord`, but also true for a word with the ending of an adjective or a past tense. */
+/** Like `isCommonWord`, but also true for a word with the ending of a common noun, an adjective or a past tense. */
 export const resemblesCommonWord = (token, vocabulary) =>
-  isCommonWord(token, vocabulary) || (vocabulary.predicateAdjectives ?? vocabulary.pastVerbs).has(token);
+  isCommonWord(token, vocabulary) ||
+  vocabulary.commonNouns.has(token) ||
+  (vocabulary.predicateAdjectives ?? vocabulary.pastVerbs).has(token);
 
 /** Returns the vocabulary of the language that `tokens` are in; `preferredLang` wins unless the other clearly leads. */
 export function detectVocabulary(tokens, preferredLang) {

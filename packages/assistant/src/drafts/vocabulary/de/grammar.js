@@ -6,7 +6,6 @@ export const speakerPronouns = defineWords('ich');
 export const teamPronouns = defineWords('wir');
 export const otherPronouns = defineWords('er sie es man keiner niemand jemand');
 export const objectPronouns = defineWords('ihm ihn ihr ihnen denen mir mich uns sich dir dich');
-export const speakerObjects = defineWords('mir mich uns');
 /** An action with only such an object needs the preceding statement in its title. */
 export const anaphors = defineWords('das es die den sie darum drum dazu welche eins einen');
 
