@@ -1,1 +1,2 @@
-export const answerContactQuestion = () => null;
+export { answerContactQuestion } from './answerContactQuestion.js';
+export { selectTurnContacts } from './turnContacts.js';

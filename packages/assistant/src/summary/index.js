@@ -1,1 +1,4 @@
-export const answerCustomerSummary = () => null;
+export { answerCustomerSummary } from './answerCustomerSummary.js';
+export { listCustomerSpellings } from './customerSpellings.js';
+export { formatSummaryRequest } from './messages.js';
+export { estimateSpeechSeconds, fitSpeech } from './speechBudget.js';

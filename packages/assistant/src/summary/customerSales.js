@@ -1,0 +1,71 @@
+import { addDays, addMonths, countDaysBetween, getPeriodStart } from '../language/dates/index.js';
+
+const MAX_PRODUCT_COUNT = 3;
+// Sales data that starts after the New Year holidays still covers that year.
+const START_TOLERANCE_DAYS = 7;
+const LAPSE_RULE = { historyMonths: 24, minPurchaseMonths: 3, minSilentDays: 90, intervalFactor: 3 };
+
+const rankProducts = (products) =>
+  products
+    .sort((left, right) => right.revenue - left.revenue || (left.name < right.name ? -1 : 1))
+    .slice(0, MAX_PRODUCT_COUNT);
+
+/** Returns the regularly bought products whose absence is far longer than their usual interval. */
+function findLapsedProducts(monthRows, endDate) {
+  const productsByName = new Map();
+  for (const { keys, revenue, lastDate } of monthRows) {
+    const [name] = keys;
+    if (name === null || revenue <= 0) continue;
+    const { dates = [], revenue: total = 0 } = productsByName.get(name) ?? {};
+    productsByName.set(name, { name, dates: [...dates, lastDate].sort(), revenue: total + revenue });
+  }
+  const lapsedProducts = [...productsByName.values()].filter(({ dates }) => {
+    const intervalDays = countDaysBetween(dates[0], dates.at(-1)) / (dates.length - 1);
+    const maxSilentDays = Math.max(LAPSE_RULE.minSilentDays, LAPSE_RULE.intervalFactor * intervalDays);
+    return dates.length >= LAPSE_RULE.minPurchaseMonths && countDaysBetween(dates.at(-1), endDate) > maxSilentDays;
+  });
+  return rankProducts(lapsedProducts).map(({ name, dates }) => ({ name, lastDate: dates.at(-1) }));
+}
+
+/**
+ * Returns the `sales` of a customer summary. Periods end with the newest data, so that a late import does not look
+ * like a decline.
+ */
+export async function computeCustomerSales(customer, { salesSource, catalog, today }) {
+  const endDate = catalog.lastDate < today ? catalog.lastDate : today;
+  const getMonthsPeriod = (monthCount) => ({ startDate: addDays(addMonths(endDate, -monthCount), 1), endDate });
+  const current = { startDate: getPeriodStart(endDate, 'year'), endDate };
+  const previous = { startDate: addMonths(current.startDate, -12), endDate: addMonths(endDate, -12) };
+  const recent = getMonthsPeriod(12);
+  const hasPreviousData =
+    catalog.firstDate <= previous.endDate &&
+    countDaysBetween(previous.startDate, catalog.firstDate) <= START_TOLERANCE_DAYS;
+
+  const filters = [{ field: 'customer', values: [customer], isExcluded: false }];
+  const queryRows = (groupBy, period, metrics = ['revenue']) =>
+    salesSource.queryAggregates({ groupBy, metrics, filters, ...period });
+  const addRevenue = async (period) => ({ ...period, revenue: (await queryRows([], period))[0]?.revenue ?? 0 });
+  const [currentSales, previousSales, recentSales, dayRows, productRows, monthRows] = await Promise.all([
+    addRevenue(current),
+    hasPreviousData ? addRevenue(previous) : null,
+    addRevenue({ startDate: recent.startDate < catalog.firstDate ? catalog.firstDate : recent.startDate, endDate }),
+    queryRows(['day'], { endDate }),
+    queryRows(['product'], recent),
+    queryRows(['product', 'month'], getMonthsPeriod(LAPSE_RULE.historyMonths), ['revenue', 'lastDate']),
+  ]);
+  // A day with only credit notes is no order.
+  const orderDays = dayRows
+    .filter(({ revenue }) => revenue > 0)
+    .map(({ keys, revenue }) => ({ date: keys[0], revenue }));
+  return {
+    current: currentSales,
+    previous: previousSales,
+    changePercent: previousSales?.revenue > 0 ? (currentSales.revenue / previousSales.revenue) * 100 - 100 : null,
+    recent: recentSales,
+    lastOrder: orderDays.reduce((last, order) => (last?.date > order.date ? last : order), null),
+    topProducts: rankProducts(
+      productRows.flatMap(({ keys: [name], revenue }) => (name !== null && revenue > 0 ? { name, revenue } : [])),
+    ),
+    lapsedProducts: findLapsedProducts(monthRows, endDate),
+  };
+}
