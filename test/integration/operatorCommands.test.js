@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
-import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { createPhoneAgent, createWebAgent } from '../support/accounts.js';
 import { findFreePort } from '../support/backend.js';
-import { createTestDatabase, queryServer } from '../support/database.js';
+import { createTestDatabase, withDatabaseOutage } from '../support/database.js';
 import { openSocketClient } from '../support/socketClient.js';
 
 const EMAIL = 'admin@example.com';
@@ -105,17 +105,10 @@ it('does not start with an invalid variable or a missing database', async () => 
 });
 
 it('is live but not ready while the database refuses connections, and then recovers', async () => {
-  const databaseName = new URL(testDatabase.databaseUrl).pathname.slice(1);
-  const allowConnections = (isAllowed) => queryServer(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAllowed}`);
-  onTestFinished(() => allowConnections(true));
-  await allowConnections(false);
-  await queryServer(
-    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
-    [databaseName],
-  );
-  await waitForReadiness(503);
-  expect(await getStatus('/health')).toBe(200);
-  await allowConnections(true);
+  await withDatabaseOutage(testDatabase.databaseUrl, async () => {
+    await waitForReadiness(503);
+    expect(await getStatus('/health')).toBe(200);
+  });
   await waitForReadiness(200);
 });
 

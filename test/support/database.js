@@ -38,3 +38,18 @@ export async function createOwnedTestDatabase({ attributes = '' } = {}) {
     dropDatabase: () => dropDatabase().then(() => queryServer(`DROP ROLE ${username}`)),
   };
 }
+
+/** Runs `callback` while the test database has lost its connections and refuses new ones. */
+export async function withDatabaseOutage(databaseUrl, callback) {
+  const name = new URL(databaseUrl).pathname.slice(1);
+  await queryServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  try {
+    await queryServer(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [name],
+    );
+    await callback();
+  } finally {
+    await queryServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+  }
+}

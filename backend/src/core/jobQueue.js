@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import PgBoss from 'pg-boss';
 import { getConnectionOptions, ignoreConnectionErrors, withSchemaLock } from './connections.js';
@@ -5,14 +6,46 @@ import { grantSchemaAccess } from './rowLevelSecurity.js';
 
 const SCHEMA_NAME = 'pgboss';
 const STOP_TIMEOUT_MS = 10_000;
+const STOP_POLL_INTERVAL_MS = 20;
+const RETRY_DELAY_MS = 1000;
+// Connection exception, transaction rollback, insufficient resources and operator intervention.
+const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
+
+const isTransientError = (error) =>
+  !(error instanceof pg.DatabaseError) || error.severity === 'FATAL' || TRANSIENT_SQL_STATE.test(error.code);
 
 const createExecutor = (client) => ({ executeSql: (text, values) => client.query(text, values) });
 
 /** Starts pg-boss. Its schema changes run under the schema lock, since concurrent ones deadlock. */
 export async function openJobQueue({ config, database, logger }) {
   const pool = new pg.Pool({ ...getConnectionOptions(config.databaseUrl), max: 2 });
-  const boss = new PgBoss({ db: createExecutor(pool), schema: SCHEMA_NAME });
+  const boss = new PgBoss({ db: { executeSql: executeWithRetry }, schema: SCHEMA_NAME });
   const workerIdsByQueue = new Map();
+  let runningJobCount = 0;
+  let isClosing = false;
+
+  // pg-boss does not await the statement that settles a job, so its rejection would end the process.
+  async function executeWithRetry(text, values) {
+    for (;;) {
+      try {
+        return await pool.query(text, values);
+      } catch (error) {
+        if (isClosing) return undefined;
+        if (!isTransientError(error)) throw error;
+        logger.debug({ error }, 'retrying a job queue statement');
+        await delay(RETRY_DELAY_MS);
+      }
+    }
+  }
+
+  /** The graceful stop of pg-boss overlooks a fetch in progress, whose job would stay active until it expires. */
+  async function drainWorkers() {
+    for (const name of workerIdsByQueue.keys()) await boss.offWork(name);
+    const deadlineMs = performance.now() + STOP_TIMEOUT_MS;
+    const isBusy = () => runningJobCount > 0 || pool.waitingCount > 0 || pool.idleCount < pool.totalCount;
+    while (isBusy() && performance.now() < deadlineMs) await delay(STOP_POLL_INTERVAL_MS);
+  }
+
   pool.on('connect', ignoreConnectionErrors);
   for (const emitter of [pool, boss]) emitter.on('error', (error) => logger.warn({ error }, 'job queue error'));
 
@@ -34,6 +67,7 @@ export async function openJobQueue({ config, database, logger }) {
     /** Runs `handleJob(job)` for up to `concurrency` jobs at a time. A job can run again, so it must be idempotent. */
     async work(name, { concurrency = 1, ...options }, handleJob) {
       async function handleBatch([job]) {
+        runningJobCount += 1;
         try {
           await handleJob(job);
         } catch (error) {
@@ -41,6 +75,7 @@ export async function openJobQueue({ config, database, logger }) {
           // pg-boss stores the thrown error, whose message can quote user data.
           throw new Error(`job ${job.id} failed with ${error.code ?? error.name}`);
         } finally {
+          runningJobCount -= 1;
           // Without this a backlog advances by one job per polling interval.
           notifyWorkers(name);
         }
@@ -60,8 +95,9 @@ export async function openJobQueue({ config, database, logger }) {
     schedule: (name, cron, data, options) => boss.schedule(name, cron, data, options),
 
     async close() {
-      workerIdsByQueue.clear();
-      await boss.stop({ timeout: STOP_TIMEOUT_MS });
+      isClosing = true;
+      await drainWorkers();
+      await boss.stop({ graceful: false });
       await pool.end();
     },
   };
