@@ -218,6 +218,57 @@ CREATE TABLE "synonyms" (
 	CONSTRAINT "synonyms_term_key" UNIQUE("workspace_id","normalized_term")
 );
 --> statement-breakpoint
+CREATE TABLE "competitors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"name" text NOT NULL,
+	"keywords" jsonb NOT NULL,
+	CONSTRAINT "competitors_workspace_key" UNIQUE("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "watch_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"sequence_number" bigserial NOT NULL,
+	"competitor_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"headline" text NOT NULL,
+	"summary" text NOT NULL,
+	"price_list" jsonb,
+	"fingerprint" jsonb NOT NULL,
+	"source_url" text NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "watch_items_workspace_key" UNIQUE("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "watch_reads" (
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	CONSTRAINT "watch_reads_key" PRIMARY KEY("member_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "watch_sources" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
+	"competitor_id" uuid NOT NULL,
+	"url" text NOT NULL,
+	"hostname" text NOT NULL,
+	"outline" jsonb,
+	"snapshot" json,
+	"etag" text,
+	"last_modified" text,
+	"job_id" uuid,
+	"next_check_at" timestamp with time zone NOT NULL,
+	"blocked_until" timestamp with time zone,
+	"last_checked_at" timestamp with time zone,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"error_code" text,
+	"response_status" integer,
+	CONSTRAINT "watch_sources_url_key" UNIQUE("workspace_id","competitor_id","url")
+);
+--> statement-breakpoint
 CREATE TABLE "webhook_deliveries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid DEFAULT nullif(current_setting('app.workspace_id', true), '')::uuid NOT NULL,
@@ -281,6 +332,14 @@ ALTER TABLE "records" ADD CONSTRAINT "records_workspace_id_workspaces_id_fk" FOR
 ALTER TABLE "records" ADD CONSTRAINT "member_fk" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales_datasets" ADD CONSTRAINT "sales_datasets_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "synonyms" ADD CONSTRAINT "synonyms_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competitors" ADD CONSTRAINT "competitors_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "competitor_fk" FOREIGN KEY ("workspace_id","competitor_id") REFERENCES "public"."competitors"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_reads" ADD CONSTRAINT "watch_reads_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_reads" ADD CONSTRAINT "member_fk" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_reads" ADD CONSTRAINT "item_fk" FOREIGN KEY ("workspace_id","item_id") REFERENCES "public"."watch_items"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_sources" ADD CONSTRAINT "watch_sources_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_sources" ADD CONSTRAINT "competitor_fk" FOREIGN KEY ("workspace_id","competitor_id") REFERENCES "public"."competitors"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."webhooks"("workspace_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logos" ADD CONSTRAINT "logos_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -292,5 +351,9 @@ CREATE INDEX "sales_lines_customer_index" ON "sales_lines" USING btree ("custome
 CREATE INDEX "sales_lines_product_index" ON "sales_lines" USING btree ("product_key");--> statement-breakpoint
 CREATE INDEX "sales_rollups_date_index" ON "sales_rollups" USING btree ("workspace_id","rollup_id","date","region_key","sales_rep_key","category_key");--> statement-breakpoint
 CREATE INDEX "sales_rollups_customer_index" ON "sales_rollups" USING btree ("customer_key") WHERE customer_key IS NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX "competitors_name_index" ON "competitors" USING btree ("workspace_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "watch_items_order_index" ON "watch_items" USING btree ("workspace_id","published_at","sequence_number");--> statement-breakpoint
+CREATE INDEX "watch_items_competitor_index" ON "watch_items" USING btree ("competitor_id","published_at","sequence_number");--> statement-breakpoint
+CREATE INDEX "watch_reads_item_index" ON "watch_reads" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_sequence_index" ON "webhook_deliveries" USING btree ("workspace_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_ordering_index" ON "webhook_deliveries" USING btree ("workspace_id","ordering_key","sequence_number");
