@@ -1,1 +1,6 @@
-module.exports = require('../mobile/createMetroConfig')(__dirname);
+const config = require('../mobile/createMetroConfig')(__dirname);
+
+// The language files of tesseract.js.
+config.resolver.assetExts.push('gz');
+
+module.exports = config;

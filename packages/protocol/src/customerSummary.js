@@ -1,15 +1,21 @@
 import { z } from 'zod';
 import { dateSchema } from './primitives.js';
 
-const periodSchema = z.object({ startDate: dateSchema, endDate: dateSchema, revenue: z.number() });
+/** `previousRevenue` is that of the same days a year earlier, and null when the data does not cover them. */
+const comparisonSchema = z.object({
+  startDate: dateSchema,
+  endDate: dateSchema,
+  revenue: z.number(),
+  previousRevenue: z.number().nullable(),
+  changePercent: z.number().nullable(),
+});
 
 const customerSalesSchema = z.object({
-  current: periodSchema,
-  /** The same days a year earlier; null when the data does not cover them. */
-  previous: periodSchema.nullable(),
-  changePercent: z.number().nullable(),
-  /** The 12 months that end with `current`, or as much of them as the data covers. `topProducts` refers to them. */
-  recent: periodSchema,
+  yearToDate: comparisonSchema,
+  /** The last 12 months, or as much of them as the data covers. `topProducts` refers to them. */
+  recent: comparisonSchema,
+  /** The comparison to show first: `recent` while the year is too young to say much. */
+  mainPeriod: z.enum(['yearToDate', 'recent']),
   lastOrder: z.object({ date: dateSchema, revenue: z.number() }).nullable(),
   topProducts: z.array(z.object({ name: z.string(), revenue: z.number() })),
   lapsedProducts: z.array(z.object({ name: z.string(), lastDate: dateSchema })),

@@ -1,4 +1,4 @@
-import { addDays, addMonths, countDaysBetween, getPeriodStart } from '../language/dates/index.js';
+import { addDays, addMonths, countDaysBetween, getDateParts, getPeriodStart } from '../language/dates/index.js';
 
 const MAX_PRODUCT_COUNT = 3;
 // Sales data that starts after the New Year holidays still covers that year.
@@ -27,6 +27,21 @@ function findLapsedProducts(monthRows, endDate) {
   return rankProducts(lapsedProducts).map(({ name, dates }) => ({ name, lastDate: dates.at(-1) }));
 }
 
+/** Returns the revenue of `period` beside that of the same days a year earlier. */
+async function comparePeriod({ startDate, endDate }, { firstDate }, queryRows) {
+  const previous = { startDate: addMonths(startDate, -12), endDate: addMonths(endDate, -12) };
+  const hasPreviousData =
+    firstDate <= previous.endDate && countDaysBetween(previous.startDate, firstDate) <= START_TOLERANCE_DAYS;
+  const sumRevenue = async (period) => (await queryRows([], period))[0]?.revenue ?? 0;
+  const [revenue, previousRevenue] = await Promise.all([
+    sumRevenue({ startDate, endDate }),
+    hasPreviousData ? sumRevenue(previous) : null,
+  ]);
+  const startsLate = firstDate <= endDate && countDaysBetween(startDate, firstDate) > START_TOLERANCE_DAYS;
+  const changePercent = previousRevenue > 0 ? (revenue / previousRevenue) * 100 - 100 : null;
+  return { startDate: startsLate ? firstDate : startDate, endDate, revenue, previousRevenue, changePercent };
+}
+
 /**
  * Returns the `sales` of a customer summary. Periods end with the newest data, so that a late import does not look
  * like a decline.
@@ -34,34 +49,25 @@ function findLapsedProducts(monthRows, endDate) {
 export async function computeCustomerSales(customer, { salesSource, catalog, today }) {
   const endDate = catalog.lastDate < today ? catalog.lastDate : today;
   const getMonthsPeriod = (monthCount) => ({ startDate: addDays(addMonths(endDate, -monthCount), 1), endDate });
-  const current = { startDate: getPeriodStart(endDate, 'year'), endDate };
-  const previous = { startDate: addMonths(current.startDate, -12), endDate: addMonths(endDate, -12) };
-  const recent = getMonthsPeriod(12);
-  const hasPreviousData =
-    catalog.firstDate <= previous.endDate &&
-    countDaysBetween(previous.startDate, catalog.firstDate) <= START_TOLERANCE_DAYS;
-
   const filters = [{ field: 'customer', values: [customer], isExcluded: false }];
   const queryRows = (groupBy, period, metrics = ['revenue']) =>
     salesSource.queryAggregates({ groupBy, metrics, filters, ...period });
-  const addRevenue = async (period) => ({ ...period, revenue: (await queryRows([], period))[0]?.revenue ?? 0 });
-  const [currentSales, previousSales, recentSales, dayRows, productRows, monthRows] = await Promise.all([
-    addRevenue(current),
-    hasPreviousData ? addRevenue(previous) : null,
-    addRevenue({ startDate: recent.startDate < catalog.firstDate ? catalog.firstDate : recent.startDate, endDate }),
+  const [yearToDate, recent, dayRows, productRows, monthRows] = await Promise.all([
+    comparePeriod({ startDate: getPeriodStart(endDate, 'year'), endDate }, catalog, queryRows),
+    comparePeriod(getMonthsPeriod(12), catalog, queryRows),
     queryRows(['day'], { endDate }),
-    queryRows(['product'], recent),
+    queryRows(['product'], getMonthsPeriod(12)),
     queryRows(['product', 'month'], getMonthsPeriod(LAPSE_RULE.historyMonths), ['revenue', 'lastDate']),
   ]);
   // A day with only credit notes is no order.
   const orderDays = dayRows
     .filter(({ revenue }) => revenue > 0)
     .map(({ keys, revenue }) => ({ date: keys[0], revenue }));
+  const isYearInformative = getDateParts(endDate).month > 1 && (yearToDate.revenue || yearToDate.previousRevenue);
   return {
-    current: currentSales,
-    previous: previousSales,
-    changePercent: previousSales?.revenue > 0 ? (currentSales.revenue / previousSales.revenue) * 100 - 100 : null,
-    recent: recentSales,
+    yearToDate,
+    recent,
+    mainPeriod: isYearInformative ? 'yearToDate' : 'recent',
     lastOrder: orderDays.reduce((last, order) => (last?.date > order.date ? last : order), null),
     topProducts: rankProducts(
       productRows.flatMap(({ keys: [name], revenue }) => (name !== null && revenue > 0 ? { name, revenue } : [])),

@@ -33,10 +33,21 @@ describe('figures', () => {
   it('compares this year with the same days of last year', async () => {
     const reply = await askAssistant('Brief me on Talwerk');
     expect(findSummary(reply).sales).toEqual({
-      current: { startDate: '2027-01-01', endDate: '2027-03-17', revenue: 2950 },
-      previous: { startDate: '2026-01-01', endDate: '2026-03-17', revenue: 2000 },
-      changePercent: 47.5,
-      recent: { startDate: '2026-03-18', endDate: '2027-03-17', revenue: 4600 },
+      yearToDate: {
+        startDate: '2027-01-01',
+        endDate: '2027-03-17',
+        revenue: 2950,
+        previousRevenue: 2000,
+        changePercent: 47.5,
+      },
+      recent: {
+        startDate: '2026-03-18',
+        endDate: '2027-03-17',
+        revenue: 4600,
+        previousRevenue: null,
+        changePercent: null,
+      },
+      mainPeriod: 'yearToDate',
       lastOrder: { date: '2027-03-05', revenue: 1000 },
       topProducts: [
         { name: 'Gearbox', revenue: 4000 },
@@ -55,7 +66,7 @@ describe('figures', () => {
 
   it('ends both periods with the newest data and says so', async () => {
     const reply = await askAssistant('Briefing zu Talwerk', { lang: 'de', createdAt: '2028-06-01T10:00:00.000Z' });
-    expect(findSummary(reply).sales).toMatchObject({ current: { endDate: '2027-03-17' }, changePercent: 47.5 });
+    expect(findSummary(reply).sales).toMatchObject({ yearToDate: { endDate: '2027-03-17', changePercent: 47.5 } });
     expect(reply.speechText).toMatch(/im Jahr 2027 .*17\. März 2027/);
     expect(estimateSpeechSeconds(reply.speechText)).toBeLessThanOrEqual(20);
   });
@@ -63,7 +74,13 @@ describe('figures', () => {
   it('gives no comparison when the data starts within the earlier period', async () => {
     const salesSource = createMemorySalesSource({ lines: LINES.slice(1), currency: 'EUR' });
     const events = await runConversation(['Brief me on Talwerk'], { salesSource });
-    expect(findSummary(events.at(-1)).sales).toMatchObject({ previous: null, changePercent: null });
+    expect(findSummary(events.at(-1)).sales.yearToDate).toMatchObject({ previousRevenue: null, changePercent: null });
+  });
+
+  it('leads with the last 12 months in January', async () => {
+    const reply = await askAssistant('Brief me on Talwerk', { createdAt: '2027-01-05T10:00:00.000Z' });
+    expect(reply.text).toBe(`${CUSTOMER}: **€2,650** in the last 12 months.`);
+    expect(reply.speechText).toContain('No revenue so far this year, against 1,000 euros a year earlier.');
   });
 });
 
@@ -78,7 +95,10 @@ describe('requests', () => {
     'Fass mir Thalwerk kurz zusammen',
     'Talwerk customer summary',
   ])('understands %j', async (text) => {
-    expect(findSummary(await askAssistant(text))).toMatchObject({ customer: CUSTOMER, sales: { changePercent: 47.5 } });
+    expect(findSummary(await askAssistant(text))).toMatchObject({
+      customer: CUSTOMER,
+      sales: { yearToDate: { revenue: 2950 } },
+    });
   });
 
   it('finds a customer whose name consists of request words', async () => {
@@ -103,7 +123,7 @@ describe('requests', () => {
     expect(question).toMatchObject({ outcome: 'clarify', attachments: [{ type: 'choices', options: { length: 2 } }] });
     const { text } = question.attachments[0].options[0];
     expect(text).toContain(findSummary(await askAssistant(text)).customer);
-    expect(findSummary(await askAssistant(['Brief me on Brodkorb', 'Logistik'])).sales.current.revenue).toBe(80);
+    expect(findSummary(await askAssistant(['Brief me on Brodkorb', 'Logistik'])).sales.yearToDate.revenue).toBe(80);
   });
 
   it('states no figure for an unknown name and suggests similar ones', async () => {

@@ -1,52 +1,59 @@
-import { Writer } from '../questions/answers/Writer.js';
+import { addDays, addMonths, getPeriodStart } from '../language/dates/index.js';
+import { Writer, capitalize } from '../questions/answers/Writer.js';
 import { SUMMARY_MESSAGES } from './messages.js';
 import { fitSpeech } from './speechBudget.js';
 
 // The phone fills the rest of the 30 seconds with its own records and tasks.
 const MAX_SALES_SPEECH_SECONDS = 20;
 
-function describeRevenue(customer, { current, previous, changePercent }, writer, messages) {
-  const formatAmount = ({ revenue }) =>
-    revenue === 0 ? null : writer.emphasize(writer.formatValue(revenue, 'currency'));
-  const year = current.endDate.slice(0, 4);
+function describeRevenue(sales, periodName, writer, messages) {
+  const { startDate, endDate, revenue, previousRevenue, changePercent } = sales[periodName];
+  const formatAmount = (amount) => (amount === 0 ? null : writer.emphasize(writer.formatValue(amount, 'currency')));
+  const year = endDate.slice(0, 4);
   const percent = Math.round(Math.abs(changePercent));
   const parts = [
-    messages.revenue({ amount: formatAmount(current), year: writer.today.startsWith(year) ? null : year }),
+    messages[periodName]({ amount: formatAmount(revenue), year: writer.today.startsWith(year) ? null : year }),
   ];
-  if (percent > 0 && current.revenue > 0)
+  if (percent > 0 && revenue > 0)
     parts.push(messages.change({ percent: writer.formatValue(percent, 'percent'), isGrowth: changePercent > 0 }));
-  else if (previous && (previous.revenue !== 0 || current.revenue !== 0))
-    parts.push(messages.previousRevenue(formatAmount(previous)));
-  return `${writer.escape(customer)}: ${parts.join(', ')}.`;
+  else if (previousRevenue !== null && (previousRevenue !== 0 || revenue !== 0))
+    parts.push(messages.previousRevenue(formatAmount(previousRevenue)));
+  const fullStartDate = periodName === 'recent' ? addDays(addMonths(endDate, -12), 1) : getPeriodStart(endDate, 'year');
+  const note = startDate > fullStartDate ? ` ${writer.messages.dataStarts(writer.formatDate(startDate))}` : '';
+  return `${parts.join(', ')}.${note}`;
 }
 
 /** Returns the `text`, `speechText` and `interpretation` of a customer summary. */
 export function describeSales(customer, sales, environment) {
   const { catalog, lang, today } = environment;
+  const { mainPeriod, lastOrder } = sales;
+  const { startDate, endDate } = sales[mainPeriod];
   const messages = SUMMARY_MESSAGES[lang];
   const [markdown, speech, plain] = ['markdown', 'speech', 'plain'].map((mode) => new Writer(environment, mode));
+  const writeOpening = (writer) =>
+    `${writer.escape(customer)}: ${describeRevenue(sales, mainPeriod, writer, messages)}`;
   const speakDate = (date) => speech.formatDate(date).replace(` ${today.slice(0, 4)}`, '');
   const listWordings = (topic) =>
     sales[topic].map((_product, index) =>
       messages[topic](speech.joinItems(sales[topic].slice(0, index + 1).map(({ name }) => name))),
     );
   const topics = [
-    [describeRevenue(customer, sales, speech, messages)],
+    [writeOpening(speech)],
     [catalog.lastDate < today && speech.messages.dataEnds(speakDate(catalog.lastDate))],
-    [sales.lastOrder && messages.lastOrder(speakDate(sales.lastOrder.date))],
+    [lastOrder && messages.lastOrder(speakDate(lastOrder.date))],
     listWordings('topProducts'),
     listWordings('lapsedProducts'),
+    [mainPeriod === 'recent' && capitalize(describeRevenue(sales, 'yearToDate', speech, messages))],
   ];
-  const periods = [sales.current, sales.previous].filter(Boolean).map((period) => plain.formatDates(period));
   return {
-    text: describeRevenue(customer, sales, markdown, messages),
+    text: writeOpening(markdown),
     speechText: fitSpeech(topics, MAX_SALES_SPEECH_SECONDS),
     interpretation: {
-      summary: [messages.interpretation, customer, periods.join(` ${plain.messages.versus} `)].join(' · '),
+      summary: [messages.interpretation, customer, plain.formatDates({ startDate, endDate })].join(' · '),
       measures: ['revenue'],
       filters: [{ field: 'customer', values: [customer], isExcluded: false }],
-      startDate: sales.current.startDate,
-      endDate: sales.current.endDate,
+      startDate,
+      endDate,
       newestDataDate: catalog.lastDate,
       currency: catalog.currency,
     },

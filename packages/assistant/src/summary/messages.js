@@ -2,7 +2,8 @@ export const SUMMARY_MESSAGES = {
   en: {
     requestPrefix: 'Brief me on ',
     interpretation: 'Customer summary',
-    revenue: ({ amount, year }) => `${amount ?? 'no revenue'} ${year ? `in ${year}` : 'so far this year'}`,
+    recent: ({ amount }) => `${amount ?? 'no revenue'} in the last 12 months`,
+    yearToDate: ({ amount, year }) => `${amount ?? 'no revenue'} ${year ? `in ${year}` : 'so far this year'}`,
     change: ({ percent, isGrowth }) => `${percent} ${isGrowth ? 'more' : 'less'} than a year earlier`,
     previousRevenue: (amount) => `against ${amount ?? 'none'} a year earlier`,
     lastOrder: (date) => `Last order on ${date}.`,
@@ -12,7 +13,8 @@ export const SUMMARY_MESSAGES = {
   de: {
     requestPrefix: 'Briefing zu ',
     interpretation: 'Kundenüberblick',
-    revenue: ({ amount, year }) => `${year ? `im Jahr ${year}` : 'dieses Jahr bisher'} ${amount ?? 'kein Umsatz'}`,
+    recent: ({ amount }) => `in den letzten 12 Monaten ${amount ?? 'kein Umsatz'}`,
+    yearToDate: ({ amount, year }) => `${year ? `im Jahr ${year}` : 'dieses Jahr bisher'} ${amount ?? 'kein Umsatz'}`,
     change: ({ percent, isGrowth }) => `${percent} ${isGrowth ? 'mehr' : 'weniger'} als im Vorjahreszeitraum`,
     previousRevenue: (amount) => `im Vorjahreszeitraum ${amount ?? 'nichts'}`,
     lastOrder: (date) => `Letzter Auftrag am ${date}.`,
