@@ -8,22 +8,22 @@ import {
 
 /** Records consent decisions and opens the consent sheet for missing ones. */
 export function createConsentGate({ services, store, select }) {
-  let resolveRequest = null;
+  let resolveDecision = null;
 
   const hasConsents = (categories) => categories.every((category) => select(selectGrantedConsents).includes(category));
 
   function closeRequest(isGranted) {
-    resolveRequest?.(isGranted);
-    resolveRequest = null;
+    resolveDecision?.(isGranted);
+    resolveDecision = null;
     store.dispatch(setRequestedCategories(null));
   }
 
   /** Resolves with true once all `categories` are granted, and with false if one is declined or the sheet is dismissed. */
   async function requestConsents(categories) {
     if (hasConsents(categories)) return true;
-    resolveRequest?.(false);
+    resolveDecision?.(false);
     store.dispatch(setRequestedCategories(categories));
-    return new Promise((resolve) => (resolveRequest = resolve));
+    return new Promise((resolve) => (resolveDecision = resolve));
   }
 
   function setConsent(category, granted) {

@@ -14,7 +14,7 @@ export default function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
   const confirm = useCallback((options) => new Promise((resolve) => setRequest({ ...options, resolve })), []);
 
-  function resolveRequest(isConfirmed) {
+  function resolveDecision(isConfirmed) {
     request.resolve(isConfirmed);
     setRequest(null);
   }
@@ -23,7 +23,7 @@ export default function ConfirmProvider({ children }) {
     <ConfirmContext value={confirm}>
       {children}
       {request && (
-        <Sheet isOpen title={request.title} onClose={() => resolveRequest(false)}>
+        <Sheet isOpen title={request.title} onClose={() => resolveDecision(false)}>
           {Boolean(request.text) && (
             <AppText tone="textSecondary" className="mb-2">
               {request.text}
@@ -32,12 +32,12 @@ export default function ConfirmProvider({ children }) {
           <Button
             variant={request.isDestructive ? 'danger' : 'primary'}
             label={request.confirmLabel}
-            onPress={() => resolveRequest(true)}
+            onPress={() => resolveDecision(true)}
           />
           <Button
             variant="secondary"
             label={request.cancelLabel ?? t('cancel')}
-            onPress={() => resolveRequest(false)}
+            onPress={() => resolveDecision(false)}
           />
         </Sheet>
       )}
