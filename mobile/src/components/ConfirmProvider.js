@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from './AppText';
 import Button from './Button';
@@ -13,6 +13,8 @@ export default function ConfirmProvider({ children }) {
   const { t } = useTranslation();
   const [request, setRequest] = useState(null);
   const confirm = useCallback((options) => new Promise((resolve) => setRequest({ ...options, resolve })), []);
+  // A request that another one replaces counts as declined; otherwise its caller would wait forever.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function resolveDecision(isConfirmed) {
     request.resolve(isConfirmed);

@@ -30,6 +30,8 @@ export default function TextField({ control, name, rules, label, hint, multiline
           onBlur?.();
         }}
         multiline={multiline}
+        // iOS scrolls a multiline field above the keyboard only if the field does not scroll by itself.
+        scrollEnabled={!multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
         className={`rounded-2xl border bg-surfaceRaised px-4 py-3 focus:border-brand ${error ? 'border-danger' : 'border-border'} ${multiline ? 'min-h-32' : ''}`}
         {...props}

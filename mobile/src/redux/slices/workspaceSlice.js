@@ -6,11 +6,12 @@ export const workspaceSlice = createSlice({
   reducers: {
     setWorkspace: (state, { payload }) => ({ ...state, profile: payload, hasSessionExpired: false }),
     clearWorkspace: (state, { payload }) => ({ ...state, profile: null, hasSessionExpired: payload.hasSessionExpired }),
+    acknowledgeSessionExpiry: (state) => ({ ...state, hasSessionExpired: false }),
     setConnectionStatus: (state, { payload }) => ({ ...state, connectionStatus: payload }),
   },
 });
 
-export const { setWorkspace, clearWorkspace, setConnectionStatus } = workspaceSlice.actions;
+export const { setWorkspace, clearWorkspace, acknowledgeSessionExpiry, setConnectionStatus } = workspaceSlice.actions;
 
 /** Returns the workspace profile with its `apiBase`, or null in demo mode. */
 export const selectWorkspace = (state) => state.workspace.profile;

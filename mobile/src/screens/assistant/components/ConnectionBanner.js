@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
-import { selectHasSessionExpired, selectIsOffline } from '../../../redux/slices/workspaceSlice';
+import {
+  acknowledgeSessionExpiry,
+  selectHasSessionExpired,
+  selectIsOffline,
+} from '../../../redux/slices/workspaceSlice';
 
 export default function ConnectionBanner() {
   const { t } = useTranslation('assistant');
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
   const hasSessionExpired = useSelector(selectHasSessionExpired);
   if (isOffline) return <Banner tone="textSecondary" icon={CloudOff} text={t('offlineBanner')} />;
@@ -19,6 +24,8 @@ export default function ConnectionBanner() {
       text={t('expiredBanner')}
       actionLabel={t('reconnect')}
       onAction={() => navigation.navigate('Connect')}
+      dismissLabel={t('stayInDemo')}
+      onDismiss={() => dispatch(acknowledgeSessionExpiry())}
     />
   );
 }

@@ -10,7 +10,7 @@ import { SkeletonLines } from '../../../components/Skeleton';
 import { showErrorToast } from '../../../components/toasts';
 import { translateError } from '../../../i18n/translateError';
 import { selectActiveTurn } from '../../../redux/slices/conversationSlice';
-import { selectIsOffline } from '../../../redux/slices/workspaceSlice';
+import { selectIsOffline, selectOwnerKey } from '../../../redux/slices/workspaceSlice';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 
 /** What stands under a message that has no reply: the failure, the offline notice, streamed text or a shimmer. */
@@ -19,16 +19,19 @@ export default function PendingReply({ message }) {
   const { conversation } = useRuntime();
   const activeTurn = useSelector(selectActiveTurn);
   const isOffline = useSelector(selectIsOffline);
+  const ownerKey = useSelector(selectOwnerKey);
   const streamedText = activeTurn?.messageId === message.id && activeTurn.streamedText;
 
   if (message.status === 'failed') {
+    const canRetry = message.scenario !== 'question' || message.ownerKey === ownerKey;
+    const retryMessage = () => conversation.retryMessage(message).catch((error) => showErrorToast(t, error));
     return (
       <Banner
         tone={message.errorCode === 'CANCELLED' ? 'textSecondary' : 'danger'}
         icon={CircleAlert}
         text={translateError(t, { code: message.errorCode })}
         actionLabel={t('common:retry')}
-        onAction={() => conversation.retryMessage(message).catch((error) => showErrorToast(t, error))}
+        onAction={canRetry ? retryMessage : undefined}
       />
     );
   }
