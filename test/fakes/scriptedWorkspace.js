@@ -23,6 +23,7 @@ export async function startScriptedWorkspace() {
   const server = {
     events: [],
     createReply: createEchoReply,
+    createAudioReply: () => [],
     refreshStatus: 200,
     refreshCount: 0,
     sessionToken: null,
@@ -73,7 +74,8 @@ export async function startScriptedWorkspace() {
       const event = JSON.parse(data);
       if (event.type === 'ping') return socket.send('{"type":"pong"}');
       server.events.push(event);
-      const replies = event.type === 'user_text' ? server.createReply(event) : [];
+      const replies =
+        { user_text: server.createReply, audio_chunk: server.createAudioReply }[event.type]?.(event) ?? [];
       return replies.forEach((reply) => socket.send(JSON.stringify({ ...reply, replyTo: event.id })));
     });
   });

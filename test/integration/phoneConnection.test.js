@@ -62,7 +62,7 @@ describe('questions', () => {
     const restartTime = new Date().toISOString();
     await runtime.stop();
     runtime = await startTestRuntime(runtime.services);
-    expect(await listOutcomes()).toEqual(['queued', 'queued']);
+    expect(await listOutcomes()).toEqual(['OFFLINE', 'OFFLINE']);
     goOnline();
     await pollValue(listOutcomes).toEqual(['echo: first', 'echo: second']);
     expect(getSentTexts()).toEqual(['first', 'second']);

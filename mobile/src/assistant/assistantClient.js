@@ -5,6 +5,8 @@ import { selectSettings } from '../redux/slices/settingsSlice';
 import { selectOwnerKey } from '../redux/slices/workspaceSlice';
 import { createLocalTransport } from './localTransport';
 
+export const isFailedTurn = (events) => events.at(-1).type === 'error';
+
 function assertFrameSize(event) {
   const byteCount = new TextEncoder().encode(JSON.stringify(event)).length;
   if (byteCount > LIMITS.socketFrameBytes) {
@@ -20,38 +22,49 @@ export function createAssistantClient(runtime) {
   const { services, select, observe, consent, socket } = runtime;
   const localTransport = createLocalTransport(runtime);
 
-  function assertSendable(event, ownerKey, signal) {
+  function assertOwner(ownerKey) {
     if (ownerKey !== select(selectOwnerKey))
       throw new RoadlarkError('NOT_CONNECTED', `ownerKey ${ownerKey} is not connected`);
+  }
+
+  function assertPermitted(event, signal) {
     if (!consent.hasConsents(event.consents))
       throw new RoadlarkError('CONSENT_REQUIRED', `${event.consents} must be granted`);
     if (signal.aborted) throw new RoadlarkError('CANCELLED', `turn ${event.id} was cancelled`);
   }
 
-  async function routeEvent(event, { ownerKey, signal, onEvent }) {
-    const client = socket.getClient();
-    async function collectEvents(transport) {
-      assertSendable(event, ownerKey, signal);
-      const events = [];
-      const terminalEvent = await transport.sendTurn(event, {
-        signal,
-        isDemo: ownerKey === null,
-        onEvent(serverEvent) {
-          events.push(serverEvent);
-          onEvent?.(serverEvent);
-        },
-      });
-      assertSendable(event, ownerKey, signal);
-      return [...events, terminalEvent];
+  async function collectEvents(transport, event, { signal, isDemo, onEvent }) {
+    const events = [];
+    function handleEvent(serverEvent) {
+      events.push(serverEvent);
+      onEvent?.(serverEvent);
     }
-    if (!client) return collectEvents(localTransport);
-    assertFrameSize(event);
-    await client.waitUntilSettled();
-    return collectEvents(client).catch((error) => {
-      assertSendable(event, ownerKey, signal);
-      if (error.code !== 'OFFLINE' || event.type === 'audio_chunk') throw error;
-      return collectEvents(localTransport);
-    });
+    assertPermitted(event, signal);
+    const terminalEvent = await transport
+      .sendTurn(event, { signal, isDemo, onEvent: handleEvent })
+      .finally(() => assertPermitted(event, signal));
+    return [...events, terminalEvent];
+  }
+
+  async function sendToOwner(event, { ownerKey, ...options }) {
+    const client = socket.getClient();
+    if (client) {
+      assertFrameSize(event);
+      await client.waitUntilSettled();
+    }
+    assertOwner(ownerKey);
+    return collectEvents(client ?? localTransport, event, { ...options, isDemo: ownerKey === null }).finally(() =>
+      assertOwner(ownerKey),
+    );
+  }
+
+  /** A turn that the workspace did not answer runs on the phone without sales data, so no dictation is left out. */
+  async function routeEvent(event, options) {
+    const toErrorEvents = (error) => [createErrorEvent(error, event.id)];
+    const events = await sendToOwner(event, options).catch(toErrorEvents);
+    if (!isFailedTurn(events) || event.type === 'audio_chunk') return events;
+    const localEvents = await collectEvents(localTransport, event, { ...options, isDemo: false }).catch(toErrorEvents);
+    return isFailedTurn(localEvents) ? events : localEvents;
   }
 
   /**
@@ -74,8 +87,6 @@ export function createAssistantClient(runtime) {
     if (signal?.aborted) abortTurn();
     try {
       return await routeEvent(event, { ownerKey, onEvent, signal: abortController.signal });
-    } catch (error) {
-      return [createErrorEvent(error, event.id)];
     } finally {
       stopObserving();
       signal?.removeEventListener('abort', abortTurn);

@@ -1,14 +1,12 @@
 import { createErrorEvent } from '@roadlark/assistant';
 import { createSerialQueue } from '../domain/serialQueue';
 import { answerLocalQuestion } from './localAnswers';
-import { loadTurnContext } from './messageDelivery';
+import { loadTurnInput, storeLocalTurn } from './messageDelivery';
 
-/** The server answered without the phone's tasks and contacts, so a question about those is answered again. */
-async function storeTranscript(runtime, queue, message, { pendingEvents, signal }) {
+/** The server does not know the phone's tasks, so the phone's own answer replaces its reply. */
+async function storeTranscript(runtime, queue, message, options) {
   const localReply = await answerLocalQuestion(runtime, message);
-  const { contacts } = await loadTurnContext(runtime, message);
-  if (localReply || !contacts) return queue.enqueueMessage(message, { localReply, pendingEvents });
-  return queue.enqueueMessage({ ...message, id: runtime.services.createId() }, { signal });
+  return localReply ? storeLocalTurn(runtime, message, localReply) : queue.enqueueMessage(message, options);
 }
 
 /**
@@ -19,6 +17,7 @@ export function createAudioTurn(runtime, queue, message, signal) {
   const { ownerKey, text, inputMode, ...commonFields } = message;
   const enqueueJob = createSerialQueue();
   let resolveEvents;
+  let sentContext;
   let storedReply = null;
   let hasEnded = false;
   const pendingEvents = new Promise((resolve) => (resolveEvents = resolve));
@@ -31,12 +30,13 @@ export function createAudioTurn(runtime, queue, message, signal) {
 
   function handleEvent(event) {
     if (event.type !== 'transcript') return;
-    const transcribedMessage = { ...message, text: event.text };
-    storedReply = storeTranscript(runtime, queue, transcribedMessage, { pendingEvents, signal }).catch(toErrorEvent);
+    const options = { signal, audioTurn: { pendingEvents, sentContext } };
+    storedReply = storeTranscript(runtime, queue, { ...message, text: event.text }, options).catch(toErrorEvent);
   }
 
   async function sendChunkInOrder(chunk) {
-    const { context } = chunk.isFinal ? await loadTurnContext(runtime, message) : {};
+    const { context } = chunk.isFinal ? await loadTurnInput(runtime, message) : {};
+    sentContext = context;
     // The first chunk opens the turn, so it alone receives the events and observes `signal`.
     const isFirst = chunk.chunkIndex === 0;
     if (hasEnded || (signal.aborted && !isFirst)) return;

@@ -5,6 +5,7 @@ import { selectSettings } from '../redux/slices/settingsSlice';
 import { selectIsOnline, selectOwnerKey } from '../redux/slices/workspaceSlice';
 import { createAudioTurn } from './audioTurn';
 import { answerLocalQuestion } from './localAnswers';
+import { storeLocalTurn } from './messageDelivery';
 import { createMessageQueue } from './messageQueue';
 
 /** The Assistant tab's conversation. Every message is stored before it is sent. */
@@ -45,13 +46,13 @@ export function createConversation(runtime) {
     }
     const message = createMessage({ text: text.trim(), inputMode, scenario });
     const localReply = await answerLocalQuestion(runtime, message);
-    if (!localReply) await assertConsents(message);
-    // Cancelling a dictated turn would drop its words from the draft, so only a question observes `signal`.
-    return queue.enqueueMessage(message, {
-      localReply,
-      onStored,
-      signal: scenario === 'question' ? signal : undefined,
-    });
+    if (localReply) {
+      const doneEvent = await storeLocalTurn(runtime, message, localReply);
+      onStored?.(message);
+      return doneEvent;
+    }
+    await assertConsents(message);
+    return queue.enqueueMessage(message, { onStored, signal });
   }
 
   async function retryMessage(message) {

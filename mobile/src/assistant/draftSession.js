@@ -35,9 +35,6 @@ async function acceptSuggestions(transaction, suggestions, taskIds, createdAt) {
 
 /** Keeps the unsaved drafts in SQLite. Closing a draft commits together with the record and tasks that it yields. */
 export function createDraftSession({ database, select, observe, reportError, recordSync, tasks: taskService }) {
-  // A reply applies to the draft that its turn carried, even if the user has closed that one in the meantime.
-  let sentDraft;
-
   function updateState(computeState) {
     return recordSync.commitChange(async (transaction, change) => {
       const state = await computeState(await readDraftState(transaction), transaction, change);
@@ -54,7 +51,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
     return draftState.markDraftSaved(state, draft, record);
   }
 
-  function applyClientAction(state, actionType, transaction, change) {
+  function applyClientAction(state, { actionType, sentDraft }, transaction, change) {
     if (actionType === 'discardDraft') return draftState.markDraftDiscarded(state, sentDraft?.record.id);
     if (actionType !== 'saveDraft') return state;
     if (!sentDraft) throw new RoadlarkError('NOT_FOUND', 'saveDraft requires an open draft');
@@ -62,10 +59,13 @@ export function createDraftSession({ database, select, observe, reportError, rec
     return draft ? fileDraft(state, draft, {}, transaction, change) : state;
   }
 
-  async function applyTurn({ events, sessionId }) {
+  /** Applies `events` to `sentDraft`, the draft that the turn carried, even if the user has closed it meanwhile. */
+  async function applyTurn({ events, sessionId, ownerKey, sentDraft }) {
     const { replyTo: turnId, context, clientAction, outcome } = events.at(-1);
     const record = events.filter(({ type }) => type === 'draft_record').at(-1)?.record;
     const tasks = events.filter(({ type }) => type === 'task_suggestion').map(({ task }) => task);
+    const isDraftTurn = record || tasks.length > 0 || clientAction || sentDraft;
+    if (!isDraftTurn && !(await readDraftState(database)).followUp) return;
     const turn = {
       turnId,
       draftId: sentDraft?.record.id,
@@ -73,7 +73,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
       tasks,
       context: context.draft,
       hasOpenQuestion: outcome === 'clarify',
-      ownerKey: select(selectOwnerKey),
+      ownerKey,
       sessionId,
     };
     const changedTasks = [];
@@ -87,14 +87,9 @@ export function createDraftSession({ database, select, observe, reportError, rec
         ...(await correctAcceptedTasks(transaction, previousSuggestions, tasks)),
         ...(await acceptSuggestions(transaction, suggestions, clientAction?.acceptedTaskIds ?? [], change.now)),
       );
-      return applyClientAction(state, clientAction?.type, transaction, change);
+      return applyClientAction(state, { actionType: clientAction?.type, sentDraft }, transaction, change);
     });
     if (changedTasks.length > 0) taskService.notifyChange(changedTasks);
-  }
-
-  async function getContext() {
-    sentDraft = draftState.findCurrentDraft(await readDraftState(database), select(selectOwnerKey));
-    return sentDraft?.context ?? null;
   }
 
   /** Files `draft` with `fields` applied. Its id becomes the record's id, so a double tap files one record. */
@@ -108,7 +103,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
 
   return {
     start: () => observe(selectSessionId, clearFollowUp),
-    getContext,
+    findCurrentDraft: async (ownerKey) => draftState.findCurrentDraft(await readDraftState(database), ownerKey),
     applyTurn,
     saveDraft,
     discardDraft: (draftId) => updateState((state) => draftState.markDraftDiscarded(state, draftId)),

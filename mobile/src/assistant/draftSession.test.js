@@ -28,7 +28,7 @@ it('files one record and no unaccepted task for a double tap on Save', async () 
   expect(await listRows(records)).toMatchObject([{ customer: 'Brightmoor Bakery', revision: 1, dictatedText: VISIT }]);
   expect(await listRows(activities)).toMatchObject([{ metric: 'reports' }, { metric: 'visits' }]);
   expect(await listRows(tasks)).toEqual([]);
-  expect(await runtime.draft.getContext()).toBeNull();
+  expect(await listDrafts()).toEqual([]);
 });
 
 it('files the record and its tasks on "save", also after a restart', async () => {
@@ -64,10 +64,10 @@ it('returns to an unsaved report after the offer that interrupted it', async () 
 
 it('leaves the older draft alone when the newer one is closed during a "discard" turn', async () => {
   await sendText(OFFER);
-  await runtime.draft.getContext();
-  await runtime.draft.saveDraft((await listDrafts())[1]);
+  const [, sentDraft] = await listDrafts();
+  await runtime.draft.saveDraft(sentDraft);
   const doneEvent = { type: 'assistant_done', replyTo: 'turn', context: {}, clientAction: { type: 'discardDraft' } };
-  await runtime.draft.applyTurn({ events: [doneEvent], sessionId: 'session' });
+  await runtime.draft.applyTurn({ events: [doneEvent], sessionId: 'session', ownerKey: null, sentDraft });
   expect(await listDrafts()).toMatchObject([{ record: { type: 'report' } }]);
 });
 

@@ -1,19 +1,30 @@
 import { createErrorEvent, stripMarkdown } from '@roadlark/assistant';
-import { findConversation, insertReply, updateMessageStatus } from '../db/repositories/conversationRepository';
-import { setActiveTurn, setScenario } from '../redux/slices/conversationSlice';
+import {
+  findConversation,
+  insertAnsweredTurn,
+  insertReply,
+  updateMessageStatus,
+} from '../db/repositories/conversationRepository';
+import { setActiveTurn, setIsDrafting, setScenario } from '../redux/slices/conversationSlice';
 import { selectHasSessionExpired, selectOwnerKey } from '../redux/slices/workspaceSlice';
+import { isFailedTurn } from './assistantClient';
 import { selectContactsForTurn } from './sharedContacts';
 import { addLocalSummarySpeech } from './summarySpeech';
 
-function storeReply({ database, services }, message, { text, attachments, interpretation }, context) {
+/** A deferred message is a question that the phone could not answer offline. It predates any draft that is open now. */
+export const isDeferred = (message) => message.errorCode === 'OFFLINE';
+
+function createReplyRow({ services }, message, { text, attachments, interpretation }) {
   const { sessionId, scenario, lang, ownerKey } = message;
   const identity = { id: services.createId(), createdAt: services.clock.now().toISOString(), replyTo: message.id };
-  const reply = { ...identity, sessionId, scenario, lang, ownerKey, text, attachments, interpretation };
-  return insertReply(database, reply, context);
+  return { ...identity, sessionId, scenario, lang, ownerKey, text, attachments, interpretation };
 }
 
-/** Stores `reply`, which the phone computed from its own data, and returns it as an `assistant_done` event. */
-export async function storeLocalReply(runtime, message, reply) {
+/**
+ * Stores `message` with `reply`, which the phone computed from its own data, and returns an `assistant_done` event.
+ * The message is never queued, so it neither waits for the workspace nor reaches it.
+ */
+export async function storeLocalTurn(runtime, message, reply) {
   const defaults = {
     outcome: 'answered',
     attachments: [],
@@ -21,27 +32,29 @@ export async function storeLocalReply(runtime, message, reply) {
     speechText: stripMarkdown(reply.text),
   };
   const event = { ...defaults, ...reply, type: 'assistant_done', replyTo: message.id };
-  await storeReply(runtime, message, event);
+  await insertAnsweredTurn(runtime.database, message, createReplyRow(runtime, message, event));
+  runtime.invalidateTags(['Message']);
   return event;
 }
 
-/** Returns the `{ context, contacts }` that travel with the next turn. */
-export async function loadTurnContext(runtime, { sessionId, text, scenario }) {
+/** Returns the `context` and `contacts` that travel with `message`, and the `draft` that the context holds. */
+export async function loadTurnInput(runtime, message) {
+  const { sessionId, text, scenario, ownerKey } = message;
   const conversation = await findConversation(runtime.database, sessionId);
-  const context = { ...conversation?.context, draft: await runtime.draft.getContext() };
-  return selectContactsForTurn(runtime, { text, scenario, context });
+  const draft = isDeferred(message) ? undefined : await runtime.draft.findCurrentDraft(ownerKey);
+  const context = { ...conversation?.context, draft: draft?.context ?? null };
+  return { ...(await selectContactsForTurn(runtime, { text, scenario, context })), draft };
 }
 
-async function requestReply(runtime, message, signal) {
-  const { id, sessionId, scenario, lang, text, inputMode, createdAt, timeZone } = message;
-  const { contacts, context } = await loadTurnContext(runtime, message);
+function requestReply(runtime, message, { context, contacts }, signal) {
+  const { id, sessionId, scenario, lang, text, inputMode, createdAt, timeZone, ownerKey } = message;
   let streamedText = '';
   return runtime.assistant.sendEvent(
     { type: 'user_text', id, sessionId, scenario, lang, text, inputMode, createdAt, timeZone, context, contacts },
     {
-      signal,
-      // A question goes only to the workspace that it was asked in. A dictation can always be drafted on the phone.
-      ownerKey: scenario !== 'question' && !runtime.select(selectOwnerKey) ? null : message.ownerKey,
+      // Cancelling a dictated turn would drop its words from the draft.
+      signal: scenario === 'question' ? signal : undefined,
+      ownerKey,
       onEvent(event) {
         if (event.type !== 'assistant_delta') return;
         streamedText += event.text;
@@ -51,12 +64,25 @@ async function requestReply(runtime, message, signal) {
   );
 }
 
-async function applyReply(runtime, message, events) {
+/** Returns the reply to the audio, or null if it failed, lacked the contacts or was based on an outdated context. */
+async function takeAudioReply({ pendingEvents, sentContext }, { context, contacts }) {
+  const events = await pendingEvents;
+  return isFailedTurn(events) || contacts || JSON.stringify(context) !== JSON.stringify(sentContext) ? null : events;
+}
+
+async function answerMessage(runtime, message, { signal, audioTurn }) {
+  const { sessionId, ownerKey } = message;
+  const input = await loadTurnInput(runtime, message);
+  const events =
+    (audioTurn && (await takeAudioReply(audioTurn, input))) ?? (await requestReply(runtime, message, input, signal));
+  if (isFailedTurn(events)) return events.at(-1);
+
   const doneEvent = await addLocalSummarySpeech(runtime, events.at(-1), message.lang);
   const { clientAction, interpretation, speechText } = doneEvent;
   const { draft, ...context } = doneEvent.context;
-  await runtime.draft.applyTurn({ events, sessionId: message.sessionId });
-  await storeReply(runtime, message, doneEvent, message.ownerKey === runtime.select(selectOwnerKey) ? context : null);
+  if (!isDeferred(message)) await runtime.draft.applyTurn({ events, sessionId, ownerKey, sentDraft: input.draft });
+  const isSameOwner = ownerKey === runtime.select(selectOwnerKey);
+  await insertReply(runtime.database, createReplyRow(runtime, message, doneEvent), isSameOwner ? context : null);
   if (clientAction?.type === 'switchScenario') runtime.store.dispatch(setScenario(clientAction.scenario));
   if (!interpretation || !runtime.select(selectHasSessionExpired)) return doneEvent;
   return {
@@ -66,18 +92,21 @@ async function applyReply(runtime, message, events) {
 }
 
 /**
- * Sends the queued `message`, stores the outcome and returns the terminal event. `OFFLINE` leaves it queued.
- * `pendingEvents` is the reply to a message that was already sent as audio.
+ * Sends the queued `message`, stores the outcome and returns the terminal event. `OFFLINE` defers the message.
+ * `options.audioTurn` is `{ pendingEvents, sentContext }` for a message that was already sent as audio.
  */
-export async function deliverMessage(runtime, message, { signal, pendingEvents }) {
-  runtime.store.dispatch(setActiveTurn({ messageId: message.id, streamedText: '' }));
-  const terminalEvent = await (pendingEvents ?? requestReply(runtime, message, signal))
-    .then((events) => (events.at(-1).type === 'error' ? events.at(-1) : applyReply(runtime, message, events)))
-    .catch((error) => createErrorEvent(error, message.id));
+export async function deliverMessage(runtime, message, options) {
+  const { store, database } = runtime;
+  store.dispatch(setActiveTurn({ messageId: message.id, streamedText: '' }));
+  store.dispatch(setIsDrafting(message.scenario !== 'question'));
+  const terminalEvent = await answerMessage(runtime, message, options).catch((error) =>
+    createErrorEvent(error, message.id),
+  );
+  store.dispatch(setIsDrafting(false));
   if (terminalEvent.type === 'error') {
-    runtime.store.dispatch(setActiveTurn(null));
-    if (terminalEvent.code !== 'OFFLINE')
-      await updateMessageStatus(runtime.database, message.id, 'failed', terminalEvent.code);
+    const { code } = terminalEvent;
+    store.dispatch(setActiveTurn(null));
+    await updateMessageStatus(database, message.id, code === 'OFFLINE' ? 'queued' : 'failed', code);
   }
   return terminalEvent;
 }

@@ -2,7 +2,7 @@ import { createErrorEvent } from '@roadlark/assistant';
 import { insertUserMessage, listQueuedMessages } from '../db/repositories/conversationRepository';
 import { createSerialQueue } from '../domain/serialQueue';
 import { selectIsOffline } from '../redux/slices/workspaceSlice';
-import { deliverMessage, storeLocalReply } from './messageDelivery';
+import { deliverMessage, isDeferred } from './messageDelivery';
 
 /** Delivers the stored messages with status `queued` one at a time, in the order of asking. */
 export function createMessageQueue(runtime) {
@@ -15,10 +15,12 @@ export function createMessageQueue(runtime) {
     for (const message of await listQueuedMessages(database)) {
       // The connection returned during this pass: start again, so that no question overtakes a deferred one.
       if (hasDeferredMessage && !select(selectIsOffline)) return deliverQueuedMessages();
+      if (isDeferred(message) && select(selectIsOffline)) {
+        hasDeferredMessage = true;
+        continue;
+      }
       const request = requestsByMessageId.get(message.id) ?? {};
-      request.terminalEvent = request.localReply
-        ? await storeLocalReply(runtime, message, request.localReply)
-        : await deliverMessage(runtime, message, request);
+      request.terminalEvent = await deliverMessage(runtime, message, request);
       if (request.terminalEvent.code === 'OFFLINE') hasDeferredMessage = true;
       else invalidateTags(['Message']);
     }

@@ -21,7 +21,7 @@ export function createStore(runtime) {
       settings: persistSlice(settingsSlice),
       consent: persistSlice(consentSlice, ['requestedCategories']),
       workspace: persistSlice(workspaceSlice, ['connectionStatus']),
-      conversation: persistSlice(conversationSlice, ['activeTurn']),
+      conversation: persistSlice(conversationSlice, ['activeTurn', 'isDrafting']),
     },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

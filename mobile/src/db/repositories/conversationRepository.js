@@ -30,13 +30,22 @@ export async function findConversation(database, sessionId) {
   return conversation ?? null;
 }
 
+async function writeUserMessage(transaction, message, status) {
+  await transaction.insert(messages).values({ ...message, role: 'user', status });
+  await transaction
+    .insert(conversations)
+    .values({ id: message.sessionId, title: message.text.slice(0, MAX_TITLE_LENGTH), updatedAt: message.createdAt })
+    .onConflictDoUpdate({ target: conversations.id, set: { updatedAt: message.createdAt } });
+}
+
 export function insertUserMessage(database, message) {
+  return database.transaction((transaction) => writeUserMessage(transaction, message, 'queued'));
+}
+
+export function insertAnsweredTurn(database, message, reply) {
   return database.transaction(async (transaction) => {
-    await transaction.insert(messages).values({ ...message, role: 'user', status: 'queued' });
-    await transaction
-      .insert(conversations)
-      .values({ id: message.sessionId, title: message.text.slice(0, MAX_TITLE_LENGTH), updatedAt: message.createdAt })
-      .onConflictDoUpdate({ target: conversations.id, set: { updatedAt: message.createdAt } });
+    await writeUserMessage(transaction, message, 'answered');
+    await transaction.insert(messages).values({ ...reply, role: 'assistant' });
   });
 }
 

@@ -3,10 +3,12 @@ import { formatDate } from '@roadlark/assistant';
 import { getCustomTitle } from '@roadlark/assistant/records';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import TaskChips from '../../../components/TaskChips';
+import { selectIsDrafting } from '../../../redux/slices/conversationSlice';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useRecordTranslation } from '../hooks/useRecordTranslation';
 import { TYPE_APPEARANCE } from '../recordAppearance';
@@ -17,6 +19,8 @@ export default function DraftCard({ draft }) {
   const { t, lang, labels } = useRecordTranslation();
   const navigation = useNavigation();
   const { draft: draftSession, reportError } = useRuntime();
+  // A form opened before the reply would be saved without the words that the reply adds.
+  const isDrafting = useSelector(selectIsDrafting);
 
   const editDraft = () => navigation.navigate('RecordForm', { draftId: record.id });
   const saveDraft = () => (record.customer ? draftSession.saveDraft(draft).catch(reportError) : editDraft());
@@ -42,8 +46,20 @@ export default function DraftCard({ draft }) {
       <DraftContent record={record} isCompact={hasOpenQuestion} />
       {!hasOpenQuestion && <TaskChips tasks={tasks} source="report" sourceId={record.id} />}
       <View className="mt-1 flex-row flex-wrap gap-2">
-        <Button icon={Check} label={t('common:save')} onPress={saveDraft} className="w-full" />
-        <Button variant="secondary" label={t('common:edit')} onPress={editDraft} className="grow" />
+        <Button
+          icon={Check}
+          label={t('common:save')}
+          disabled={isDrafting && !record.customer}
+          onPress={saveDraft}
+          className="w-full"
+        />
+        <Button
+          variant="secondary"
+          label={t('common:edit')}
+          disabled={isDrafting}
+          onPress={editDraft}
+          className="grow"
+        />
         <Button
           variant="secondary"
           label={t('draft.discard')}
