@@ -1,19 +1,27 @@
 import pg from 'pg';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
+
+const KEEP_ALIVE_DELAY_MS = 30_000;
 const SCHEMA_LOCK_KEY = 7_262_352_751;
+// By default PostgreSQL holds the transaction and locks of a vanished host for over two hours.
+const KEEP_ALIVE_SETTINGS = { tcp_keepalives_idle: 15, tcp_keepalives_interval: 5, tcp_keepalives_count: 3 };
 
 const types = {
   // pg would convert a `date` to midnight in the time zone of the process.
   getTypeParser: (oid, format) => (oid === pg.types.builtins.DATE ? String : pg.types.getTypeParser(oid, format)),
 };
 
-export function getConnectionOptions(databaseUrl) {
+/** Returns the pg options for `databaseUrl`. `settings` holds PostgreSQL parameters for the session. */
+export function getConnectionOptions(databaseUrl, settings) {
+  const settingEntries = Object.entries({ ...KEEP_ALIVE_SETTINGS, ...settings });
   return {
     connectionString: databaseUrl,
     application_name: 'roadlark',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    options: settingEntries.map(([name, value]) => `-c ${name}=${value}`).join(' '),
     types,
   };
 }

@@ -1,9 +1,14 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { getConnectionOptions, ignoreConnectionErrors, withOwnerClient } from './connections.js';
+import { CONNECTION_TIMEOUT_MS, getConnectionOptions, ignoreConnectionErrors, withOwnerClient } from './connections.js';
 import { isUuid } from './errors.js';
 import { migrateDatabase } from './migrations.js';
 import { APPLICATION_ROLE, verifyRowLevelSecurity } from './rowLevelSecurity.js';
+
+const CONNECT_RETRY_DELAY_MS = 100;
+// too_many_connections and cannot_connect_now.
+const TEMPORARY_REFUSAL_STATES = ['53300', '57P03'];
 
 const queryBuildersByClient = new WeakMap();
 
@@ -12,10 +17,23 @@ function getQueryBuilder(client) {
   return queryBuildersByClient.get(client);
 }
 
+/** While PostgreSQL refuses a further connection, waits for that or for a pooled one to become available. */
+async function acquireClient(pool) {
+  const deadlineMs = performance.now() + CONNECTION_TIMEOUT_MS;
+  for (;;) {
+    try {
+      return await pool.connect();
+    } catch (error) {
+      if (!TEMPORARY_REFUSAL_STATES.includes(error.code) || performance.now() > deadlineMs) throw error;
+      await delay(CONNECT_RETRY_DELAY_MS * (0.5 + Math.random()));
+    }
+  }
+}
+
 /** Returns a client on which `beginSql` has run, skipping pooled connections that the server has terminated. */
 async function beginTransaction(pool, beginSql) {
   for (let attemptCount = 1; ; attemptCount += 1) {
-    const client = await pool.connect();
+    const client = await acquireClient(pool);
     try {
       await client.query(beginSql);
       return client;
@@ -57,10 +75,11 @@ async function runTransaction(pool, { settingName, settingValue, workspaceId, is
 /** Migrates the database, opens the connection pool and verifies that row-level security applies to it. */
 export async function openDatabase({ config, logger }) {
   const { isSuperuser } = await migrateDatabase(config.databaseUrl);
+  const settings = { jit: 'off', TimeZone: 'UTC', DateStyle: 'ISO', ...(isSuperuser && { role: APPLICATION_ROLE }) };
   const pool = new pg.Pool({
-    ...getConnectionOptions(config.databaseUrl),
+    ...getConnectionOptions(config.databaseUrl, settings),
+    min: 1,
     max: config.databasePoolSize,
-    options: `-c jit=off -c TimeZone=UTC -c DateStyle=ISO${isSuperuser ? ` -c role=${APPLICATION_ROLE}` : ''}`,
   });
   pool.on('connect', ignoreConnectionErrors);
   pool.on('error', (error) => logger.warn({ error }, 'idle database connection lost'));
@@ -86,6 +105,19 @@ export async function openDatabase({ config, logger }) {
     /** Runs a read-only `callback(transaction)` that sees only the rows which a lookup policy grants to the setting. */
     withLookup(settingName, settingValue, callback) {
       return runTransaction(pool, { settingName, settingValue, isSnapshot: true }, callback);
+    },
+
+    /** Runs one `statement` outside a workspace, where it sees no tenant row. */
+    async query(statement) {
+      const client = await acquireClient(pool);
+      try {
+        const result = await client.query(statement);
+        client.release();
+        return result;
+      } catch (error) {
+        client.release(error);
+        throw error;
+      }
     },
 
     /** Runs a maintenance `statement`, such as `ANALYZE`, that requires table ownership. */

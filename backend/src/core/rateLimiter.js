@@ -8,7 +8,7 @@ export function createRateLimiter({ database }) {
 
   function getLimiter({ name, points, durationSeconds }) {
     if (!limitersByName.has(name)) {
-      const store = { storeClient: database.pool, storeType: 'pool', tableName: 'rate_limits', tableCreated: true };
+      const store = { storeClient: database, storeType: 'pool', tableName: 'rate_limits', tableCreated: true };
       limitersByName.set(
         name,
         new RateLimiterPostgres({ ...store, keyPrefix: name, points, duration: durationSeconds }),
