@@ -21,7 +21,10 @@ const getAcceptedTypes = () => receiver.requests.filter(({ status }) => status =
 beforeAll(async () => {
   const addressesByHost = { 'crm.test': ['10.0.0.5'], 'intranet.test': ['10.0.0.6'] };
   const outbound = createLoopbackOutboundClient({ addressesByHost, getPort: () => new URL(receiver.url).port });
-  backend = await startTestBackend({ clients: { outbound }, env: { OUTBOUND_ALLOWED_HOSTS: 'crm.test' } });
+  backend = await startTestBackend({
+    clients: { outbound },
+    env: { OUTBOUND_ALLOWED_HOSTS: 'crm.test,intranet.test:8080' },
+  });
 });
 beforeEach(async () => {
   receiverStatus = 204;
@@ -122,6 +125,11 @@ it('purges finished deliveries after 30 days and keeps pending ones', async () =
   expect(await listDeliveries()).toHaveLength(2);
   await purgeAfterDays(31);
   expect(await listDeliveries()).toMatchObject([{ status: 'pending' }]);
+});
+
+it('accepts plain HTTP for a host that is allowed with its port', async () => {
+  const url = 'http://intranet.test:8080/events';
+  expect((await saveSettings({ url })).body).toMatchObject({ webhook: { url } });
 });
 
 it('changes the secret only on rotation', async () => {

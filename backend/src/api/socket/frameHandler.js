@@ -1,4 +1,4 @@
-import { LIMITS, RoadlarkError, parseClientEvent } from '@roadlark/protocol';
+import { LIMITS, RoadlarkError, idSchema, parseClientEvent } from '@roadlark/protocol';
 import { createUtteranceReceiver } from '../../services/audio/utteranceReceiver.js';
 import { createTurnRunner } from './turnRunner.js';
 
@@ -34,14 +34,15 @@ export function createFrameHandler(dependencies, connection) {
 
   function receiveAudioChunk(chunk) {
     discardedIds = discardedIds.filter((id) => id !== chunk.id);
-    const transcribeUtterance = utteranceReceiver.addChunk(chunk);
-    if (!transcribeUtterance) return;
-    turnRunner.startTurn(chunk.id, async ({ signal, emitEvent }) => {
-      const text = (await transcribeUtterance({ signal })).trim();
+    const utterance = utteranceReceiver.addChunk(chunk);
+    if (!utterance) return;
+    async function resolveEvent({ signal, emitEvent }) {
+      const text = (await utterance.transcribeAudio({ signal })).trim();
       if (!text) throw new RoadlarkError('NO_SPEECH', `utterance ${chunk.id} contains no speech`);
       emitEvent({ type: 'transcript', replyTo: chunk.id, text });
       return { ...chunk, type: 'user_text', inputMode: 'voice', text };
-    });
+    }
+    turnRunner.startTurn(chunk.id, resolveEvent).finally(utterance.releaseAudio);
   }
 
   function dispatchEvent(event) {
@@ -65,7 +66,7 @@ export function createFrameHandler(dependencies, connection) {
         if (input?.type === 'ping') connection.sendEvent({ type: 'pong' });
         else dispatchEvent(parseClientEvent(input));
       } catch (error) {
-        if (isAudioChunk) discardUtterance(input.id);
+        if (isAudioChunk && idSchema.safeParse(input.id).success) discardUtterance(input.id);
         turnRunner.sendError(error, input?.id);
       }
     },

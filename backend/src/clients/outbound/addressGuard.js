@@ -23,6 +23,13 @@ export function parseOutboundUrl(input, baseUrl) {
   return url;
 }
 
+const getPort = (url) => Number(url.port || DEFAULT_PORTS[url.protocol]);
+
+/** Returns whether an entry of `hosts`, each `name` or `name:port`, covers `url`. */
+export function isHostListed(url, hosts) {
+  return hosts.some((host) => [url.hostname, `${url.hostname}:${getPort(url)}`].includes(host.toLowerCase()));
+}
+
 async function resolveAddresses(hostname, resolveHost) {
   if (isIP(hostname)) return [hostname];
   const addresses = await resolveHost(hostname).catch(() => []);
@@ -36,11 +43,9 @@ async function resolveAddresses(hostname, resolveHost) {
  */
 export async function resolvePermittedTarget(url, { resolveHost, allowedInternalHosts }) {
   const hostname = url.hostname.replace(/^\[|\]$/g, '');
-  const port = Number(url.port || DEFAULT_PORTS[url.protocol]);
+  const port = getPort(url);
   const addresses = await resolveAddresses(hostname, resolveHost);
-  const isInternalHostAllowed = allowedInternalHosts.some((host) =>
-    [url.hostname, `${url.hostname}:${port}`].includes(host.toLowerCase()),
-  );
+  const isInternalHostAllowed = isHostListed(url, allowedInternalHosts);
   if (!addresses.every((address) => isPermittedAddress(address, isInternalHostAllowed))) {
     throw new RoadlarkError('OUTBOUND_ADDRESS_BLOCKED', `host ${hostname} resolves to a non-public address`);
   }

@@ -1,4 +1,5 @@
 import { LIMITS, RoadlarkError } from '@roadlark/protocol';
+import { createAudioBudget } from './audioBudget.js';
 import { BYTES_PER_SAMPLE, encodeWavFile } from './pcmAudio.js';
 import { mayContainSpeech } from './speechDetection.js';
 import { cleanTranscript } from './transcriptCleanup.js';
@@ -16,7 +17,7 @@ function assertWithinLimit(limit, value, unit) {
 }
 
 /** Appends to one growing buffer, so that many small chunks cost no more memory than a few large ones. */
-function appendChunk(utterance, { chunkIndex, sampleRate, audioBase64 }) {
+function appendChunk(utterance, { chunkIndex, sampleRate, audioBase64 }, audioBudget) {
   const { chunkCount, byteCount } = utterance;
   assertValid(chunkIndex === chunkCount, `chunkIndex must be ${chunkCount}; received ${chunkIndex}`);
   assertValid(
@@ -27,7 +28,9 @@ function appendChunk(utterance, { chunkIndex, sampleRate, audioBase64 }) {
   assertWithinLimit('utteranceBytes', nextByteCount, 'bytes');
   assertWithinLimit('utteranceSeconds', nextByteCount / BYTES_PER_SAMPLE / sampleRate, 'seconds');
   if (nextByteCount > utterance.buffer.length) {
-    const buffer = Buffer.alloc(Math.min(nextByteCount * 2, LIMITS.utteranceBytes));
+    const capacity = Math.min(nextByteCount * 2, LIMITS.utteranceBytes);
+    audioBudget.reserveBytes(capacity - utterance.buffer.length);
+    const buffer = Buffer.alloc(capacity);
     utterance.buffer.copy(buffer);
     utterance.buffer = buffer;
   }
@@ -46,12 +49,25 @@ async function transcribeUtterance(transcriptionClient, { buffer, byteCount, sam
 }
 
 /** Collects the `audio_chunk` events of one socket. Audio is held in memory only, until its turn ends. */
-export function createUtteranceReceiver({ clients }) {
+export function createUtteranceReceiver(dependencies) {
+  const { clients } = dependencies;
+  const audioBudget = createAudioBudget(dependencies);
   const utterancesById = new Map();
 
-  function discardUtterance(id) {
-    clearTimeout(utterancesById.get(id)?.idleTimer);
+  function releaseAudio(utterance) {
+    audioBudget.releaseBytes(utterance.buffer.length);
+    utterance.buffer = Buffer.alloc(0);
+  }
+
+  function closeUtterance(id) {
+    clearTimeout(utterancesById.get(id).idleTimer);
     utterancesById.delete(id);
+  }
+
+  function discardUtterance(id) {
+    if (!utterancesById.has(id)) return;
+    releaseAudio(utterancesById.get(id));
+    closeUtterance(id);
   }
 
   function openUtterance({ id, sampleRate }) {
@@ -69,8 +85,8 @@ export function createUtteranceReceiver({ clients }) {
     close: () => [...utterancesById.keys()].forEach(discardUtterance),
 
     /**
-     * Adds a validated, consent-checked `chunk`. Returns null until the final one, then a function that takes
-     * `{ signal }` and resolves to the transcript, which is empty for silence.
+     * Adds a validated, consent-checked `chunk`. Returns null until the final one, then
+     * `{ transcribeAudio({ signal }), releaseAudio() }`. The transcript of silence is empty. The caller must release.
      */
     addChunk(chunk) {
       if (!clients.transcription)
@@ -78,15 +94,19 @@ export function createUtteranceReceiver({ clients }) {
       const utterance = utterancesById.get(chunk.id) ?? openUtterance(chunk);
       clearTimeout(utterance.idleTimer);
       utterance.idleTimer = setTimeout(discardUtterance, IDLE_TIMEOUT_MS, chunk.id).unref();
-      appendChunk(utterance, chunk);
+      appendChunk(utterance, chunk, audioBudget);
       if (!chunk.isFinal) return null;
-      discardUtterance(chunk.id);
       const { byteCount } = utterance;
       assertValid(
         byteCount % BYTES_PER_SAMPLE === 0,
         `audioBase64 must hold 16-bit samples; received ${byteCount} bytes`,
       );
-      return ({ signal }) => transcribeUtterance(clients.transcription, utterance, { lang: chunk.lang, signal });
+      closeUtterance(chunk.id);
+      return {
+        transcribeAudio: ({ signal }) =>
+          transcribeUtterance(clients.transcription, utterance, { lang: chunk.lang, signal }),
+        releaseAudio: () => releaseAudio(utterance),
+      };
     },
   };
 }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { LIMITS } from '@roadlark/protocol';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createAudioChunks, createTone } from '../../../../test/support/audio.js';
 import { createUtteranceReceiver } from './utteranceReceiver.js';
@@ -9,7 +10,7 @@ const NOISE = Int16Array.from(createHash('shake256', { outputLength: 32_000 }).d
 function createReceiver(text = 'Top customers') {
   const transcribeAudio = vi.fn(async () => text);
   const receiver = createUtteranceReceiver({ clients: { transcription: { transcribeAudio } } });
-  const receiveChunks = (chunks) => chunks.map(receiver.addChunk).at(-1)({});
+  const receiveChunks = (chunks) => chunks.map(receiver.addChunk).at(-1).transcribeAudio({});
   return { receiver, receiveChunks, transcribeAudio };
 }
 
@@ -92,6 +93,22 @@ describe('refusals', () => {
     receiver.addChunk(first);
     vi.advanceTimersByTime(60_000);
     expect(() => receiver.addChunk(second)).toThrow('chunkIndex must be 0');
+  });
+
+  it('bounds the untranscribed audio of a socket and of the process until it is released', () => {
+    const dependencies = { clients: { transcription: {} } };
+    const audioBase64 = Buffer.alloc(LIMITS.utteranceBytes / 2).toString('base64');
+    const addUtterance = (receiver) => receiver.addChunk({ ...first, audioBase64, isFinal: true });
+    const receiver = createUtteranceReceiver(dependencies);
+    const [utterance] = Array.from({ length: 3 }, () => addUtterance(receiver));
+    expect(() => addUtterance(receiver)).toThrow('a socket can buffer at most 78643200 bytes');
+
+    const addOnNewSocket = () => addUtterance(createUtteranceReceiver(dependencies));
+    for (let index = 0; index < 17; index += 1) addOnNewSocket();
+    expect(addOnNewSocket).toThrow('a process can buffer at most 524288000 bytes');
+
+    utterance.releaseAudio();
+    expect(addUtterance(receiver)).not.toBeNull();
   });
 
   it('refuses audio without a transcription server', () => {

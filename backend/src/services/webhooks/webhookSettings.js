@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { RoadlarkError } from '@roadlark/protocol';
+import { isHostListed } from '../../clients/outbound/addressGuard.js';
 import { assertFound } from '../../core/errors.js';
 import {
   deleteWebhook,
@@ -14,7 +15,7 @@ import { createWebhookSecret } from './webhookSignature.js';
 async function assertWebhookUrl({ clients, config }, url) {
   await clients.outbound.assertUrlPermitted(url, { allowedInternalHosts: config.outboundAllowedHosts });
   const { protocol, hostname } = new URL(url);
-  if (protocol !== 'https:' && !config.outboundAllowedHosts.includes(hostname)) {
+  if (protocol !== 'https:' && !isHostListed(new URL(url), config.outboundAllowedHosts)) {
     throw new RoadlarkError(
       'WEBHOOK_HTTPS_REQUIRED',
       `url must use HTTPS unless OUTBOUND_ALLOWED_HOSTS lists ${hostname}`,
