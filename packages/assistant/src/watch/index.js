@@ -1,1 +1,3 @@
-export const answerWatchQuestion = () => null;
+export { answerWatchQuestion } from './answerWatchQuestion.js';
+export * from './items/index.js';
+export { writeWatchSummary } from './writeWatchSummary.js';

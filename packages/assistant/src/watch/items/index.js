@@ -1,0 +1,1 @@
+export { describePriceList, presentWatchItem } from './priceListText.js';
