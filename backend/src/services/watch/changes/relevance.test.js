@@ -1,0 +1,103 @@
+import { describe, expect, it } from 'vitest';
+import { assessStory } from './relevance.js';
+
+// Model-written and model-labelled headlines.
+const HEADLINES_BY_CATEGORY = {
+  price: `Halcott announces 6% price increase for corrugated board
+    Important update to our pricing from 1 April
+    Energy surcharge to be introduced on all deliveries
+    We've lowered prices on 200 everyday items
+    Containerboard up by €60 per tonne from March
+    Preiserhöhung zum 1. April
+    Wir passen unsere Preise an
+    Neue Preisliste 2027 gültig ab Februar
+    Stretchfolie wird teurer
+    Mautzuschlag steigt auf 2,4 Prozent`,
+  launch: `Halcott unveils fully recyclable mailer
+    Introducing LoopWrap: film with 60% recycled content
+    Say hello to the Wrapmaster 3000
+    New paper tape range for automatic sealers
+    Halcott adds insulated boxes to its portfolio
+    Neu im Sortiment: Graskarton
+    Halcott bringt Umreifungsgerät mit Akku auf den Markt
+    Halcott stellt neue Wickelmaschine vor
+    Jetzt neu: Versandtaschen aus Papier
+    Halcott startet Mietservice für Mehrwegboxen`,
+  discontinuation: `PVC tape to be phased out by June
+    End-of-life notice for the S200 sealer
+    Last chance to order: the Classic range is being withdrawn
+    Abkündigung der Baureihe S200
+    Halcott stellt Produktion von Styroporchips ein
+    Wir nehmen PVC-Band aus dem Sortiment`,
+  promotion: `Save 15% on all cartons this week
+    Buy 10 rolls, get 2 free
+    Winter clearance starts today
+    Half price on bubble wrap until Friday
+    20 % Rabatt auf alle Klebebänder
+    Frühjahrsaktion: Paletten zum Sonderpreis
+    Nur bis Freitag: versandkostenfrei bestellen`,
+  acquisition: `Halcott completes acquisition of Brennfeld
+    Halcott to buy Roth Packaging for €40 million
+    Halcott and Roth agree to merge
+    Nordkap Capital takes majority stake in Halcott
+    Halcott übernimmt Wellpappenwerk in Polen
+    Brennfeld wird Teil der Halcott-Gruppe
+    Halcott beteiligt sich an Start-up Packly`,
+  location: `Halcott opens distribution centre near Lyon
+    Halcott expands into Scandinavia
+    Groundbreaking for new plant in Ohio
+    Halcott to close its Leeds factory
+    Neuer Standort in Leipzig
+    Spatenstich für Logistikzentrum in Kassel
+    Halcott eröffnet Vertriebsbüro in Wien`,
+  management: `Maria Lenz appointed Chief Financial Officer
+    CEO Tom Reed steps down after 12 years
+    Halcott welcomes Ian Cole as Head of Sales
+    Dr. Anke Roth übernimmt die Geschäftsführung
+    Wechsel im Vorstand
+    Jens Maurer ist neuer Vertriebsleiter
+    Halcott holt Eva Brand in die Geschäftsleitung`,
+  irrelevant: `Visit us at the packaging fair in Hall 4
+    Halcott wins sustainability award
+    Our CEO talks about the circular economy
+    Halcott launches new website
+    We're hiring: Head of Talent Acquisition
+    5 ways to reduce your shipping prices
+    Office opening hours over Christmas
+    Halcott publishes its annual report
+    Happy New Year from all of us
+    Customer story: how a bakery cut waste
+    Halcott übernimmt Verantwortung für den Wald
+    Halcott gewinnt den Deutschen Verpackungspreis
+    Zwölf neue Auszubildende starten ins Berufsleben
+    Tag der offenen Tür im Werk Kassel
+    Vertriebsleiter (m/w/d) für neuen Standort gesucht
+    Geschäftsführer im Interview zur Kreislaufwirtschaft
+    Halcott spendet 5.000 € an die Tafel
+    Erfolgreich nach ISO 14001 rezertifiziert
+    Preisänderungen und Irrtümer vorbehalten
+    Betriebsferien vom 24. Dezember bis 2. Januar`,
+};
+
+describe.each(Object.entries(HEADLINES_BY_CATEGORY))('%s', (expectedCategory, headlines) => {
+  it.each(headlines.split(/\n\s*/))('%s', (title) => {
+    expect(assessStory({ title, text: '' }, [])?.category ?? 'irrelevant').toBe(expectedCategory);
+  });
+});
+
+it('reads the lead of a story whose title says nothing, but not its history', () => {
+  const text = 'Dear customers. Our prices will rise by 4% on 1 May. Thank you.';
+  expect(assessStory({ title: 'A word from us', text }, [])).toMatchObject({
+    category: 'price',
+    summary: 'Our prices will rise by 4% on 1 May. Thank you.',
+  });
+  expect(
+    assessStory({ title: 'Summer party', text: 'It was warm. All came. In 1998 Halcott acquired Roth.' }, []),
+  ).toBeNull();
+});
+
+it('matches a long keyword inside a compound and a short one only as a word', () => {
+  const story = { title: 'Stretchfolien im Wettbewerb', text: 'A competent test.' };
+  expect(assessStory(story, ['FOLIE'])).toMatchObject({ category: 'keyword' });
+  expect(assessStory(story, ['PET', '++'])).toBeNull();
+});
