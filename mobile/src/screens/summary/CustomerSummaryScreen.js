@@ -7,6 +7,8 @@ import CustomerActions from './components/CustomerActions';
 import CustomerItems from './components/CustomerItems';
 import SalesSection from './components/SalesSection';
 
+const MAX_TITLE_LENGTH = 32;
+
 export default function CustomerSummaryScreen({
   route: {
     params: { customer },
@@ -16,7 +18,7 @@ export default function CustomerSummaryScreen({
   const ownerKey = useSelector(selectOwnerKey);
   return (
     <Screen title={t('summary.title')} footer={<CustomerActions customer={customer} />}>
-      <AppText role="heading" variant="title" className="px-1">
+      <AppText role="heading" variant={customer.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} className="px-1">
         {customer}
       </AppText>
       <SalesSection key={`${ownerKey}:${customer}`} customer={customer} />

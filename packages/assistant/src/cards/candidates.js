@@ -18,7 +18,8 @@ import {
 } from './wordClasses.js';
 
 const OPEN_END_PATTERN = /(\S-|[&,+]| (and|und|of|for|für|the|der|des|de|to))$/i;
-const OPEN_START_PATTERN = /^(&|(and|und|et|of|for|für|de[rs]?|du|di|to|am|im|in|an|zu[mr]|AND|UND|OF|FOR|FÜR) )/;
+const OPEN_START_PATTERN =
+  /^(&|(and|und|et|of|for|für|de[rs]?|du|di|to|am|im|in|an|zu[mr]|AND|UND|OF|FOR|FÜR|DU|DES) )/;
 
 /** True when the wording shows that `second` continues `first`. */
 const isWrapped = (first, second) => OPEN_END_PATTERN.test(first.text) || OPEN_START_PATTERN.test(second.text);
@@ -124,6 +125,7 @@ export function readRoleCandidate(segments) {
   // An unlisted role counts only through its position under the name.
   if (isUnlisted && (/\d|, | [-–] /.test(text) || isSlogan(text) || isAddressDetail(text) || words.length > 5))
     return null;
+  if (!words.some(isRoleWord) && UNIT_PATTERN.test(words.join(' '))) return null;
   const baseScore = isUnlisted ? -1.75 : words.some(isRoleWord) ? 4 : 0.5;
   const isAdvertising = /^(ihre?|your|dein|the|der|die|wir|we)$/.test(words[0]) || /\b(seit|since)\b|!/i.test(text);
   const isQualification = /^(dipl|eidg|staatl)/.test(words[0]);

@@ -56,8 +56,8 @@ export function assignIdentity(segments, { mailbox, domainNames }) {
   for (const name of names) {
     for (const company of companies) {
       for (const role of roles) {
-        // A card that names a company nearly always names a person too.
-        const pairScore = name.value && company.value ? 0.5 : 0;
+        // Nearly every card names a person, and most also a company.
+        const pairScore = name.value ? (company.value ? 0.75 : 0.25) : 0;
         const score = name.score + company.score + role.score + scoreLayout(name, role) + pairScore;
         if (score <= best.score) continue;
         const usedSegments = [...name.segments, ...company.segments, ...role.segments];

@@ -132,6 +132,7 @@ describe('name, company and role', () => {
       'Ilka Roos\nBuyer\nREDGATE\nINDUSTRIAL SUPPLY\nA Division of Yarrow, Inc.\nir@redgatesupply.example',
       'Ilka Roos|Redgate Industrial Supply|Buyer',
     ],
+    ['ODILE MARCHAND CENG MIMECHE\nENGINEER', 'Odile Marchand||Engineer'],
     ['Jun Wei Ma\nBuyer\nPennant Gaskets Ltd', 'Jun Wei Ma|Pennant Gaskets Ltd|Buyer'],
     ['Talwerk GrnbH\nPeter Mü11er Geschäftsführer', 'Peter Müller|Talwerk GmbH|Geschäftsführer'],
     [

@@ -4,6 +4,7 @@ import {
   CREDENTIALS,
   FIRST_NAMES,
   GENERATION_SUFFIXES,
+  MEMBERSHIP_PATTERN,
   NAME_PARTICLES,
   OCCUPATIONAL_SURNAME_PATTERN,
   TITLE_WORDS,
@@ -29,7 +30,9 @@ function isTitle(token, index) {
 function isCredential(token, precedingTokens, mailbox) {
   const word = joinWords(token);
   if (GENERATION_SUFFIXES.has(word) || /^[A-Z][a-z]$/.test(token)) return false;
-  if (word === '' || CREDENTIALS.has(word) || /^\(.*\)$|^Dipl|^(Sc|Eng|[BM])\.$/.test(token)) return true;
+  const isMembership = isUpperCase(token) && MEMBERSHIP_PATTERN.test(word);
+  if (word === '' || isMembership || CREDENTIALS.has(word) || /^\(.*\)$|^Dipl|^(Sc|Eng|[BM])\.$/.test(token))
+    return true;
   const hasSeveralCapitals = /^[A-Z]\.?[A-Z]|^[A-Z][a-z]{1,3}[A-Z]{2}/.test(token) && word.length <= 8;
   return hasSeveralCapitals && !isUpperCase(precedingTokens.at(-1)) && !mailbox.includes(dropUmlauts(word));
 }
@@ -57,7 +60,8 @@ function scoreMailbox(words, mailbox) {
   const mainWords = words.filter((word) => !NAME_PARTICLES.has(word) && !GENERATION_SUFFIXES.has(word));
   const matchCount = mainWords.filter((word) => word.length > 2 && mailbox.includes(dropUmlauts(word))).length;
   const initials = [words, mainWords, [words[0], words.at(-1)]].map((list) => list.map((word) => word[0]).join(''));
-  if (matchCount === 0) return initials.includes(mailbox) ? 3 : Number(mailbox.startsWith(words[0].slice(0, 3))) * 2;
+  const isNickname = mailbox.startsWith(words[0].slice(0, 3)) || (mailbox.length > 3 && words[0].endsWith(mailbox));
+  if (matchCount === 0) return initials.includes(mailbox) ? 3 : Number(isNickname) * 2;
   const hasInitial = mailbox[0] === words[0][0] && !mailbox.startsWith(dropUmlauts(words[0]));
   return matchCount > 1 || hasInitial ? 4.5 : 3;
 }

@@ -7,7 +7,7 @@ const LABEL_WORDS = {
     cellular cellphone cel ceii cellulare funk portable whatsapp text`),
   direct: defineWords('d dd ddi dl dw dir direct direkt durchwahl direktwahl diretto desk'),
   general: defineWords(`t p o w tel te1 tei telefon telephone telefono telefonnummer phone ph fon ruf call office buero
-    work festnetz landline geschaeft`),
+    werkstatt laden shop work festnetz landline geschaeft`),
   central: defineWords('main zentrale switchboard reception empfang sekretariat hq hauptnummer vermittlung'),
   other: defineWords('h hotline toll tollfree freephone notdienst notruf emergency pikett privat private home pager'),
   fax: defineWords('f fx fax telefax facsimile faxnummer efax fox eax telefox telecopie'),

@@ -5,6 +5,7 @@ import { tokenizeText } from '../language/tokens.js';
 
 const MIN_SIMILARITY = 0.9;
 const MAX_SEARCHED_TOKEN_COUNT = 300;
+const POSSESSIVE_PATTERN = /['’]?s$/;
 
 const indexesByContacts = new WeakMap();
 
@@ -25,7 +26,9 @@ const isTitle = (token) => Object.values(VOCABULARIES).some(({ personTitles }) =
 /** Returns the contacts whose `field`, `name` or `company`, is what all of `tokens` say. */
 export function matchContacts(contacts, field, tokens, options) {
   const text = tokens.flatMap((token) => (field === 'name' && isTitle(token) ? [] : token.raw)).join(' ');
-  return selectContacts(contacts, field, matchName(getIndex(contacts, field), text, options));
+  const matchText = (name) => selectContacts(contacts, field, matchName(getIndex(contacts, field), name, options));
+  const matches = matchText(text);
+  return matches.length > 0 ? matches : matchText(text.replace(POSSESSIVE_PATTERN, ''));
 }
 
 /** Returns the contacts that `tokens` name by person, by company, or by a person followed by their company. */

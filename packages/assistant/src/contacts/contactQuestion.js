@@ -21,7 +21,7 @@ const readPhrase = createPhraseReader({
   number: 'number, Nummer',
   email: '(email|e mail|e - mail|mail)(| address| adresse| - adresse|adresse)',
   address: '(|postal |office |street )address, based, located, Adresse, Anschrift, Postadresse, sitzt',
-  reach: 'reach, get hold of, get in touch with, erreich(e|en|t|bar), kontaktiere(|n)',
+  reach: 'reach, get hold of, get in touch with, erreich(e|en|t man|bar), kontaktiere(|n)',
   identity: `who, who's, work(|s), company, employer, role, job(| title), position, title
     wer, arbeitet, Firma, Arbeitgeber, Rolle, Funktion, beruflich`,
   details: `contact(|s)(| details| info| information| person), business card
@@ -32,7 +32,7 @@ const readPhrase = createPhraseReader({
     hey, ok, okay, about, mr, mrs, ms, miss, dr, prof, wie, wo, welch~, ist, war, sind, lautet, lauten, heißt, hat, hast
     habe, haben, kann, kannst, können, ich, wir, man, du, mir, mein~, unser~, der, die, das, den, dem, ein~, von, vom, bei
     beim, für, und, oder, gib, geben, sag(|e|en), nenn(|e|en), zeig(|e|en), brauche, macht, bitte, mal, noch, nochmal, denn
-    eigentlich, gleich, Herr, Herrn, Frau`,
+    should, shall, must, to, soll, sollte, muss, eigentlich, gleich, Herr, Herrn, Frau`,
 });
 
 /**

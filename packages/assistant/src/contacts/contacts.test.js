@@ -27,6 +27,7 @@ describe('contact answers', () => {
     "What's Sören's number?",
     'wie ist die handynummer von herrn kolb',
     'Gib mir Soerens Nummer',
+    'whats sorens number',
     'How can I reach Mr. Kolb?',
     "Who's my contact at Talwerk?",
     'phone number for Sören from Talwerk',

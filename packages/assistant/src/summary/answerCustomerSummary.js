@@ -5,7 +5,7 @@ import { readQuestionContext } from '../questions/questionContext.js';
 import { Refusal } from '../questions/refusal.js';
 import { computeCustomerSales } from './customerSales.js';
 import { describeSales } from './describeSales.js';
-import { formatSummaryRequest } from './messages.js';
+import { SUMMARY_MESSAGES, formatSummaryRequest } from './messages.js';
 import { resolveCustomer } from './resolveCustomer.js';
 import { listSummaryReadings } from './summaryRequest.js';
 
@@ -40,6 +40,19 @@ function askForCustomer({ subject, customers, suggestions }, previous, environme
   };
 }
 
+async function offerTopCustomers({ salesSource, lang }) {
+  const top = { metric: 'revenue', direction: 'desc', count: 3 };
+  const rows = await salesSource.queryAggregates({ groupBy: ['customer'], metrics: ['revenue'], top });
+  const options = rows.flatMap(({ keys: [label] }) =>
+    label ? { label, text: formatSummaryRequest(label, lang) } : [],
+  );
+  return {
+    outcome: 'clarify',
+    text: SUMMARY_MESSAGES[lang].missingCustomer,
+    attachments: [{ type: 'choices', options }],
+  };
+}
+
 /** Answers "Brief me on …". Returns null when the text asks for anything more specific than one customer. */
 export async function answerCustomerSummary({ event, context, today, salesSource }) {
   let readings = listSummaryReadings(event.text);
@@ -50,8 +63,11 @@ export async function answerCustomerSummary({ event, context, today, salesSource
   const completedRequest = completeRequest(event.text, pending, environment);
   if (completedRequest) readings = listSummaryReadings(completedRequest);
   const isSpoken = event.inputMode === 'voice' && !completedRequest;
-  const resolution = readings.length > 0 && resolveCustomer(readings, { ...environment, isSpoken });
+  const previousCustomers =
+    previous.plan?.filters.find(({ field, isExcluded }) => field === 'customer' && !isExcluded)?.values ?? [];
+  const resolution = readings.length > 0 && resolveCustomer(readings, { ...environment, isSpoken, previousCustomers });
   if (!resolution) return null;
+  if (resolution.subject === '' && resolution.customers.length === 0) return offerTopCustomers(environment);
   if (resolution.customers.length !== 1) return askForCustomer(resolution, previous, environment);
 
   const [customer] = resolution.customers;

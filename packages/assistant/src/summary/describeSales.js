@@ -33,16 +33,17 @@ export function describeSales(customer, sales, environment) {
   const writeOpening = (writer) =>
     `${writer.escape(customer)}: ${describeRevenue(sales, mainPeriod, writer, messages)}`;
   const speakDate = (date) => speech.formatDate(date).replace(` ${today.slice(0, 4)}`, '');
-  const listWordings = (topic) =>
-    sales[topic].map((_product, index) =>
-      messages[topic](speech.joinItems(sales[topic].slice(0, index + 1).map(({ name }) => name))),
+  const isStillBought = ({ name }) => !sales.lapsedProducts.some((product) => product.name === name);
+  const listWordings = (topic, products) =>
+    products.map((_product, index) =>
+      messages[topic](speech.joinItems(products.slice(0, index + 1).map(({ name }) => name))),
     );
   const topics = [
     [writeOpening(speech)],
     [catalog.lastDate < today && speech.messages.dataEnds(speakDate(catalog.lastDate))],
     [lastOrder && messages.lastOrder(speakDate(lastOrder.date))],
-    listWordings('topProducts'),
-    listWordings('lapsedProducts'),
+    listWordings('topProducts', sales.topProducts.filter(isStillBought)),
+    listWordings('lapsedProducts', sales.lapsedProducts),
     [mainPeriod === 'recent' && capitalize(describeRevenue(sales, 'yearToDate', speech, messages))],
   ];
   return {

@@ -6,6 +6,7 @@ import { getWordTags } from '../questions/vocabulary/lexicon.js';
 
 const MAX_SUGGESTION_COUNT = 3;
 const CERTAIN_SIMILARITY = 0.9;
+const QUESTION_WORD_TYPES = ['measure', 'verb'];
 
 const matchCustomer = (subject, { catalog, isSpoken }) =>
   matchName(getCatalogNameIndex(catalog, 'customer'), subject, { isSpoken });
@@ -46,6 +47,8 @@ export function resolveCustomer(readings, environment) {
     : readings.map((reading) => matchCustomer(reading.subject, environment)).find((list) => list.some(isFullName));
   if (fullMatches) return { subject, customers: listValues(fullMatches) };
 
+  if (subject === '') return isExplicit ? { subject, customers: environment.previousCustomers } : null;
+
   const namesOtherValue = SALES_DIMENSIONS.some(
     (field) =>
       field !== 'customer' &&
@@ -60,6 +63,8 @@ export function resolveCustomer(readings, environment) {
     return { subject, customers: listValues(matches) };
   const contactCustomer = resolveContact(tokens, environment);
   if (contactCustomer) return contactCustomer;
-  if (!isExplicit || tokens.every(isSalesWord) || tryPlanQuestion(subject, environment)) return null;
+  const isQuestionWord = ({ value }) => QUESTION_WORD_TYPES.includes(getWordTags(value, lang)[0]?.type);
+  if (!isExplicit || tokens.every(isSalesWord) || tokens.some(isQuestionWord) || tryPlanQuestion(subject, environment))
+    return null;
   return { subject, customers: [], suggestions: listSimilarCustomers(tokens, environment) };
 }

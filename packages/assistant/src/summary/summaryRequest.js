@@ -5,15 +5,17 @@ const MAX_REQUEST_LENGTH = 400;
 const MAX_READING_COUNT = 40;
 
 const readPhrase = createPhraseReader({
-  explicit: `brief (me|us), briefing, fill me in, catch me up, prep(|are) me, (bring|get) me up to speed, (need|have|ought) to know
-    should i know, (customer|account|client) (summary|profile|brief), lowdown, wissen, brief(e|en Sie|) mich, briefen
+  explicit: `brief (me|us), briefing, fill me in, catch me up, prep(|are) me, (bring|get) me up to speed, should i know
+    (do|anything) i (need|have) to know, anything i should know, (customer|account|client) (summary|profile|brief)
+    lowdown, was (muss|soll|sollte) (ich|man), brief(e|en Sie|) mich, briefen
     bereit(e|en Sie|) mich, vorbereiten, Steckbrief, Kunden(profil|steckbrief|zusammenfassung|akte|briefing)
     Besuchsvorbereitung, auf den (neuesten|aktuellen) Stand`,
   // These also open sales questions, as in "overview of last year".
   implicit: `summary, summari(s|z)e, sum up, overview, rundown, profile, background, update, prep(|are), know about
     tell me (|everything |all |more |something )about, how (is|are), how's, the (latest|story|status), info(|rmation)
     Zusammenfassung, zusammenfassen, fass(|e|en), Überblick, Übersicht, Kunden(übersicht|überblick), Profil, erzähl(|e|en)
-    weißt du, wissen (wir|Sie), wie (läuft|steht|sieht)(| es|'s|s), Infos, Informationen, Stand`,
+    weißt du, wissen (wir|Sie), wie (läuft|steht|sieht)(| es|'s|s), Infos, Informationen, Stand
+    (need|want|like) to know, what('s| is) new, wissen, gibt(| es|'s|s) Neues`,
   filler: `what, what's, is, there, do, can, could, would, you, i, i'm, am, we, me, my, our, a, an, the, on, about, of, for, with
     at, to, before, ahead, give, show, get, need, want, like, i'd, tell, help, quick(|ly), short, please, thanks, hey, ok, okay
     so, and, now, next, anything, everything, things, going, doing, go, in, into, see(|ing), visit(|ing), meet(|ing), call
@@ -48,8 +50,8 @@ export function listSummaryReadings(text) {
     endings.flatMap((ending) => {
       const tags = [...opening.tags, ...ending.tags];
       const subjectTokens = tokens.slice(opening.endIndex, ending.startIndex);
-      if (subjectTokens.length === 0 || !(tags.includes('explicit') || tags.includes('implicit'))) return [];
-      const subject = text.slice(subjectTokens[0].start, subjectTokens.at(-1).end);
+      if (opening.endIndex > ending.startIndex || !(tags.includes('explicit') || tags.includes('implicit'))) return [];
+      const subject = subjectTokens.length > 0 ? text.slice(subjectTokens[0].start, subjectTokens.at(-1).end) : '';
       return { subject, tokens: subjectTokens, isExplicit: tags.includes('explicit') };
     }),
   );

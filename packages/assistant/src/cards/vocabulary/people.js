@@ -11,6 +11,10 @@ export const TITLE_WORDS = defineWords(`dr ddr prof professor dipl ing mag mmag 
 export const CREDENTIALS = defineWords(`ba bsc beng bed ma msc meng mba emba mas mph phd dphil md dds dmd dvm jd llb llm
   esq cpa cfa cfp pe pmp rn aia leed ap ceng aca fca acca fcca mrics frics riba hons fh eth hsg bakk pharmd`);
 
+/** A grade such as Member or Fellow, followed by a British professional body. */
+export const MEMBERSHIP_PATTERN =
+  /^c?[amf](cips|cipd|cim|ciob|cilt|cma|iosh|imeche|iet|icheme|istructe|rcvs|bcs|rtpi|aat)$/;
+
 export const GENERATION_SUFFIXES = defineWords('jr sr jun sen ii iii iv');
 
 export const FIRST_NAMES = defineWords(`aaron achim adam adrian agnes ahmed ahmet aisha alan albert alex alexander
