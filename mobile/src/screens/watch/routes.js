@@ -1,1 +1,3 @@
-export const watchRoutes = {};
+import WatchScreen from './WatchScreen';
+
+export const watchRoutes = { Watch: WatchScreen };
