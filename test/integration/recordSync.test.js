@@ -3,6 +3,7 @@ import { fileRecord } from '../../backend/src/services/records/recordFiling.js';
 import { listOwnRecords } from '../../backend/src/services/records/recordQueries.js';
 import { findNextAttemptAt } from '../../mobile/src/db/repositories/outboxRepository.js';
 import { findRecord, listRecords } from '../../mobile/src/db/repositories/recordQueryRepository.js';
+import { listTasksBySource } from '../../mobile/src/db/repositories/taskQueryRepository.js';
 import { activities } from '../../mobile/src/db/tables/records.js';
 import * as actions from '../../mobile/src/records/recordActions.js';
 import { closeUploadQuestion, getSyncSummary } from '../../mobile/src/records/syncSummary.js';
@@ -122,6 +123,21 @@ describe('outbox', () => {
     expect(await readReport()).toMatchObject({ status: 'syncFailed', refusalDetails });
   });
 
+  it('ends a pass at the first response of an overloaded workspace', async () => {
+    let requestCount = 0;
+    phone.services.interceptRequest = (_sendRequest, { method }) => {
+      if (method !== 'POST') return null;
+      requestCount += 1;
+      return createErrorResponse(503, 'UNAVAILABLE');
+    };
+    for (const record of [report, buildReport(), buildReport()]) await runAndSync(actions.createRecord, phone, record);
+    requestCount = 0;
+    await phone.recordSync.retryNow();
+    expect(requestCount).toBe(1);
+    await restoreNetwork();
+    expect(await listFiledRecords()).toHaveLength(3);
+  });
+
   it('stores neither record nor activities when the outbox entry cannot be written', async () => {
     await phone.database.run(
       `CREATE TRIGGER fail BEFORE INSERT ON outbox_entries BEGIN SELECT RAISE(ABORT, 'full'); END`,
@@ -213,6 +229,14 @@ describe('a second phone', () => {
     await runAndSync(actions[actionName], phone, report.id);
     expect(await listFiledRecords()).toMatchObject(expectedRecords);
     expect(await listRecords(phone.database, { limit: 10 })).toMatchObject(expectedRecords);
+  });
+
+  it('keeps the tasks of a deleted record that is filed again', async () => {
+    await phone.tasks.createTasks([{ id: 'task', title: 'Call back' }], { source: 'report', sourceId: report.id });
+    await runAndSync(actions.deleteRecord, otherPhone, report.id);
+    await runAndSync(actions.updateRecord, phone, report.id, { title: 'Mine' });
+    const recordId = await runAndSync(actions.keepPhoneVersion, phone, report.id);
+    expect(await listTasksBySource(phone.database, recordId)).toMatchObject([{ title: 'Call back' }]);
   });
 });
 

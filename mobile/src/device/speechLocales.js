@@ -1,6 +1,6 @@
 const DEFAULT_LOCALES = { en: 'en-US', de: 'de-DE' };
 
-export const isLocaleOfLanguage = (locale, lang) => locale.toLowerCase().split(/[-_]/)[0] === lang;
+const isLocaleOfLanguage = (locale, lang) => locale.toLowerCase().split(/[-_]/)[0] === lang;
 
 /**
  * Returns the best of `availableLocales` for `lang`, or undefined: the phone's own regional variant, then the

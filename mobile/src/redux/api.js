@@ -11,6 +11,9 @@ async function runOperation(operation, { extra: runtime }) {
 
 export const api = createApi({
   baseQuery: runOperation,
-  tagTypes: ['Message', 'Record', 'Activity', 'Task', 'Streak', 'Goal', 'Contact', 'Watch', 'Coaching', 'Vocabulary'],
+  tagTypes: ['Message', 'Record', 'Activity', 'Task', 'Goal', 'Contact', 'Coaching', 'Vocabulary'],
   endpoints: () => ({}),
 });
+
+/** Holds the endpoints that wait for the workspace: a pending query delays every invalidation of its own API. */
+export const remoteApi = createApi({ reducerPath: 'remoteApi', baseQuery: runOperation, endpoints: () => ({}) });

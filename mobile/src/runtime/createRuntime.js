@@ -14,6 +14,7 @@ import { createWorkspaceSession } from '../sync/workspaceSession';
 import { createWorkspaceSocket } from '../sync/workspaceSocket';
 import { createTaskService } from '../tasks/taskService';
 import { createVoiceService } from '../voice/voiceService';
+import { createBackgroundFlush } from './backgroundFlush';
 import { createLanguageSync } from './languageSync';
 
 /** A factory can use the modules listed before it. A module's optional `start()` returns its stop functions. */
@@ -31,11 +32,10 @@ const MODULE_FACTORIES = {
   conversation: createConversation,
   watch: createWatchFeed,
   voice: createVoiceService,
+  backgroundFlush: createBackgroundFlush,
 };
 
-/** Opens the stores and starts everything that lives outside React. `onError` receives background failures. */
-export async function createRuntime({ services, migrationScripts, onError, onRestart }) {
-  const database = createDatabase(await services.sqlite.open());
+async function startRuntime(database, { services, migrationScripts, onError, onRestart }) {
   await applyMigrations(database, migrationScripts);
   let isStopped = false;
   const runtime = { services, database, restart: onRestart, reportError: (error) => !isStopped && onError(error) };
@@ -54,10 +54,22 @@ export async function createRuntime({ services, migrationScripts, onError, onRes
   runtime.stop = async function stopRuntime() {
     if (isStopped) return;
     isStopped = true;
-    await Promise.all(stopFunctions.reverse().map((stopModule) => stopModule()));
+    // An open database cannot be deleted, so a module that fails to stop must not keep it open.
+    await Promise.allSettled(stopFunctions.reverse().map(async (stopModule) => stopModule()));
     await persistor.flush();
     persistor.pause();
     await database.close();
   };
   return runtime;
+}
+
+/** Opens the stores and starts everything that lives outside React. `options.onError` receives background failures. */
+export async function createRuntime(options) {
+  const database = createDatabase(await options.services.sqlite.open());
+  try {
+    return await startRuntime(database, options);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }

@@ -9,6 +9,8 @@ import {
 } from '../db/repositories/outboxRepository';
 import { classifyUploadError } from '../domain/recordRules';
 
+const OVERLOAD_STATUSES = [429, 503];
+
 const readNow = ({ services }) => services.clock.now().toISOString();
 
 function sendChange({ session }, { entry, record }) {
@@ -38,7 +40,7 @@ async function storeFailure(transaction, entry, error, now) {
 
 /**
  * Sends the due changes of `ownerKey`, one at a time. An entry leaves the outbox only with the workspace's
- * acknowledgement. A request without any answer ends the pass, since each further one would wait for its timeout too.
+ * acknowledgement. A timeout or an overloaded workspace ends the pass, since each further request would fail too.
  */
 export async function flushOutbox(runtime, ownerKey) {
   const { database, invalidateTags } = runtime;
@@ -49,7 +51,7 @@ export async function flushOutbox(runtime, ownerKey) {
       (response) => ({ receipt: response }),
       (cause) => ({ error: cause }),
     );
-    const isUnreachable = error && !error.status;
+    const isUnreachable = error && (!error.status || OVERLOAD_STATUSES.includes(error.status));
     const now = readNow(runtime);
     await database.transaction(async (transaction) => {
       if (error) await storeFailure(transaction, change.entry, error, now);

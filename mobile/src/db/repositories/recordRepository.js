@@ -5,6 +5,7 @@ import { isSameRecordContent, parseInput, pickRecordContent, recordContentSchema
 import { and, eq, inArray, isNull } from 'drizzle-orm/sql';
 import { deriveActivities } from '../../domain/recordRules';
 import { activities, records } from '../tables/records';
+import { tasks } from '../tables/tasks';
 import { deleteOutboxEntry, enqueueChange, listQueuedRecordIds, setBaseRevision } from './outboxRepository';
 import { findRecord, requireRecord } from './recordQueryRepository';
 
@@ -98,6 +99,7 @@ export async function keepPhoneVersion(transaction, id, newId, change) {
   if (record.refusal === 'gone') {
     await acceptWorkspaceVersion(transaction, id);
     await writeNextRevision(transaction, { ...record, id: newId, remoteId: null, revision: 0 }, change);
+    await transaction.update(tasks).set({ sourceId: newId }).where(eq(tasks.sourceId, id));
     return newId;
   }
   if (record.refusal === 'conflict') {
