@@ -21,9 +21,12 @@ CREATE TABLE `contacts` (
 	`phone` text,
 	`address` text,
 	`shared_with_assistant` integer DEFAULT false NOT NULL,
-	`created_at` text NOT NULL
+	`created_at` text NOT NULL,
+	`search_text` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `contacts_search_text` ON `contacts` (`search_text`);--> statement-breakpoint
+CREATE INDEX `contacts_shared` ON `contacts` (`shared_with_assistant`,`company`);--> statement-breakpoint
 CREATE TABLE `conversations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,

@@ -9,4 +9,4 @@ export default {
     m0000,
   },
 };
-// checksum 076c804b168b
+// checksum 976cf447c637
