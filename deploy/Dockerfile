@@ -14,8 +14,9 @@ COPY web web
 COPY mobile/assets/mark.svg mobile/assets/
 RUN npm ci --ignore-scripts --workspace web && npm run build
 
+# --legacy-peer-deps leaves out Expo and React Native, which are optional peers of Drizzle.
 FROM source
-RUN npm ci --ignore-scripts --omit=dev --workspace backend && npm cache clean --force
+RUN npm ci --ignore-scripts --omit=dev --legacy-peer-deps --workspace backend && npm cache clean --force
 COPY --from=web /app/web/dist web/dist
 ENV NODE_ENV=production HOST=0.0.0.0
 USER node
