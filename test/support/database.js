@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
+import { setTimeout as delay } from 'node:timers/promises';
 import { withOwnerClient } from '../../backend/src/core/connections.js';
 
 const SERVER_URL =
@@ -52,4 +53,18 @@ export async function withDatabaseOutage(databaseUrl, callback) {
   } finally {
     await queryServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
   }
+}
+
+/**
+ * Runs `callback(waitForBlockedSessions)` while a transaction in the workspace holds the locks of `lockSql`.
+ * `waitForBlockedSessions(count)` resolves once that many sessions wait for them.
+ */
+export function withHeldLock({ databaseUrl }, { workspaceId }, lockSql, callback) {
+  return withOwnerClient(databaseUrl, async (client) => {
+    await client.query(`BEGIN; SET LOCAL app.workspace_id = '${workspaceId}'; ${lockSql}`);
+    return callback(async (count = 1) => {
+      const statement = 'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))';
+      while ((await client.query(statement)).rowCount < count) await delay(20);
+    });
+  });
 }

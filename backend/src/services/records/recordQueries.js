@@ -11,7 +11,8 @@ import {
 import { generateRecordCsv } from './recordCsv.js';
 
 const RESTORE_PAGE_SIZE = 100;
-const EXPORT_BATCH_SIZE = 1000;
+// A body has up to 100,000 characters, and a batch is held in memory as rows and as CSV text.
+const EXPORT_BATCH_SIZE = 200;
 
 /** Returns the repository filter for `filter`, limited to the records that `auth` may read. */
 function restrictFilter({ role, memberId }, { search = '', ...filter }) {
