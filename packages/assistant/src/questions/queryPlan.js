@@ -63,12 +63,16 @@ export const queryPlanSchema = z.object({
       edge: z.enum(['first', 'last']),
       count: z.int().min(1).max(50),
       detail: z.enum(['date', 'age', 'value', 'items']),
+      // An order number as it was said, which selects the order in place of `edge`.
+      id: z.string().max(100).optional(),
     })
     .nullable(),
   // In a table of orders, the customer is the first column.
   leadsWithCustomer: z.boolean(),
-  // A figure that is stated beside the rows.
-  summary: z.enum(['total', 'difference', 'count']).nullable(),
+  // A figure that is stated beside the result. `position` is the rank of the one value that the group is filtered by.
+  summary: z.enum(['total', 'difference', 'count', 'position', 'yearOnYear']).nullable(),
+  // The speaker asked for their own sales.
+  isPersonal: z.boolean().optional(),
 });
 
 export const EMPTY_PLAN = Object.freeze({

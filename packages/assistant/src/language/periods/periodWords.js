@@ -51,6 +51,7 @@ export const readIdiomWords = createPhraseReader({
   'calendar day 0': 'heutig~',
   'calendar day -1': 'gestrig~',
   'trailing day 14': '(last|past) fortnight',
+  'trailing day 90': 'recently, lately, in letzter Zeit, kürzlich',
   'trailing month 12': 'ttm, ltm',
   'offset year -1': 'Vorjahr(|es|s)',
   'offset year -2': 'Vorvorjahr',
@@ -69,6 +70,7 @@ export const readIdiomWords = createPhraseReader({
   'shift year -1 quarter': 'Vorjahresquartal(|s)',
   'shift year -1 month': 'Vorjahresmonat(|s)',
   'shift year -1 week': 'Vorjahreswoche',
+  'enclosing year': 'the (whole|entire|full) year, (das|im|fürs|aufs) (ganz|gesamt|komplett)~ Jahr',
   all: `all time, alltime, (across|over) all (|the) years, all years (combined|together), lifetime, (whole|entire|full) (period|history|time)
     since (the beginning|the start|we started|day one|inception|records began), aller Zeiten, über alle Jahre
     alle Jahre zusammen, (gesamt|ganz|komplett)~ (Zeitraum|Zeit|Laufzeit|Historie), Gesamtzeitraum
@@ -152,3 +154,11 @@ export const readDurationOpener = createPhraseReader({
   ago: 'vor',
   longAgo: 'vor (über|mehr als|mindestens)',
 });
+
+export const readAnchorLink = createPhraseReader({
+  until: '(|up) to, through, until, (ending|ended) (|in|on|with), bis (|zum|einschließlich)',
+  before: 'before, prior to, leading up to, vor',
+  after: 'after, following, nach',
+});
+
+export const readWeekOpener = createPhraseReader({ week: 'week of, Woche (vom|des)' });

@@ -110,6 +110,17 @@ function readMonth(tokens, index, options) {
   return readYearPart(tokens, monthIndex + 1, (year) => createIndexedPeriod(year, 'month', month), options);
 }
 
+/** Reads "last May": the latest one that has ended. */
+function readPreviousMonth(tokens, index, options) {
+  const position = words.readPosition(tokens, index);
+  const month =
+    position?.value === 'previous' && position.endIndex in tokens && readMonth(tokens, position.endIndex, options);
+  if (!month?.isYearless || !MONTH_NUMBERS.has(tokens[position.endIndex].value)) return null;
+  const period = month.resolve();
+  const year = getDateParts(period.startDate).year - Number(period.endDate >= options.today);
+  return { ...createFixedExpression(month.resolve({ year }), month.endIndex), year };
+}
+
 /** Reads `2026-07`, `07/2026` and `07.2026`. */
 function readNumericMonth(tokens, index, { today }) {
   const length = tokens[index].value.includes('.') ? 1 : 3;
@@ -149,7 +160,8 @@ function readEllipticPosition(tokens, index, options) {
       sibling &&
       words.readListLink(tokens, readYearSuffix(tokens, sibling.endIndex, options).endIndex)?.endIndex === index,
   );
-  const sibling = following || preceding;
+  // The number in "zum ersten Mal" or "and five products" has a noun of its own.
+  const sibling = following || (options.isCountedNoun?.(number.endIndex) ? null : preceding);
   return sibling?.isOrdinal === number.isOrdinal
     ? { unit: sibling.unit, position: number.value, endIndex: number.endIndex }
     : null;
@@ -183,6 +195,7 @@ function readWholeYear(tokens, index, options) {
 export const NAMED_PERIOD_READERS = [
   readDay,
   readMonth,
+  readPreviousMonth,
   readNumericMonth,
   readIndexedPeriod,
   readSeason,

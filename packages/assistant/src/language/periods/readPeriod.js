@@ -1,10 +1,10 @@
-import { addDays, addMonths, getDateParts, getIsoWeek } from '../dates/index.js';
+import { addDays, addMonths, addPeriods, getDateParts, getIsoWeek } from '../dates/index.js';
 import { readNumber } from '../numbers/index.js';
 import { createCalendarExpression } from './periodExpressions.js';
 import { createCalendarPeriod, createRange, isClosedPeriod } from './periodMath.js';
 import * as words from './periodWords.js';
 import { NAMED_PERIOD_READERS, createDayPeriod, createIndexedPeriod, readYearPart } from './readNamedPeriod.js';
-import { RELATIVE_PERIOD_READERS } from './readRelativePeriod.js';
+import { RELATIVE_PERIOD_READERS, readDuration } from './readRelativePeriod.js';
 
 const SIMPLE_READERS = [...NAMED_PERIOD_READERS, ...RELATIVE_PERIOD_READERS];
 
@@ -53,7 +53,7 @@ function createSiblingPeriod(sibling, position, year) {
 
 function readAbbreviatedBound(tokens, index, sibling, options) {
   const number = readNumber(tokens, words.readBoundPrefix(tokens, index)?.endIndex ?? index, options);
-  if (!number || number.value > 53) return null;
+  if (!number || number.value > 53 || options.isCountedNoun?.(number.endIndex)) return null;
   const isPunctuated = /^[.,]$/.test(tokens[number.endIndex]?.value) && number.endIndex + 1 < tokens.length;
   const createPeriod = (year) => createSiblingPeriod(sibling.expression.resolve({ year }), number.value, year);
   return readYearPart(tokens, number.endIndex + (isPunctuated ? 1 : 0), createPeriod, options);
@@ -76,6 +76,9 @@ function resolveEndpoints(from, to, options) {
   return [isReversed ? from.resolve({ year: getYear(last) - 1 }) : first, last];
 }
 
+/** "Until the start of March" does not include March. */
+const getUpperBound = ({ startDate, endDate }, { edge }) => (edge === 'start' ? addDays(startDate, -1) : endDate);
+
 function createRangeExpression(from, to, { opener, link }) {
   const resolveBoth = (options) => {
     const endpoints = resolveEndpoints(from, to, options);
@@ -83,7 +86,8 @@ function createRangeExpression(from, to, { opener, link }) {
   };
   function resolve(options) {
     const [first, last] = resolveBoth(options) ?? [];
-    return first && first.startDate <= last.endDate ? createRange(first.startDate, last.endDate) : null;
+    const endDate = last && getUpperBound(last, to);
+    return first && first.startDate <= endDate ? createRange(first.startDate, endDate) : null;
   }
   const isYearless = from.isYearless && to.isYearless;
   return {
@@ -119,7 +123,13 @@ function readOpenRange(tokens, index, options) {
   const opener = words.readRangeOpener(tokens, index);
   const bound = readBound(tokens, opener?.endIndex ?? index, options);
   if (!bound) return null;
-  const suffix = words.readRangeEnd(tokens, bound.endIndex);
+  const endsWithParticle =
+    opener?.value === 'from' &&
+    /^(on|an)$/.test(tokens[bound.endIndex]?.value) &&
+    tokens[bound.endIndex + 1]?.type !== 'word';
+  const suffix = endsWithParticle
+    ? { value: 'open', endIndex: bound.endIndex + 1 }
+    : words.readRangeEnd(tokens, bound.endIndex);
   const isToDate = !opener && /^(to|until|till|bis)$/.test(tokens[bound.endIndex]?.value);
   const suffixKind = suffix && !isToDate ? { open: 'since', earlier: 'until' }[suffix.value] : null;
   const kind = suffixKind ?? (opener?.value === 'since' && bound.edge === 'end' ? 'after' : opener?.value);
@@ -127,12 +137,50 @@ function readOpenRange(tokens, index, options) {
   const mapPeriod = {
     since: ({ startDate }) => createSince(startDate),
     after: ({ endDate }) => createSince(addDays(endDate, 1)),
-    before: ({ startDate }) => createRange(null, addDays(startDate, -1)),
-    until: ({ endDate }) => createRange(null, endDate),
+    before: ({ startDate, endDate }) => createRange(null, bound.edge === 'end' ? endDate : addDays(startDate, -1)),
+    until: (period) => createRange(null, getUpperBound(period, bound)),
   }[kind];
   if (!mapPeriod) return null;
   return { ...mapExpression(bound, mapPeriod), endIndex: (suffixKind ? suffix : bound).endIndex, isOpenEnded: true };
 }
+
+/** Reads "the six months to June 2026" and "die drei Monate vor Juli". */
+function readAnchoredDuration(tokens, index, options) {
+  const duration = readDuration(tokens, index, options);
+  const link = duration?.hasNumber && words.readAnchorLink(tokens, duration.endIndex);
+  const bound = link && readBound(tokens, link.endIndex, options);
+  if (!bound) return null;
+  const { count, unit } = duration;
+  return mapExpression(bound, ({ startDate, endDate }) => {
+    const nextDate = link.value === 'before' ? startDate : addDays(endDate, 1);
+    return link.value === 'after'
+      ? createRange(nextDate, addDays(addPeriods(nextDate, count, unit), -1))
+      : createRange(addPeriods(nextDate, -count, unit), addDays(nextDate, -1));
+  });
+}
+
+/** Reads "the week of 9 July" and "die ersten zehn Tage im März". */
+function readPeriodPart(tokens, index, options) {
+  const week = words.readWeekOpener(tokens, index);
+  const position = words.readPosition(tokens, index);
+  const duration = ['first', 'previous'].includes(position?.value) && readDuration(tokens, position.endIndex, options);
+  const link = week ?? (duration && words.readYearLink(tokens, duration.endIndex));
+  const bound = link && readBound(tokens, link.endIndex, options);
+  const boundUnit = bound && bound.resolve()?.unit;
+  if (week)
+    return boundUnit === 'day'
+      ? mapExpression(bound, ({ startDate }) => createCalendarPeriod(startDate, 'week'))
+      : null;
+  if (boundUnit !== 'month' && boundUnit !== 'quarter') return null;
+  const { count, unit } = duration;
+  return mapExpression(bound, ({ startDate, endDate }) =>
+    position.value === 'first'
+      ? createRange(startDate, addDays(addPeriods(startDate, count, unit), -1))
+      : createRange(addPeriods(addDays(endDate, 1), -count, unit), endDate),
+  );
+}
+
+const PERIOD_READERS = [readSimplePeriod, readClosedRange, readOpenRange, readAnchoredDuration, readPeriodPart];
 
 /**
  * Reads the longest period expression at `tokens[index]`; see periodExpressions.js. Returns null without one.
@@ -140,5 +188,5 @@ function readOpenRange(tokens, index, options) {
  * which `isQuantity(index, { year, endIndex })` is true is not a year.
  */
 export function readPeriod(tokens, index, options) {
-  return selectLongest([readSimplePeriod, readClosedRange, readOpenRange].map((read) => read(tokens, index, options)));
+  return selectLongest(PERIOD_READERS.map((read) => read(tokens, index, options)));
 }

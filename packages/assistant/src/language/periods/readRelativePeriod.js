@@ -7,6 +7,7 @@ import {
   createShiftExpression,
 } from './periodExpressions.js';
 import {
+  clipToToday,
   createCalendarPeriod,
   createPeriodToDate,
   createRange,
@@ -21,7 +22,7 @@ const CALENDAR_OFFSETS = { current: 0, previous: -1, complete: -1, secondPreviou
 const ANCHORED_OFFSETS = { preceding: -1, following: 1, next: 1 };
 
 /** Reads "six months", "a year" or "half a year" as `{ count, unit, endIndex, hasNumber }`. */
-function readDuration(tokens, index, { lang }) {
+export function readDuration(tokens, index, { lang }) {
   const number =
     tokens[index]?.value === 'beiden'
       ? { value: 2, endIndex: index + 1 }
@@ -58,6 +59,10 @@ function readIdiom(tokens, index, options) {
   const [kind, unit, countText, anchorUnit] = idiom.value.split(' ');
   const count = Number(countText);
   if (kind === 'all') return { ...createFixedExpression(createRange(null, null), endIndex), isAllTime: true };
+  if (kind === 'enclosing') {
+    const resolve = ({ anchor } = {}) => clipToToday(createCalendarPeriod(anchor?.startDate ?? today, unit), today);
+    return readYearSuffix(tokens, endIndex, options).year ? null : { endIndex, isRelative: true, resolve };
+  }
   if (kind === 'calendar') return createCalendarExpression({ unit, count, today }, endIndex);
   if (kind === 'trailing') return createFixedExpression(createTrailingPeriod(today, count, unit), endIndex);
   if (kind === 'offset') return createOffsetExpression({ unit: unit === 'any' ? null : unit, count, today }, endIndex);

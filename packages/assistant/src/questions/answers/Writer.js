@@ -72,9 +72,13 @@ export class Writer {
     return capitalize(this.getFieldNoun(field, count));
   }
 
+  nameUnit(period) {
+    return formatPeriod(getUnitKey(period), this.formatOptions);
+  }
+
   /** Returns a period as a noun: "March 2026" or its two dates. */
   namePeriod(period) {
-    if (period.unit && !isPartialUnit(period)) return formatPeriod(getUnitKey(period), this.formatOptions);
+    if (period.unit && !isPartialUnit(period)) return this.nameUnit(period);
     return this.formatDates(period);
   }
 
@@ -90,7 +94,7 @@ export class Writer {
     const { startDate, endDate, unit } = period;
     const isPartial = isPartialUnit(period);
     if (unit && (!isPartial || endDate === this.today)) {
-      const phrase = phrases.unit(formatPeriod(getUnitKey(period), this.formatOptions), unit);
+      const phrase = phrases.unit(this.nameUnit(period), unit);
       return isPartial ? phrases.toDate(phrase) : phrase;
     }
     if (!startDate) return endDate ? phrases.until(this.formatDate(endDate)) : phrases.all;

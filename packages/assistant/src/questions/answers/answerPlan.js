@@ -4,6 +4,7 @@ import { answerWithCount, answerWithTable, answerWithValues } from './aggregateA
 import { answerWithChangedRows, answerWithPeriods } from './changeAnswers.js';
 import { createInterpretation } from './interpretation.js';
 import { answerWithOrders } from './orderAnswer.js';
+import { answerWithPosition } from './positionAnswer.js';
 import { answerWithShare } from './shareAnswer.js';
 import { Writer, writeReply } from './Writer.js';
 
@@ -33,6 +34,13 @@ function describeResult({ groupBy, ranking, thresholds, conditions }, rows = [])
   return isReferable ? { field: groupBy[0], values: rows.map(({ keys }) => keys[0]) } : undefined;
 }
 
+/** "My revenue" is everything that the member may see, so the answer says when that is more than one rep's. */
+function describeCoverage({ messages }, { filters, groupBy }, { values }) {
+  const namesSalesRep = groupBy.includes('salesRep') || filters.some(({ field }) => field === 'salesRep');
+  if (namesSalesRep || values.salesRep.length === 1) return null;
+  return values.salesRep.length > 1 ? messages.coversTeam(values.salesRep.length) : messages.coversAllSales;
+}
+
 /** Runs `plan` and returns the reply. A period that the data does not reach is refused, because zero would be wrong. */
 export async function answerPlan(plan, environment) {
   const {
@@ -45,11 +53,11 @@ export async function answerPlan(plan, environment) {
   );
   if (uncoveredPeriod?.startDate > today) throw new Refusal('unsupportedTopic', { topic: 'forecast' });
   if (uncoveredPeriod) throw new Refusal('outsideData', { period: uncoveredPeriod });
-  const answer = await ANSWERS_BY_OPERATION[plan.operation][Math.min(plan.groupBy.length, 1)](
-    plan,
-    environment,
-    new Writer(environment, 'plain'),
-  );
+  const createAnswer =
+    plan.summary === 'position'
+      ? answerWithPosition
+      : ANSWERS_BY_OPERATION[plan.operation][Math.min(plan.groupBy.length, 1)];
+  const answer = await createAnswer(plan, environment, new Writer(environment, 'plain'));
   const endsEarly = periods.some(({ endDate }) => (endDate ?? today) > lastDate);
   const startsLate = periods.some(
     ({ startDate }) => startDate && countDaysBetween(startDate, firstDate) > START_TOLERANCE_DAYS,
@@ -57,6 +65,7 @@ export async function answerPlan(plan, environment) {
   return {
     ...writeReply(environment, (writer) => [
       ...answer.listSentences(writer),
+      plan.isPersonal && describeCoverage(writer, plan, environment.catalog),
       startsLate && writer.messages.dataStarts(writer.formatDate(firstDate)),
       endsEarly && writer.messages.dataEnds(writer.formatDate(lastDate)),
     ]),

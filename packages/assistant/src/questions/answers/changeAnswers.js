@@ -5,7 +5,7 @@ import { isTimeGrain } from '../queryPlan.js';
 import { sumExactly } from '../source/aggregateLines.js';
 import { isPastPeriod } from './aggregateAnswers.js';
 import { createKeyColumn, createMeasureColumn, createTable, createValue, selectChartType } from './attachments.js';
-import { describeFollowers, describeSelection, listTableRemarks } from './rowSentences.js';
+import { describeCriteria, describeFollowers, describeSelection, listTableRemarks } from './rowSentences.js';
 import { getUnitKey } from './Writer.js';
 
 /** The change of a percentage is in points, and there is no percentage of a zero base. */
@@ -41,7 +41,9 @@ function describePeriods(writer, plan, { rows, difference }) {
       difference.change !== 0 &&
       writer.emphasize(formatAmount(writer, difference, measure.format, isRelativeChange(difference, plan))),
     isIncrease: difference.change > 0,
-    basePeriod: writer.describePeriod(difference.periods[0]),
+    basePeriod: isPartialUnit(difference.periods[0])
+      ? writer.messages.period.aligned(writer.nameUnit(difference.periods[0]))
+      : writer.describePeriod(difference.periods[0]),
     base: writer.formatValue(difference.base, measure.format),
   });
 }
@@ -98,6 +100,9 @@ export async function answerWithPeriods(plan, environment, labels) {
   };
 }
 
+const nameBasePeriod = (writer, period) =>
+  isPartialUnit(period) ? writer.messages.samePeriod(writer.nameUnit(period)) : writer.namePeriod(period);
+
 function describeChangedRows(writer, plan, { rows, property }) {
   const { messages } = writer;
   const {
@@ -109,14 +114,14 @@ function describeChangedRows(writer, plan, { rows, property }) {
   } = plan;
   const baseName = isTimeGrain(field)
     ? messages.previousUnit(writer.getFieldNoun(change.step))
-    : writer.namePeriod(periods[0]);
+    : nameBasePeriod(writer, periods[0]);
   const scope = `${writer.describeScope(
     plan.filters.filter((filter) => filter.isExcluded || filter.field !== field),
     periods.slice(-1),
   )} ${messages.comparedWith(baseName)}`;
   const changedRows = rows.filter((row) => row.change !== null);
   if (changedRows.length === 0 || (thresholds.length > 0 && !ranking?.count))
-    return describeSelection(writer, plan, changedRows, { scope });
+    return describeSelection(writer, plan, changedRows, { scope: describeCriteria(writer, plan) + scope });
   const isSeries = isTimeGrain(field) && !ranking;
   const row = isSeries ? changedRows.at(-1) : changedRows[0];
   const measure = writer.getMeasure(plan.measures[0], plan.averagePer);

@@ -15,11 +15,12 @@ export function listPlanParts(plan, writer) {
   };
   const partNames = filters
     .filter(({ field }) => filters.length > 1 && plan.shareFields.includes(field))
-    .map(({ values }) => writer.escape(values.join(', ')));
+    .map(({ values, isExcluded }) => (isExcluded ? messages.exclusion : String)(writer.escape(values.join(', '))));
   const dates = periods.map((period) => writer.formatDates(period));
   const hasConditionDates = plan.conditions.some(({ period }) => period);
   return [
-    order && writer.getMeasure(`${order.edge}Date`).label,
+    order && (order.id ? writer.formatKey(order.id, 'orderId') : writer.getMeasure(`${order.edge}Date`).label),
+    plan.summary === 'position' && messages.labels.position,
     (operation === 'share' || operation === 'change' || operation === 'count') &&
       [messages.labels[operation], ...partNames].join(': '),
     operation === 'count' ? writer.getFieldLabel(groupBy[0], 2) : measureLabels + groups,

@@ -7,6 +7,13 @@ const UNIT_PREPOSITIONS = { year: 'im Jahr', halfYear: 'in', quarter: 'in', mont
 const describeExtreme = ({ article, noun }, direction) =>
   article === 'Der' ? `Den ${EXTREMES[direction]}n ${noun}` : `Die ${EXTREMES[direction]} ${noun}`;
 
+const attachUnit = (name) => (/^\d/.test(name) ? name : `von ${name}`);
+const describeBuyer = (customer) => (customer ? ` von ${customer}` : '');
+const describeCount =
+  (singular, plural) =>
+  ({ scope, value, isOne, isPast }) =>
+    `Es ${isPast ? 'gab' : 'gibt'} ${value} ${isOne ? singular : plural}${scope}.`;
+
 /** German wording. A `scope` is empty or starts with a space. */
 export const GERMAN_MESSAGES = {
   measures: {
@@ -49,6 +56,7 @@ export const GERMAN_MESSAGES = {
     change: 'Veränderung',
     percent: 'Veränderung in %',
     difference: 'Differenz',
+    position: 'Platz',
     date: 'Datum',
     base: 'Vorher',
     daysAgo: 'Tage seither',
@@ -61,7 +69,11 @@ export const GERMAN_MESSAGES = {
   versus: 'gegenüber',
   operators: { gt: 'über', gte: 'von mindestens', lt: 'unter', lte: 'von höchstens', eq: 'von genau' },
   averageMeasure: ({ label, article, noun }, unit) =>
-    defineMeasure(`${label} je ${unit}`, article, `${noun} je ${unit} im Schnitt`),
+    defineMeasure(`${label} je ${unit}`, article, `Durchschnitts${noun[0].toLowerCase()}${noun.slice(1)} je ${unit}`),
+  shareMeasure: ({ article, noun }) => ({
+    article: 'Der',
+    noun: `Anteil ${article === 'Der' ? 'am' : 'an der'} ${noun}`,
+  }),
   filter: {
     customer: (names) => `mit ${names}`,
     product: (names) => `für ${names}`,
@@ -80,6 +92,7 @@ export const GERMAN_MESSAGES = {
     since: (start) => `seit dem ${start}`,
     until: (end) => `bis zum ${end}`,
     all: 'insgesamt',
+    aligned: (name) => `im gleichen Zeitraum ${attachUnit(name)}`,
   },
   condition: {
     ordered: (scope) => `mit Aufträgen${scope}`,
@@ -99,6 +112,28 @@ export const GERMAN_MESSAGES = {
   },
 
   value: ({ measure, scope, value, isPast }) => `${measure.subject}${scope} ${isPast ? 'lag' : 'liegt'} bei ${value}.`,
+  counts: {
+    quantity: ({ scope, value, isPast }) => `Der Absatz${scope} ${isPast ? 'lag' : 'liegt'} bei ${value} Stück.`,
+    orderCount: describeCount('Auftrag', 'Aufträge'),
+    customerCount: describeCount('Kunden mit Aufträgen', 'Kunden mit Aufträgen'),
+    newCustomerCount: describeCount('Neukunden', 'Neukunden'),
+    productCount: ({ scope, value, isOne, isPast }) =>
+      `Die Verkäufe${scope} ${isPast ? 'umfassten' : 'umfassen'} ${value} ${isOne ? 'Produkt' : 'verschiedene Produkte'}.`,
+  },
+  yearOnYear: (percent, isIncrease) =>
+    `Das sind ${percent} ${isIncrease ? 'mehr' : 'weniger'} als im Vorjahreszeitraum.`,
+  coversTeam: (count) => `Das gilt für alle ${count} Verkäufer zusammen, nicht nur für Sie.`,
+  coversAllSales: 'Das gilt für alle Verkäufe, die Sie sehen, denn die Daten nennen keine Verkäufer.',
+  outOf: (position, count) => `${position} von ${count}`,
+  topPurchase: ({ customer, name, scope, value }) =>
+    `${customer} hat${scope} am meisten für ${name} ausgegeben: ${value}`,
+  topOrder: ({ name, scope, value, direction }) =>
+    `${name} ist mit ${value} der ${direction === 'asc' ? 'kleinste' : 'größte'}${scope}`,
+  leadersByGroup: ({ measure, scope, direction, entries }) =>
+    `${describeExtreme(measure, direction)}${scope} haben ${entries}.`,
+  dateLeader: ({ name, edge, scope, value, direction }) =>
+    `Am ${direction === 'asc' ? 'längsten' : 'kürzesten'} liegt der ${EDGES[edge]} Auftrag${scope} bei ${name} zurück (${value})`,
+  samePeriod: (name) => `dem gleichen Zeitraum ${attachUnit(name)}`,
   noSales: (scope) => `Es gibt keine Verkäufe${scope}.`,
   leader: ({ name, measure, scope, value, direction }) =>
     `${describeExtreme(measure, direction)}${scope} hat ${name} mit ${value}`,
@@ -113,14 +148,16 @@ export const GERMAN_MESSAGES = {
     `${measure.subject}${scope} war ${best.period} mit ${best.value} am höchsten und ${worst.period} mit ${worst.value} am niedrigsten.`,
   table: ({ measure, fields, scope }) =>
     `Die Tabelle zeigt ${measure.article === 'Der' ? 'den' : 'die'} ${measure.noun} je ${fields}${scope}.`,
-  rowCount: ({ count, rows, scope }) => `Es ${count === 1 ? 'ist' : 'gibt'} ${rows}${scope}`,
+  rowCount: ({ rows, scope }) => `Es gibt ${rows.replace(/\bKunde\b/, 'Kunden')}${scope}`,
+  notBought: ({ customer, rows, scope }) => `${customer} hat ${rows}${scope ? `${scope} nicht` : ' noch nie'} gekauft`,
   noRows: ({ rows, scope }) => `Es gibt keine ${rows}${scope}.`,
   examples: (names) => `, darunter ${names}`,
   total: (value) => `Zusammen sind das ${value}.`,
   difference: (value) => `Die Differenz beträgt ${value}.`,
   share: ({ measure, partScope, percent, wholeScope, part, whole }) =>
-    `${measure.subject}${partScope} macht ${percent} des Gesamtwerts${wholeScope} aus: ${part} von ${whole}.`,
-  ofRows: (rows, count) => ` für ${count === 1 ? '' : 'diese '}${rows}`,
+    `${measure.subject}${partScope} hat${wholeScope} einen Anteil von ${percent}: ${part} von ${whole}.`,
+  ofRows: (rows, count, direction) =>
+    count === 1 ? ` für ${rows}` : ` der ${{ desc: 'stärksten ', asc: 'schwächsten ' }[direction] ?? ''}${rows}`,
   change: ({ statement, amount, isIncrease, basePeriod, base }) =>
     `${statement.slice(0, -1)}, ${amount ? `${amount} ${isIncrease ? 'mehr' : 'weniger'} als` : 'genau wie'} ${basePeriod} (${base}).`,
   percentagePoints: (amount) => `${amount} Prozentpunkte`,
@@ -128,10 +165,14 @@ export const GERMAN_MESSAGES = {
     `${measure.subject} für ${name} ist${scope} um ${amount} ${isIncrease ? 'gestiegen' : 'gesunken'}`,
   comparedWith: (name) => `gegenüber ${name}`,
   previousUnit: (unit) => `${unit === 'Woche' ? 'der' : 'dem'} ${unit} davor`,
-  order: ({ edge, scope, date, customer, measure, value }) =>
-    `Der ${EDGES[edge]} Auftrag${customer ? ` von ${customer}` : ''}${scope} kam am ${date}. ${measure.subject} lag bei ${value}.`,
-  sameDayOrders: ({ edge, scope, date, count }) =>
-    `Die ${EDGES[edge]}n Aufträge${scope} kamen am ${date}; an diesem Tag waren es ${count}.`,
+  order: ({ name, edge, scope, date, customer, measure, value }) =>
+    `${name || `Der ${EDGES[edge]} Auftrag`}${describeBuyer(customer)}${scope} kam am ${date}${measure ? `. ${measure.subject}${scope}` : ' und'} lag bei ${value}.`,
+  orders: ({ edge, scope, customer, measure, entries }) =>
+    `${measure.subject} der ${EDGES[edge]}n Aufträge${describeBuyer(customer)}${scope} lag bei ${entries}.`,
+  datedValue: (value, date) => `${value} am ${date}`,
+  items: (names, count) => (count ? `Das umfasst ${count} Produkte, vor allem ${names}.` : `Das umfasst ${names}.`),
+  sameDayOrders: ({ edge, scope, date, customer, count }) =>
+    `Die ${EDGES[edge]}n Aufträge${describeBuyer(customer)}${scope} kamen am ${date}; an diesem Tag waren es ${count}.`,
   daysAgo: (count, isOne) => `Das ist ${count} ${isOne ? 'Tag' : 'Tage'} her.`,
   truncated: (visibleCount, count) => `Die Tabelle zeigt ${visibleCount} von ${count} Zeilen.`,
   dataEnds: (date) => `Die Daten enden am ${date}.`,

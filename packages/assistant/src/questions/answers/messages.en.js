@@ -4,6 +4,11 @@ const defineMeasure = (label, noun, hasArticle = true) => ({
   noun,
   subject: hasArticle ? `The ${noun}` : capitalize(noun),
 });
+const describeCount =
+  (singular, plural) =>
+  ({ scope, value, isOne, isPast }) =>
+    `There ${(isPast ? ['were', 'was'] : ['are', 'is'])[Number(isOne)]} ${value} ${isOne ? singular : plural}${scope}.`;
+const describeBuyer = (customer) => (customer ? ` from ${customer}` : '');
 const EXTREMES = { desc: 'highest', asc: 'lowest' };
 
 /** English wording. A `scope` is empty or starts with a space. */
@@ -48,6 +53,7 @@ export const ENGLISH_MESSAGES = {
     change: 'Change',
     percent: 'Change in %',
     difference: 'Difference',
+    position: 'Rank',
     date: 'Date',
     base: 'Before',
     daysAgo: 'Days since',
@@ -60,6 +66,7 @@ export const ENGLISH_MESSAGES = {
   versus: 'versus',
   operators: { gt: 'above', gte: 'at least', lt: 'below', lte: 'at most', eq: 'exactly' },
   averageMeasure: ({ label, noun }, unit) => defineMeasure(`${label} per ${unit}`, `average ${noun} per ${unit}`),
+  shareMeasure: ({ noun }) => ({ noun: `share of ${noun.replace(/^number of /, '')}` }),
   filter: {
     customer: (names) => `with ${names}`,
     product: (names) => `for ${names}`,
@@ -68,7 +75,7 @@ export const ENGLISH_MESSAGES = {
     country: (names) => `in ${names}`,
     city: (names) => `in ${names}`,
     segment: (names, count) => `in the ${names} ${count === 1 ? 'segment' : 'segments'}`,
-    salesRep: (names) => `through ${names}`,
+    salesRep: (names) => `for ${names}`,
   },
   exclusion: (names) => `excluding ${names}`,
   period: {
@@ -78,6 +85,7 @@ export const ENGLISH_MESSAGES = {
     since: (start) => `since ${start}`,
     until: (end) => `up to ${end}`,
     all: 'overall',
+    aligned: (name) => `in the same period of ${name}`,
   },
   condition: {
     ordered: (scope) => `with orders${scope}`,
@@ -95,6 +103,28 @@ export const ENGLISH_MESSAGES = {
   },
 
   value: ({ measure, scope, value, isPast }) => `${measure.subject}${scope} ${isPast ? 'was' : 'is'} ${value}.`,
+  counts: {
+    quantity: ({ scope, value, isOne, isPast }) =>
+      `Sales${scope} ${isPast ? 'came' : 'come'} to ${value} ${isOne ? 'unit' : 'units'}.`,
+    orderCount: describeCount('order', 'orders'),
+    customerCount: describeCount('customer with orders', 'customers with orders'),
+    newCustomerCount: describeCount('new customer', 'new customers'),
+    productCount: ({ scope, value, isOne, isPast }) =>
+      `Sales${scope} ${isPast ? 'covered' : 'cover'} ${value} ${isOne ? 'product' : 'different products'}.`,
+  },
+  yearOnYear: (percent, isIncrease) =>
+    `That is ${percent} ${isIncrease ? 'more' : 'less'} than in the same period a year earlier.`,
+  coversTeam: (count) => `This covers all ${count} sales reps, not just you.`,
+  coversAllSales: 'This covers all sales that you can see, as the data names no sales rep.',
+  outOf: (position, count) => `${position} of ${count}`,
+  topPurchase: ({ customer, name, scope, value }) => `${customer} spent the most on ${name}${scope}: ${value}`,
+  topOrder: ({ name, scope, value, direction }) =>
+    `${name} is the ${direction === 'asc' ? 'smallest' : 'largest'}${scope} at ${value}`,
+  leadersByGroup: ({ measure, scope, direction, entries }) =>
+    `The ${EXTREMES[direction]} ${measure.noun}${scope}: ${entries}.`,
+  dateLeader: ({ name, edge, scope, value, direction }) =>
+    `${name} has the ${direction === 'asc' ? 'oldest' : 'most recent'} ${edge} order${scope}, on ${value}`,
+  samePeriod: (name) => `the same period of ${name}`,
   noSales: (scope) => `There are no sales${scope}.`,
   leader: ({ name, measure, scope, value, direction }) =>
     `${name} has the ${EXTREMES[direction]} ${measure.noun}${scope} at ${value}`,
@@ -109,13 +139,15 @@ export const ENGLISH_MESSAGES = {
     `${measure.subject}${scope} was highest ${best.period} at ${best.value} and lowest ${worst.period} at ${worst.value}.`,
   table: ({ measure, fields, scope }) => `The table shows the ${measure.noun} by ${fields}${scope}.`,
   rowCount: ({ count, rows, scope }) => `There ${count === 1 ? 'is' : 'are'} ${rows}${scope}`,
+  notBought: ({ customer, rows, scope }) => `${customer} has ${scope ? 'not' : 'never'} bought ${rows}${scope}`,
   noRows: ({ rows, scope }) => `There are no ${rows}${scope}.`,
   examples: (names) => `, including ${names}`,
   total: (value) => `Together that is ${value}.`,
   difference: (value) => `The difference is ${value}.`,
   share: ({ measure, partScope, percent, wholeScope, part, whole }) =>
     `${measure.subject}${partScope} is ${percent} of the total${wholeScope}: ${part} of ${whole}.`,
-  ofRows: (rows, count) => ` of ${count === 1 ? '' : 'these '}${rows}`,
+  ofRows: (rows, count, direction) =>
+    ` of ${count === 1 ? '' : ({ desc: 'the top ', asc: 'the bottom ' }[direction] ?? 'the ')}${rows}`,
   change: ({ statement, amount, isIncrease, basePeriod, base }) =>
     `${statement.slice(0, -1)}, ${amount ? `${amount} ${isIncrease ? 'more' : 'less'} than` : 'the same as'} ${basePeriod} (${base}).`,
   percentagePoints: (amount) => `${amount} percentage points`,
@@ -123,10 +155,14 @@ export const ENGLISH_MESSAGES = {
     `${name} is ${isIncrease ? 'up' : 'down'} ${amount} in ${measure.noun}${scope}`,
   comparedWith: (name) => `compared with ${name}`,
   previousUnit: (unit) => `the ${unit} before`,
-  order: ({ edge, scope, date, customer, measure, value }) =>
-    `The ${edge} order${customer ? ` from ${customer}` : ''}${scope} was on ${date}. ${measure.subject} was ${value}.`,
-  sameDayOrders: ({ edge, scope, date, count }) =>
-    `The ${edge} orders${scope} were on ${date}; there were ${count} that day.`,
+  order: ({ name, edge, scope, date, customer, measure, value }) =>
+    `${name || `The ${edge} order`}${describeBuyer(customer)}${scope} was placed on ${date}${measure ? `. ${measure.subject}${scope} was` : ' and came to'} ${value}.`,
+  orders: ({ edge, scope, customer, measure, entries }) =>
+    `${measure.subject} of the ${edge} orders${describeBuyer(customer)}${scope} was ${entries}.`,
+  datedValue: (value, date) => `${value} on ${date}`,
+  items: (names, count) => (count ? `That covers ${count} products, led by ${names}.` : `That covers ${names}.`),
+  sameDayOrders: ({ edge, scope, date, customer, count }) =>
+    `The ${edge} orders${describeBuyer(customer)}${scope} were placed on ${date}; there were ${count} that day.`,
   daysAgo: (count, isOne) => `That was ${count} ${isOne ? 'day' : 'days'} ago.`,
   truncated: (visibleCount, count) => `The table shows ${visibleCount} of ${count} rows.`,
   dataEnds: (date) => `The data ends on ${date}.`,

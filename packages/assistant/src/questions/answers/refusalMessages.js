@@ -11,10 +11,13 @@ export const REFUSAL_MESSAGES = {
     topics: {
       inventory: 'The sales data holds no stock levels.',
       forecast: 'I can report past sales, but I make no forecasts or recommendations.',
-      target: 'The sales data holds no targets or commissions.',
+      target: 'The sales data holds no targets, salaries or commissions.',
       payment: 'The sales data holds nothing about payments or taxes.',
       delivery: 'The sales data holds nothing about deliveries, returns or order status.',
       price: 'The sales data holds no list prices, discounts or costs. I can give the average selling price.',
+      company: 'The sales data holds nothing about a customer’s own business.',
+      duration: 'I can’t work out durations, but I can list a customer’s orders with their dates.',
+      action: 'I can read the sales data, but I can’t change or send it.',
       reason: 'The sales data shows what changed, but not why.',
     },
     tryExample: (example) => `For example: ${example}`,
@@ -24,6 +27,7 @@ export const REFUSAL_MESSAGES = {
     unsupportedTopic: ({ phrase }) => `I can’t evaluate “${phrase}” from the sales data.`,
     unknownWords: ({ phrase }) =>
       `I can’t find “${phrase}” in the sales data. Please check the name or put it another way.`,
+    unknownOrder: ({ phrase }) => `I can’t find an order “${phrase}” in the sales data. Please check the number.`,
     suggestion: ({ phrase, names }) => `I can’t find “${phrase}”. Do you mean ${names}?`,
     ambiguousName: ({ names }) => `Do you mean ${names}?`,
     manyNames: ({ phrase, count, names }) =>
@@ -63,11 +67,14 @@ export const REFUSAL_MESSAGES = {
     topics: {
       inventory: 'Die Verkaufsdaten enthalten keine Lagerbestände.',
       forecast: 'Ich kann bisherige Verkäufe auswerten, gebe aber keine Prognosen oder Empfehlungen ab.',
-      target: 'Die Verkaufsdaten enthalten keine Ziele oder Provisionen.',
+      target: 'Die Verkaufsdaten enthalten keine Ziele, Gehälter oder Provisionen.',
       payment: 'Die Verkaufsdaten enthalten nichts zu Zahlungen oder Steuern.',
       delivery: 'Die Verkaufsdaten enthalten nichts zu Lieferungen, Retouren oder zum Auftragsstatus.',
       price:
         'Die Verkaufsdaten enthalten keine Listenpreise, Rabatte oder Kosten. Ich kann den Durchschnittspreis nennen.',
+      company: 'Die Verkaufsdaten enthalten nichts zum Betrieb eines Kunden.',
+      duration: 'Zeitabstände kann ich nicht berechnen, aber die Aufträge eines Kunden mit Datum auflisten.',
+      action: 'Ich kann die Verkaufsdaten lesen, aber nicht ändern oder versenden.',
       reason: 'Die Verkaufsdaten zeigen, was sich verändert hat, aber nicht, warum.',
     },
     tryExample: (example) => `Zum Beispiel: ${example}`,
@@ -78,6 +85,8 @@ export const REFUSAL_MESSAGES = {
     unsupportedTopic: ({ phrase }) => `„${phrase}“ kann ich aus den Verkaufsdaten nicht auswerten.`,
     unknownWords: ({ phrase }) =>
       `„${phrase}“ finde ich in den Verkaufsdaten nicht. Bitte prüfen Sie den Namen oder formulieren Sie es anders.`,
+    unknownOrder: ({ phrase }) =>
+      `Einen Auftrag „${phrase}“ finde ich in den Verkaufsdaten nicht. Bitte prüfen Sie die Nummer.`,
     suggestion: ({ phrase, names }) => `„${phrase}“ finde ich nicht. Meinen Sie ${names}?`,
     ambiguousName: ({ names }) => `Meinen Sie ${names}?`,
     manyNames: ({ phrase, count, names }) => `„${phrase}“ passt zu ${count} Namen, etwa ${names}. Welchen meinen Sie?`,

@@ -13,6 +13,7 @@ const UNSUPPORTED_REASONS = [
   'tooLong',
   'unsupportedTopic',
   'unknownWords',
+  'unknownOrder',
   'missingField',
   'incompleteField',
   'outsideData',

@@ -1,6 +1,6 @@
 import { clipToToday, parsePeriodKey } from '../../language/periods/index.js';
 import { sortRows } from '../execution/rowSelection.js';
-import { isTimeGrain } from '../queryPlan.js';
+import { isProductField, isTimeGrain } from '../queryPlan.js';
 
 const MAX_NAMED_ROWS = 5;
 const EXAMPLE_ROW_COUNT = 3;
@@ -23,22 +23,36 @@ export function describeFollowers(writer, rows, field, formatDetail = () => '') 
   return `${names.length > 0 ? writer.messages.followers(writer.joinItems(names)) : ''}.`;
 }
 
+const describeSelectionScope = (writer, plan) =>
+  writer.describeScope(plan.filters) + describeCriteria(writer, plan) + writer.describeScope([], plan.periods);
+
+/** "Ashgrove has never bought 8 products". Returns null for any other selection. */
+function describeUnboughtGoods(writer, { groupBy, filters, periods, thresholds, conditions }, rows) {
+  const [{ type, filters: [buyer, ...otherFilters] = [], period } = {}, ...otherConditions] = conditions;
+  const isPlain = [filters, periods, thresholds, otherFilters, otherConditions].every(({ length }) => length === 0);
+  if (!isPlain || !isProductField(groupBy[0]) || type !== 'notOrdered') return null;
+  if (buyer?.field !== 'customer' || buyer.isExcluded || buyer.values.length > 1) return null;
+  return writer.messages.notBought({
+    customer: writer.escape(buyer.values[0]),
+    rows,
+    scope: writer.describeScope([], [period]),
+  });
+}
+
 /** "There are 12 customers with no order since …, including A, B and C." */
 export function describeSelection(
   writer,
   plan,
   rows,
-  { scope = writer.describeScope(plan.filters, plan.periods), listsNames = true } = {},
+  { scope = describeSelectionScope(writer, plan), listsNames = true } = {},
 ) {
   const { messages } = writer;
   const [field] = plan.groupBy;
-  const fullScope = scope + describeCriteria(writer, plan);
-  if (rows.length === 0) return messages.noRows({ rows: writer.getFieldNoun(field, 0), scope: fullScope });
-  const statement = messages.rowCount({
-    count: rows.length,
-    rows: writer.emphasize(countRows(writer, field, rows.length)),
-    scope: fullScope,
-  });
+  if (rows.length === 0) return messages.noRows({ rows: writer.getFieldNoun(field, 0), scope });
+  const countedRows = writer.emphasize(countRows(writer, field, rows.length));
+  const statement =
+    describeUnboughtGoods(writer, plan, countedRows) ??
+    messages.rowCount({ count: rows.length, rows: countedRows, scope });
   if (!listsNames) return `${statement}.`;
   const names = writer.joinItems(listNamedRows(rows).map(({ keys }) => writer.formatKey(keys[0], field)));
   return `${statement}${rows.length <= MAX_NAMED_ROWS ? messages.namely(names) : messages.examples(names)}.`;
@@ -57,6 +71,44 @@ function describeSeries(writer, plan, rows, { measure, formatRowValue }) {
   return writer.messages.series({ measure, scope: writer.describePlanScope(plan), best, worst });
 }
 
+/** Names the leader of each group where they are few, and otherwise points to the table. */
+function describeNestedRows(writer, { groupBy, ranking }, rows, { measure, scope }) {
+  if (ranking?.count !== 1 || ranking.offset > 0 || rows.length > MAX_NAMED_ROWS) {
+    const fields = writer.joinItems(groupBy.map((field) => writer.getFieldNoun(field)));
+    return writer.messages.table({ measure, fields, scope });
+  }
+  const describeEntry = ({ keys }) =>
+    `${writer.emphasize(writer.formatKey(keys[1], groupBy[1]))} (${writer.formatKey(keys[0], groupBy[0])})`;
+  return writer.messages.leadersByGroup({
+    measure,
+    scope,
+    direction: ranking.direction,
+    entries: writer.joinItems(rows.map(describeEntry)),
+  });
+}
+
+function describeLeader(writer, plan, parts) {
+  const { messages } = writer;
+  const {
+    groupBy: [field],
+    filters,
+    ranking,
+  } = plan;
+  if (ranking?.offset) return messages.position({ ...parts, position: ranking.offset + 1 });
+  const isPlainRevenue =
+    plan.operation === 'aggregate' &&
+    plan.measures[0] === 'revenue' &&
+    !plan.averagePer &&
+    plan.conditions.length === 0;
+  if (isPlainRevenue && field === 'orderId') return messages.topOrder(parts);
+  const buyer = filters.find(
+    (filter) => filter.field === 'customer' && !filter.isExcluded && filter.values.length === 1,
+  );
+  if (!isPlainRevenue || !buyer || !isProductField(field) || parts.direction === 'asc') return messages.leader(parts);
+  const scope = writer.describePlanScope({ ...plan, filters: filters.filter((filter) => filter !== buyer) });
+  return messages.topPurchase({ ...parts, scope, customer: writer.escape(buyer.values[0]) });
+}
+
 /** Returns the sentence that summarises the rows of a table. `formatValue(row)` replaces the first measure's value. */
 export function describeRows(writer, plan, rows, formatValue) {
   const { messages } = writer;
@@ -71,12 +123,7 @@ export function describeRows(writer, plan, rows, formatValue) {
     return ranking?.offset ? messages.tooFewRows : messages.noSales(writer.describeScope(plan.filters, plan.periods));
   const scope =
     conditions.length > 0 ? writer.describeScope(plan.filters, plan.periods) : writer.describePlanScope(plan);
-  if (groupBy.length > 1)
-    return messages.table({
-      measure,
-      fields: writer.joinItems(groupBy.map((name) => writer.getFieldNoun(name))),
-      scope,
-    });
+  if (groupBy.length > 1) return describeNestedRows(writer, plan, rows, { measure, scope });
   const name =
     writer.emphasize(writer.formatKey(rows[0].keys[0], field)) +
     (rows[0].customer ? ` (${writer.escape(rows[0].customer)})` : '');
@@ -85,17 +132,25 @@ export function describeRows(writer, plan, rows, formatValue) {
   const followers = describeFollowers(writer, rows, field, (row) =>
     showsValues && rows.length <= EXAMPLE_ROW_COUNT ? ` (${formatRowValue(row)})` : '',
   );
-  if (measure.format === 'date')
-    return `${measure.label}${writer.describeScope(plan.filters, plan.periods)}: ${name}, ${value}${followers}`;
+  if (measure.format === 'date' && !ranking?.offset) {
+    const edge = plan.measures[0] === 'firstDate' ? 'first' : 'last';
+    const dateScope = writer.describeScope(plan.filters, plan.periods);
+    return messages.dateLeader({ name, edge, scope: dateScope, value, direction: ranking?.direction }) + followers;
+  }
   if (isTimeGrain(field) && !ranking && rows.length > 1)
     return describeSeries(writer, plan, rows, { measure, formatRowValue });
+  // Among named values the first is only ahead of the others, not the highest of all.
+  const isNamed = plan.filters.some((filter) => filter.field === field && !filter.isExcluded);
+  if (isNamed && rows.length <= MAX_NAMED_ROWS && !ranking?.count) {
+    const entries = rows.map(
+      (row) => `${writer.formatKey(row.keys[0], field)} ${writer.emphasize(formatRowValue(row))}`,
+    );
+    return `${plan.operation === 'share' ? messages.labels.share : measure.label}${scope}: ${entries.join(', ')}.`;
+  }
   const among =
     conditions.length > 0 ? messages.among(writer.getFieldNoun(field, 2), describeCriteria(writer, plan)) : '';
   const parts = { name, measure, scope: scope + among, value, direction: ranking?.direction ?? 'desc' };
-  return (
-    (ranking?.offset ? messages.position({ ...parts, position: ranking.offset + 1 }) : messages.leader(parts)) +
-    followers
-  );
+  return describeLeader(writer, plan, parts) + followers;
 }
 
 /** Returns the remarks on a tie and on rows that the table omits. */

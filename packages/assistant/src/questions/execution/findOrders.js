@@ -5,6 +5,16 @@ import { sortRows } from './rowSelection.js';
 
 const MAX_ORDERS = 10_000;
 
+/** Matches an order number in either case, and with the separators that speech leaves out. */
+function createIdFilter(id) {
+  const spellings = [' ', '-', '/', ''].map((separator) => id.split(' ').join(separator));
+  return {
+    field: 'orderId',
+    values: [...new Set(spellings.flatMap((text) => [text, text.toUpperCase()]))],
+    isExcluded: false,
+  };
+}
+
 async function listEdgeDates(salesSource, { filters, periods: [period], order: { edge, count } }) {
   const measure = `${edge}Date`;
   const rows = await fetchRows(salesSource, {
@@ -23,8 +33,14 @@ async function listEdgeDates(salesSource, { filters, periods: [period], order: {
  * Dates have no time of day, so every order of the boundary day is included.
  */
 export async function findOrders(plan, { salesSource, catalog }) {
-  const { measures, filters, order } = plan;
-  const dates = await listEdgeDates(salesSource, plan);
+  const { measures, order } = plan;
+  const filters = order.id ? [...plan.filters, createIdFilter(order.id)] : plan.filters;
+  // The lines of a numbered order can have several dates, and all of them belong to it.
+  const dates = await listEdgeDates(salesSource, {
+    ...plan,
+    filters,
+    order: order.id ? { ...order, count: MAX_ORDERS } : order,
+  });
   if (dates.length === 0) return { orders: [] };
   const sortedDates = [...dates].sort();
   const period = createRange(sortedDates[0], sortedDates.at(-1));
@@ -33,8 +49,8 @@ export async function findOrders(plan, { salesSource, catalog }) {
   const top = { metric: 'revenue', direction: 'desc', count: MAX_ORDERS };
   const [rows, items] = await Promise.all([
     fetchRows(salesSource, {
-      measures: [...new Set([...measures, 'revenue'])],
-      groupBy: ['day', ...fields],
+      measures: [...new Set([...measures, 'revenue', 'firstDate'])],
+      groupBy: order.id ? fields : ['day', ...fields],
       filters,
       period,
       top,
@@ -43,7 +59,8 @@ export async function findOrders(plan, { salesSource, catalog }) {
       ? fetchRows(salesSource, { measures: itemMeasures, groupBy: ['product'], filters, period })
       : null,
   ]);
-  const ascendingOrders = rows.sort(compareRowKeys).map((row) => ({
+  const datedRows = order.id ? rows.map((row) => ({ ...row, keys: [row.firstDate, ...row.keys] })) : rows;
+  const ascendingOrders = datedRows.sort(compareRowKeys).map((row) => ({
     ...row,
     date: row.keys[0],
     ...Object.fromEntries(fields.map((field, index) => [field, row.keys[index + 1]])),
@@ -51,7 +68,7 @@ export async function findOrders(plan, { salesSource, catalog }) {
   const orders = order.edge === 'last' ? ascendingOrders.reverse() : ascendingOrders;
   const boundaryDate = orders[order.count - 1]?.date;
   return {
-    orders: orders.filter(({ date }, index) => index < order.count || date === boundaryDate),
+    orders: orders.filter(({ date }, index) => order.id || index < order.count || date === boundaryDate),
     items: items && { measures: itemMeasures, rows: sortRows(items, 'revenue', 'desc') },
   };
 }

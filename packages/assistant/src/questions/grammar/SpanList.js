@@ -59,6 +59,11 @@ export class SpanList {
     return this.tokens.some(({ value }) => pattern.test(value));
   }
 
+  /** Returns the folded words and numbers of the question, separated by spaces. */
+  joinWords() {
+    return this.tokens.flatMap(({ type, value }) => (type === 'symbol' ? [] : value)).join(' ');
+  }
+
   consume(...spans) {
     for (const span of spans) if (span) span.isConsumed = true;
   }

@@ -1,4 +1,3 @@
-import { isChildField } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 import { isSpan } from './SpanList.js';
 
@@ -21,6 +20,10 @@ function ranksByLevel(spans) {
     spans.tokens.slice(0, ranks[0].startIndex).some(({ value }) => value === 'how' || value === 'wie')
   );
 }
+
+/** "Who ordered in 2025 or 2026" covers both years; "was 2025 or 2026 the best" compares them. */
+const isUnionOfPeriods = (spans) =>
+  spans.has('verb:buy') && !spans.has('rank') && spans.has('wh:who wh:howMany dimension:customer');
 
 /**
  * Consumes growth and the comparison of periods. Returns `{ operation, change, sign }`, where `sign` is the direction
@@ -55,7 +58,7 @@ export function takeChange(spans, { hasGroup, comparesNames, isFollowUp }) {
     !asksForChange &&
     !hasBasePeriod &&
     !spans.has('step') &&
-    !(periodCount > 1 && spans.has('versus or comparative split'))
+    !(periodCount > 1 && (spans.has('versus comparative split') || (spans.has('or') && !isUnionOfPeriods(spans))))
   )
     return undefined;
   if (periodSpans.some(({ expression }) => expression.isOpenEnded) && periodCount === 1)
@@ -77,49 +80,9 @@ export function takeChange(spans, { hasGroup, comparesNames, isFollowUp }) {
       periodCount === 1 &&
       (hasBasePeriod ||
         periodSpans[0].expression.isRelative ||
-        (/^(on|from|over)$/.test(spans.getWord(periodSpans[0], -1)) && Boolean(periodSpans[0].periods[0].unit))),
+        (/ (on|from|over|behind)$|^ahead of$/.test(
+          `${spans.getWord(periodSpans[0], -2)} ${spans.getWord(periodSpans[0], -1)}`,
+        ) &&
+          Boolean(periodSpans[0].periods[0].unit))),
   };
-}
-
-/** Returns the name that is the part in "what share of A is B", "B's share of A" or "der Anteil von B an A". */
-function findPartName(spans, marker, names) {
-  const isWhole = (name) => isSpan(spans.getPrevious(name, 'measure hint period'), 'preposition');
-  const leadingName = names.filter((name) => spans.isBefore(name, marker) && !isWhole(name)).at(-1);
-  const followingNames = names.filter((name) => spans.isBefore(marker, name));
-  const linkedName = followingNames.find(
-    (name, index) =>
-      index > 0 && spans.listBetween(followingNames[index - 1], name).some((span) => isSpan(span, 'verb')),
-  );
-  const subjectName = followingNames.find(
-    (name, index) =>
-      index > 0 &&
-      /\b(did|does|do|has|hat|hatte|haben|hatten)\b/.test(
-        [-2, -1].map((offset) => spans.getWord(name, offset)).join(' '),
-      ),
-  );
-  return leadingName ?? linkedName ?? subjectName ?? followingNames[0] ?? names.at(-1);
-}
-
-/** Consumes "share" and returns the fields whose filters apply to the part only; undefined for another question. */
-export function takeShare(spans, groupFields) {
-  const [marker] = spans.take('share percent');
-  if (!marker) return undefined;
-  const allNames = spans.filter('name');
-  const names = allNames.some(({ isExcluded }) => !isExcluded)
-    ? allNames.filter(({ isExcluded }) => !isExcluded)
-    : allNames;
-  if (groupFields.length > 0)
-    return groupFields.filter((field) => names.some((name) => name.field === field && !name.isExcluded));
-  if (names.length === 0) return [];
-  const partName = findPartName(spans, marker, names);
-  // "Furniture in the West as a share of total revenue" makes every name part of the part.
-  const wholeSpans = spans.listBetween(spans.isBefore(marker, names.at(-1)) ? names.at(-1) : marker, null);
-  const isOfTotal = wholeSpans.some(
-    (span, index) =>
-      isSpan(span, 'total') &&
-      wholeSpans.slice(0, index).some((other) => isSpan(other, 'preposition:of preposition:whole')),
-  );
-  if (isOfTotal && !wholeSpans.some((span) => isSpan(span, 'reference')))
-    return [...new Set(names.map(({ field }) => field))];
-  return [(names.find(({ field }) => isChildField(field, partName.field)) ?? partName).field];
 }

@@ -67,12 +67,17 @@ function completeShare(plan, { countsShareOfRows }) {
   };
 }
 
+const namesOnlyRow = ({ groupBy, filters }) =>
+  groupBy.length === 1 &&
+  filters.some(({ field, values, isExcluded }) => field === groupBy[0] && values.length === 1 && !isExcluded);
+
 function assertFieldsExist(plan, { fields }) {
   const measures = [...plan.measures, ...plan.thresholds.map(({ measure }) => measure)];
   const requiredFields = [
     ...measures.flatMap((measure) => MEASURES[measure]?.fields ?? []),
     ...plan.groupBy,
     plan.averagePer,
+    plan.order?.id && 'orderId',
   ];
   const field = requiredFields.find((candidate) => candidate && !isTimeGrain(candidate) && !fields.includes(candidate));
   if (field) throw new Refusal('missingField', { field });
@@ -90,12 +95,15 @@ export function isExecutablePlan({
   averagePer,
   change,
   order,
+  filters,
+  summary,
 }) {
   const selectsRows = Boolean(ranking) || thresholds.length + conditions.length > 0;
   const isChangeLimit = ({ measure }) => !MEASURES[measure];
   const comparesPeriods = operation === 'change' || operation === 'comparison';
   const violations = [
     selectsRows && groupBy.length === 0,
+    summary === 'position' && (selectsRows || operation !== 'aggregate' || !namesOnlyRow({ groupBy, filters })),
     comparesPeriods !== Boolean(change),
     (operation === 'order') !== Boolean(order),
     groupBy.length > 1 && (operation !== 'aggregate' || conditions.length > 0 || groupBy.includes('orderId')),
@@ -154,6 +162,10 @@ export function completePlan({ wording, ...request }, environment) {
   if (plan.measures[0] === 'newCustomerCount' && plan.periods.length === 0 && !plan.groupBy.some(isTimeGrain)) {
     plan.periods = [createTrailingPeriod(environment.today, 1, 'year')];
   }
+  // "Our best customer, Ashgrove" is that customer, whatever its rank.
+  if (plan.ranking && plan.operation === 'aggregate' && plan.conditions.length === 0 && namesOnlyRow(plan))
+    Object.assign(plan, { ranking: null, summary: 'position' });
+  if (plan.summary === 'position' && !(plan.operation === 'aggregate' && namesOnlyRow(plan))) plan.summary = null;
   assertFieldsExist(plan, environment.catalog);
   if (plan.ranking && plan.groupBy.length === 0) throw new Refusal('needsRows');
   const { data } = queryPlanSchema.safeParse(plan);

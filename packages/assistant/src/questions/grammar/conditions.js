@@ -7,6 +7,10 @@ import { isSpan } from './SpanList.js';
 const DEFAULT_LAPSED_MONTHS = 6;
 const DEFAULT_NEW_MONTHS = 12;
 
+/** True when `field` describes the orders of a `rowField` value, as a product does for a customer, and not the value. */
+export const isActivityField = (field, rowField) =>
+  rowField === 'salesRep' ? field !== rowField : isProductField(field) !== isProductField(rowField);
+
 /** Consumes `items`, which are name and period spans, as one condition. */
 function takeCondition(spans, type, items) {
   spans.consume(...items);
@@ -68,7 +72,7 @@ function takeNegatedConditions(spans, items, { negation, subjectNoun, today }) {
     positiveItems.filter((item) => !isRepeatedName(item)),
   );
   spans.consume(...positiveItems);
-  const words = spans.tokens.map(({ value }) => value).join(' ');
+  const words = spans.joinWords();
   const hasStopped = spans.has('lapsed') || /\b(no longer|any ?more|mehr)\b/.test(words);
   const isNever = spans.has('negation:never') || /\b(ever|jemals)\b/.test(words);
   if (positive.period && !negative.period && negative.filters.length === 0) {
@@ -85,31 +89,48 @@ function takeNegatedConditions(spans, items, { negation, subjectNoun, today }) {
   }
   // Whoever has stopped buying something has bought it before.
   if (hasStopped && positiveItems.length === 0) positive.filters = negative.filters;
+  // "Bought X and Y but not Z" needs both of them.
+  const goods = positiveItems.filter((item) => item.type === 'name' && !item.isExcluded && !isRepeatedName(item));
+  if (goods.length > 1 && isSpan(spans.getPrevious(goods.at(-1), 'preposition'), 'and'))
+    return [...goods.map((name) => ({ ...positive, filters: createFilters([name]) })), negative];
   return positive.period || positive.filters.length > 0 ? [positive, negative] : [negative];
 }
 
 function takeAffirmativeConditions(spans, items) {
   const names = items.filter((item) => item.type === 'name' && !item.isExcluded);
   const periods = items.filter((item) => item.type === 'period');
-  if (!spans.has('verb:buy') || spans.has('rank total versus measure change comparative split by')) return [];
+  if (!spans.has('verb:buy verb:sell') || spans.has('rank total versus measure change comparative split by')) return [];
+  const isExclusive = (item) =>
+    spans
+      .filter('only')
+      .some(
+        (span) =>
+          !span.value &&
+          spans.indexOf(span) > 0 &&
+          !isSpan(spans.getPrevious(span), 'boundary but') &&
+          spans.getNext(span, 'verb preposition') === item,
+      );
+  if (periods.length === 1 && names.length === 0 && isExclusive(periods[0]))
+    return ['firstOrder', 'lastOrder'].map((type) => takeCondition(spans, type, periods));
+  const isListed = periods.length > 1 && isSpan(spans.getPrevious(periods[1], 'preposition verb'), 'and');
+  // In "the customers of 2025 who ordered in 2026" each period has its own clause.
+  const isReturning =
+    periods.length === 2 && spans.listBetween(...periods).every((span) => !isSpan(span, 'and or boundary than'));
   if (
-    periods.length > 1 &&
-    isSpan(spans.getPrevious(periods[1], 'preposition verb'), 'and') &&
-    (spans.has('both followUp') || !spans.has('wh:howMany'))
+    isReturning ||
+    (isListed && (spans.has('both followUp') || spans.hasWord(/^(again|wieder|auch)$/) || !spans.has('wh:howMany')))
   ) {
     return periods.map((period) => takeCondition(spans, 'ordered', [...names, period]));
   }
   if (names.length === 0) return [];
   if (
     names.length > 1 &&
+    spans.has('verb:buy both') &&
     spans.listBetween(names[0], names.at(-1)).some((span) => !isSpan(span, 'or name boundary preposition'))
   ) {
     return names.map((name) => takeCondition(spans, 'ordered', [name, ...periods]));
   }
-  const isExclusive = spans
-    .filter('only')
-    .some((span) => !span.value && spans.indexOf(span) > 0 && spans.getNext(span, 'verb preposition') === names[0]);
-  if (!isExclusive) return [];
+  if (!isExclusive(names[0])) return [];
   const ordered = takeCondition(spans, 'ordered', [...names, ...periods]);
   return [
     ordered,
@@ -122,9 +143,8 @@ function takeAffirmativeConditions(spans, items) {
  * describes the row itself, such as a customer's country, stays a filter of the plan.
  */
 export function takeConditions(spans, { field, noun }, { today, conditionType }) {
-  const isActivity = (name) =>
-    field === 'salesRep' ? name.field !== field : isProductField(name.field) !== isProductField(field);
-  const listItems = () => spans.filter('name period').filter((span) => span.type === 'period' || isActivity(span));
+  const listItems = () =>
+    spans.filter('name period').filter((span) => span.type === 'period' || isActivityField(span.field, field));
   const negation = spans.find('negation') ?? spans.find('lapsed');
   const conditions = [];
   if (spans.take('new').length > 0 || conditionType) {

@@ -61,6 +61,7 @@ function hasSubject(spans) {
 
 /** Decides whether a question continues the previous one or stands alone. */
 export function isFollowUp(spans, previousPlan) {
+  if (spans.has('orderNumber')) return false;
   if (hasFollowUpMarker(spans, previousPlan)) return true;
   if (!hasSubject(spans)) {
     const isWholeQuestion = (spans.has('we') || spans.hasWord(/^(how|hows|wie)$/)) && spans.has('name period');

@@ -2,7 +2,7 @@ import { Refusal } from '../refusal.js';
 import { isTimeGrain } from '../queryPlan.js';
 import { isSpan } from './SpanList.js';
 
-const SALES_WORDS = 'measure hint verb:buy verb:sell loss profitable';
+const SALES_WORDS = 'measure hint verb:buy verb:sell loss profitable orderNumber position performance';
 const OPERATIONS = 'lapsed change trend lose gain share';
 const FOLLOW_UP_PARTS =
   'period dimension rank sort number ordinal edge percent absolute total average list reverse versus exclusion wh:who wh:which wh:when wh:howMany wh:howMuch';
@@ -35,7 +35,10 @@ function asksForUnnamedFigure(spans, fillers) {
   const hasFiller = (selector) => fillers.some((span) => isSpan(span, selector));
   const isAboutPerformance =
     hasFiller('filler:performance') || (spans.hasWord(/^(how|wie)$/) && spans.hasWord(/^(was|war)$/));
-  const hasOperation = spans.has(OPERATIONS) || (spans.has('new') && spans.has('wh:who'));
+  const hasOperation =
+    spans.has(OPERATIONS) ||
+    (spans.has('comparative') && spans.filter('period').length > 1 && !hasFiller('filler:noun')) ||
+    (spans.has('new') && spans.has('wh:who'));
   const asksForFigure =
     isAboutPerformance || spans.has('we wh:howMuch wh:who wh:where versus dimension total verb:link');
   if (!hasOperation && !spans.has('name') && !(asksForFigure && spans.has('period total rank by bound than')))

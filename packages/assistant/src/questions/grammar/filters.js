@@ -21,7 +21,12 @@ function excludeNames(spans, marker, step, skippedSelector) {
   const [first, last] = step === 'getNext' ? [marker, name] : [name, marker];
   // "Without the customers in Spain": the noun belongs to the exclusion and forms no group.
   spans.consume(...spans.listBetween(first, last).filter((span) => isSpan(span, 'dimension')));
-  for (const excludedName of listCoordinatedNames(spans, name, step)) excludedName.isExcluded = true;
+  // "Comes from outside Spain" and "is not from Spain" are what the sentence says of its subject.
+  const isPredicate =
+    (isSpan(marker, 'negation') || /^(outside|ausserhalb)$/.test(spans.getWord(marker))) &&
+    isSpan(spans.getPrevious(marker, 'preposition'), 'verb');
+  for (const excludedName of listCoordinatedNames(spans, name, step))
+    Object.assign(excludedName, { isExcluded: true, isPredicate });
   spans.remove(marker);
   return true;
 }
@@ -60,17 +65,28 @@ export function markExclusions(spans) {
       !excludeNames(spans, marker, 'getNext', 'preposition dimension measure hint') &&
       marker.value === 'either'
     ) {
-      excludeNames(spans, marker, 'getPrevious', '');
+      excludeNames(spans, marker, 'getPrevious', 'number times');
     }
   }
   const verb = spans.find('exclusionVerb');
   spans.remove(...spans.filter('exclusionParticle').filter((particle) => !verb || spans.isBefore(particle, verb)));
   for (const marker of spans.filter('trailingExclusion exclusionParticle')) {
     marker.type = 'trailingExclusion';
-    excludeNames(spans, marker, 'getPrevious', 'measure hint');
+    excludeNames(spans, marker, 'getPrevious', 'measure hint number times');
   }
   for (const negation of spans.filter('negation')) {
     if (isExcludingNegation(spans, negation)) excludeNames(spans, negation, 'getNext', 'preposition');
+  }
+}
+
+/** "Revenue including furniture" is all revenue. */
+export function removeInclusions(spans) {
+  for (const marker of spans.filter('followUp:additive')) {
+    const name = spans.getNext(marker);
+    const isInclusion = /^(includ|inklusive|einschliesslich)/.test(spans.getWord(marker)) && isSpan(name, 'name');
+    const isRestricted = (span) => span.field === name.field || isSpan(span, 'dimension:orderId measure:orderCount');
+    if (isInclusion && !spans.listBetween(null, marker).some(isRestricted))
+      spans.remove(...listCoordinatedNames(spans, name, 'getNext'));
   }
 }
 

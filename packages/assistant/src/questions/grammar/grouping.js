@@ -6,6 +6,9 @@ import { convertToCount } from './countedNouns.js';
 const ATTRIBUTE =
   'number ordinal name period new lapsed loss profitable verb:sell verb:buy hint measure percent change money';
 
+const AMOUNT_VERB_PATTERN = /^(bring|brought|make|made|generated?|(ein)?gebracht|gemacht|erzielt|erwirtschaftet)$/;
+const AUXILIARY_PATTERN = /^(did|do|does|have|has|had|haben|hat|hatten)$/;
+
 /** Returns how a noun is introduced: `by`, `rank`, `question` or null. */
 function getIntroduction(spans, noun) {
   const marker = spans.getPrevious(noun, 'name preposition:of number');
@@ -15,7 +18,12 @@ function getIntroduction(spans, noun) {
   if (isSpan(spans.getPrevious(noun, ATTRIBUTE), 'rank')) return 'rank';
   const questionWord = spans.getPrevious(noun, `${ATTRIBUTE} preposition:of`);
   const asksForFigure = spans.listBetween(questionWord, noun).some((span) => isSpan(span, 'percent measure hint'));
-  return isSpan(questionWord, 'wh:which wh:what list sort') && !asksForFigure ? 'question' : null;
+  // In "what did the customers spend" the noun is the subject and not what is asked for.
+  const isSubject =
+    isSpan(questionWord, 'wh:what') &&
+    noun.value !== 'orderId' &&
+    spans.tokens.slice(questionWord.endIndex, noun.startIndex).some(({ value }) => AUXILIARY_PATTERN.test(value));
+  return isSpan(questionWord, 'wh:which wh:what list sort') && !asksForFigure && !isSubject ? 'question' : null;
 }
 
 /** Orders are rows only when they are ranked, listed or limited; otherwise the noun counts them or means nothing. */
@@ -23,7 +31,15 @@ function resolveOrderNouns(spans) {
   const asksForAmount = spans.has('measure hint') || (spans.has('wh:howMuch') && !spans.has('share percent change'));
   for (const noun of spans.filter('dimension:orderId')) {
     const introduction = getIntroduction(spans, noun);
+    const isShown =
+      noun.form === 'plural' &&
+      /^(show|zeige?)$/.test(spans.tokens[0].value) &&
+      spans.has('name period') &&
+      spans.spans.every((span) => span === noun || isSpan(span, 'name period preposition we boundary')) &&
+      !findComparedField(spans) &&
+      spans.filter('period').length < 2;
     const isRows =
+      isShown ||
       noun.isLimited ||
       introduction === 'rank' ||
       introduction === 'question' ||
@@ -47,14 +63,26 @@ export function isUnrestrictedNoun(spans, noun) {
 function isGenericNoun(spans, noun, hasRowSelection) {
   if (hasRowSelection || noun.isCounted || spans.has('rank sort split versus list wh:who')) return false;
   if (isUnrestrictedNoun(spans, noun)) return true;
-  if (!spans.has('measure hint wh:howMuch') || (noun.value !== 'customer' && noun.value !== 'product')) return false;
+  // "What do customers in Spain buy" lists products.
+  if (
+    noun.value === 'customer' &&
+    spans.has('wh:what') &&
+    spans.has('verb:buy') &&
+    !spans.has('measure hint share percent')
+  )
+    return true;
+  // "What did the customers in Spain bring in" asks for an amount.
+  const isSubject =
+    spans.has('wh:what') && !spans.has('verb:be verb:buy verb:sell followUp') && spans.hasWord(AMOUNT_VERB_PATTERN);
+  if (!(isSubject || spans.has('measure hint wh:howMuch')) || (noun.value !== 'customer' && noun.value !== 'product'))
+    return false;
   return spans.has('name total wh:howMuch') || /^(company|firm|firma|unternehmen)$/.test(spans.getWord(noun));
 }
 
 /** Returns the field that "who", "where", "when" or "what" stands for. */
 function inferField(spans, catalog, hasRowSelection) {
   const hasName = (field) => spans.filter('name').some((name) => name.field === field && !name.isExcluded);
-  const isSelecting = hasRowSelection || spans.has('rank change');
+  const isSelecting = hasRowSelection || spans.has('rank sort change');
   if (spans.has('wh:who')) {
     const isSeller =
       spans.has('verb:sell') &&
@@ -62,7 +90,7 @@ function inferField(spans, catalog, hasRowSelection) {
       !hasName('salesRep') &&
       !/^(wem|wen|whom)$/.test(spans.getWord(spans.find('wh:who')));
     const hasOwnSubject = spans.filter('we').some((span) => /^(we|i|wir|ich)$/.test(spans.getWord(span)));
-    return isSeller && !hasOwnSubject ? 'salesRep' : 'customer';
+    return (isSeller && !hasOwnSubject) || spans.has('measure:customerCount') ? 'salesRep' : 'customer';
   }
   if (
     spans.has('wh:where') &&
@@ -71,6 +99,9 @@ function inferField(spans, catalog, hasRowSelection) {
     const placeFields = hasName('customer') || hasName('country') ? ['city'] : ['country', 'region', 'city'];
     return placeFields.find((field) => catalog.values[field].length > 1 && !hasName(field)) ?? 'city';
   }
+  const isOrderValue = (hint) =>
+    /^(order|(auftrags|bestell)(wert|summe))$/.test(spans.getWord(hint)) && isSpan(spans.getPrevious(hint), 'rank');
+  if (spans.filter('hint:revenue').some(isOrderValue) && !spans.has('dimension')) return 'orderId';
   if (spans.has('wh:when') && isSelecting) return 'month';
   // "Which beverage" and "the top three beverages" are products of that category.
   const isCountNoun = (name) =>

@@ -1,5 +1,6 @@
 import { COUNT_MEASURES } from '../measures.js';
-import { isProductField, isTimeGrain } from '../queryPlan.js';
+import { isChildField, isProductField, isTimeGrain } from '../queryPlan.js';
+import { Refusal } from '../refusal.js';
 import { isSpan } from './SpanList.js';
 import { convertToCount } from './countedNouns.js';
 
@@ -10,7 +11,15 @@ function findAverageNoun(spans, average) {
   const nouns = spans.filter('dimension').filter(({ value }) => isTimeGrain(value) || AVERAGED_FIELDS.includes(value));
   const followsPer = (noun) => /^(per|pro|je)$/.test(spans.getWord(noun, -1));
   const perOrder = nouns.find((noun) => noun.value === 'orderId' && followsPer(noun));
-  if (perOrder || !average || spans.has(RATIO_MEASURES)) return perOrder;
+  if (perOrder || spans.has(RATIO_MEASURES)) return perOrder;
+  // "Which country has the highest revenue per customer" ranks by an average.
+  const isRankedRatio = (noun) =>
+    noun.value === 'customer' &&
+    followsPer(noun) &&
+    isSpan(spans.getPrevious(noun, 'by'), 'measure hint') &&
+    isSpan(spans.getPrevious(noun, 'by measure hint'), 'rank') &&
+    spans.filter('dimension').some(({ value }) => isChildField('customer', value) || value === 'salesRep');
+  if (!average) return nouns.find(isRankedRatio);
   const isIndefinite = (noun) => /^(a|an|ein|eine|einer|eines|einem|im|am|each|jeder)$/.test(spans.getWord(noun, -1));
   return (
     nouns.find((noun) => noun.value === 'orderId' && noun.form === 'singular') ??
@@ -21,8 +30,24 @@ function findAverageNoun(spans, average) {
   );
 }
 
+/** Revenue per unit is the average price. No other measure has a figure per unit. */
+function resolvePerUnit(spans) {
+  const unit = spans
+    .filter('measure:quantity')
+    .find((span) =>
+      /^(per|pro|je) (unit|piece|stueck|einheit)$/.test(`${spans.getWord(span, -1)} ${spans.getWord(span)}`),
+    );
+  if (!unit) return;
+  const marker = spans.getPrevious(unit);
+  if (spans.filter('measure hint').some((span) => span !== unit && span.value !== 'revenue'))
+    throw new Refusal('unusedQualifier', { phrase: spans.getText(marker, unit) });
+  spans.remove(marker, ...spans.filter('measure:revenue hint:revenue'));
+  unit.value = 'averagePrice';
+}
+
 /** Consumes "on average per customer" and returns the field to divide by. Revenue per order becomes its own measure. */
 export function takeAverage(spans) {
+  resolvePerUnit(spans);
   const [orderSize, quantity] = [spans.find('measure:averageOrderValue'), spans.find('measure:quantity')];
   if (orderSize && quantity && spans.getWord(quantity, -1) === 'in') {
     spans.remove(orderSize);
@@ -65,6 +90,10 @@ function isListedHint(spans, hint) {
   const isCriterion = isSpan(spans.getPrevious(hint), 'by rank') && !spans.getSibling(hint, 'money rank');
   if ((isCriterion || hint.form === 'strict') && !isSpan(spans.getNext(hint, 'preposition:in dimension by'), 'measure'))
     return true;
+  // "The sales of our most profitable cities" are shown beside the measure that ranks.
+  const isOfRankedRows =
+    isSpan(spans.getNext(hint), 'preposition') && isSpan(spans.getNext(hint, 'preposition number'), 'rank');
+  if (isOfRankedRows && spans.getWord(hint) === 'sales') return true;
   return ['getNext', 'getPrevious'].some((step) => {
     const separator = spans[step](hint, 'money');
     return isSpan(separator, 'and versus') && isSpan(spans[step](separator), 'measure');

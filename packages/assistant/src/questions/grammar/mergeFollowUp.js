@@ -1,8 +1,9 @@
 import { getDateParts } from '../../language/dates/index.js';
 import { isClosedPeriod, parsePeriodKey, shiftPeriod } from '../../language/periods/index.js';
-import { isChildField, isProductField, isTimeGrain } from '../queryPlan.js';
+import { isTimeGrain } from '../queryPlan.js';
 import { findOpenReference } from './detectFollowUp.js';
-import { isUnrestrictedNoun } from './grouping.js';
+import { completeConditions, updateConditions } from './mergeConditions.js';
+import { mergeFilters } from './mergeFilters.js';
 
 const COUNTED_FIELDS = {
   customerCount: 'customer',
@@ -12,35 +13,6 @@ const COUNTED_FIELDS = {
 };
 const NO_ROWS = { groupBy: [], ranking: null, thresholds: [], conditions: [], summary: null };
 const NO_OPERATION = { operation: 'aggregate', shareFields: [], change: null, order: null, averagePer: null };
-
-/** A new value replaces the old one of its field, and a new place or product replaces one on another level. */
-function mergeFilters(previousFilters, filters, spans) {
-  const isNarrowing = spans.has('only share percent') || spans.hasWord(/^(davon|dort|there)$/);
-  const isAdding =
-    spans.has('followUp:additive versus than') ||
-    /^(plus|add)$/.test(spans.tokens[0].value) ||
-    /^(dazu|auch)$/.test(spans.tokens.findLast(({ type }) => type === 'word')?.value);
-  const areRelated = (left, right) =>
-    left !== 'customer' && right !== 'customer' && (isChildField(left, right) || isChildField(right, left));
-  const mergedFilters = filters.map((filter) => ({ ...filter }));
-  const keptFilters = previousFilters.flatMap((previous) => {
-    const sameKind = mergedFilters.find(
-      ({ field, isExcluded }) => field === previous.field && isExcluded === previous.isExcluded,
-    );
-    if (sameKind && (isAdding || previous.isExcluded))
-      sameKind.values = [...new Set([...previous.values, ...sameKind.values])];
-    const isReplaced = filters.some(
-      ({ field, isExcluded }) =>
-        !isExcluded &&
-        (field === previous.field || (!isNarrowing && !previous.isExcluded && areRelated(field, previous.field))),
-    );
-    const isLifted = spans.spans.some(
-      (span) => span.type === 'dimension' && span.value === previous.field && isUnrestrictedNoun(spans, span),
-    );
-    return sameKind || isReplaced || isLifted ? [] : previous;
-  });
-  return [...keptFilters, ...mergedFilters];
-}
 
 /** Replaces the rows of the previous plan by the values that it found: "Who buys that one most?" */
 function focusOnResult(plan, { field, values }, request) {
@@ -56,26 +28,9 @@ function focusOnResult(plan, { field, values }, request) {
   return { ...base, filters, groupBy: values.length > 1 && !request.groupBy ? [field] : [] };
 }
 
-/** Moves a follow-up's period and names into the last condition: "no order in 90 days", "and in 60?". */
-function updateConditions(plan, request) {
-  const condition = plan.conditions.at(-1);
-  const isReplacing = ({ field }) =>
-    condition.filters.some((filter) => isProductField(filter.field) === isProductField(field));
-  const conditionFilters = request.filters.filter(isReplacing);
-  const updated = {
-    ...condition,
-    filters: conditionFilters.length > 0 ? conditionFilters : condition.filters,
-    period: request.periods ? (request.periods[0] ?? null) : condition.period,
-  };
-  return {
-    ...request,
-    conditions: [...plan.conditions.slice(0, -1), updated],
-    filters: request.filters.filter((filter) => !isReplacing(filter)),
-    periods: request.periods?.length > 1 ? request.periods : undefined,
-  };
-}
-
 function selectBasePlan({ plan, result }, request, spans) {
+  if (plan.order?.id && !request.order?.id)
+    return selectBasePlan({ plan: { ...plan, ...NO_OPERATION }, result }, request, spans);
   const hasOtherRows = request.groupBy && !request.groupBy.includes(plan.groupBy.at(-1));
   const isOneResult = result?.values.length === 1 && (plan.ranking?.count === 1 || plan.order);
   const asksForFigure =
@@ -139,7 +94,8 @@ function switchPresentation(plan, request, spans) {
   }
   if (request.groupBy) return plan;
   if (spans.has('wh:howMany') && plan.groupBy.length === 1) return { ...plan, operation: 'count' };
-  if (!spans.has('total') || spans.has('dimension') || request.filters.length > 0 || request.periods) return plan;
+  if (!spans.has('total') || spans.has('dimension everywhere') || request.filters.length > 0 || request.periods)
+    return plan;
   if (plan.groupBy.length > 0 && !(plan.periods.length > 0 && spans.hasWord(/^(overall|insgesamt)$/) && plan.ranking))
     return { ...plan, summary: 'total' };
   return plan.periods.length > 0 ? { ...plan, periods: [] } : { ...plan, filters: [] };
@@ -148,6 +104,8 @@ function switchPresentation(plan, request, spans) {
 /** Fills the parts that a follow-up leaves open from `previous`, which is `{ plan, result }`. */
 export function mergeFollowUp(statedRequest, previous, spans) {
   let plan = switchPresentation(selectBasePlan(previous, statedRequest, spans), statedRequest, spans);
+  // "When did they last order?" means ever, whichever period the previous figure had.
+  if (statedRequest.order && !previous.plan.order) plan = { ...plan, periods: [] };
   if (statedRequest.groupBy && !statedRequest.groupBy.includes(plan.groupBy.at(-1))) {
     const ranking = statedRequest.wording.isBreakdown || spans.has('wh verb:buy') ? null : plan.ranking;
     const filters = plan.filters.filter(
@@ -161,8 +119,9 @@ export function mergeFollowUp(statedRequest, previous, spans) {
       operation: plan.operation === 'count' ? 'aggregate' : plan.operation,
     };
   }
-  const request =
-    plan.conditions.length > 0 && !statedRequest.conditions ? updateConditions(plan, statedRequest) : statedRequest;
+  let request = statedRequest;
+  if (request.conditions) [plan, request] = completeConditions(plan, request, spans);
+  else if (plan.conditions.length > 0) request = updateConditions(plan, request);
   const filters = mergeFilters(plan.filters, request.filters, spans);
   const comparedField = spans.has('versus than')
     ? request.filters.find(({ isExcluded }) => !isExcluded)?.field
@@ -170,6 +129,7 @@ export function mergeFollowUp(statedRequest, previous, spans) {
   const namesOneRow =
     !request.groupBy &&
     !comparedField &&
+    plan.summary !== 'position' &&
     filters.some(
       ({ field, values, isExcluded }) => field === plan.groupBy.at(-1) && values.length === 1 && !isExcluded,
     );

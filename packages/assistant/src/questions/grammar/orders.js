@@ -1,3 +1,4 @@
+import { Refusal } from '../refusal.js';
 import { isSpan } from './SpanList.js';
 
 function selectDetail(spans) {
@@ -6,9 +7,30 @@ function selectDetail(spans) {
   if (days?.form === 'plural') return 'age';
   if (spans.has('measure hint wh:howMuch wh:howMany') && !spans.has('dimension:product dimension:category'))
     return 'value';
-  const asksForContents =
-    spans.has('wh:what') && !spans.has('wh:when') && (spans.has('verb:buy') || spans.has('preposition:in'));
+  const asksForContents = spans.has('wh:what list split orderNumber') && !spans.has('wh:when') && !days;
   return spans.take('dimension:product').length > 0 || asksForContents ? 'items' : 'date';
+}
+
+/** "How much was it?" and "What did they buy?" ask for another detail of the order under discussion. */
+function asksAboutSameOrder(spans) {
+  const isNewQuestion =
+    spans.has('period total we rank by average share percent change name measure:orderCount') ||
+    spans.filter('dimension').some(({ value }) => value !== 'product' && value !== 'orderId');
+  const asksForPurchase =
+    spans.has('wh:what') &&
+    spans.has('verb:buy') &&
+    spans.hasWord(/^(did|hat|haben)$/) &&
+    !spans.hasWord(/^(alles|bisher|schon|ever)$/);
+  return !isNewQuestion && (asksForPurchase || spans.has('reference:weak opener') || !spans.has('reference:entity'));
+}
+
+/** Returns the noun in "our newest customers", who are ranked by their first order. */
+export function findSeniorityNoun(spans, edge) {
+  const noun = spans.getNext(edge, 'number name');
+  return /^(newest|oldest|earliest|neue?st|juengst|aeltest)/.test(spans.getWord(edge)) &&
+    isSpan(noun, 'dimension:customer')
+    ? noun
+    : null;
 }
 
 /**
@@ -16,6 +38,16 @@ function selectDetail(spans) {
  * its date in each row, or `{ conditionType }` when a period says in which rows it must lie.
  */
 export function takeOrderEdge(spans, previousPlan) {
+  const orderNumber = spans.find('orderNumber');
+  if (orderNumber) {
+    spans.consume(orderNumber, spans.find('dimension:customer'));
+    return { order: { edge: 'last', count: 1, detail: selectDetail(spans), id: orderNumber.value } };
+  }
+  const seniority = spans.filter('edge').find((span) => findSeniorityNoun(spans, span));
+  if (seniority && !spans.has('period measure hint wh:howMuch')) {
+    spans.remove(seniority);
+    return { dateMeasure: 'firstDate', direction: seniority.value === 'last' ? 'desc' : 'asc' };
+  }
   const isAboutOrders = spans.has('verb:buy verb:sell dimension:orderId wh:when') || Boolean(previousPlan?.order);
   const edge = spans
     .filter('edge')
@@ -23,22 +55,14 @@ export function takeOrderEdge(spans, previousPlan) {
   const longest = spans.has('negation lapsed') && spans.find('longest');
   const asksWhen = spans.has('wh:when') && spans.has('verb:buy verb:sell dimension:orderId') && !spans.has('rank');
   if (!edge && !longest && !asksWhen) {
-    // "How much was it?" and "Which products?" ask for another detail of the same order.
-    const isNewQuestion =
-      spans.has('period total we rank by average share percent change name') ||
-      spans.filter('dimension').some(({ value }) => value !== 'product' && value !== 'orderId');
-    const isAboutSameOrder =
-      previousPlan?.order &&
-      !isNewQuestion &&
-      !spans.has('measure:orderCount') &&
-      (spans.has('reference:weak opener') || !spans.has('reference:entity'));
-    return isAboutSameOrder ? { order: { ...previousPlan.order, detail: selectDetail(spans) } } : {};
+    const isSameOrder = previousPlan?.order && asksAboutSameOrder(spans);
+    return isSameOrder ? { order: { ...previousPlan.order, detail: selectDetail(spans) } } : {};
   }
   const edgeValue = edge?.value ?? 'last';
   spans.take(`edge:${edgeValue} longest`);
   const nouns = spans.take('dimension:orderId');
   const subject =
-    spans.find('dimension:customer wh:who') ??
+    spans.find('dimension:customer dimension:salesRep wh:who') ??
     spans.filter('dimension').find((span) => isSpan(spans.getPrevious(span), 'by'));
   const isLongAgo = spans.has('longest') || (edgeValue === 'first' && spans.take('edge:last').length > 0);
   if (isLongAgo) {
@@ -52,6 +76,8 @@ export function takeOrderEdge(spans, previousPlan) {
       dateMeasure: `${edgeValue}Date`,
       direction: spans.has('wh:when by') ? null : { first: 'asc', last: 'desc' }[edgeValue],
     };
+  // The categories of one order are not the last order of each category.
+  if (edge && spans.find('dimension:category') && !spans.has('wh:when')) throw new Refusal('tooComplex');
   // "Seit wann hat X nicht bestellt" asks for the last order.
   const isNegated = spans.has('wh:when') && spans.take('negation').length > 0;
   const number = edge && [spans.getNext(edge), spans.getPrevious(edge)].find((span) => isSpan(span, 'number'));

@@ -1,20 +1,25 @@
 import { joinPeriods } from '../../language/periods/index.js';
 import { Refusal } from '../refusal.js';
-import { takeChange, takeShare } from './comparisons.js';
-import { createFilters, markExclusions } from './filters.js';
+import { takeChange } from './comparisons.js';
+import { createFilters, markExclusions, removeInclusions } from './filters.js';
 import { findComparedField } from './grouping.js';
 import { takeAverage, takeMeasures } from './measures.js';
 import { takeOrderEdge } from './orders.js';
 import { resolvePeriods, takePeriods } from './periods.js';
-import { takeRanking } from './ranking.js';
+import { asksForOwnSales, asksHowItGoes } from './perspective.js';
+import { takePosition } from './position.js';
+import { listDistributedFields, takeRanking } from './ranking.js';
 import { takeRows } from './rows.js';
+import { takeShare } from './shares.js';
+import { assertExpressible, assertPeriodsAreListed } from './soundness.js';
 import { isSpan } from './SpanList.js';
 import { takeThresholds } from './thresholds.js';
 import { resolveWordSenses } from './wordSenses.js';
 
 /** Span types that change the result, so that one which no rule has consumed stops the answer. */
 const QUALIFIERS = `name period number ordinal measure dimension rank reverse comparative trailingBound negation exclusion
-  trailingExclusion replacement share percent change step trend average new lapsed edge longest`;
+  trailingExclusion replacement share percent change step trend average new lapsed edge longest unclear successor
+  orderNumber position`;
 
 const isBreakdownGroup = ({ introduction }) => introduction === 'by';
 const omitEmpty = (items) => (items.length > 0 ? items : undefined);
@@ -24,32 +29,37 @@ function applyRules(spans, environment) {
   const { catalog, today, previousPlan } = environment;
   resolveWordSenses(spans);
   markExclusions(spans);
+  if (!previousPlan) removeInclusions(spans);
   resolvePeriods(spans, {
     today,
     previousPeriod: previousPlan?.periods.at(-1) ?? previousPlan?.conditions.at(-1)?.period,
   });
+  assertExpressible(spans);
+  const positionField = takePosition(spans);
   const averagePer = takeAverage(spans);
   const thresholds = takeThresholds(spans);
   if (spans.has('measure:margin') && !spans.has('share')) spans.take('percent');
   const orderEdge = takeOrderEdge(spans, previousPlan);
   const rows = takeRows(spans, environment, { thresholds, orderEdge });
-  const groupBy = rows.groups.map(({ field }) => field);
+  const groupBy = positionField ? [positionField] : rows.groups.map(({ field }) => field);
   const comparedField = findComparedField(spans);
   const change = takeChange(spans, {
     hasGroup: groupBy.length > 0,
     comparesNames: Boolean(comparedField),
     isFollowUp: Boolean(previousPlan),
   });
-  const shareFields = change || (comparedField && spans.has('than')) ? undefined : takeShare(spans, groupBy);
+  const shareFields = change || (comparedField && spans.has('than')) ? undefined : takeShare(spans, rows.groups);
   // "Which sells more, A or B" and "which is best, A or B" show both.
   if (comparedField) spans.take(groupBy.length === 0 && !previousPlan ? 'comparative rank' : 'comparative');
   const ranking = takeRanking(spans, rows.groups.at(-1), { impliedDirection: orderEdge.direction, previousPlan });
   const [trend] = spans.take('trend');
   const measures = takeMeasures(spans, catalog);
+  if (ranking && !change && !shareFields) assertPeriodsAreListed(spans);
   const periods = takePeriods(spans);
   const filters = createFilters(spans.take('name'));
   return {
     ...rows,
+    positionField,
     averagePer,
     thresholds,
     orderEdge,
@@ -75,21 +85,23 @@ function assertFullyParsed(spans, parts, previousPlan) {
   const selectsRows = Boolean(ranking?.count) || thresholds.length > 0;
   if (groups.length > 1 && selectsRows && groups.filter(isBreakdownGroup).length !== 1) throw new Refusal('tooComplex');
   const asksForRows =
-    spans.has('split') || (!orderEdge.order && /^(when|wann)$/.test(spans.tokens[0].value) && spans.has('wh:when'));
+    !orderEdge.order && (spans.has('split') || (/^(when|wann)$/.test(spans.tokens[0].value) && spans.has('wh:when')));
   if (asksForRows && !hasRows && !shareFields) throw new Refusal('needsRows');
 }
 
 /** Periods that are listed with "and" form one range where the question wants one figure or one ranking. */
 function combinePeriods(spans, { periods, groups, change }) {
-  const wantsOneRange = !change && periods?.length > 1 && (spans.has('total share percent') || groups.length > 0);
+  const wantsOneRange = !change && periods?.length > 1 && (spans.has('total share percent or') || groups.length > 0);
   const range = wantsOneRange && joinPeriods(periods);
   return range ? [range] : periods;
 }
 
 const followsMeasure = (spans, { noun }) => spans.listBetween(null, noun).some((span) => isSpan(span, 'measure hint'));
 
-function selectSummary(spans, { groups: [group], comparedField, thresholds, conditions, ranking }) {
-  if (comparedField && spans.has('difference than')) return 'difference';
+function selectSummary(spans, { groups: [group], comparedField, thresholds, conditions, ranking, positionField }) {
+  if (positionField) return 'position';
+  if (!group && !comparedField && asksHowItGoes(spans)) return 'yearOnYear';
+  if (spans.has(comparedField ? 'difference than' : 'difference')) return 'difference';
   if (!group) return comparedField && !spans.has('versus or comparative split by rank') ? 'total' : undefined;
   const asksForAmount = spans.has('wh:howMuch total') || (!group.introduction && followsMeasure(spans, group));
   const selectsRows = thresholds.length + conditions.length > 0 || ranking?.count > 1;
@@ -97,7 +109,9 @@ function selectSummary(spans, { groups: [group], comparedField, thresholds, cond
 }
 
 /** Returns the traits of the wording that matter only once a follow-up is merged and the defaults are applied. */
-function describeWording(spans, { groups, isCount, trend, comparedField, change, shareFields }) {
+function describeWording(spans, { groups, isCount, trend, comparedField, change, shareFields, ranking }) {
+  // The row that grew least can be one that shrank.
+  const ranksLeastGrowth = change?.sign === 'up' && ranking?.direction === 'asc';
   const addsNamesUp = spans.has('total') && !spans.has('versus split by or comparative');
   return {
     isCount,
@@ -105,7 +119,7 @@ function describeWording(spans, { groups, isCount, trend, comparedField, change,
     comparedField: groups.length === 0 && !addsNamesUp ? comparedField : undefined,
     isWholePeriod: spans.has('whole'),
     isBaseOnly: change?.isBaseOnly,
-    changeSign: groups.every(isBreakdownGroup) ? undefined : change?.sign,
+    changeSign: (groups.every(isBreakdownGroup) && !ranking?.count) || ranksLeastGrowth ? undefined : change?.sign,
     isBreakdown: groups.length > 0 && groups.every(isBreakdownGroup),
     hasImpliedGrain: spans.has('by:implied') || spans.hasWord(/^annual$/),
     countsShareOfRows:
@@ -126,7 +140,7 @@ export function parseRequest(spans, environment) {
   return {
     operation: change?.operation ?? (order && 'order') ?? (shareFields && 'share'),
     measures: dateMeasure ? [...rankedMeasures, dateMeasure] : measures,
-    groupBy: omitEmpty(parts.groupBy),
+    groupBy: omitEmpty([...listDistributedFields(spans, parts), ...parts.groupBy]),
     filters,
     periods: combinePeriods(spans, parts),
     ranking,
@@ -138,6 +152,7 @@ export function parseRequest(spans, environment) {
     change: change?.change,
     order,
     summary: selectSummary(spans, parts),
+    isPersonal: asksForOwnSales(spans),
     wording: describeWording(spans, parts),
   };
 }

@@ -1,11 +1,14 @@
 import { Refusal } from '../refusal.js';
 import { segmentQuestion } from '../spans/segmentQuestion.js';
+import { rewriteAdvice } from './advice.js';
 import { completePlan } from './completePlan.js';
 import { findOpenReference, isFollowUp } from './detectFollowUp.js';
 import { assertSalesQuestion, markRestrictiveFillers } from './fillers.js';
 import { mergeFollowUp } from './mergeFollowUp.js';
 import { assertKnownWords, resolveNames } from './names.js';
+import { assertRecordedTopic } from './otherTopics.js';
 import { parseRequest } from './parseRequest.js';
+import { removeSituation } from './situation.js';
 import { SpanList } from './SpanList.js';
 import { applySpeechRepairs } from './speechRepairs.js';
 
@@ -33,10 +36,13 @@ export function planQuestion(text, environment) {
   const unsupported = spans.find('unsupported');
   if (unsupported)
     throw new Refusal('unsupportedTopic', { topic: unsupported.value, phrase: spans.getText(unsupported) });
-  applySpeechRepairs(spans, environment);
+  applySpeechRepairs(spans);
+  rewriteAdvice(spans, environment);
+  removeSituation(spans, environment);
   assertKnownWords(spans, segmentation.nameCandidates);
   assertSalesQuestion(spans, segmentation.spans, Boolean(previous?.plan));
   resolveNames(spans, environment);
+  assertRecordedTopic(spans);
   const previousPlan = previous?.plan && isFollowUp(spans, previous.plan) ? previous.plan : undefined;
   const reference = !previousPlan && !spans.has('name') && findOpenReference(spans);
   if (reference) throw new Refusal('openReference', { phrase: spans.getText(reference) });

@@ -1,3 +1,4 @@
+import { isTimeGrain } from '../queryPlan.js';
 import { isSpan } from './SpanList.js';
 
 const DEFAULT_TOP_COUNT = 10;
@@ -114,6 +115,10 @@ export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
     return { direction: direction ?? 'desc', count: 1, offset: position.value - 1 };
   }
   if (!direction) {
+    if (number && sortDirection && !/^(all|alle|allen|our|unsere|the|die|der)$/.test(spans.getWord(number, -1))) {
+      spans.consume(number);
+      return { direction: sortDirection, count: number.value, offset: 0 };
+    }
     // "All four regions" only says how many there are.
     if (
       number &&
@@ -126,4 +131,24 @@ export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
   spans.consume(number);
   if (number || !group) return { direction, count: number?.value, offset: 0 };
   return { direction, count: isSingularGroup(spans, group.noun) ? 1 : DEFAULT_TOP_COUNT, offset: 0 };
+}
+
+/** Returns the field of the listed values in "the top three in Spain and in Italy", which are one ranking each. */
+export function listDistributedFields(spans, { ranking, groupBy, comparedField, periods, change, shareFields }) {
+  const grain = periods?.length > 1 && periods.every(({ unit }) => unit === periods[0].unit) && periods[0].unit;
+  const field = comparedField ?? (isTimeGrain(grain) ? grain : null);
+  if (
+    !field ||
+    !ranking?.count ||
+    groupBy.length !== 1 ||
+    groupBy[0] === field ||
+    change ||
+    shareFields ||
+    spans.has('total')
+  )
+    return [];
+  const lastItem = spans.spans.findLast((span) => (comparedField ? span.field === field : span.type === 'period'));
+  const repeatsPreposition =
+    isSpan(spans.getPrevious(lastItem), 'preposition') && isSpan(spans.getPrevious(lastItem, 'preposition'), 'and');
+  return repeatsPreposition || spans.hasWord(/^(each|respectively|separately|jeweils|getrennt)$/) ? [field] : [];
 }

@@ -1,13 +1,21 @@
 import { COUNT_MEASURES } from '../measures.js';
-import { isTimeGrain } from '../queryPlan.js';
+import { isProductField, isTimeGrain } from '../queryPlan.js';
 import { takeConditions } from './conditions.js';
 import { takeGroups } from './grouping.js';
 import { convertToCount } from './countedNouns.js';
 
 /** Decides whether a counted noun is a measure ("customers per region") or the rows to count ("customers over 5,000"). */
-function resolveCounts(spans, groups, hasRowSelection) {
+function resolveCounts(spans, groups, hasRowSelection, previousPlan) {
+  // "How many orders?", "And customers?"
+  const continuesCount =
+    previousPlan?.groupBy.length === 0 &&
+    /Count$|quantity/.test(previousPlan.measures[0]) &&
+    previousPlan.measures[0] !== COUNT_MEASURES[groups[0]?.field] &&
+    !spans.has('wh list sort split') &&
+    !spans.hasWord(/^(show|zeige?)$/) &&
+    !hasRowSelection;
   const isBareCount = ({ field, noun, introduction }) =>
-    groups.length > 1 &&
+    (groups.length > 1 || continuesCount) &&
     !introduction &&
     noun.form !== 'singular' &&
     COUNT_MEASURES[field] &&
@@ -40,9 +48,15 @@ export function takeRows(spans, environment, { thresholds, orderEdge }) {
     orderEdge.order && !spans.find('dimension')
       ? []
       : takeGroups(spans, { catalog, hasRowSelection: isSelecting, isFollowUp: Boolean(previousPlan) });
-  const isPlainCustomerList = !isSelecting && namedGroups.length === 1 && namedGroups[0].field === 'customer';
-  const purchaseConditions = isPlainCustomerList ? takeConditions(spans, namedGroups[0], { today }) : [];
-  const { groups, isCount } = resolveCounts(spans, namedGroups, isSelecting || purchaseConditions.length > 0);
+  const listedField = !isSelecting && namedGroups.length === 1 && namedGroups[0].field;
+  const isPlainList = listedField === 'customer' || (isProductField(listedField) && spans.has('both only'));
+  const purchaseConditions = isPlainList ? takeConditions(spans, namedGroups[0], { today }) : [];
+  const { groups, isCount } = resolveCounts(
+    spans,
+    namedGroups,
+    isSelecting || purchaseConditions.length > 0,
+    previousPlan,
+  );
   const subject = groups.at(-1) ?? (previousPlan?.groupBy[0] && { field: previousPlan.groupBy[0] });
   const canSelect = isSelecting && subject && !isTimeGrain(subject.field) && subject.field !== 'orderId';
   const conditions = canSelect

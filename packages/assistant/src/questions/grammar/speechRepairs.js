@@ -1,16 +1,21 @@
+import { isClosedPeriod, shiftPeriod } from '../../language/periods/index.js';
+import { isChildField } from '../queryPlan.js';
 import { isSpan } from './SpanList.js';
 
-const CORRECTABLE = 'name period number measure hint dimension rank';
+const CORRECTABLE = 'name period number measure hint dimension rank bound';
 const CONNECTIVE = 'preposition boundary hesitation correction by';
-
-const ASIDE_PATTERN = /^(i|im|ill|before|when|after|bin|bevor|ehe|muss|fahre?|treffe?|stehe?|sitze?)$/;
 
 const getKind = (span) => (isSpan(span, 'hint') ? 'measure' : span.type);
 
-function haveSameKind(left, right) {
+function haveSameKind(left, right, isExplicit = false) {
   if (!isSpan(left, CORRECTABLE) || !isSpan(right, CORRECTABLE) || getKind(left) !== getKind(right)) return false;
   const listFields = ({ matches }) => matches.filter(({ isCredible }) => isCredible).map(({ field }) => field);
-  return left.type !== 'name' || listFields(left).some((field) => listFields(right).includes(field));
+  return (
+    left.type !== 'name' ||
+    listFields(left).some((field) =>
+      listFields(right).some((other) => other === field || (isExplicit && isChildField(other, field))),
+    )
+  );
 }
 
 /** "No" and "um" correct only what stands directly before them, and "no" never corrects a noun. */
@@ -29,23 +34,53 @@ function findHesitantOriginal(spans, marker, replacement) {
   return isDirect && !isNegated ? original : undefined;
 }
 
+/** "May 2025, sorry, 2026" corrects only the year, and "May 2025, sorry, June" only the month. */
+function correctPeriod(original, replacement) {
+  // Either end of a range can be meant.
+  if (original.link && !replacement.link && (replacement.isYearless || replacement.isBareYear))
+    return { ...replacement, resolve: () => null };
+  if (replacement.isYearless && original.year) {
+    const { year } = original;
+    return { ...replacement, year, isYearless: false, resolve: () => replacement.resolve({ year }) };
+  }
+  const period = original.resolve();
+  const isYearPart = original.year && !original.isBareYear && isClosedPeriod(period);
+  if (!replacement.isBareYear || !isYearPart) return replacement;
+  const shifted = shiftPeriod(period, replacement.year - original.year, 'year');
+  const corrected = original.isOpenEnded ? { ...shifted, endDate: period.endDate } : shifted;
+  return { ...original, year: replacement.year, resolve: () => corrected };
+}
+
 /** "In Spain, no sorry, in Italy": the later span replaces the nearest earlier one of its kind. */
 function applyCorrections(spans) {
   for (const marker of spans.filter('correction hesitation negation')) {
     if (spans.indexOf(marker) < 0) continue;
     const replacement = spans.getNext(marker, CONNECTIVE);
     const original = isSpan(marker, 'correction')
-      ? spans.listBetween(null, marker).findLast((span) => haveSameKind(span, replacement))
+      ? spans.listBetween(null, marker).findLast((span) => haveSameKind(span, replacement, true))
       : findHesitantOriginal(spans, marker, replacement);
     if (!original) continue;
+    // "Fifty thousand, sorry, sixty" keeps the scale.
+    if (
+      replacement.type === 'number' &&
+      original.value % 1000 === 0 &&
+      replacement.value < 1000 &&
+      /[a-z]/.test(spans.getText(original)) &&
+      replacement.value % 100 !== 0
+    )
+      replacement.value *= original.value % 1e6 === 0 ? 1e6 : 1000;
     // In "Ines Kranz, um, Kurz" the first name still holds.
     const sharedMatches = replacement.matches?.filter(({ value }) =>
       original.matches.some((match) => match.value === value),
     );
     if (sharedMatches?.length > 0 && !replacement.matches[0].isComplete) replacement.matches = sharedMatches;
+    if (replacement.expression) replacement.expression = correctPeriod(original.expression, replacement.expression);
     // The replacement takes over the words around the original, such as "without".
     spans.remove(marker, ...spans.listBetween(marker, replacement), replacement);
     spans.spans[spans.indexOf(original)] = replacement;
+    // "Top five, no wait, bottom three" also replaces the count.
+    const [count, newCount] = spans.listBetween(replacement, null);
+    if (replacement.type === 'rank' && isSpan(count, 'number') && isSpan(newCount, 'number')) spans.remove(count);
   }
   spans.remove(...spans.filter('hesitation'));
 }
@@ -66,35 +101,16 @@ function applyReplacements(spans) {
   }
 }
 
-/** "I'm in Leeds today. Who …": the day of the visit does not limit the figures. */
-function removeVisitDates(spans, today) {
-  for (const marker of spans.filter('situation')) {
-    const clauseStart = spans
-      .listBetween(null, marker)
-      .reverse()
-      .find((span) => isSpan(span, 'boundary wh'));
-    const clauseEnd = spans
-      .listBetween(marker, null)
-      .find((span) => isSpan(span, 'boundary:sentence wh list measure rank'));
-    const isVisitDate = ({ expression }) =>
-      expression && (expression.isWeekday || expression.resolve()?.endDate >= today);
-    if (isSpan(clauseStart, 'wh') || !clauseEnd) {
-      // Inside the question itself, a visit or a call is what is asked about, and the data has neither.
-      const isAside = [...spans.listBetween(clauseStart, marker), marker].some(
-        (span) => isSpan(span, 'situation') && ASIDE_PATTERN.test(spans.getWord(span)),
-      );
-      if (isSpan(clauseStart, 'wh') && !isAside) marker.type = 'unknown';
-      continue;
-    }
-    spans.remove(
-      ...spans.listBetween(clauseStart, clauseEnd).filter((span) => isVisitDate(span) || isSpan(span, 'by')),
-    );
-  }
-}
-
-/** Removes the spans that the speaker took back or that describe the situation and not the question. */
-export function applySpeechRepairs(spans, { today }) {
+/** Removes the spans that the speaker took back. */
+export function applySpeechRepairs(spans) {
+  // Without a number "mal" is a particle, which must not separate its neighbours.
+  spans.remove(
+    ...spans
+      .filter('times')
+      .filter(
+        (span) => spans.getWord(span) === 'mal' && !isSpan(spans.getPrevious(span, 'trailingBound'), 'number ordinal'),
+      ),
+  );
   applyCorrections(spans);
   applyReplacements(spans);
-  removeVisitDates(spans, today);
 }

@@ -1,5 +1,6 @@
 import { COUNT_MEASURES } from '../measures.js';
 import { isProductField } from '../queryPlan.js';
+import { Refusal } from '../refusal.js';
 import { isSpan } from './SpanList.js';
 import { convertToCount } from './countedNouns.js';
 
@@ -63,6 +64,29 @@ function readThresholdMeasure(spans, firstSpan, number) {
   return hasCurrency && !spans.has('measure:profit measure:averageOrderValue loss hint:profit') ? 'revenue' : null;
 }
 
+/** Makes the orders that `span` names or counts the rows that a threshold selects. */
+function limitOrders(span) {
+  Object.assign(span, {
+    type: 'dimension',
+    value: 'orderId',
+    isCounted: span.isCounted || span.type === 'measure',
+    isLimited: true,
+  });
+}
+
+const NEGATED_OPERATORS = { gt: 'lte', gte: 'lt', lt: 'gte', lte: 'gt' };
+
+/** Consumes the negation in "did not spend more than", which reverses `operator` and says nothing about orders. */
+function applyNegation(spans, limitSpan, operator) {
+  const negation = spans.getPrevious(limitSpan, 'verb hint measure');
+  if (!isSpan(negation, 'negation')) return operator;
+  // "Never more than" can limit each order or their sum.
+  if (negation.value === 'never' || !NEGATED_OPERATORS[operator])
+    throw new Refusal('unusedQualifier', { phrase: spans.getText(negation) });
+  spans.remove(negation);
+  return NEGATED_OPERATORS[operator];
+}
+
 function readNumericThresholds(spans, number) {
   const { operator, operatorSpans } = (!number.isConsumed && findOperator(spans, number)) || {};
   if (!operator) return [];
@@ -74,17 +98,11 @@ function readNumericThresholds(spans, number) {
   const firstSpan = spans.isBefore(operatorSpans[0], number) ? operatorSpans[0] : number;
   const measure = readThresholdMeasure(spans, firstSpan, upperNumber);
   const subject = spans.getPrevious(firstSpan, 'preposition verb hint period name measure:revenue');
-  if (measure !== 'orderCount' && isSpan(subject, 'dimension:orderId measure:orderCount')) {
-    Object.assign(subject, {
-      type: 'dimension',
-      value: 'orderId',
-      isCounted: subject.type === 'measure',
-      isLimited: true,
-    });
-  }
+  if (measure !== 'orderCount' && isSpan(subject, 'dimension:orderId measure:orderCount')) limitOrders(subject);
+  const signedOperator = applyNegation(spans, firstSpan, operator);
   spans.consume(number, upperNumber);
   spans.remove(...operatorSpans);
-  if (operator !== 'between') return [{ measure, operator, value: number.value }];
+  if (operator !== 'between') return [{ measure, operator: signedOperator, value: number.value }];
   // "Between five and ten thousand" shares the scale word.
   const scale = [1e6, 1e3].find(
     (factor) =>
@@ -118,12 +136,27 @@ export function takeThresholds(spans) {
   const thresholds = spans.filter('number').flatMap((number) => readNumericThresholds(spans, number));
   // "Once" and "einmal" are otherwise particles.
   spans.remove(...spans.filter('number').filter((number) => number.value === 1 && spans.getSibling(number, 'times')));
+  // "How many loss-making orders" counts rows.
+  const orderCount = spans.has('loss profitable') && !spans.has('dimension wh:who') && spans.find('measure:orderCount');
+  const orders =
+    orderCount ||
+    spans
+      .filter('dimension:orderId')
+      .find(
+        (noun) =>
+          spans.has('loss profitable') &&
+          (spans.filter('dimension').length === 1 || isSpan(spans.getPrevious(noun), 'loss profitable')),
+      );
+  if (orders) limitOrders(orders);
+  else if (spans.filter('loss profitable').some((span) => isSpan(spans.getNext(span), 'measure:orderCount')))
+    throw new Refusal('tooComplex');
   if (spans.take('profitable').length > 0) return [...thresholds, { measure: 'profit', operator: 'gt', value: 0 }];
   const hasRows = spans.has('dimension wh:who wh:where wh:which rank');
-  if (spans.take('loss').length === 0 || !hasRows) return thresholds;
+  const [loss] = spans.take('loss');
+  if (!loss || !hasRows) return thresholds;
   const mirrorLoss = (threshold) => mirrorThreshold({ ...threshold, measure: 'profit' });
   return [
     ...thresholds.map((threshold) => (threshold.measure ? threshold : mirrorLoss(threshold))),
-    { measure: 'profit', operator: 'lt', value: 0 },
+    { measure: 'profit', operator: applyNegation(spans, loss, 'lt'), value: 0 },
   ];
 }

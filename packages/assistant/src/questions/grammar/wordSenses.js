@@ -1,5 +1,8 @@
 // Rules that give a word with several senses the type that its neighbours call for.
 import { resolveCountedNouns } from './countedNouns.js';
+import { findSeniorityNoun } from './orders.js';
+import { resolveProfitability } from './profitSenses.js';
+import { resolveRankSenses } from './rankSenses.js';
 import { isSpan, retypeSpan } from './SpanList.js';
 
 /** "Who orders most", "when did they last order": the noun "order" as a verb. */
@@ -22,6 +25,32 @@ function resolveOrderVerbs(spans) {
       (followsName || /^(they|he|she|to|not|ever|never|usually|only|also|.+nt)$/.test(previousWord));
     if (followsSubject || isInfinitive || /^(never|only|also)$/.test(previousWord)) retypeSpan(span, 'verb', 'buy');
   }
+}
+
+/** True in "ahead of last year" and "down on March". */
+function precedesBasePeriod(spans, particle) {
+  const phrase = `${spans.getWord(particle)} ${spans.getWord(particle, 1)}`;
+  return (
+    /^(ahead of|behind|(up|down) on)/.test(phrase) &&
+    isSpan(spans.getNext(particle, 'preposition'), 'period') &&
+    !spans.has('situation')
+  );
+}
+
+/** "Who is buying less" compares with the time before. */
+function resolveOpenComparatives(spans) {
+  const hasStandard =
+    spans.has('than or versus negation lapsed number rank') ||
+    spans.filter('name').length > 1 ||
+    spans.filter('period').length > 1;
+  if (
+    hasStandard ||
+    !spans.has('verb:buy verb:sell hint') ||
+    !spans.has('wh:who wh:what dimension') ||
+    spans.has('reference:entity')
+  )
+    return;
+  for (const span of spans.filter('comparative')) retypeSpan(span, 'change', span.value === 'gt' ? 'up' : 'down');
 }
 
 /** "We lost customers", "we lose money" and "Spain lost revenue"; likewise for "gain". */
@@ -50,7 +79,7 @@ function resolveGainAndLoss(spans) {
   for (const span of spans.filter('particle')) {
     const verb = spans.getPrevious(span, 'name measure hint period dimension preposition percent');
     const isChange =
-      (isSpan(verb, 'verb:be wh:who') || comparesPeriods) &&
+      (isSpan(verb, 'verb:be wh:who') || comparesPeriods || precedesBasePeriod(spans, span)) &&
       !spans.has('split') &&
       !isSpan(spans.spans[spans.indexOf(span) + 1], 'reference name') &&
       !/^(add|sum|total)$/.test(spans.tokens[0].value);
@@ -60,25 +89,6 @@ function resolveGainAndLoss(spans) {
   // "Abgenommen" means both "bought" and "decreased".
   const decrease = spans.filter('verb:buy').find((span) => spans.getWord(span) === 'abgenommen');
   if (decrease && spans.has('measure:revenue measure:profit')) retypeSpan(decrease, 'change', 'down');
-}
-
-function resolveProfitability(spans) {
-  // "Wie viel Prozent Gewinn" and "what percent of revenue is profit" ask for the margin.
-  const [profit, percent] = [spans.find('measure:profit'), spans.find('percent share')];
-  const isRatio = profit && percent && (percent.endIndex === profit.startIndex || spans.has('measure:revenue'));
-  if (isRatio && !spans.has('change versus than bound and gain lose')) {
-    retypeSpan(profit, 'measure', 'margin');
-    spans.remove(...spans.filter('measure:revenue percent share'));
-  }
-  for (const span of spans.filter('profitable')) {
-    const previous = spans.getPrevious(span);
-    if (isSpan(previous, 'negation')) {
-      spans.remove(previous);
-      retypeSpan(span, 'loss');
-    } else if (spans.has('rank comparative') || !spans.has('dimension wh:who')) {
-      Object.assign(span, { type: 'hint', value: 'profit', form: 'strict' });
-    }
-  }
 }
 
 /** "Topped", "beat" and "and over" set a limit where an amount follows them. */
@@ -128,7 +138,7 @@ function resolveShareVerbs(spans) {
 
 /** In "the first six" and "the last three" of a sorted list, the word ranks rows and names no order. */
 function resolveListEdges(spans) {
-  for (const edge of spans.filter('edge')) {
+  for (const edge of spans.filter('edge').filter((span) => !findSeniorityNoun(spans, span))) {
     const number = [spans.getNext(edge), spans.getPrevious(edge)].find((span) => isSpan(span, 'number'));
     const isFinalWord = spans.tokens.slice(edge.endIndex).every(({ type }) => type === 'symbol');
     const namesLastPlace =
@@ -176,7 +186,9 @@ export function resolveWordSenses(spans) {
   resolveSignWords(spans);
   resolveShareVerbs(spans);
   resolveOrderVerbs(spans);
+  resolveRankSenses(spans);
   resolveGainAndLoss(spans);
+  resolveOpenComparatives(spans);
   resolveProfitability(spans);
   resolveCountedNouns(spans);
 }

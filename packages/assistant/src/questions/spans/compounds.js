@@ -9,6 +9,7 @@ const LINKING_ELEMENTS = ['', 's', 'n', 'en', 'es'];
 const MODIFIER_TYPES = new Set(
   'measure hint dimension rank total average change versus percent new loss unsupported'.split(' '),
 );
+const NON_HEAD_TYPES = ['confirmation', 'preposition', 'reference', 'we', 'smallTalk', 'correction', 'situation'];
 const MODIFIER_FIELDS = ['category', 'segment', 'region', 'country', 'city', 'product'];
 
 function isModifier(word, { catalog, lang, today }) {
@@ -26,7 +27,7 @@ export function splitCompound(word, environment, remainingDepth = 2) {
   if (word.length > MAX_COMPOUND_LENGTH || remainingDepth === 0) return null;
   for (let index = MIN_PART_LENGTH; index < word.length - MIN_PART_LENGTH; index += 1) {
     const [prefix, head] = [word.slice(0, index), word.slice(index)];
-    if (getWordTags(head, environment.lang).length === 0) continue;
+    if (getWordTags(head, environment.lang).every(({ type }) => NON_HEAD_TYPES.includes(type))) continue;
     const modifier = LINKING_ELEMENTS.filter((element) => prefix.endsWith(element))
       .map((element) => prefix.slice(0, prefix.length - element.length))
       .find((stem) => stem.length >= MIN_PART_LENGTH && isModifier(stem, environment));

@@ -2,12 +2,13 @@ import { CONFIDENT_NAME_SIMILARITY, computePhoneticKey } from '../../language/na
 import { INFLECTION_SIMILARITY, computeSimilarity } from '../../language/names/nameIndex.js';
 import { isLegalForm, isOptionalWord, splitName } from '../../language/names/nameWords.js';
 import { listTranslations } from '../../language/names/translations.js';
-import { PERSON_FIELDS } from '../queryPlan.js';
+import { PERSON_FIELDS, PLACE_FIELDS } from '../queryPlan.js';
 import { getWordTags } from '../vocabulary/lexicon.js';
 import { isTradeWord } from '../vocabulary/tradeWords.js';
 import { isCapitalized } from './questionTokens.js';
 
 const SINGLE_WORD_SIMILARITY = 0.83;
+const MIN_SPELLING_SIMILARITY = 0.5;
 const SPLIT_WORD_SIMILARITY = 0.86;
 const NEAR_HOMOPHONE_SIMILARITY = 0.92;
 // Among more names than this, nearly every ordinary word is part of some name.
@@ -75,6 +76,8 @@ function isCredibleHomonym(match, context) {
   // Joined, ordinary words can spell a town by accident.
   if (words.length > 1) return field === 'customer' || /^(the|den)$/.test(words[0].value);
   if (tag?.type === 'unsupported') return true;
+  // A segment called "Industry" in "industry customers".
+  if (tag?.type === 'dimension') return hasWordType(context, startIndex + 1, ['dimension']);
   if (words[0].type === 'number')
     return /^(?!19|20)\d{3,}$/.test(words[0].value) && hasWordType(context, startIndex - 1, ['preposition']);
   if (tag?.type === 'hint' || tag?.type === 'measure') return hasWordType(context, startIndex - 1, ['preposition']);
@@ -98,6 +101,9 @@ function isCredibleSingleWord(match, context) {
   // Many short words sound like the start or the end of some name.
   const isMarkedAsName = isCapitalized(context.tokens, context.startIndex) || isInCustomerPosition(context);
   if (!isExact(match) && length < DISTINCTIVE_WORD_LENGTH && !isMarkedAsName) return false;
+  // "Garden" and "bay" are parts of many towns' names.
+  if (PLACE_FIELDS.includes(field))
+    return match.isPrefix && (length > DISTINCTIVE_WORD_LENGTH || isUsedAsNoun(context));
   if (match.isPrefix || match.isSuffix) return isSmallCatalog || match.wordCount <= 3;
   return isSmallCatalog && isExact(match) && length >= DISTINCTIVE_WORD_LENGTH;
 }
@@ -106,6 +112,18 @@ function resemblesWord(word, nameWord) {
   const [key, nameKey] = [word, nameWord].map(computePhoneticKey);
   const similarity = Math.max(computeSimilarity(word, nameWord), computeSimilarity(key, nameKey));
   return similarity >= (word[0] === nameWord[0] || key[0] === nameKey[0] ? 0.5 : 0.75);
+}
+
+/** One word can share a coarse sound key with a name by chance, so it must also look like the name and start like it. */
+function isSpelledAlike({ value, field }, word) {
+  const spellings = [value, ...listTranslations(field, value)]
+    .map(splitName)
+    .flatMap((words) => [...words, words.slice(0, 2).join(''), words.slice(0, 3).join('')]);
+  const startsAlike = (spelling) =>
+    spelling[0] === word[0] || computePhoneticKey(spelling)[0] === computePhoneticKey(word)[0];
+  return spellings.some(
+    (spelling) => startsAlike(spelling) && computeSimilarity(word, spelling) > MIN_SPELLING_SIMILARITY,
+  );
 }
 
 function hasForeignEdge(match, words) {
@@ -154,7 +172,10 @@ export function isCredibleMatch(match, context) {
   if (match.similarity < NEAR_HOMOPHONE_SIMILARITY && !isMisspelling(match, words)) return false;
   if (!match.isContiguous && (words[0].isKnown || words.at(-1).isKnown)) return false;
   if (match.isComplete && isExact(match)) return true;
-  const isSpecific = match.isComplete || match.matchedWordCount > 1 || isCredibleSingleWord(match, context);
+  if (words.length === 1 && !isExact(match) && !isSpelledAlike({ value: match.value, field: context.field }, lastWord))
+    return false;
+  const hasSeveralWords = match.matchedWordCount > 1 && (words.length > 1 || match.isPrefix || isExact(match));
+  const isSpecific = match.isComplete || hasSeveralWords || isCredibleSingleWord(match, context);
   // A real place that is not in the data must not become the name that it resembles.
   return isSpecific && !isPlaceName(words);
 }

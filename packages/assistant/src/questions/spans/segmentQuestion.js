@@ -1,10 +1,12 @@
 import { createNameIndex, findNameSpans } from '../../language/names/index.js';
 import { readNumber } from '../../language/numbers/index.js';
 import { readPeriod } from '../../language/periods/index.js';
+import { isTimeGrain } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 import { detectLanguage, findBaseForm, getWordTags, listLexiconPhrases, parseTags } from '../vocabulary/lexicon.js';
 import { splitCompound } from './compounds.js';
 import { listNameCandidates } from './nameCandidates.js';
+import { readOrderNumber } from './orderNumbers.js';
 import { tokenizeQuestion } from './questionTokens.js';
 import { isUnlistedName } from './unlistedNames.js';
 
@@ -40,7 +42,10 @@ function createPeriodOptions(tokens, hasTag, { catalog, lang, today }) {
       hasTag(index - 1, ({ type }) => type === 'rank') || hasTag(endIndex, ({ form }) => form === 'plural');
     return followsBound || hasUnit || isCount || hasTag(index - 3, ({ value }) => value === 'between');
   }
-  return { today, lang, firstYear, isQuantity };
+  const isCountedNoun = (index) =>
+    /^(time|place|platz|stelle)$/.test(tokens[index]?.value) ||
+    hasTag(index, ({ type, value }) => type === 'times' || (type === 'dimension' && !isTimeGrain(value)));
+  return { today, lang, firstYear, isQuantity, isCountedNoun };
 }
 
 function listSynonymSegments(tokens, { synonyms }) {
@@ -68,6 +73,9 @@ function listWordSegments(tokens, environment) {
       const span = { type: number.isOrdinal ? 'ordinal' : 'number', value: number.value };
       segments.push(createSegment(index, number.endIndex, 'number', [span]));
     }
+    const order = readOrderNumber(tokens, index, lang);
+    if (order)
+      segments.push(createSegment(index, order.endIndex, 'number', [{ type: 'orderNumber', value: order.id }]));
     const expression = readPeriod(tokens, index, periodOptions);
     // In "the top three months" the number counts rows.
     const countsRows =
@@ -75,7 +83,13 @@ function listWordSegments(tokens, environment) {
     if (!expression || (expression.isBareDuration && countsRows) || (expression.needsNegation && !hasNegation)) return;
     segments.push(createSegment(index, expression.endIndex, 'period', [{ type: 'period', expression }]));
   });
-  return segments;
+  const periods = segments.filter(({ spans }) => spans[0].type === 'period');
+  // The filler "in the past" must not take the first word of "past year".
+  const cutsPeriod = ({ spans, startIndex, endIndex }) =>
+    spans[0].type === 'filler' &&
+    periods.every((other) => other.startIndex !== endIndex) &&
+    periods.some((other) => startIndex < other.startIndex && other.startIndex < endIndex && endIndex < other.endIndex);
+  return segments.filter((segment) => !cutsPeriod(segment));
 }
 
 function createNameSegments({ startIndex, endIndex, matches }, isKnown) {
@@ -108,14 +122,30 @@ function selectSegments(segments, tokenCount) {
   return paths[0].segments;
 }
 
+/** In "did they order X25" the code is a product's. */
+function ordersProductCode({ spans, startIndex, endIndex }, nameCandidates) {
+  const isProduct = ({ field, isComplete, similarity }) => field === 'product' && isComplete && similarity === 1;
+  return (
+    spans[0].type === 'orderNumber' &&
+    nameCandidates.some(
+      (name) => name.startIndex === startIndex + 1 && name.endIndex <= endIndex && name.matches.some(isProduct),
+    )
+  );
+}
+
 function segmentTokens(tokens, environment) {
   const wordSegments = listWordSegments(tokens, environment);
   const isKnown = tokens.map((_, index) =>
-    wordSegments.some(({ startIndex, endIndex }) => startIndex <= index && index < endIndex),
+    wordSegments.some(
+      ({ startIndex, endIndex, spans }) => startIndex <= index && index < endIndex && spans[0].type !== 'orderNumber',
+    ),
   );
   const nameCandidates = listNameCandidates(tokens, isKnown, environment);
   const segments = selectSegments(
-    [...wordSegments, ...nameCandidates.flatMap((candidate) => createNameSegments(candidate, isKnown))],
+    [
+      ...wordSegments.filter((segment) => !ordersProductCode(segment, nameCandidates)),
+      ...nameCandidates.flatMap((candidate) => createNameSegments(candidate, isKnown)),
+    ],
     tokens.length,
   );
   const spans = segments.flatMap((segment, index) => {

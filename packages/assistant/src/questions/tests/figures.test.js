@@ -1,12 +1,9 @@
-import { describe, expect, it } from 'vitest';
 import { runConversation } from '../../../../../test/support/turns.js';
-import { NAMES, createFixtureSource, getRows, getValue } from './salesFixture.js';
+import { createConversationSuites } from './conversationSuites.js';
+import { NAMES } from './salesFixture.js';
 
+const { describeTables, describeValues } = createConversationSuites(runConversation);
 const { ash, bel, kie, tri, dun } = NAMES;
-const sources = { salesSource: createFixtureSource() };
-
-/** `conversation` holds the turns, separated by " > ". */
-const askConversation = async (conversation) => (await runConversation(conversation.split(' > '), sources)).at(-1);
 
 const VALUES_BY_TOPIC = {
   measures: {
@@ -74,7 +71,6 @@ const VALUES_BY_TOPIC = {
   },
 };
 
-/** Each value lists the label and the first figure of every row. */
 const ROWS_BY_TOPIC = {
   breakdowns: {
     'Revenue by region?': ['North', 3550, 'West', 1750],
@@ -125,16 +121,5 @@ const ROWS_BY_TOPIC = {
   },
 };
 
-describe.each(Object.entries(VALUES_BY_TOPIC))('single figures: %s', (_topic, valuesByConversation) => {
-  it.each(Object.entries(valuesByConversation))('%s', async (conversation, expectedValue) => {
-    const reply = await askConversation(conversation);
-    expect(getValue(reply), reply.text).toBe(expectedValue);
-  });
-});
-
-describe.each(Object.entries(ROWS_BY_TOPIC))('tables: %s', (_topic, rowsByConversation) => {
-  it.each(Object.entries(rowsByConversation))('%s', async (conversation, expectedCells) => {
-    const reply = await askConversation(conversation);
-    expect(getRows(reply)?.flat(), reply.text).toEqual(expectedCells);
-  });
-});
+describeValues(VALUES_BY_TOPIC);
+describeTables(ROWS_BY_TOPIC);

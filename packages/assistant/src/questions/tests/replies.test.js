@@ -153,3 +153,12 @@ describe('untrusted context', () => {
     expect(getValue(reply)).toBe(3000);
   });
 });
+
+it.each([
+  ['revenue bay 2027', { city: 'Herne Bay' }],
+  ['Umsatz messen 2027', { city: 'Essen' }],
+  ['Umsatz zugestimmt 2027', { category: 'Zug' }],
+])('does not turn the ordinary word in %s into a name', async (question, fields) => {
+  const reply = await askTurns(question, { source: { lines: [{ date: '2027-01-04', revenue: 5, ...fields }] } });
+  expect(reply.outcome, reply.text).not.toBe('answered');
+});

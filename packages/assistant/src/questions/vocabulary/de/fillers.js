@@ -52,7 +52,7 @@ export const FILLERS = {
     über den Ladentisch, über die Ladentheke, ins Haus, kriegen, kriegt, bekomme(|n), bekam(|en), performt
     abschneiden, dasteh(t|en), aussehen, aussieht, ausgesehen, ausschaut, schauts, gehts, verbucht~, erzielt~
     erwirtschaftet~, getätigt(e|en), gemacht~, generiert~, gebucht~, erfasst~, vorhanden~, verfügen, zählt, gilt
-    handelt, befinde(t|n), eh, sowieso, jedenfalls, immerhin, überall, eigens, sofort, fix, flott, nämlich
+    handelt, befinde(t|n), eh, sowieso, jedenfalls, immerhin, eigens, sofort, fix, flott, nämlich
     schließlich, letztendlich, endlich, natürlich, sicher, ehrlich, gesagt, ungefähr~, genaue(|n|r), exakte(|n|r)
     konkret~, grob~, kurz~, rein(e|en|er), tatsächlich~, generell, allgemein~, grundsätzlich, überwiegend, vorwiegend
     meistens, gewöhnlich, deutlich, klar, gell, oder so, weißt du, übers, vorm, überm, seitens, hinein, mitsamt
@@ -62,7 +62,7 @@ export const FILLERS = {
     (Jahres|Quartals|Monats|Kunden)(gespräch|bericht|meeting), später, bald, (alle|allen) anderen, von allen, Platz
     Rang, Stelle, Rolle, spielt(|e), Performance, selbst, selber, miteinander, zueinander, voneinander, Seite, seitig
     Hinsicht, Sicht, Bezug, bezogen, Maßstab, Kriterium, zugrunde, Thema, Stichwort, ordentlich, richtig gut, kräftig
-    bisschen, paar, wenig, besonders, ziemlich, recht, eher, glaub(|e), denk(|e), Ahnung, keine Ahnung, vergessen
+    bisschen, paar, ein wenig, besonders, ziemlich, recht, eher, glaub(|e), denk(|e), Ahnung, keine Ahnung, vergessen
     parat, zur Hand, griffbereit, wissenswert, gewusst, Bescheid, lieb, nett, sei, hast du, haste, kannste, willst
     musst, sollst, magst, mag, tu, tut, getan, Ganzen, zu Buche, schlägt, schlug(|en), zieht, zog(|en), gezogen
     reinkommen, rauskommen, rauskam, zusammenkommen, hereinkam(|en), einging(|en), vertreten, angesiedelt, beheimatet
@@ -76,5 +76,5 @@ export const FILLERS = {
     zusammenkam(|en), zusammenkommt, herauskommt, rauskommt, rausgesprungen, springt, sprang, abgefallen, anfiel, fällt, fallen, ausfiel, ausfällt, fährt, fuhr(|en)
     zugeordnet, zugerechnet, zuzurechnen, zurückzuführen, angesehen, genannt, gemeint, bekannt, interessant(e|en), gewünscht~, entsprechend~, zugehörig~
     anschließend, zunächst, vorab, vorhin, neulich, damals, diesmal, ebenfalls, ebenso, genauso, sogar, selbstverständlich, möglichst, am liebsten, bitteschön
-    hinterher, voraus, herrscht, an Bord, sprich, das heißt, und zwar`,
+    hinterher, voraus, herrscht, an Bord, sprich, das heißt, und zwar, in (Tausend|Tausenden|Millionen)`,
 };

@@ -98,8 +98,8 @@ export const OPERATORS = {
   average: 'Durchschnitt(|s), durchschnittlich~, Schnitt, im Mittel, mittler~, typisch~, Mittelwert',
   distinct: 'verschieden~, unterschiedlich~, eindeutig~',
   total: `insgesamt, gesamt~, zusammen(|gerechnet|genommen|gezählt|rechnen), Summe, summier(e|t), addier(e|t), total, alles in allem, kumuliert~
-    über alle, gemeinsam, summa summarum, weltweit, aufsummiert
-    zusammenaddiert, aufaddiert, zusammengefasst, zusammenzählen, im Ganzen, Gesamtsumme, global, (firmen|unternehmens|landes|bundes)weit, in einer Zahl`,
+    über alle, gemeinsam, summa summarum, aufsummiert
+    zusammenaddiert, aufaddiert, zusammengefasst, zusammenzählen, im Ganzen, Gesamtsumme, (landes|bundes)weit, in einer Zahl`,
   whole: 'ganz(e|en|er|es), komplett~, voll(e|en|es)',
   negation: 'nicht (|mehr), kein~, nichts (|mehr), nix (|mehr), null, weder, kein~ einzig~ (|Mal)',
   'negation:never': 'nie, niemals',
@@ -165,4 +165,17 @@ export const OPERATORS = {
   'bound:gte number:10000': 'fünfstellig~',
   'bound:gte number:100000': 'sechsstellig~',
   'bound:gte number:1000000': 'siebenstellig~',
+  unclear: 'mit (und|oder) ohne, wie viel mal (größer|mehr|höher|so viel)',
+  successor: 'neben',
+  weakly: 'schlecht, schwach, wenig, kaum, schleppend',
+  'verb:buy habit:resumed': 'wieder (bestellt|gekauft), zurückgekommen',
+  'verb:buy habit:ongoing': 'noch aktiv',
+  'total everywhere': 'überall, weltweit, global, (firmen|unternehmens)weit',
+  'modal:should': 'soll(|te) ich, soll(|t)en wir',
+  modal: '(kann|könnte|muss) ich, (können|könnten|müssen) wir',
+  'action:contact':
+    'besuchen, kontaktieren, nachfassen, anfahren, zurückgewinnen, reaktivieren, als nächstes (besuchen|anrufen)',
+  'action:offer': 'anbieten',
+  position: 'welche(|m|n|r) (Platz|Rang|Stelle|Position), wievielte(|m|n|r) (Platz|Stelle)',
+  overview: 'wie (läuft das Geschäft|laufen die Geschäfte)',
 };

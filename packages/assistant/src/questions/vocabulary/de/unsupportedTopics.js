@@ -3,7 +3,7 @@ export const UNSUPPORTED_TOPICS = {
   'unsupported:inventory':
     'Lager, (|Lager|Waren)(bestand|bestände), vorrätig, Vorrat, verfügbar, Verfügbarkeit, lieferbar, Inventur',
   'unsupported:forecast': `Prognose(|n), prognostizier(e|t), Vorhersage, Hochrechnung, voraussichtlich~, erwart(en|et|ete), werden wir, Ausblick
-    Potenzial, Potential, Chancen, Interessenten, soll(|te) ich, sollten wir, empfiehlst`,
+    Potenzial, Potential, Chancen, Interessenten, empfiehlst`,
   'unsupported:target':
     'Ziel(|e|en), Zielerreichung, Vorgabe(|n), Budget(|s), Plan(|ung), Provision(|en), Bonus, Gehalt',
   'unsupported:payment': `bezahlt, unbezahlt~, zahlt, Zahlung(|en|s), überfällig~, Außenstände, schulde(t|n), Kreditkarte, bar, Vorkasse, Mahnung(|en)
@@ -17,5 +17,6 @@ export const UNSUPPORTED_TOPICS = {
     Marken, Lieferant(|en), Hersteller(|n), Alter, Jahre alt, Geschlecht, Frauen, Männer(|n), weiblich~, männlich~, Zufriedenheit, zufrieden~, Kampagne(|n), Messe
     Wettbewerb(|er), Konkurrenz, Marktanteil(|e), Postleitzahl(|en), PLZ, Farbe(|n), Wochenende(|n), Wochentag(|e|en), Median, Geschäftsjahr(|es), Telefonnummer
     Adresse, Ansprechpartner, Ausland(|s), Inland(|s), Export, Wetter, Stau, Nachrichten, Filiale(|n), Stammkunde(|n), Bestandskunde(|n), Großkunde(|n)
-    Rest, restlich~, übrig(e|en), ander~, sonstig~, Werbung, am (Morgen|Vormittag|Nachmittag|Abend), Uhrzeit`,
+    Rest, restlich~, übrig(e|en), ander~, sonstig~, Werbung, am (Morgen|Vormittag|Nachmittag|Abend), Uhrzeit
+    (Auftrags|Bestell)(position|positionen|zeile|zeilen), Ostern, Weihnachten, Feiertag(|e|en), wie alt`,
 };

@@ -20,13 +20,13 @@ export const FILLERS = {
     position, standing(|s), outcome, output, activity, effort, footprint, presence, hand, source, question, driver
     earner, contributor, combination, lowdown`,
   'filler:other': `any, some
-    (with|from|for|to|by|of|give|show|tell|get|made|make|makes|bring|brings|brought|earned|earns) us, your, ill, youve
+    (with|from|for|to|by|of|give|show|tell|get|made|make|makes|bring|brings|brought) us, your, ill, youve
     let, pls, kindly, all right, right, you know, yo, mate, buddy, assistant, real quick, quick (one|question)
     briefly, simply, basically, really, roughly, approximately, around, ballpark, exact, actual, currently, right now
     at the moment, these days, nowadays, thus far, (up to|until|till|by|as of) now, ever, already, still, anymore
     any more, since, since then, before, previously, anyway, maybe, perhaps, probably, honestly, kind of, sort of
     kinda, a bit, a lot, very, quite, pretty, even, by far, far, much, either, be, being, am, having, would, may
-    might, shall, must, used to, get(|s|ting), got, gotten, give(|s|n), gave, gimme, show(|s|n|ed|ing), tell(|s), told
+    might, shall, must, get(|s|ting), got, gotten, give(|s|n), gave, gimme, show(|s|n|ed|ing), tell(|s), told
     say, said, seen, saw, look(|s|ed|ing) (|up|like), find (|out), pull(|s|ed|ing) (|up|in), fetch, display
     read (|out|off), run(|s|ning) (|through|down), ran, go(|es|ing) (|through|over), gone, walk me through
     talk me through, take me through, calculate, compute, work(|s|ed) out (|to|at), figure out, tally, determine
@@ -56,7 +56,7 @@ export const FILLERS = {
     rough, precise, complete, straight, brief, finally, eventually, ultimately, definitely, certainly, essentially
     literally, obviously, apparently, seriously, frankly, anyhow, anyways, meanwhile, presently, operate, belong, span
     cope, seem, become, became, remain, stay, hold, held, carry, carried, deal with, dealt with, somewhere, anywhere
-    everywhere, nationwide, overall picture, collection of, (|board|slide|sales) (deck|slides|slide|presentation)
+    nationwide, overall picture, collection of, (|board|slide|sales) (deck|slides|slide|presentation)
     (the|our|my) board, (quarterly|annual|monthly|weekly) (|business) (review|meeting|call)
     (|sales|team|board) meeting, prep, (all|of) the others, (everyone|everybody|anyone|anything) else, any other
     of the (bunch|lot|pack), the (pack|field|way|pile|charts|podium), of all, (ten|five|a few) minutes, later, soon
@@ -64,7 +64,7 @@ export const FILLERS = {
     spit out, lay, set, stack, pit, weigh, measure, assess, evaluate, analy(s|z)e, crunch, owing to, thanks to
     responsible for, attribut(e|ed), tied to, linked to, associated with, related to, belonging to, piece of
     overall level, onwards, altogether now, all the, each other, one another, itself, themselves, ourselves, myself
-    personally, mine, yours, its own, lot, lots, nicely, badly, well off, heavily, sharply, significantly, no idea
+    personally, mine, yours, its own, lot, lots, nicely, well off, heavily, sharply, significantly, no idea
     dont (know|remember), cant (remember|recall), wondering, asked, wants to know, let me know, id say, be told, lemme
     gonna, gotta, ya, pal, man, dude, will (do|you|suffice), will be (fine|enough), enough, suffices, strongly
     specifically, exists, exist, posted, clear, deliver(|s), delivered (the|more|us|our), in (table|chart) form, a few
@@ -77,5 +77,6 @@ export const FILLERS = {
     offhand, handy, at hand, at a glance, in a nutshell, for me, for context, for reference, for the record, as it stands, as things stand, at present, at this point
     quick
     left (|over), once (you|we), on file, tend(|s) to, tend(|s)
-    as in, wide, broad, meaning, namely, in other words, that is to say, or so, or something, and so on`,
+    as in, wide, broad, meaning, namely, in other words, that is to say, or so, or something, and so on
+    in (thousands|millions)`,
 };

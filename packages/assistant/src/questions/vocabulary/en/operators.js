@@ -89,12 +89,12 @@ export const OPERATORS = {
   'wh:howMuch share preposition:of': 'how much of (our|the|all|my|its|their|total)',
   'wh:howMuch share followUp': 'how much of (that|this|it)',
   percent: 'percent(|age|ages), per cent, pct, relative(|ly), rate',
-  absolute: 'absolute(|ly)',
+  absolute: 'absolute(|ly), counts',
   average: 'averag(e|es|ed|ing), avg, mean, typical',
   distinct: 'different, distinct, unique, various, separate',
   total: `total(|s|ed|led), overall, altogether, all together, together, combined, sum(|med) (|up), (add|added|adds) (up|together)
-    all (in|told|up), in all, grand total, cumulative, aggregate, (across|over) all, as a whole, between them, company wide
-    across the board, (whole|entire) (company|business), worldwide, globally
+    all (in|told|up), in all, grand total, cumulative, aggregate, (across|over) all, as a whole, between them
+    across the board
     in sum, sum total, in aggregate, lumped together, put together, rolled up, taken together, jointly, collectively, one (figure|number|total), running total`,
   whole: 'whole, entire, full, all of',
   negation: `not, no, none, nothing, zero, (have|has|had|did|does|do|is|are|was|were)nt, no longer, yet to, neither, nor, non
@@ -106,7 +106,8 @@ export const OPERATORS = {
     ignor(e|ing), omit(|ting), remov(e|ing), skip(|ping), bar(|ring), net of, with the exception of, disregard(|ing)
     (everything|everywhere|everyone|anything|anywhere|all) but
     (get|getting) rid of, ditch, forget (|about), subtract(|ing), save for, sans
-    (everyone|everybody|everything) (apart from|aside from|except|except for|other than|besides)`,
+    (everyone|everybody|everything) (apart from|aside from|except|except for|other than|besides)
+    after (excluding|removing|taking out|leaving out)`,
   trailingExclusion: 'excluded, (left|taken|stripped|filtered) out, aside, removed, omitted, not (included|counted)',
   exclusionVerb: 'leav(e|ing), strip(|ping)',
   exclusionParticle: 'out',
@@ -117,7 +118,7 @@ export const OPERATORS = {
   or: 'or',
   but: 'but, though, although, however, while, whereas',
   'verb:buy': `buy(|s|ing), bought, ordered, ordering, purchas(ed|ing), reorder(|ed), shop(|s|ped), plac(e|es|ed|ing), active
-    heard from, tried, touched, (come|came|been) back
+    heard from, tried, touched
     picked, chosen, chose, opted for, go for, went for, (do|did|done|doing) business, (put|puts|sent|send|sends) in, submitted, stocked up on
     hear from, (showed|shown|turned) up, (purchase|order|buying) history, to order`,
   'verb:buy exclusionVerb': 'take(|s|n), took, taking',
@@ -162,4 +163,19 @@ export const OPERATORS = {
   'bound:gte number:10000': 'five figures',
   'bound:gte number:100000': 'six figures',
   'bound:gte number:1000000': 'seven figures',
+  unclear: 'with (and|or) without, how many times (bigger|larger|more|higher|as much)',
+  successor: 'after',
+  weakly: 'badly, poorly, slowly, (very|too) little, hardly, barely, rarely',
+  'habit:former': 'used to',
+  'verb:buy habit:resumed': '(come|came|been) back, (ordered|bought) again',
+  'verb:buy habit:ongoing': 'still (active|buying|ordering)',
+  'total everywhere': 'everywhere, worldwide, globally, company wide, (whole|entire) (company|business)',
+  'modal:should': 'should (i|we)',
+  modal: '(|else) (could|can) (i|we), do (i|we) (need|have) to',
+  'action:contact':
+    'go (|and) see, chase (|up), follow up (|with), get in touch with, reach out to, win back, (visit|call|see) next',
+  'action:offer': 'offer, (up|cross)(| )sell',
+  position: '(what|which) (rank|place|position|spot)',
+  'sort:desc verb:sell': '(sell|sells|selling) well',
+  overview: 'how (are we|am i) doing, how(s| is) business, how business',
 };

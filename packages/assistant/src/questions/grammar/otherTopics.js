@@ -1,0 +1,69 @@
+// Questions that consist of sales words and yet ask about something that sales lines do not record.
+import { isProductField } from '../queryPlan.js';
+import { Refusal } from '../refusal.js';
+
+const hasName = (spans, field) => spans.filter('name').some((name) => name.field === field);
+const mentionsSales = (spans) =>
+  spans.has('verb:buy verb:sell hint measure:revenue measure:profit measure:margin period');
+
+/** "How many hammers are left?" */
+function asksForStock(spans, words) {
+  const hasGoods = spans.has('measure:quantity') || spans.filter('name').some(({ field }) => isProductField(field));
+  return (
+    hasGoods &&
+    !mentionsSales(spans) &&
+    !spans.has('dimension share percent') &&
+    /\b(left|remain\w*|uebrig|(we (still )?have|have we got|haben wir( noch)?( da)?)$)/.test(words)
+  );
+}
+
+/** "What did we spend?" and "Who do we buy it from?" */
+function asksForPurchasing(spans, words) {
+  return (
+    /\b(we|i) (have )?(spend|spent|pay|paid|buy|bought|purchased?)\b/.test(words) ||
+    /\bhaben wir\b(?!.*\b(die|der|hat|haben)\b).*\b(ausgegeben|eingekauft|gezahlt)\b/.test(words) ||
+    (/^who (makes|produces)\b/.test(words) && hasName(spans, 'product') && !spans.has('rank measure hint'))
+  );
+}
+
+/** "How much does Ines earn?" */
+const asksForSalary = (spans, words) =>
+  hasName(spans, 'salesRep') &&
+  /\b(earns?|verdient)\b/.test(words) &&
+  !/\b(we|us|wir|uns|revenue|profit|sales)\b/.test(words);
+
+/** "How many employees does Ashgrove have?" */
+const asksForCompanyFacts = (spans, words) =>
+  hasName(spans, 'customer') &&
+  !mentionsSales(spans) &&
+  /\b(how many|number of|wie viele) (employees|staff|people|mitarbeiter|leute)\b/.test(words);
+
+/** "How long does an order take?" and "days between orders". */
+const asksForDuration = (_spans, words) =>
+  /\bhow long (does|do|did)\b.*\btake\b|\b(days|weeks|time|tage|wochen|zeit) (liegen )?(between|zwischen) (\D+ )?(orders|purchases|bestellungen|auftraegen)\b/.test(
+    words,
+  );
+
+const asksForReturns = (_spans, words) => /\b(sends?|sent|give|gave|given) back\b/.test(words);
+
+/** "Create an order for Ashgrove" and "Send the figures to Ines". */
+const requestsAction = (spans, words) =>
+  /^(please |can you )?((create|place|add|book|enter) (an?|the) (new )?(order|customer|product)\b(?! (list|ranking|breakdown))|send\b(?! me))/.test(
+    words,
+  ) && !spans.has('rank by');
+
+const CHECKS_BY_TOPIC = {
+  inventory: asksForStock,
+  price: asksForPurchasing,
+  target: asksForSalary,
+  company: asksForCompanyFacts,
+  duration: asksForDuration,
+  delivery: asksForReturns,
+  action: requestsAction,
+};
+
+export function assertRecordedTopic(spans) {
+  const words = spans.joinWords();
+  const topic = Object.keys(CHECKS_BY_TOPIC).find((candidate) => CHECKS_BY_TOPIC[candidate](spans, words));
+  if (topic) throw new Refusal('unsupportedTopic', { topic });
+}

@@ -1,0 +1,44 @@
+// Words that rank or select rows only in certain company.
+import { isSpan, retypeSpan } from './SpanList.js';
+
+/** "The biggest customer after Ashgrove" leaves that customer out. */
+function resolveRunnerUp(spans) {
+  if (!spans.has('rank')) return;
+  for (const marker of spans.filter('bound:lt by particle successor')) {
+    const name = spans.getNext(marker);
+    const isRankedName = isSpan(name, 'name') && spans.has(`dimension:${name.field} wh:who`);
+    if (
+      isRankedName &&
+      /^(after|behind|nach|hinter|neben)$/.test(spans.getWord(marker)) &&
+      (spans.getWord(marker) !== 'nach' || !spans.has('verb:sell'))
+    )
+      retypeSpan(marker, 'exclusion');
+  }
+}
+
+/** "Which products sell badly" asks for the weakest; in "how badly did revenue drop" the adverb only stresses. */
+function resolveWeakAdverbs(spans) {
+  for (const adverb of spans.filter('weakly')) {
+    const selectsRows = spans.has('dimension wh:who wh:what wh:where') && !spans.has('rank change lose comparative');
+    if (selectsRows) retypeSpan(adverb, 'sort', 'asc');
+    else spans.remove(adverb);
+  }
+}
+
+/** "Used to buy" alone means no longer, and "came back" alone names no period of absence. */
+function resolveHabits(spans) {
+  if (spans.has('negation lapsed') || !spans.has('dimension wh:who') || !spans.has('verb:buy')) return;
+  const periodCount = spans.filter('period').length;
+  if (periodCount === 0 && !spans.has('rank'))
+    for (const span of spans.filter('habit:former')) retypeSpan(span, 'lapsed');
+  for (const span of spans.filter(periodCount === 0 ? 'habit:resumed habit:ongoing' : 'habit:resumed')) {
+    if (periodCount < 2) retypeSpan(span, 'unclear');
+  }
+}
+
+export function resolveRankSenses(spans) {
+  resolveRunnerUp(spans);
+  resolveWeakAdverbs(spans);
+  resolveHabits(spans);
+  spans.remove(...spans.filter('habit'));
+}

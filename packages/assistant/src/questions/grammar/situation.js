@@ -1,0 +1,73 @@
+// What a speaker says about their own situation, which must not restrict the figures.
+import { selectPlausibleMatches } from '../../language/names/index.js';
+import { PLACE_FIELDS } from '../queryPlan.js';
+import { isSpan } from './SpanList.js';
+
+const ASIDE_PATTERN = /^(i|im|ill|before|when|after|bin|bevor|ehe|muss|fahre?|treffe?|stehe?|sitze?)$/;
+const REQUEST_VERB_PATTERN = /^(asked|asks|wants|wanted|needs|fragt|fragte|will|moechte|braucht)$/;
+
+const hasField = (span, fields) => isSpan(span, 'name') && fields.includes(span.matches[0].field);
+
+/** "I'm in Leeds today. Who …": the day of the visit does not limit the figures. */
+function removeVisitDates(spans, today) {
+  for (const marker of spans.filter('situation')) {
+    const clauseStart = spans
+      .listBetween(null, marker)
+      .reverse()
+      .find((span) => isSpan(span, 'boundary wh'));
+    const clauseEnd = spans
+      .listBetween(marker, null)
+      .find((span) => isSpan(span, 'boundary:sentence wh list measure rank'));
+    const isVisitDate = ({ expression }) =>
+      expression && (expression.isWeekday || expression.resolve()?.endDate >= today);
+    if (isSpan(clauseStart, 'wh') || !clauseEnd) {
+      // Inside the question itself, a visit or a call is what is asked about, and the data has neither.
+      const isAside = [...spans.listBetween(clauseStart, marker), marker].some(
+        (span) => isSpan(span, 'situation') && ASIDE_PATTERN.test(spans.getWord(span)),
+      );
+      if (isSpan(clauseStart, 'wh') && !isAside) marker.type = 'unknown';
+      continue;
+    }
+    spans.remove(
+      ...spans.listBetween(clauseStart, clauseEnd).filter((span) => isVisitDate(span) || isSpan(span, 'by')),
+    );
+  }
+}
+
+/** "I'm outside Ashgrove" says where the speaker is and excludes nothing. */
+function resolveLocatives(spans) {
+  for (const marker of spans.filter('exclusion').filter((span) => spans.getWord(span) === 'outside')) {
+    const isBeforeQuestion = spans
+      .listBetween(null, marker)
+      .every((span) => !isSpan(span, 'wh measure hint dimension rank'));
+    const isReferredTo = hasField(spans.getNext(marker), ['customer']) && spans.has('reference:entity');
+    if (isSpan(spans.getPrevious(marker), 'situation') || (isBeforeQuestion && isReferredTo)) spans.remove(marker);
+  }
+}
+
+/** "I'm driving to York, what has Ashgrove spent": a customer in the question outranks the destination. */
+function removeDestination(spans) {
+  const place = spans
+    .filter('name')
+    .find(
+      (name) => hasField(name, PLACE_FIELDS) && isSpan(spans.getPrevious(name, 'preposition by period'), 'situation'),
+    );
+  const isOneCustomer = (span) => hasField(span, ['customer']) && selectPlausibleMatches(span.matches).length === 1;
+  if (place && !spans.hasWord(/^(here|there|hier|dort|da)$/) && spans.listBetween(place, null).some(isOneCustomer))
+    spans.remove(place);
+}
+
+/** "Ines asked me for the total" names who wants to know. */
+function removeRequester(spans) {
+  if (spans.has('reference:entity')) return;
+  const isRequester = (name) =>
+    hasField(name, ['salesRep']) && REQUEST_VERB_PATTERN.test(spans.tokens[name.endIndex]?.value);
+  spans.remove(...spans.filter('name').filter(isRequester));
+}
+
+export function removeSituation(spans, { today }) {
+  resolveLocatives(spans);
+  removeDestination(spans);
+  removeRequester(spans);
+  removeVisitDates(spans, today);
+}

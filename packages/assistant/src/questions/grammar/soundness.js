@@ -1,0 +1,188 @@
+// Constructions whose words are all known, but whose meaning no `QueryPlan` can hold.
+import { isChildField, isProductField } from '../queryPlan.js';
+import { Refusal } from '../refusal.js';
+import { isSpan } from './SpanList.js';
+
+const listIncludedNames = (spans) => spans.filter('name').filter(({ isExcluded }) => !isExcluded);
+
+/** "Tools in 2025 and furniture in 2026" pairs its values; a plan would combine each with each. */
+function pairsValues(spans) {
+  const getKind = (span) => span.field ?? span.type;
+  const areAlternatives = (left, right) =>
+    getKind(left) === getKind(right) && (left.value ?? spans.getText(left)) !== (right.value ?? spans.getText(right));
+  const items = spans
+    .filter('name period measure')
+    .filter(({ isExcluded }) => !isExcluded)
+    .filter((item, _, candidates) => candidates.some((other) => areAlternatives(item, other)));
+  return (
+    !spans.has('negation lapsed') &&
+    items.slice(3).some((fourth, index) => {
+      const [first, second, third] = items.slice(index);
+      return areAlternatives(first, third) && areAlternatives(second, fourth) && getKind(first) !== getKind(second);
+    })
+  );
+}
+
+/** "Leeds or the West" is a union of two levels; filters would intersect them. */
+function joinsLevels(spans) {
+  const selectsBuyers = spans.has('verb:buy') && spans.has('dimension:customer wh:who');
+  return listIncludedNames(spans).some((name) => {
+    const separator = spans.getNext(name);
+    const other = isSpan(separator, 'and or') && spans.getNext(separator, 'preposition');
+    if (!isSpan(other, 'name') || other.isExcluded) return false;
+    if (selectsBuyers && isProductField(name.field) && isSpan(separator, 'and')) return false;
+    return isChildField(name.field, other.field) || isChildField(other.field, name.field);
+  });
+}
+
+/** "Who ordered in every quarter" and "products sold in all regions" need a sale for each value. */
+function quantifiesUniversally(spans) {
+  const [subject, ...nouns] = spans.filter('dimension wh:who');
+  if (!spans.has('verb:buy verb:sell') || spans.has('rank measure hint wh:howMuch average split')) return false;
+  const pattern = spans.has('wh:howMany countOf')
+    ? /\bin (every|all|allen)\b/
+    : /\b(every|all|alle|allen|jede[mnrs]?)\b/;
+  return nouns.some(
+    (noun) =>
+      isSpan(noun, 'dimension') &&
+      noun.value !== (subject.type === 'wh' ? 'customer' : subject.value) &&
+      !(noun.value === 'customer' && noun.form !== 'plural') &&
+      pattern.test([-3, -2, -1].map((offset) => spans.getWord(noun, offset)).join(' ')),
+  );
+}
+
+/** "Orders with both X and Y" and "what do buyers of X also buy" relate the lines of one order or customer. */
+function relatesPurchases(spans) {
+  const goods = listIncludedNames(spans).filter(({ field }) => isProductField(field));
+  if (goods.length > 1)
+    return (
+      spans.has('both') &&
+      spans.has('dimension:orderId measure:orderCount') &&
+      !spans.has('dimension:customer wh:who total split')
+    );
+  return (
+    goods.length === 1 &&
+    spans.has('verb:buy') &&
+    spans.has('dimension:customer') &&
+    spans.has('wh:what dimension:product') &&
+    spans.hasWord(/^(also|too|ausserdem|sonst|zusaetzlich)$/)
+  );
+}
+
+/** "How many of the top ten are in Spain" filters after ranking. */
+function countsWithinRanking(spans) {
+  return spans
+    .filter('wh:howMany')
+    .some((span) => isSpan(spans.getNext(span, 'preposition:of number'), 'rank') && spans.has('name negation bound'));
+}
+
+/** "Every March" and "March of each year" repeat a period that names no year. */
+function repeatsPeriod(spans) {
+  const isByYear = spans.filter('dimension:year').some((noun) => isSpan(spans.getPrevious(noun), 'by wh:which'));
+  const periodSpans = spans.filter('period');
+  return (
+    periodSpans.every(({ expression }) => expression.isYearless) &&
+    periodSpans.some((span) => isByYear || /^(every|each|jede[mnrs]?)$/.test(spans.getWord(span, -1)))
+  );
+}
+
+/** Limits are combined with "and", never with "or". */
+function joinsLimitsByOr(spans) {
+  const [first, second] = spans.filter('number');
+  return (
+    Boolean(second) &&
+    spans.has('bound than') &&
+    /\b(or|oder)\b/i.test(spans.getText(first, second)) &&
+    isSpan(spans.getPrevious(second, 'money hint'), 'bound than') &&
+    !spans.listBetween(first, second).some((span) => isSpan(span, 'and but'))
+  );
+}
+
+/** "Which of our top ten declined" and "customers with over 5,000 that grew" select by level, and then by change. */
+function selectsBeforeChange(spans) {
+  const change = spans.find('change:up change:down');
+  const isSelection = (span) =>
+    (isSpan(span, 'rank') &&
+      isSpan(spans.getPrevious(span, 'preposition:of number'), 'wh:which wh:howMany') &&
+      /^(our|the|my|unserer|der|meiner)$/.test(spans.getWord(span, -1))) ||
+    (isSpan(span, 'bound comparative') &&
+      /^(with|mit)$/.test(spans.getWord(span, -1)) &&
+      spans.has('number') &&
+      !spans.has('percent'));
+  return (
+    Boolean(change) &&
+    spans.listBetween(null, change).some(isSelection) &&
+    !/^(growth|wachstum|zuwachs|rueckgang)$/.test(spans.getWord(change))
+  );
+}
+
+/** "Changed the most" ranks by the size of a change in either direction. */
+function ranksUnsignedChange(spans) {
+  return (
+    spans.filter('rank').some(({ form }) => form === 'quantifier') &&
+    spans.has('change') &&
+    !spans.has('change:up change:down step')
+  );
+}
+
+/** "France as a percentage of Spain" is a ratio of two parts and no share. */
+function dividesSiblings(spans) {
+  const marker = spans.find('percent share');
+  const [part, whole] = marker
+    ? [
+        spans.getPrevious(marker, 'measure hint preposition verb than'),
+        spans.getNext(marker, 'preposition measure hint'),
+      ]
+    : [];
+  return isSpan(part, 'name') && part.field === whole?.field && !part.isExcluded && !whole.isExcluded;
+}
+
+/** "How much lower in percent was 2025 than 2026" takes the later period as the base. */
+function hasLaterBase(spans) {
+  const [first, second] = spans.filter('period');
+  return (
+    Boolean(second) &&
+    spans.has('percent') &&
+    isSpan(spans.getPrevious(second, 'preposition'), 'than bound:gt bound:lt') &&
+    first.periods[0].endDate < second.periods[0].startDate
+  );
+}
+
+/** "What does our best customer buy" asks for the rows of a row. */
+function asksAboutRankedRow(spans) {
+  const [question] = spans.filter('wh:what');
+  const customer = spans.find('dimension:customer');
+  return (
+    Boolean(question && customer) &&
+    isSpan(spans.getPrevious(customer, 'number name measure'), 'rank') &&
+    spans.filter('verb:buy').some((verb) => verb.startIndex !== customer.startIndex) &&
+    !spans.has('measure hint verb:be share percent edge dimension:orderId wh:when followUp')
+  );
+}
+
+const CHECKS = [
+  asksAboutRankedRow,
+  joinsLimitsByOr,
+  selectsBeforeChange,
+  ranksUnsignedChange,
+  dividesSiblings,
+  hasLaterBase,
+  pairsValues,
+  joinsLevels,
+  quantifiesUniversally,
+  relatesPurchases,
+  countsWithinRanking,
+  repeatsPeriod,
+];
+
+export function assertExpressible(spans) {
+  if (CHECKS.some((isViolated) => isViolated(spans))) throw new Refusal('tooComplex');
+}
+
+/** "What did the top customer of 2025 spend in 2026" ranks in one period and measures in another. */
+export function assertPeriodsAreListed(spans) {
+  const [first, second] = spans.filter('period');
+  const isListed =
+    !second || spans.listBetween(first, second).every((span) => isSpan(span, 'and or boundary preposition total'));
+  if (!isListed) throw new Refusal('tooComplex');
+}
