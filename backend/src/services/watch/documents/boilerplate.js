@@ -16,7 +16,8 @@ const CONSENT_NAME = /cookie|consent|gdpr|dsgvo|onetrust|usercentrics|borlabs|cm
 const WIDGET_NAME =
   /\b(banners?|carousel|slider|slideshow|swiper|slick|splide|rotator|rotating|ticker|marquee|(promo|announcement|top|usp|info)-?bar|countdown|nav|navbar|navigation|(main|sub|mega|mobile)-?menu|breadcrumbs?|sidebar|newsletter|social|share|popup|modal|mini-?cart|related|upsells?|cross-?sell(s|ing)?|recommendations|recently-viewed|testimonials?|comments|ads?|advert|werbung|pagination|pager)\b|(^| )((site|page)-footer|site-header|menu)( |$)/;
 // Classes such as "has-sidebar" or "tag-cookies" describe the content; they do not name a widget.
-const MODIFIER_NAME = /(^| )(has|is|no|tag|category|product-(cat|tag))-\S+|\bwith(out)?-\S+/g;
+const MODIFIER_NAME = /(^| )(has|is|no|tag|category|product-(cat|tag))-\S+|\bwith(out)?-\S+|\bslider-+slide\b/g;
+const MIN_FRAME_LINK_COUNT = 2;
 const MIN_WRAPPER_ELEMENT_COUNT = 30;
 
 export const isMainElement = ({ name, attribs }) => name === 'main' || attribs.role === 'main';
@@ -38,6 +39,9 @@ function measureTextLength(node) {
 function isPageFrame(element) {
   if (!PAGE_FRAME_TAGS.has(element.name) && !PAGE_FRAME_TAGS.has(element.attribs.id)) return false;
   if (element.name === 'aside') return !/price|product|buy/.test(getElementNames(element));
+  const isNested = element.parent.attribs && element.parent.name !== 'body';
+  const links = DomUtils.findAll(({ name }) => name === 'a' || name === 'nav', element.children);
+  if (isNested && links.length < MIN_FRAME_LINK_COUNT) return false;
   for (let ancestor = element.parent; ancestor?.attribs && ancestor.name !== 'body'; ancestor = ancestor.parent) {
     if (/^(main|article|section|li)$/.test(ancestor.name) || /card|plan|item|teaser/.test(getElementNames(ancestor)))
       return false;

@@ -1,73 +1,38 @@
-import { canNameProduct, findCurrency, findPrices } from './priceText.js';
+import { canNameProduct, findCurrency, findPrices, removeStockPhrases } from './priceText.js';
+import { findContainer, isNameBlock, selectNameBlock } from './productCards.js';
 import { createRowReader } from './tablePrices.js';
 import { splitSentences, truncateText } from './text.js';
 import { EMPHASIS_RANK } from './textBlocks.js';
 
 const MAX_NAME_LENGTH = 120;
+const MIN_LABEL_COUNT = 3;
 const MAX_CARD_BLOCK_COUNT = 12;
 const UNIT_SUFFIX = /^[ *]*((?:\/ ?|per |pro |je )(?:\d+ )?\p{L}+|net(?:to)?\b|brutto|gross)/iu;
 const BADGE = /^(new|neu|sale)[:!] ?| [([]?(new|neu|sale)!?[)\]]?$/i;
 const TRAILING_FILLER = /(?:[\s:.…,|·(*–—-]|\b(?:from|only|now|for|at|just|price|ab|nur|jetzt|für|je|preis)\b){1,80}$/i;
 
 function cleanName(text) {
-  const name = text
+  const name = removeStockPhrases(text)
     .replace(/^[\s,;|·/()*•–-]+/, '')
     .replace(TRAILING_FILLER, '')
     .replace(BADGE, '');
   return truncateText(name, MAX_NAME_LENGTH);
 }
 
-/** A heading such as "Pro" or "Plus" names a plan although the word also qualifies prices. */
-function isNameBlock(block) {
-  block.isName ??=
-    !block.row &&
-    block.prices.length === 0 &&
-    block.text.length <= 2 * MAX_NAME_LENGTH &&
-    (canNameProduct(block.text) || (block.titleRank < EMPHASIS_RANK && /^(pro|plus|[a-z])$/i.test(block.text)));
-  return block.isName;
-}
-
-function describeContainer(element, blocks) {
-  if (element.contents) return element.contents;
-  const ownBlocks = blocks.slice(...element.blockRange);
-  const names = ownBlocks.filter(isNameBlock);
-  const priceBlocks = ownBlocks.filter(({ prices }) => prices.length > 0);
-  const headings = names.filter(({ titleRank }) => titleRank < EMPHASIS_RANK);
-  const titles = headings.length > 0 ? headings : names.filter(({ titleRank }) => titleRank);
-  const followsName = ({ index }) => index > element.blockRange[0] && isNameBlock(blocks[index - 1]);
-  const isAlternating = priceBlocks.length > Math.max(titles.length, 1) && priceBlocks.every(followsName);
-  const isCard =
-    !isAlternating && !titles.some(({ index }) => index > priceBlocks[0]?.index && index < priceBlocks.at(-1).index);
-  return (element.contents = { ownBlocks, names, titles, priceCount: priceBlocks.length, isAlternating, isCard });
-}
-
-/** Returns the smallest container of `block` with a title, or with any name if a larger one would add other prices. */
-function findContainer(block, blocks) {
-  let container = null;
-  for (let element = block.element; element; element = element.parent) {
-    if (!element.blockRange) continue;
-    const contents = describeContainer(element, blocks);
-    if (container && contents.priceCount > container.priceCount) break;
-    if (contents.names.length > 0) container = contents;
-    if (contents.titles[0]?.titleRank < EMPHASIS_RANK) break;
+/** Returns the texts that precede the price in so many lines that they are labels, not the names of products. */
+function findPriceLabels(blocks) {
+  const counts = new Map();
+  for (const { prefix } of blocks.flatMap(({ row, prices }) => (row ? [] : prices))) {
+    counts.set(prefix, (counts.get(prefix) ?? 0) + 1);
   }
-  return container;
+  return new Set([...counts.keys()].filter((prefix) => counts.get(prefix) >= MIN_LABEL_COUNT));
 }
 
-function selectNameBlock(block, blocks, { names, titles, isAlternating, isCard }) {
-  if (isAlternating && !block.row) return blocks[block.index - 1];
-  if (titles.length === 0) return names[0];
-  if (!isCard) return titles.findLast(({ index }) => index < block.index) ?? titles[0];
-  return titles.reduce((best, title) =>
-    title.index < block.index && title.titleRank <= best.titleRank && best.titleRank < EMPHASIS_RANK ? title : best,
-  );
-}
-
-function readLine({ prices }) {
+function readLine({ prices }, priceLabels) {
   let name;
   return prices.map((price, index) => {
     const prefix = cleanName(splitSentences(index > 0 ? price.prefix.replace(UNIT_SUFFIX, '') : price.prefix).at(-1));
-    const isName = canNameProduct(prefix);
+    const isName = !priceLabels.has(price.prefix) && canNameProduct(prefix);
     if (isName) name = prefix;
     const tier = !isName && /\d/.test(prefix) ? prefix : '';
     const qualifier = [tier, UNIT_SUFFIX.exec(price.suffix)?.[1] ?? (isName || tier ? '' : prefix)].join(' ').trim();
@@ -93,6 +58,7 @@ export function readProducts(blocks, lang) {
       prices: entries?.map(({ price }) => price) ?? findPrices(block.text, lang),
     });
   });
+  const priceLabels = findPriceLabels(blocks);
   const products = new Map();
   let headings = [];
   for (const block of blocks) {
@@ -101,7 +67,7 @@ export function readProducts(blocks, lang) {
     block.section = headings.at(-1)?.text ?? '';
     if (isHeading) headings.push(block);
     for (const { name: ownName, details, qualifier, group, price, isProse = false } of block.entries ??
-      readLine(block)) {
+      readLine(block, priceLabels)) {
       const container = ownName ? null : findContainer(block, blocks);
       if (!ownName && !container) continue;
       const nameBlock = container ? selectNameBlock(block, blocks, container) : block;
@@ -111,11 +77,13 @@ export function readProducts(blocks, lang) {
         products.set(key, { name, section: group ?? nameBlock.section ?? block.section, details, isProse, prices: [] });
       const { prices } = products.get(key);
       const { text, amount, currency } = price;
-      if (block.row || !prices.some((other) => other.amount === amount))
-        prices.push({ text, amount, currency, qualifier });
+      if (block.row || !prices.some((other) => other.amount === amount && other.qualifier === qualifier))
+        prices.push({ text, amount, currency, qualifier, isSecondary: /\( ?$|grundpreis/i.test(price.prefix) });
       const isSmallCard = container?.isCard && container.ownBlocks.length <= MAX_CARD_BLOCK_COUNT;
       if (!isProse) for (const part of isSmallCard ? container.ownBlocks : [block, nameBlock]) part.productName = name;
     }
   }
+  // A price in brackets, such as the price per metre, follows the price of the product.
+  for (const { prices } of products.values()) prices.sort((left, right) => left.isSecondary - right.isSecondary);
   return [...products.values()];
 }

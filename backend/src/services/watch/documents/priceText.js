@@ -14,7 +14,7 @@ const REFERENCE_PRICE_PREFIX =
   /\b(was|instead of|previously|rrp|msrp|(you )?save|(an)?statt|bisher|vorher|uvp|(sie )?sparen( sie)?|ersparnis):? ?$/i;
 
 const PRICE_VOCABULARY = new Set(
-  `price prices from only our your regular sale special current unit list net gross incl excl including excluding inc ex plus
+  `price prices from as low only our your regular sale special current unit list net gross incl excl including excluding inc ex plus
   vat tax shipping per each piece pieces pcs roll rolls pack user mo yr monthly yearly annually billed starting starts at to up
   and or more for of qty quantity new offer bestseller popular most off add cart basket buy details view read learn preis preise ab nur
   jetzt unser ihr regulaerer normaler aktueller sonderpreis aktionspreis verkaufspreis stueckpreis grundpreis listenpreis netto
@@ -24,6 +24,11 @@ const PRICE_VOCABULARY = new Set(
 );
 const STATUS_PATTERN =
   /\b(in stock|out of stock|sold out|(un)?available|left$|discontinued|reviews?\b|ratings?\b|delivery (time|in)|ships in|auf lager|lagernd|lieferbar|lieferzeit|verfügbar|vorrätig|ausverkauft|auslaufartikel|bewertung|werktage|working days)/i;
+
+const STOCK_PHRASE =
+  /(\b(only|nur|noch) ){0,2}\(?\b\d[\d.,]{0,9} (stück |pcs )?(in stock|sold|left|available|reviews?|ratings?|views|auf lager|lagernd|verfügbar|vorrätig|verkauft|bewertung(en)?)\b\)?|\(?\b(in stock|out of stock|sold out|discontinued|auf lager|ausverkauft|auslaufartikel|sofort lieferbar)\b\)?/gi;
+
+export const removeStockPhrases = (text) => text.replace(STOCK_PHRASE, '').trim();
 
 export const findCurrency = (text) => CURRENCY_PATTERN.exec(text)?.[0];
 

@@ -1,4 +1,11 @@
-import { canNameProduct, findBarePrices, findCurrency, findPrices, isStatusText } from './priceText.js';
+import {
+  canNameProduct,
+  findBarePrices,
+  findCurrency,
+  findPrices,
+  isStatusText,
+  removeStockPhrases,
+} from './priceText.js';
 
 const PRICE_HEADER = /price|preis|cost|kosten|\b(net|netto|gross|brutto|fee|rate|gebühr)\b/i;
 const QUANTITY_HEADER = /weight|gewicht|\bkg\b|einheit|gruppe|group|^(menge|qty|quantity|vpe?|ve)$/i;
@@ -44,7 +51,7 @@ export function createRowReader(page) {
     }
     Object.assign(state, { isInHeader: false, hasRecords: true });
     const columns = cells
-      .map((text, index) => ({ text, header: state.headers[index] ?? '' }))
+      .map((text, index) => ({ text: removeStockPhrases(text), header: state.headers[index] ?? '' }))
       .filter(({ text, header }) => text && !IGNORED_HEADER.test(header))
       .map((column) => ({ ...column, prices: findCellPrices(column.text, column.header, page) }));
     const labels = columns.filter(

@@ -1,6 +1,6 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { getElementNames, isBoilerplate } from './boilerplate.js';
-import { prepareFragment } from './inlineText.js';
+import { completePrice, prepareFragment } from './inlineText.js';
 import { normalizeText, truncateText } from './text.js';
 
 const MAX_BLOCK_LENGTH = 1500;
@@ -11,7 +11,8 @@ const INLINE_TAGS = new Set([
   ...'a span small big bdi ins time data label code q cite img meta link nobr'.split(' '),
 ]);
 const TITLE_NAME = /(title|titel|name|headline|heading|bezeichnung)( |$)/;
-const FRACTION_NAME = /cents?\b|fraction|decimal/;
+const SECONDARY_TITLE_NAME = /(sub|brand|vendor|manufacturer|hersteller|category)-*(title|name|heading)/g;
+const FRACTION_NAME = /\bcents?\b|fraction|decimal/;
 const NAMED_TITLE_RANK = 7;
 export const EMPHASIS_RANK = 8;
 
@@ -20,7 +21,9 @@ function getTitleRank(element) {
   if (/^h[1-6]$/.test(element.name)) return Number(element.name[1]);
   if (/^(dt|summary|caption)$/.test(element.name) || element.attribs.itemprop === 'name') return NAMED_TITLE_RANK;
   const isNamedTitle =
-    TITLE_NAME.test(getElementNames(element)) && element.children.length <= 3 && element.name !== 'body';
+    TITLE_NAME.test(getElementNames(element).replace(SECONDARY_TITLE_NAME, '')) &&
+    element.children.length <= 3 &&
+    element.name !== 'body';
   if (isNamedTitle) return NAMED_TITLE_RANK;
   const isInline = element.children.every((child) => !child.attribs || INLINE_TAGS.has(child.name));
   return /^(a|b|strong)$/.test(element.name) && isInline ? EMPHASIS_RANK : undefined;
@@ -82,7 +85,15 @@ export function readTextBlocks(startNode, root = startNode) {
 
   function appendText(data, { titleRank, link, isSuperscript, isFraction }) {
     if (parts.length === 0 && data.trim() === '') return;
-    const text = prepareFragment(data, parts.at(-1)?.text ?? '', { boundary, isSuperscript, isFraction });
+    // The pieces of a price may be elements of their own, even blocks.
+    const previousPart = parts.at(-1) ?? blocks.at(-1);
+    const price = previousPart && completePrice(previousPart.text, data, { isSuperscript, isFraction });
+    if (price || data.trim() === '') {
+      previousPart.text = price ?? `${previousPart.text.trimEnd()} `;
+      return;
+    }
+    const previousText = (parts.at(-2)?.text ?? '') + (parts.at(-1)?.text ?? '');
+    const text = prepareFragment(data, previousText, { boundary, isSuperscript });
     if (text === '') return;
     parts.push({ text, titleRank, link });
     boundary = null;
@@ -99,7 +110,8 @@ export function readTextBlocks(startNode, root = startNode) {
   function visitNode(node, parentContext) {
     if (node.type === 'text') return appendText(node.data, parentContext);
     if (!node.children || (node.attribs && isBoilerplate(node, root))) return undefined;
-    const isInline = INLINE_TAGS.has(node.name);
+    const isCardLink = node.name === 'a' && node.children.filter(({ name }) => name === 'span').length > 1;
+    const isInline = INLINE_TAGS.has(node.name) && !isCardLink;
     const ownRank = node.attribs && getTitleRank(node);
     const context = {
       element: isInline ? parentContext.element : node,
