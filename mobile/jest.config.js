@@ -34,6 +34,7 @@ const defineProject = (platform) => ({
   ],
   moduleNameMapper: {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^libphonenumber-js/core/es6$': 'libphonenumber-js/core',
     '\\.css$': '<rootDir>/test/emptyModule.js',
   },
 });

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { listTurns } from '../../mobile/src/db/repositories/conversationRepository.js';
+import { api, remoteApi } from '../../mobile/src/redux/api.js';
 import { selectGrantedConsents } from '../../mobile/src/redux/slices/consentSlice.js';
 import { selectSessionId } from '../../mobile/src/redux/slices/conversationSlice.js';
 import {
@@ -92,6 +93,16 @@ describe('questions', () => {
     const reply = await runtime.conversation.sendText({ text: 'Visited Falkenried today.', scenario: 'report' });
     expect(reply.context.draft.record.customer).toBe('Falkenried Werkzeuge GmbH');
   });
+});
+
+it('refreshes a local list while a customer summary awaits the workspace', async () => {
+  const { dispatch } = runtime.store;
+  server.createReply = () => [];
+  await dispatch(api.endpoints.listContacts.initiate());
+  dispatch(remoteApi.endpoints.getSalesSummary.initiate({ customer: 'Falkenried', ownerKey: 'workspace-1:member-1' }));
+  await pollValue(getSentTexts).toHaveLength(1);
+  await runtime.contacts.saveContact('roos', { name: 'Ilka Roos' });
+  await pollValue(() => runtime.select(api.endpoints.listContacts.select()).data).toHaveLength(1);
 });
 
 describe('consent', () => {

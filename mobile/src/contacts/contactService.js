@@ -1,12 +1,7 @@
 import { analyzeBusinessCard } from '@roadlark/assistant';
 import { RoadlarkError, parseInput, sharedContactSchema } from '@roadlark/protocol';
 import * as repository from '../db/repositories/contactRepository';
-import {
-  buildContactSearchText,
-  contactInputSchema,
-  isDuplicateContact,
-  listMergedFields,
-} from '../domain/contactRules';
+import { contactInputSchema, isDuplicateContact, listMergedFields } from '../domain/contactRules';
 import { createVCardFile } from '../domain/vCard';
 
 export function createContactService({ database, services, invalidateTags }) {
@@ -22,14 +17,6 @@ export function createContactService({ database, services, invalidateTags }) {
   async function getSharedContacts() {
     sharedContacts ??= (await repository.listSharedContacts(database)).map((row) => sharedContactSchema.parse(row));
     return sharedContacts;
-  }
-
-  /** Returns all contacts in alphabetical order, each with its `searchText`. */
-  async function listContacts() {
-    const rows = await repository.listContacts(database);
-    return rows
-      .map((row) => ({ ...row, searchText: buildContactSearchText(row) }))
-      .sort((left, right) => (left.searchText < right.searchText ? -1 : 1));
   }
 
   /** Returns another contact that `input` duplicates, unless the stored contact `id` already did so. */
@@ -71,7 +58,7 @@ export function createContactService({ database, services, invalidateTags }) {
       services.cardReader.deletePhotos();
     },
     getSharedContacts,
-    listContacts,
+    listContacts: (options) => repository.listContacts(database, options),
     findDuplicate,
     saveContact,
     mergeContact,

@@ -56,11 +56,11 @@ export function buildContactSearchText(contact) {
 }
 
 /** A query of only digits and separators finds a number in any spelling. */
-const parseContactSearch = (query) =>
+export const parseContactSearch = (query) =>
   /^[\d\s+()/-]+$/.test(query) ? [extractDigits(query).replace(/^0+(?=\d)/, '')] : parseSearchTerms(query);
 
 /** Returns the contacts that match `query` as `{ title, data }` sections by initial letter. They need a `searchText`. */
-export function groupContacts(contacts, query) {
+export function groupContacts(contacts, query = '') {
   const terms = parseContactSearch(query);
   const sectionsByTitle = new Map();
   for (const contact of contacts.filter(({ searchText }) => terms.every((term) => searchText.includes(term)))) {

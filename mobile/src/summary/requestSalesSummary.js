@@ -1,6 +1,6 @@
 import { formatSummaryRequest, listCustomerSpellings } from '@roadlark/assistant';
 import { RoadlarkError } from '@roadlark/protocol';
-import { listContacts } from '../db/repositories/contactRepository';
+import { countContactsByName } from '../db/repositories/contactRepository';
 
 const NO_SALES = { sales: null, similarCustomers: [] };
 
@@ -9,8 +9,7 @@ async function selectRequestedName(database, customer, catalog) {
   if (catalog.customerCities.has(customer)) return customer;
   const workspaceNames = listCustomerSpellings(customer, [...catalog.customerCities.keys()], catalog);
   if (workspaceNames.length === 1) return workspaceNames[0];
-  const contacts = await listContacts(database);
-  return contacts.some(({ name, company }) => [name, company].includes(customer)) ? null : customer;
+  return (await countContactsByName(database, customer)) > 0 ? null : customer;
 }
 
 /**

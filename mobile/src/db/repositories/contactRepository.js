@@ -1,23 +1,38 @@
 import { RoadlarkError } from '@roadlark/protocol';
-import { eq } from 'drizzle-orm/sql';
+import { and, eq, or, sql } from 'drizzle-orm/sql';
+import { buildContactSearchText, parseContactSearch } from '../../domain/contactRules';
 import { contacts } from '../tables/contacts';
 import { records } from '../tables/records';
 
-export const listContacts = (database) => database.select().from(contacts);
+const selectContacts = (database, condition) => database.select().from(contacts).where(condition);
 
-export const listSharedContacts = (database) => listContacts(database).where(eq(contacts.sharedWithAssistant, true));
+/** Returns the first `limit` contacts that match `search`, in alphabetical order. */
+export function listContacts(database, { search = '', limit } = {}) {
+  const conditions = parseContactSearch(search).map((term) => sql`instr(${contacts.searchText}, ${term}) > 0`);
+  return selectContacts(database, and(...conditions))
+    .orderBy(contacts.searchText)
+    .limit(limit);
+}
 
-export const findContact = async (database, id) => (await listContacts(database).where(eq(contacts.id, id)))[0] ?? null;
+export const listSharedContacts = (database) => selectContacts(database, eq(contacts.sharedWithAssistant, true));
 
-export const upsertContact = (database, { id, createdAt, ...fields }) =>
-  database
+export const findContact = async (database, id) => (await selectContacts(database, eq(contacts.id, id)))[0] ?? null;
+
+export const countContactsByName = (database, name) =>
+  database.$count(contacts, or(eq(contacts.name, name), eq(contacts.company, name)));
+
+export async function upsertContact(database, { id, createdAt, ...fields }) {
+  const columns = { ...fields, searchText: buildContactSearchText(fields) };
+  await database
     .insert(contacts)
-    .values({ ...fields, id, createdAt })
-    .onConflictDoUpdate({ target: contacts.id, set: fields });
+    .values({ ...columns, id, createdAt })
+    .onConflictDoUpdate({ target: contacts.id, set: columns });
+}
 
-export async function updateContact(database, id, fields) {
-  const rows = await database.update(contacts).set(fields).where(eq(contacts.id, id)).returning({ id: contacts.id });
-  if (rows.length === 0) throw new RoadlarkError('NOT_FOUND', `contact ${id} does not exist`);
+export async function updateContact(transaction, id, fields) {
+  const contact = await findContact(transaction, id);
+  if (!contact) throw new RoadlarkError('NOT_FOUND', `contact ${id} does not exist`);
+  await upsertContact(transaction, { ...contact, ...fields });
 }
 
 /** Deletes the contact and moves its records to `successorId`, or unlinks them. */
