@@ -19,6 +19,8 @@ import { useListContactsQuery } from '../../redux/endpoints/contactEndpoints';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import ContactRow from './components/ContactRow';
 
+const PAGE_SIZE = 40;
+
 const renderContact = ({ item }) => <ContactRow contact={item} />;
 const renderLetter = ({ section }) => (
   <AppText role="heading" variant="label" tone="textSecondary" className="bg-background px-5 pb-1 pt-2">
@@ -30,10 +32,13 @@ export default function ContactListScreen({ navigation }) {
   const { t } = useTranslation('contacts');
   const runtime = useRuntime();
   const [search, setSearch] = useState('');
-  const { data: contacts, error, refetch } = useListContactsQuery();
-  const sections = useMemo(() => groupContacts(contacts ?? [], search), [contacts, search]);
-  const hasContacts = contacts?.length > 0;
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { data: contacts, error, refetch } = useListContactsQuery({ search, limit });
+  const sections = useMemo(() => groupContacts(contacts ?? []), [contacts]);
+  const hasContacts = useListContactsQuery({ limit: 1 }).data?.length > 0;
   const openForm = () => navigation.navigate('ContactForm');
+  const exportAllContacts = async () =>
+    runtime.contacts.exportContacts(await runtime.contacts.listContacts(), t('title'));
   const scanButton = (
     <Button icon={ScanLine} label={t('scanner.title')} onPress={() => navigation.navigate('CardScanner')} />
   );
@@ -43,7 +48,7 @@ export default function ContactListScreen({ navigation }) {
     if (!contacts) return <Skeleton className="px-4" />;
     if (hasContacts) return <EmptyState icon={Search} title={t('list.noMatch')} text={t('list.noMatchText')} />;
     return (
-      <EmptyState icon={Users} title={t('list.empty')} text={t('list.emptyText')}>
+      <EmptyState icon={Users} title={t('list.empty')} text={t('list.emptyText')} className="mx-4">
         {scanButton}
         <Button variant="plain" label={t('scanner.manual')} onPress={openForm} />
       </EmptyState>
@@ -56,7 +61,7 @@ export default function ContactListScreen({ navigation }) {
         icon={Share}
         size={20}
         label={t('list.export')}
-        onPress={() => runtime.contacts.exportContacts(contacts, t('title')).catch(runtime.reportError)}
+        onPress={() => exportAllContacts().catch(runtime.reportError)}
       />
       <IconButton icon={Plus} tone="brandText" size={26} label={t('form.newTitle')} onPress={openForm} />
     </>
@@ -72,6 +77,7 @@ export default function ContactListScreen({ navigation }) {
         renderItem={renderContact}
         renderSectionHeader={renderLetter}
         ListEmptyComponent={renderEmptyList()}
+        onEndReached={() => contacts?.length === limit && setLimit(limit + PAGE_SIZE)}
         initialNumToRender={24}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
