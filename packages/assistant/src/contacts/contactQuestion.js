@@ -1,3 +1,4 @@
+import { WEEKDAY_NUMBERS } from '../language/dates/index.js';
 import { createPhraseReader } from '../language/phrasePatterns.js';
 import { tokenizeText } from '../language/tokens.js';
 import { getWordTags } from '../questions/vocabulary/lexicon.js';
@@ -35,6 +36,12 @@ const readPhrase = createPhraseReader({
     should, shall, must, to, soll, sollte, muss, eigentlich, gleich, Herr, Herrn, Frau`,
 });
 
+const readDayWord = createPhraseReader({ day: 'today, tomorrow, next, heute, (|über)morgen' });
+
+/** "Who should I call tomorrow?" names nobody. */
+const namesDay = (tokens) =>
+  tokens.length === 1 && (Boolean(readDayWord(tokens, 0)) || WEEKDAY_NUMBERS.has(tokens[0].value));
+
 /**
  * Reads a question about a contact as `{ fields, subject, subjectTokens, hasSalesWord, isExplicit }`, or returns null.
  * `subject` is the text that names the person or company, and is empty after a pronoun.
@@ -57,7 +64,9 @@ export function parseContactQuestion(text, lang) {
     fields: [...new Set(topics.flatMap((topic) => FIELDS_BY_TOPIC[topic]))],
     subject: subject.replace(/['’]s$/, ''),
     subjectTokens,
-    hasSalesWord: subjectTokens.some(({ type, value }) => type === 'number' || getWordTags(value, lang).length > 0),
+    hasSalesWord:
+      subjectTokens.some(({ type, value }) => type === 'number' || getWordTags(value, lang).length > 0) ||
+      namesDay(subjectTokens),
     isExplicit:
       topics.some((topic) => !AMBIGUOUS_TOPICS.includes(topic)) || /['’]s? number|number for|\bnummer/i.test(text),
   };

@@ -125,6 +125,7 @@ export const GERMAN_MESSAGES = {
   coversTeam: (count) => `Das gilt für alle ${count} Verkäufer zusammen, nicht nur für Sie.`,
   coversAllSales: 'Das gilt für alle Verkäufe, die Sie sehen, denn die Daten nennen keine Verkäufer.',
   outOf: (position, count) => `${position} von ${count}`,
+  onlyRow: ({ field, name, scope, value }) => `${field}: ${name}. Der Umsatz${scope} liegt bei ${value}.`,
   topPurchase: ({ customer, name, scope, value }) =>
     `${customer} hat${scope} am meisten für ${name} ausgegeben: ${value}`,
   topOrder: ({ name, scope, value, direction }) =>

@@ -117,6 +117,7 @@ export const ENGLISH_MESSAGES = {
   coversTeam: (count) => `This covers all ${count} sales reps, not just you.`,
   coversAllSales: 'This covers all sales that you can see, as the data names no sales rep.',
   outOf: (position, count) => `${position} of ${count}`,
+  onlyRow: ({ field, name, scope, value }) => `${field}: ${name}. Revenue${scope} is ${value}.`,
   topPurchase: ({ customer, name, scope, value }) => `${customer} spent the most on ${name}${scope}: ${value}`,
   topOrder: ({ name, scope, value, direction }) =>
     `${name} is the ${direction === 'asc' ? 'smallest' : 'largest'}${scope} at ${value}`,

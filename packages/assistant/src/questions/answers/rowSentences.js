@@ -101,6 +101,9 @@ function describeLeader(writer, plan, parts) {
     !plan.averagePer &&
     plan.conditions.length === 0;
   if (isPlainRevenue && field === 'orderId') return messages.topOrder(parts);
+  // A single row, such as a customer's town or rep, is not the highest of anything.
+  if (isPlainRevenue && parts.isOnlyRow && !ranking && !isProductField(field))
+    return messages.onlyRow({ ...parts, field: writer.getFieldLabel(field) });
   const buyer = filters.find(
     (filter) => filter.field === 'customer' && !filter.isExcluded && filter.values.length === 1,
   );
@@ -126,7 +129,9 @@ export function describeRows(writer, plan, rows, formatValue) {
   if (groupBy.length > 1) return describeNestedRows(writer, plan, rows, { measure, scope });
   const name =
     writer.emphasize(writer.formatKey(rows[0].keys[0], field)) +
-    (rows[0].customer ? ` (${writer.escape(rows[0].customer)})` : '');
+    (rows[0].customer && !scope.includes(writer.escape(rows[0].customer))
+      ? ` (${writer.escape(rows[0].customer)})`
+      : '');
   const value = writer.emphasize(formatRowValue(rows[0]));
   const showsValues = writer.mode !== 'speech' || rows.length === 2;
   const followers = describeFollowers(writer, rows, field, (row) =>
@@ -149,7 +154,14 @@ export function describeRows(writer, plan, rows, formatValue) {
   }
   const among =
     conditions.length > 0 ? messages.among(writer.getFieldNoun(field, 2), describeCriteria(writer, plan)) : '';
-  const parts = { name, measure, scope: scope + among, value, direction: ranking?.direction ?? 'desc' };
+  const parts = {
+    isOnlyRow: rows.length === 1,
+    name,
+    measure,
+    scope: scope + among,
+    value,
+    direction: ranking?.direction ?? 'desc',
+  };
   return describeLeader(writer, plan, parts) + followers;
 }
 

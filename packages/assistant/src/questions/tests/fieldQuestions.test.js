@@ -24,6 +24,7 @@ describeTables({
   advice: {
     'Who should I visit this week?': [NAMES.tri, 1600, NAMES.kie, 500],
     'Welche Kunden in Kiel sollte ich morgen anrufen?': [NAMES.kie, 500],
+    'Who should I call today?': [NAMES.tri, 1600, NAMES.kie, 500],
     'What could I sell to Bellamy?': ['Torque Wrench', 2300, 'Claw Hammer', 600],
     'Can I see who bought furniture in York?': [NAMES.bel, 600],
   },
@@ -95,6 +96,7 @@ it.each([
     "What was on Ashgrove's last order?",
     'The last order from Ashgrove Hardware Ltd was placed on 10 March 2027 and came to 150 euros. That covers Torque Wrench and Claw Hammer.',
   ],
+  ['en', 'Who looks after Bellamy?', 'Sales rep: Ines Kurz. Revenue with Bellamy Timber overall is 600 euros.'],
   ['de', 'Was kauft Bellamy?', 'Bellamy Timber hat insgesamt am meisten für Oak Bench ausgegeben: 600 Euro.'],
   [
     'de',
