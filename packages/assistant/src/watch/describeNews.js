@@ -26,7 +26,13 @@ export function describeNews(items, { competitor, period }, { today, event: { la
   if (items.length === 0) return { text: escapeMarkdown(messages.nothing(scope)) };
   const entries = items.slice(0, MAX_ANSWER_ITEM_COUNT).map((item) => {
     const date = formatDate(toLocalDateTime(item.publishedAt, timeZone).date, { lang, isLong: true });
-    return { ...presentWatchItem(item, lang), origin: competitor ? date : `${item.competitor}, ${date}` };
+    const { headline, summary } = presentWatchItem(item, lang);
+    // The summary of a single price change repeats its headline.
+    return {
+      headline,
+      summary: item.priceList?.changeCount === 1 ? '' : summary,
+      origin: competitor ? date : `${item.competitor}, ${date}`,
+    };
   });
   const lines = entries.map(({ headline, summary, origin }) => {
     const details = `${endSentence(summary.replace(/\n/g, '; '))} (${origin})`.trim();

@@ -1,5 +1,5 @@
 import { WATCH_LIMITS } from '@roadlark/protocol';
-import { Button, Dropdown } from 'antd';
+import { Button, Dropdown, Tooltip } from 'antd';
 import { Ellipsis, Pencil, Plus, Trash2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.jsx';
@@ -27,14 +27,15 @@ export default function CompetitorCard({ competitor: { id, name, keywords, sourc
   ];
   const actions = (
     <div className="ml-auto flex gap-1">
-      <Button
-        type="text"
-        icon={<Plus size={16} />}
-        disabled={sources.length >= WATCH_LIMITS.sourcesPerCompetitor}
-        onClick={onAddSource}
-      >
-        {t('titles.addSource')}
-      </Button>
+      <Tooltip title={t('titles.addSource')}>
+        <Button
+          type="text"
+          icon={<Plus size={18} />}
+          aria-label={t('titles.addSource')}
+          disabled={sources.length >= WATCH_LIMITS.sourcesPerCompetitor}
+          onClick={onAddSource}
+        />
+      </Tooltip>
       <Dropdown trigger={['click']} placement="bottomRight" menu={{ items }}>
         <Button type="text" icon={<Ellipsis size={18} />} aria-label={t('competitor.menu', { name })} />
       </Dropdown>

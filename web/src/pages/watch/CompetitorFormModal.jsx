@@ -70,7 +70,8 @@ export default function CompetitorFormModal({ mode, competitor, onClose }) {
         </>
       )}
       {mode !== 'editCompetitor' && (
-        <Form.Item label={t('form.url')} htmlFor={URL_INPUT_ID} extra={!preview.data && t('form.urlHint')}>
+        <Form.Item label={t('form.url')} htmlFor={URL_INPUT_ID}>
+          <p className="-mt-1.5 mb-2 text-[13px] text-slate-600">{t('form.urlHint')}</p>
           <div className="flex gap-2">
             <Form.Item
               noStyle

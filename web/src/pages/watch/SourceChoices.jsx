@@ -1,11 +1,15 @@
 import { Checkbox } from 'antd';
 import SourceIdentity, { formatAddress } from './SourceIdentity.jsx';
 
+const revealList = (list) => {
+  list?.scrollIntoView({ behavior: 'smooth' });
+};
+
 /** A form control whose `value` lists the URLs chosen among `previews`. */
 export default function SourceChoices({ previews, value = [], onChange }) {
   const toggleUrl = (url) => onChange(value.includes(url) ? value.filter((other) => other !== url) : [...value, url]);
   return (
-    <ul className="divide-y divide-slate-200 rounded-lg border border-slate-200">
+    <ul ref={revealList} className="divide-y divide-slate-200 rounded-lg border border-slate-200">
       {previews.map((preview) => (
         <li key={preview.url} data-testid="source-preview" className="p-3">
           <div className="flex items-center gap-3">

@@ -11,8 +11,8 @@ export default function SourceIdentity({ source: { url, outline }, children }) {
   const type = outline?.priceCount > 0 ? 'prices' : (outline?.kind ?? 'page');
   const Icon = ICONS_BY_TYPE[type];
   return (
-    <div className="flex min-w-0 grow basis-56 items-start gap-3">
-      <div className="mt-0.5 rounded-lg bg-slate-100 p-2 text-slate-600">
+    <div className="flex min-w-0 grow basis-56 items-center gap-3">
+      <div className="rounded-lg bg-slate-100 p-2 text-slate-600">
         <Icon size={18} />
       </div>
       <div className="min-w-0">

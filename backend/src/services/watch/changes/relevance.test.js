@@ -101,3 +101,31 @@ it('matches a long keyword inside a compound and a short one only as a word', ()
   expect(assessStory(story, ['FOLIE'])).toMatchObject({ category: 'keyword' });
   expect(assessStory(story, ['PET', '++'])).toBeNull();
 });
+
+const STORIES = `price | Velmor to increase prices for epoxy resins in Europe | The increase of up to 8% applies as contracts allow.
+  price | Kundeninformation zur Kostenentwicklung | Aufgrund gestiegener Rohstoffkosten müssen wir die Preise zum 1. März um 5 Prozent anheben.
+  price | Changes to our plans | The Team plan will cost $12 per user from May.
+  launch | Lighter, faster, quieter: the VX 40 | With the VX 40, Velmor brings a new compact sweeper to market.
+  launch | Mehr Leistung auf kleinem Raum | Mit dem neuen Frequenzumrichter FU 9 erweitert Velmor sein Portfolio.
+  launch | Premiere für die Kompaktpresse KP 2 | Velmor zeigt die Maschine erstmals in Hannover.
+  discontinuation | Velmor exits the decorative paints business | Customers will be supplied until June.
+  discontinuation | Velmor beendet Vertrieb von Gasthermen | Ersatzteile bleiben zehn Jahre verfügbar.
+  promotion | Spring deals are here | Get up to 30% off selected tools.
+  promotion | Unsere Messeangebote | Sichern Sie sich 15 % Messerabatt.
+  acquisition | Tessaro joins the Velmor family | We are pleased to announce the acquisition.
+  acquisition | Velmor veräußert Geschäftsbereich Dichtungen an Nordkap | Der Kaufpreis bleibt vertraulich.
+  location | Closer to our customers in Asia | Velmor has opened a technical centre in Singapore.
+  location | Velmor gründet Tochtergesellschaft in Mexiko | Sie betreut Kunden in Mittelamerika.
+  management | Velmor strengthens executive board | Li Wen joins on 1 April.
+  management | Personalie: Uwe Kranz leitet den Vertrieb | Er kommt von Tessaro.
+  irrelevant | Velmor named a top employer | The award recognises our training.
+  irrelevant | Why torque matters | A guide for installers.
+  irrelevant | Velmor earns gold sustainability rating | We rank in the top 5%.
+  irrelevant | Minister visits Velmor plant | She toured the production halls.
+  irrelevant | Photovoltaik auf dem Hallendach | Die Anlage deckt ein Drittel des Strombedarfs.
+  irrelevant | Girls' Day bei Velmor | Zwanzig Schülerinnen besuchten das Werk.
+  irrelevant | Alle Absolventen übernommen | Acht junge Leute haben ihre Prüfung bestanden.`;
+
+it.each(STORIES.split(/\n\s*/).map((line) => line.split(' | ')))('%s: %s', (expectedCategory, title, text) => {
+  expect(assessStory({ title, text }, [])?.category ?? 'irrelevant').toBe(expectedCategory);
+});
