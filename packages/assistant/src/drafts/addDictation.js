@@ -1,6 +1,6 @@
 import { applyContact } from './customers/applyContact.js';
 import { selectCustomerToken } from './customers/markCustomers.js';
-import { applyCustomerToken, updateRecord } from './draftState.js';
+import { applyCustomerToken, setUnclearPhrase, updateRecord } from './draftState.js';
 import { extendOfferBody } from './offers/offerBody.js';
 import { parseOffer } from './offers/parseOffer.js';
 import { MESSAGES } from './replies/messages.js';
@@ -45,7 +45,7 @@ function addOffer(draft, dictation, { catalog, today }) {
   const fields = {
     lineItems,
     body: extendOfferBody(record.body, dictation, {
-      sourceTokens: offer.sourceTokens,
+      ...offer.tokenSets,
       keepsAll: Boolean(record.dictatedText),
     }),
     currency: (!isOtherCurrency && offer.currency) || record.currency,
@@ -53,7 +53,8 @@ function addOffer(draft, dictation, { catalog, today }) {
     discountAmount: offer.discountAmount ?? record.discountAmount,
     validUntil: offer.validUntil ?? record.validUntil,
   };
-  return { ...updateRecord(draft, fields), priceChoices };
+  const pricedDraft = { ...updateRecord(draft, fields), priceChoices };
+  return offer.unclearPhrase ? setUnclearPhrase(pricedDraft, offer.unclearPhrase) : pricedDraft;
 }
 
 /** Returns `draft` with `tasks` that it does not have yet. */

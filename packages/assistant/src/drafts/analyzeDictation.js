@@ -19,6 +19,6 @@ export function analyzeDictation(text, options) {
   const { tokens: spokenTokens, vocabulary } = readValues(text, options);
   const tokens = applyCorrections(spokenTokens, vocabulary);
   const clauses = splitClauses(tokens, vocabulary);
-  restoreCapitals(clauses, vocabulary);
+  restoreCapitals(clauses, { vocabulary, catalog: options.catalog });
   return { tokens, clauses, vocabulary, tasks: findTasks(clauses, { vocabulary, type: options.type }) };
 }

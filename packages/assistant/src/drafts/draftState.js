@@ -25,6 +25,8 @@ const draftSchema = z.object({
     )
     .max(MAX_LINE_COUNT)
     .catch([]),
+  /** Words of an offer that its total does not express. The amount is null until the speaker confirms or changes it. */
+  unclearPhrase: z.string().max(MAX_NAME_LENGTH).nullable().catch(null),
   /** Set by "new report": the next dictation starts another draft. */
   isSuspended: z.boolean().catch(false),
 });
@@ -77,6 +79,7 @@ export function createEmptyDraft({ event, today }, type, catalog) {
     tasks: [],
     customerChoices: [],
     priceChoices: [],
+    unclearPhrase: null,
     isSuspended: false,
   };
 }
@@ -86,8 +89,14 @@ export function updateRecord(draft, fields) {
   const record = { ...draft.record, ...fields };
   if (!record.lineItems?.length && !draft.record.lineItems?.length) return { ...draft, record };
   const lineItems = record.lineItems.map((line) => ({ ...line, total: computeLineTotal(line) }));
-  return { ...draft, record: { ...record, lineItems, amount: computeOfferTotal(record) } };
+  const total = computeOfferTotal(record);
+  const isAnswered = total !== (computeOfferTotal(draft.record) ?? total);
+  const unclearPhrase = isAnswered ? null : draft.unclearPhrase;
+  return { ...draft, unclearPhrase, record: { ...record, lineItems, amount: unclearPhrase ? null : total } };
 }
+
+export const setUnclearPhrase = (draft, phrase) =>
+  updateRecord({ ...draft, unclearPhrase: phrase && truncateText(phrase, MAX_NAME_LENGTH) }, {});
 
 /** Sets the customer on the record, on its tasks and in its title, unless the user has changed that. */
 export function setCustomer(draft, name) {

@@ -1,7 +1,8 @@
 import { addDictation } from './addDictation.js';
 import { analyzeDictation } from './analyzeDictation.js';
 import { readCommand } from './commands/readCommand.js';
-import { RANKS, selectCustomerToken } from './customers/markCustomers.js';
+import { selectCustomerToken } from './customers/markCustomers.js';
+import { RANKS } from './customers/rankMentions.js';
 import { createAnalysisOptions, getDraftCatalog, readDraft } from './draftState.js';
 import { UNCLEAR_EDIT, applyEdit } from './edits/applyEdit.js';
 import { readAddition } from './edits/readAddition.js';

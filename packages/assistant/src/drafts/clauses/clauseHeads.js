@@ -1,4 +1,4 @@
-import { isPunctuation } from '../text/tokenLists.js';
+import { isPunctuatedSentence, isPunctuation } from '../text/tokenLists.js';
 
 const MAX_APPOINTMENT_LENGTH = 6;
 
@@ -11,12 +11,18 @@ export function getSubject(token, { speakerPronouns, teamPronouns, otherPronouns
 
 /** Reads "remind me", "to do" and the like, but not the noun of "send a reminder" or "no action". */
 export function readReminderHead(tokens, index, clause, vocabulary) {
-  const endIndex = vocabulary.reminderLeads.matchAt(tokens, index);
-  if (!endIndex) return null;
   const previous = tokens[index - 1];
+  const isListHeading =
+    tokens[index].value === 'to' &&
+    tokens[index + 1]?.value === 'do' &&
+    (vocabulary.actionVerbs.has(tokens[index + 2]) ||
+      (previous?.type !== 'word' && vocabulary.ambiguousVerbs?.has(tokens[index + 2])));
+  const endIndex = vocabulary.reminderLeads.matchAt(tokens, index) || (isListHeading && index + 2);
+  if (!endIndex) return null;
   const { determiners, negations, prepositions, auxiliaries, reminderRequests } = vocabulary;
+  const endsVerb = vocabulary.lang === 'de' && /^(an|aus|ab|vor|nach|durch|mit)$/.test(previous?.value ?? '');
   const isGoverned =
-    [determiners, negations, prepositions, auxiliaries].some((words) => words.has(previous)) ||
+    (!endsVerb && [determiners, negations, prepositions, auxiliaries].some((words) => words.has(previous))) ||
     vocabulary.reminderNounPrefixes.has(previous);
   const continuesClause = clause.expectsVerb && clause.subject === 'speaker' && clause.form !== 'reminder';
   if (
@@ -41,14 +47,17 @@ export function readAppointmentHead(tokens, index, clause, vocabulary) {
   const nounIndex = appointmentModifiers.matchAt(tokens, index) || index;
   const isDeliverable =
     vocabulary.deliverables.has(tokens[index]) &&
-    (clause.isClosed || isPunctuation(tokens[index - 1]) || tokens[index - 1]?.type === 'time');
+    (clause.isClosed ||
+      isPunctuation(tokens[index - 1]) ||
+      tokens[index - 1]?.type === 'time' ||
+      (vocabulary.dispatchParticles.has(tokens[index - 1]) && !clause.verb));
   const endIndex =
     (isDeliverable || appointmentCues.has(tokens[nounIndex])) && !auxiliaries.has(tokens[nounIndex])
       ? nounIndex + 1
       : 0;
   if (
     !endIndex ||
-    !(clause.verb || clause.isClosed) ||
+    !(clause.verb || clause.isClosed || tokens.slice(clause.startIndex, index).some(({ time }) => time?.futureDate)) ||
     (index === clause.floorIndex && !clause.isClosed) ||
     clause.expectsVerb
   )
@@ -56,8 +65,19 @@ export function readAppointmentHead(tokens, index, clause, vocabulary) {
   const isGoverned =
     [determiners, prepositions, adjectives, vocabulary.conjunctions].some((words) => words.has(tokens[index - 1])) ||
     (determiners.has(tokens[index - 2]) && nounIndex === index);
+  const continuesNoun =
+    nounIndex === index &&
+    tokens[index - 1].type === 'word' &&
+    !clause.isClosed &&
+    (isPunctuatedSentence(tokens) ||
+      (clause.hasInfinitive && index === clause.floorIndex + 1 && !vocabulary.deliverables.has(tokens[index - 1])));
   const followingTokens = tokens.slice(endIndex, endIndex + MAX_APPOINTMENT_LENGTH);
-  const hasDate = followingTokens.find((token) => token.time || auxiliaries.has(token) || getSubject(token, vocabulary))
-    ?.time?.futureDate;
-  return hasDate && !isGoverned ? { startIndex: index, endIndex, form: 'fragment' } : null;
+  const hasDate = followingTokens.find(
+    (token) =>
+      token.time ||
+      auxiliaries.has(token) ||
+      getSubject(token, vocabulary) ||
+      (isDeliverable && (vocabulary.conjunctions.has(token) || vocabulary.actionVerbs.has(token))),
+  )?.time?.futureDate;
+  return hasDate && !isGoverned && !continuesNoun ? { startIndex: index, endIndex, form: 'fragment' } : null;
 }

@@ -1,4 +1,4 @@
-import { isPunctuation, isSentenceEnd } from '../text/tokenLists.js';
+import { isPunctuatedSentence, isPunctuation, isSentenceEnd } from '../text/tokenLists.js';
 import { readGermanClauseHead } from './de/readClauseHead.js';
 import { readEnglishClauseHead } from './en/readClauseHead.js';
 
@@ -30,7 +30,7 @@ function includeLeadWords(tokens, startIndex, clause, { conjunctions, discourseM
       !clause.verb &&
       (tokens[index - 2]?.type === 'time' ? index === 2 : measureLead(index - 1) > 0);
     const length = isFrontedTime || isInnerComma ? 1 : measureLead(index);
-    const isAdverb = trailingAdverbs.has(tokens[index - 1]) && clause.verb;
+    const isAdverb = trailingAdverbs.has(tokens[index - 1]) && clause.verb && !conjunctions.has(tokens[index - 2]);
     if (length === 0 || isAdverb || index - length < clause.floorIndex) return index;
     index -= length;
   }
@@ -45,13 +45,21 @@ function splitSentence(tokens, vocabulary) {
     const clause = clauses.at(-1);
     const { startIndex: headIndex, endIndex = index + 1, ...fields } = readClauseHead(tokens, index, clause) ?? {};
     const startIndex = headIndex === undefined ? 0 : includeLeadWords(tokens, headIndex, clause, vocabulary);
-    if (startIndex > clause.startIndex) clauses.push({ ...createFragment(startIndex), ...fields });
+    if (startIndex > clause.startIndex)
+      clauses.push({
+        ...createFragment(startIndex),
+        ...fields,
+        mainClause: fields.isSubordinate ? (clause.mainClause ?? clause) : null,
+      });
     else Object.assign(clause, fields);
     index = endIndex;
   }
+  const isPunctuated = isPunctuatedSentence(tokens) || tokens.some(({ value }) => value === ',');
   return clauses.map((clause, index) => ({
     ...clause,
     opensSentence: index === 0,
+    isPunctuated,
+    hasObjectClause: vocabulary.questionWords.has({ value: clauses[index + 1]?.subordinator ?? '' }),
     tokens: tokens.slice(clause.startIndex, clauses[index + 1]?.startIndex),
   }));
 }
@@ -59,6 +67,7 @@ function splitSentence(tokens, vocabulary) {
 /**
  * Splits `tokens` into clauses, with or without punctuation. A clause has `tokens`, a `form` (`fragment`, `finite`,
  * `imperative` or `reminder`), a `subject` (`speaker`, `team` or `other`), its `verb` token and grammatical flags.
+ * A subordinate clause has a `mainClause`.
  *
  * A language's `readClauseHead(tokens, index, clause)` returns null, fields to set on the current `clause`, or, with
  * `startIndex`, the fields of a new one. `floorIndex` is the first token that a later clause may claim.

@@ -1,7 +1,7 @@
 import { createNameIndex, findNameSpans, getCatalogNameIndex, matchName } from '../../language/names/index.js';
 import { setCustomer, updateRecord } from '../draftState.js';
 import { isCommonWord } from '../vocabulary/index.js';
-import { RANKS } from './markCustomers.js';
+import { RANKS } from './rankMentions.js';
 
 const MIN_SIMILARITY = 0.9;
 const MAX_SEARCHED_TOKEN_COUNT = 300;

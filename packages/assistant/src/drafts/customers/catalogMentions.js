@@ -93,7 +93,9 @@ export function readCatalogMention(tokens, index, options) {
   const qualifiedNames = filterByQualifiers(listNames({ isSpoken: true }), qualifiers, catalog);
   const candidates = qualifiedNames.length > 0 ? qualifiedNames : listNames({ isSpoken });
 
-  const properWords = words.filter((word) => !isCompanyWord(word) && !isFunctionWord(word, vocabulary));
+  const properWords = words.filter(
+    (word) => !isCompanyWord(word) && !(words.length > 1 ? isCommonWord : isFunctionWord)(word, vocabulary),
+  );
   const isGeneric =
     properWords.length === 0 && !bestMatch.isComplete && !(bestMatch.isPrefix && bestMatch.matchedWordCount > 1);
   // "Bei Klein" and "visited Brown" name a customer; "for brown boxes" does not.

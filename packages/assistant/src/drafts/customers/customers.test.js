@@ -16,6 +16,15 @@ describe('the customer of a dictation', () => {
     ['war heute im hotel birkenhof', 'Hotel Birkenhof'],
     ['erstbesuch bei der tischlerei sommerfeld sechs leute', 'Tischlerei Sommerfeld'],
     ['Heute beim Weingut Lorenzen, Empfehlung von Quellhorst.', 'Weingut Lorenzen'],
+    ['dropped in on black swan bakery today', 'Black Swan Bakery'],
+    ['had a chat with pellam tileworks new to us', 'Pellam Tileworks'],
+    ['i went to see harlan sash frames yesterday', 'Harlan Sash Frames'],
+    ['neuer kontakt fliesen obermaier', 'Fliesen Obermaier'],
+    ['kaltakquise bei der tischlerei klein', 'Tischlerei Klein'],
+    ['Erstbesuch im Gasthaus zur Post.', 'Gasthaus zur Post'],
+    ['quellhorst hat abgesagt deshalb war ich bei brückmann', 'Tischlerei Brückmann OHG'],
+    ['Bericht, Adressat noch offen.', null],
+    ['Bei Frost klemmt das Tor.', null],
     ['she was pleased with the green aprons', null],
   ])('of "%s" is %s', async (text, customer) => {
     expect((await dictate(text)).record.customer).toBe(customer);

@@ -1,5 +1,6 @@
 import { getCatalogNameIndex, isLegalForm, matchName } from '../../language/names/index.js';
 import { readNumber } from '../../language/numbers/index.js';
+import { getSubject } from '../clauses/clauseHeads.js';
 import { isVerbForm } from '../clauses/de/verbForms.js';
 import { capitalizeText, isCapitalized, isPunctuation, joinTokens } from '../text/tokenLists.js';
 import { isCommonWord, resemblesCommonWord, isFunctionWord } from '../vocabulary/index.js';
@@ -17,62 +18,85 @@ export function formatName(tokens) {
   return joinTokens(tokens.map((token) => ({ ...token, raw: formatWord(token) })));
 }
 
+/** Returns whether `index` is the "zur" of a name such as "Gasthaus zur Post". */
+const isInnSign = (tokens, index) =>
+  /^zu[rm]$/.test(tokens[index]?.value ?? '') &&
+  /^(.*gast(hof|haus|staette)|hotel|restaurant|pension|cafe|apotheke)$/.test(tokens[index - 1].value);
+
 function findCapitalizedEnd(tokens, index, vocabulary) {
   const isNameWord = (token) =>
     (isCapitalized(token) && !isFunctionWord(token, vocabulary) && !/day$|tag$|^mittwoch$/.test(token.value)) ||
     isLegalForm(token?.value);
   let endIndex = index;
   while (endIndex < index + MAX_NAME_TOKEN_COUNT && (endIndex === index || !tokens[endIndex]?.isLineStart)) {
-    const isJoined = endIndex > index && vocabulary.nameConjunctions.has(tokens[endIndex]);
+    const isJoined =
+      endIndex > index && (vocabulary.nameConjunctions.has(tokens[endIndex]) || isInnSign(tokens, endIndex));
     if (!isNameWord(tokens[endIndex + Number(isJoined)])) break;
     endIndex += 1 + Number(isJoined);
   }
   return endIndex;
 }
 
+/** Returns whether the words from `index` show that the unknown words before it are one name. */
+function endsName(tokens, index, vocabulary) {
+  const isVisitDay = vocabulary.lang === 'en' && /^(today|yesterday)$/.test(tokens[index]?.value ?? '');
+  const startsStatement = Boolean(getSubject(tokens[index], vocabulary) || readNumber(tokens, index));
+  return isVisitDay || startsStatement || vocabulary.newCustomerCues.matchAt(tokens, index) > 0;
+}
+
 /** Without capitals, a name is a few unknown words before a line of business, or one unknown word after it or alone. */
-function findLowercaseEnd(tokens, index, vocabulary) {
+function findLowercaseEnd(tokens, index, vocabulary, namesGoods) {
   const isProperWord = (tokenIndex) =>
     tokens[tokenIndex]?.type === 'word' &&
     !resemblesCommonWord(tokens[tokenIndex], vocabulary) &&
     !readNumber(tokens, tokenIndex) &&
     !(vocabulary.lang === 'de' && isVerbForm(tokens[tokenIndex]));
-  const skipCompanyWords = (startIndex) => {
+  const isNameWord = (tokenIndex) => isProperWord(tokenIndex) || vocabulary.nameAdjectives.has(tokens[tokenIndex]);
+  const skipCompanyWords = (startIndex, isMember = isCompanyWord) => {
     let endIndex = startIndex;
     while (endIndex < index + MAX_NAME_TOKEN_COUNT) {
       const nextIndex = endIndex + Number(vocabulary.nameConjunctions.has(tokens[endIndex]));
-      if (!isCompanyWord(tokens[nextIndex]) || isFunctionWord(tokens[nextIndex], vocabulary)) break;
+      if (
+        !(nextIndex > endIndex ? isCompanyWord : isMember)(tokens[nextIndex]) ||
+        isFunctionWord(tokens[nextIndex], vocabulary)
+      )
+        break;
       endIndex = nextIndex + 1;
     }
     return endIndex;
   };
   if (vocabulary.leadingTradeWords.has(tokens[index])) {
     const nameIndex = skipCompanyWords(index);
-    return isProperWord(nameIndex) ? skipCompanyWords(nameIndex + 1) : nameIndex;
+    if (isInnSign(tokens, nameIndex) && tokens[nameIndex + 1]?.type === 'word') return nameIndex + 2;
+    return isNameWord(nameIndex) ? skipCompanyWords(nameIndex + 1, (token) => isLegalForm(token?.value)) : nameIndex;
   }
   for (let endIndex = index + 1; endIndex <= index + 3; endIndex += 1) {
     const token = tokens[endIndex - 1];
     const isJoined = endIndex === index + 2 && vocabulary.nameConjunctions.has(token);
-    if (!isProperWord(endIndex - 1) && !isJoined) break;
+    if (!isNameWord(endIndex - 1) && !isJoined) break;
     if (!isJoined && skipCompanyWords(endIndex) > endIndex) return skipCompanyWords(endIndex);
   }
   const wordCount = [0, 1, 2, 3].findIndex((offset) => !isProperWord(index + offset));
   const isNamed =
     vocabulary.namingParticiples.has(tokens[index - 1]) ||
+    (endsName(tokens, index + wordCount, vocabulary) && !tokens.slice(index, index + wordCount).some(namesGoods)) ||
     (wordCount === 2 && vocabulary.newCustomerCues.measureBefore(tokens, index));
   return index + (isNamed && wordCount > 0 ? wordCount : Number(wordCount !== 0));
 }
 
 /** Reads a name that need not be in the catalog. Returns `{ endIndex, spokenName, isCompanyName }` or null. */
 export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
-  const endIndex = (isCased ? findCapitalizedEnd : findLowercaseEnd)(tokens, index, vocabulary);
+  const namesGoods = (word) =>
+    vocabulary.serviceWords.has(word) || getCatalogNameIndex(catalog, 'product').entriesByTerm.has(word.value);
+  const endIndex = (isCased ? findCapitalizedEnd : findLowercaseEnd)(tokens, index, vocabulary, namesGoods);
   const words = tokens.slice(index, endIndex);
+  const isCompanyName = words.length > 1 && words.some(isCompanyWord);
   const isProperWord = (word) =>
     word.type === 'word' &&
     !isCompanyWord(word) &&
     !vocabulary.commonNouns.has(word) &&
-    !(isCased ? isCommonWord : resemblesCommonWord)(word, vocabulary);
-  const isCompanyName = words.length > 1 && words.some(isCompanyWord);
+    (!(isCased ? isCommonWord : resemblesCommonWord)(word, vocabulary) ||
+      (isCompanyName && vocabulary.nameAdjectives.has(word)));
   // The name in "Hotel Birkenhof" has the ending of a line of business.
   const followsTrade =
     vocabulary.leadingTradeWords.has(words[0]) && !vocabulary.commonNouns.has(words[0]) && isTradeWord(words[1]);
@@ -85,12 +109,12 @@ export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
   if ((isOpeningWord || vocabulary.commonNouns.has(words[0])) && !isTradeWord(words[0])) return null;
   const spokenName = formatName(words);
   const isProduct = () => matchName(getCatalogNameIndex(catalog, 'product'), spokenName)[0]?.similarity > 0.95;
-  const namesGoods = (word) =>
-    vocabulary.serviceWords.has(word) || getCatalogNameIndex(catalog, 'product').entriesByTerm.has(word.value);
   const isGoods =
     (!isCased || !isCompanyName) &&
     !followsTrade &&
     words.filter(isProperWord).every(namesGoods) &&
     !words.some(({ value }) => isLegalForm(value));
-  return isGoods || (!isCompanyName && isProduct()) ? null : { endIndex, spokenName, isCompanyName };
+  return isGoods || (!isCompanyName && (words.some(vocabulary.topicNouns.has) || isProduct()))
+    ? null
+    : { endIndex, spokenName, isCompanyName };
 }

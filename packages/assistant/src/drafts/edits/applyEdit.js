@@ -5,6 +5,7 @@ import {
   findIncompleteLine,
   findPriceChoice,
   setCustomer,
+  setUnclearPhrase,
   updateRecord,
 } from '../draftState.js';
 import { capitalizeText, skipPhrases, truncateText } from '../text/tokenLists.js';
@@ -19,11 +20,12 @@ const MAX_EDIT_LENGTH = 320;
 
 const sliceText = (text, tokens) => text.slice(tokens[0].start, tokens.at(-1).end);
 
-/** "Yes" accepts the one customer or price that was proposed. */
+/** "Yes" accepts the one customer, price or total that was proposed. */
 function confirmProposal(draft) {
   if (!draft.record.customer)
     return draft.customerChoices.length === 1 ? setCustomer(draft, draft.customerChoices[0]) : null;
   const line = findIncompleteLine(draft);
+  if (!line) return draft.unclearPhrase ? setUnclearPhrase(draft, null) : null;
   const amounts = findPriceChoice(draft, line)?.amounts;
   return amounts?.length === 1 ? updateLine(draft, line, { unitPrice: amounts[0] }) : null;
 }

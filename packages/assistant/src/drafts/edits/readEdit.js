@@ -1,7 +1,7 @@
 import { readNumber } from '../../language/numbers/index.js';
 import { tokenizeText } from '../../language/tokens.js';
 import { readValues } from '../analyzeDictation.js';
-import { isSameNoun } from '../offers/findItems.js';
+import { isSameNoun } from '../offers/itemWords.js';
 import { omitPhrases, omitPunctuation } from '../text/tokenLists.js';
 
 /** Result of an edit whose target cannot be determined. */

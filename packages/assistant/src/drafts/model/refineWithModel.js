@@ -4,7 +4,7 @@ import { writeReportPrompt } from '../../prompts/writeReport.js';
 import { addTasks } from '../addDictation.js';
 import { readValues } from '../analyzeDictation.js';
 import { createAnalysisOptions, updateRecord } from '../draftState.js';
-import { isContentWord, isSameNoun } from '../offers/findItems.js';
+import { isContentWord, isSameNoun } from '../offers/itemWords.js';
 import { computeOfferTotal } from '../offers/offerTotals.js';
 import { combineDueTokens, selectDueTokens } from '../tasks/dueTimes.js';
 import { createTaskId } from '../tasks/taskSuggestions.js';

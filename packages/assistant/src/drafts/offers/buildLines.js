@@ -1,5 +1,6 @@
 import { takeNeighbors } from '../text/tokenLists.js';
-import { findCatalogProduct, formatDescription, isSameNoun } from './findItems.js';
+import { findCatalogProduct } from './findItems.js';
+import { formatDescription, isSameNoun } from './itemWords.js';
 import { createLine, createPricedLine } from './createLine.js';
 
 /** Returns whether an item without a price is meant to be in the offer, unlike "they use 50 boxes a month". */
@@ -17,11 +18,32 @@ function isOffered(tokens, item, hasPrices, { vocabulary, catalog, clausesByToke
           (!item.isAttribute || item.unit || vocabulary.offerObjectPrepositions.has(tokens[item.index - 1]))
       : isProduct();
   const clause = clausesByToken.get(tokens[item.index]);
+  if (vocabulary.restatementLeads.measureBefore(tokens, item.index)) return false;
   const isAdded = vocabulary.additionCues.has(tokens[item.index - 1]);
   const isInList = isAdded || !clause.verb || clause.tokens.some(({ type }) => type === 'money');
   return (
     !item.isAttribute && isInList && (item.isCounted ? item.unit || isAdded || isProduct() : isAdded && isProduct())
   );
+}
+
+/** Returns false for a missing price and for one that names its own purpose, as in "plus 90 euros travel". */
+const needsItem = (price, { serviceWords }) =>
+  Boolean(price) && (price.mode === 'unit' || !serviceWords.occursIn(price.after.slice(0, 2)));
+
+/** Returns the line whose unit price also holds for `item`: "same price" after it, or "all at" after a later item. */
+function findSharedPriceLine(tokens, item, lines, vocabulary) {
+  if (!item.isCounted || item.isTerm || item.isNested) return null;
+  const followingTokens = takeNeighbors(tokens, item.index, {
+    step: 1,
+    maxCount: 9,
+    isBoundary: ({ type }) => type === 'money',
+  });
+  if (vocabulary.samePriceCues.occursIn(followingTokens))
+    return lines.findLast(({ index, price }) => price && index < item.index);
+  const nextLine = lines.find(({ index, price }) => price && index > item.index);
+  const before = nextLine?.price.before ?? [];
+  const isShared = !item.isAttribute && nextLine?.price.mode === 'unit' && nextLine.unit === (item.unit?.raw ?? null);
+  return isShared && vocabulary.sharedPriceCues.measureBefore(before, before.length) ? nextLine : null;
 }
 
 /** Pairs each of `prices` with its item and returns the lines of the offer, with the items that lack a price. */
@@ -53,7 +75,7 @@ export function buildLines(tokens, prices, items, options) {
         isForQuantity ||
         isBareCount ||
         (price.mode === 'unit' && laterItems[0]?.unit && !laterItems[0].isAttribute)) &&
-      laterItems.length > Number(Boolean(nextPrice));
+      laterItems.length > Number(needsItem(nextPrice, vocabulary));
     const candidates = items.filter((item) => isOpen(item, startIndex, price.index));
     const line = createPricedLine(
       tokens,
@@ -75,20 +97,9 @@ export function buildLines(tokens, prices, items, options) {
   for (const item of items) {
     const isDescribed = lines.some(({ sourceTokens }) => sourceTokens.includes(tokens[item.index]));
     if (coveredItems.has(item) || isDescribed || (isLumpSum && item.index > prices[0].index)) continue;
-    const precedingLine = lines.findLast(({ index, price }) => price && index < item.index);
-    const followingTokens = takeNeighbors(tokens, item.index, {
-      step: 1,
-      maxCount: 9,
-      isBoundary: ({ type }) => type === 'money',
-    });
-    if (
-      precedingLine &&
-      item.isCounted &&
-      !item.isTerm &&
-      !item.isNested &&
-      vocabulary.samePriceCues.occursIn(followingTokens)
-    ) {
-      lines.push({ ...createLine(tokens, item, vocabulary), unitPrice: precedingLine.unitPrice });
+    const sharedLine = findSharedPriceLine(tokens, item, lines, vocabulary);
+    if (sharedLine) {
+      lines.push({ ...createLine(tokens, item, vocabulary), unitPrice: sharedLine.unitPrice });
       continue;
     }
     const isFree = vocabulary.freeCues.occursIn(

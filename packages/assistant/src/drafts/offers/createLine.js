@@ -1,10 +1,11 @@
 import Big from 'big.js';
-import { isPunctuation } from '../text/tokenLists.js';
-import { formatDescription, isContentWord, isSameNoun, readDescriptionTokens, trimDescription } from './findItems.js';
+import { formatDescription, isContentWord, isSameNoun, trimDescription } from './itemWords.js';
+import { findLooseDescription, readItemWords } from './lineDescriptions.js';
 import { findTerm } from './offerTerms.js';
 
 const MAX_TOTAL_DISTANCE = 14;
 const MAX_SMALL_PRICE = 100;
+const MIN_LARGE_PRICE = 2000;
 
 /** Returns `total` ÷ `quantity` if that is a whole number of cents, else null. */
 function divideExactly(total, quantity) {
@@ -43,40 +44,15 @@ function selectItem(candidates, price) {
   );
 }
 
-/** Finds words for a price that follows no item: those before it, after it, or after the customer's name. */
-function findLooseDescription(tokens, price, startIndex, options) {
-  const { vocabulary } = options;
-  const followsPrice = vocabulary.pricePurposeWords.has(price.after[0]) || vocabulary.serviceWords.has(price.after[0]);
-  const followingTokens = followsPrice ? readDescriptionTokens(tokens, price.index + 1, options) : [];
-  if (
-    followingTokens.some(
-      (token) =>
-        isContentWord(token, vocabulary) &&
-        !vocabulary.wholeOfferCues.has(token) &&
-        !vocabulary.measureWords.has(token),
-    )
-  )
-    return followingTokens;
-  const customerIndex = tokens.findIndex(
-    ({ type }, index) => type === 'customer' && index >= startIndex && index < price.index,
-  );
-  for (const firstIndex of [customerIndex + 1 || startIndex, startIndex]) {
-    const index = tokens.findIndex((token, tokenIndex) => tokenIndex >= firstIndex && isContentWord(token, vocabulary));
-    if (index >= 0 && index < price.index) return readDescriptionTokens(tokens, index, options);
-  }
-  return [];
-}
-
-/** "Copy paper, 40 boxes": the description precedes the quantity. */
-function readItemWords(tokens, item, vocabulary) {
-  if (item.descriptionTokens.length > 0) return { unit: item.unit, words: item.descriptionTokens };
-  const endIndex = item.index - Number(isPunctuation(tokens[item.index - 1]));
-  const precedingTokens = tokens.slice(Math.max(0, endIndex - 4), endIndex);
-  const words = trimDescription(
-    precedingTokens.slice(precedingTokens.findLastIndex((token) => !isContentWord(token, vocabulary)) + 1),
-    vocabulary,
-  );
-  return words.length > 0 || !item.unit ? { unit: item.unit, words } : { unit: null, words: [item.unit] };
+/** Returns the earlier item whose quantity the unnamed `item` replaces: "30 tins of wax, no, he said 45 tins". */
+function findRestatedItem(tokens, item, candidates, { weakCorrectionMarkers }) {
+  if (item.descriptionTokens.length > 0) return null;
+  const earlierItems = candidates.filter(({ index }) => index < item.index);
+  const sameUnitItem = earlierItems.findLast(({ unit }) => unit && item.unit && isSameNoun(unit, item.unit));
+  if (item.isRestated) return sameUnitItem ?? earlierItems.at(-1);
+  return sameUnitItem && weakCorrectionMarkers.occursIn(tokens.slice(sameUnitItem.index, item.index))
+    ? sameUnitItem
+    : null;
 }
 
 export function createLine(tokens, item, vocabulary) {
@@ -122,6 +98,14 @@ function convertQuantity(item, price, candidates, vocabulary) {
   return isOtherUnit ? null : item.quantity;
 }
 
+/** Returns whether "the pair" or "das Set" after the price stands for all items of `line`. */
+function isGroupPrice({ quantity, sourceTokens }, { per, before }, vocabulary) {
+  if (!per?.noun || sourceTokens.some((token) => isSameNoun(token, per.noun) || token.value.includes(per.noun.value)))
+    return false;
+  if (vocabulary.pairWords.has(per.noun)) return quantity === 2;
+  return vocabulary.setWords.has(per.noun) && vocabulary.purposePrepositions.has(before.at(-1));
+}
+
 /** Returns the price fields of `line`. `priceOptions` replaces the price if two readings are plausible. */
 function readPriceFields(line, price, vocabulary) {
   const { amount, alternativeAmount, currency } = price.token;
@@ -129,9 +113,11 @@ function readPriceFields(line, price, vocabulary) {
     return { priceOptions: [amount, alternativeAmount] };
   const isSmallPrice = amount < MAX_SMALL_PRICE && (!Number.isInteger(amount) || amount <= line.quantity);
   const isAmbiguous = price.mode === 'ambiguous' && line.quantity > 1 && !isSmallPrice;
-  if (isAmbiguous && vocabulary.lang === 'de')
+  const isLargeOrder = amount >= MIN_LARGE_PRICE && line.quantity >= 10;
+  if (isAmbiguous && vocabulary.lang === 'de' && !isLargeOrder)
     return { priceOptions: [amount, divideExactly(amount, line.quantity)].filter(Boolean) };
-  if (line.quantity && (price.mode === 'total' || isAmbiguous)) return priceAsTotal(line, amount);
+  if (line.quantity && (price.mode === 'total' || isAmbiguous || isGroupPrice(line, price, vocabulary)))
+    return priceAsTotal(line, amount);
   return { unitPrice: new Big(amount).div(price.per?.divisor ?? 1).toNumber() };
 }
 
@@ -139,16 +125,29 @@ export function createPricedLine(tokens, price, { candidates, startIndex, laterI
   const { vocabulary } = options;
   const selectedItem = selectItem(candidates, price);
   const item = !selectedItem?.isCounted && laterItem ? laterItem : selectedItem;
+  const restatedItem = item && findRestatedItem(tokens, item, candidates, vocabulary);
   const mainItems = candidates.filter(({ isCounted, isAttribute }) => isCounted && !isAttribute);
+  const isIncluded = /^(included|inclusive|inklusive|inbegriffen)$/.test(item?.descriptionTokens.at(-1)?.value ?? '');
   const isService =
     item &&
     !item.isCounted &&
     vocabulary.serviceWords.occursIn(item.descriptionTokens) &&
+    !(item.isAttribute && isIncluded) &&
     !vocabulary.wholeOfferCues.occursIn([...price.before, ...price.after]);
+  // In "a course for 20 cooks" the count is a detail of the course.
+  const isAudience =
+    vocabulary.purposePrepositions.has(tokens[item?.index - 1]) &&
+    isContentWord(tokens[item.index - 2], vocabulary) &&
+    item.isCounted &&
+    !item.unit;
   const isPackage =
     price.mode === 'total' &&
     !isService &&
-    (mainItems.some((other) => other !== item) || (item && price.index - item.index > MAX_TOTAL_DISTANCE));
+    (isIncluded ||
+      isAudience ||
+      mainItems.some((other) => other !== item) ||
+      [vocabulary.dimensionWords, vocabulary.vagueItemWords].some((words) => words.has(item?.descriptionTokens[0])) ||
+      (item && price.index - item.index > MAX_TOTAL_DISTANCE));
   const isListed = isPackage && mainItems.length > 0 && item !== mainItems[0];
   const looseTokens = isListed
     ? trimDescription(tokens.slice(mainItems[0].index, price.index), vocabulary)
@@ -164,7 +163,7 @@ export function createPricedLine(tokens, price, { candidates, startIndex, laterI
         sourceTokens: looseTokens,
       }
     : {
-        ...createLine(tokens, item, vocabulary),
+        ...createLine(tokens, { ...item, descriptionTokens: (restatedItem ?? item).descriptionTokens }, vocabulary),
         quantity:
           price.per?.noun && !item.isCounted && !/^(an?|ein)/.test(tokens[item.index].value)
             ? null
@@ -174,14 +173,15 @@ export function createPricedLine(tokens, price, { candidates, startIndex, laterI
   const sourceTokens = [
     ...line.sourceTokens,
     ...tokens.slice(price.index, price.endIndex),
-    ...(term ? tokens.slice(term.index, term.index + 2) : []),
+    ...(term ? tokens.slice(term.index, term.index + (tokens[term.index + 1]?.value === '-' ? 3 : 2)) : []),
   ];
   const coveredItems =
     price.mode === 'total' && !isService
       ? candidates
       : [
           item,
-          ...candidates.filter((other) => (item?.isNested || item?.isRestated) && other.index < item.index).slice(-1),
+          ...candidates.filter(({ index }) => index >= restatedItem?.index && index < item.index),
+          ...candidates.filter(({ index }) => item?.isNested && index < item.index).slice(-1),
         ];
   return {
     ...line,

@@ -1,5 +1,5 @@
 import { isPunctuation, isSentenceEnd, skipPhrases, takeNeighbors } from '../text/tokenLists.js';
-import { isContentWord } from './findItems.js';
+import { isContentWord } from './itemWords.js';
 import { readPerPhrase, readPrice } from './readPrice.js';
 
 const MAX_COUNTER_OFFER_DISTANCE = 12;
@@ -42,7 +42,9 @@ function isReference({ before, after, clause }, vocabulary) {
   const isHistory =
     clause.isPast &&
     clause.subject === 'other' &&
-    ![vocabulary.grantCues, vocabulary.requestVerbs].some((cues) => cues.occursIn(clause.tokens)) &&
+    !clause.isCoordinated &&
+    !vocabulary.priceSuffixes.has(clause.verb) &&
+    ![vocabulary.grantCues, vocabulary.requestVerbs].some((cues) => cues.occursIn(before)) &&
     !startsNewItem &&
     before.slice(-4).includes(clause.verb);
   return isCompetitorClause || isHistory ? offerEndIndex === 0 : cueEndIndex > offerEndIndex && !startsNewItem;
@@ -65,7 +67,9 @@ function classifyPercent(surroundings, vocabulary) {
   const isGranted =
     vocabulary.discountCues.occursIn(nearTokens) ||
     vocabulary.grantCues.occursIn(nearTokens) ||
-    vocabulary.discountPrepositions.has(after[0]);
+    vocabulary.discountPrepositions.has(after[0]) ||
+    (before.slice(-4).some(vocabulary.discountPrepositions.has) &&
+      vocabulary.wholeOfferCues.occursIn(before.slice(-3)));
   return isGranted && !isRefused ? 'discountPercent' : null;
 }
 
@@ -76,7 +80,9 @@ function readFigure(tokens, index, surroundings, vocabulary) {
     vocabulary.discountSuffixes.matchAt(tokens, index + 1) ||
     surroundings.hasPrefix(vocabulary.discountPrefixes) ||
     (token.type === 'money' &&
-      (/^(zieh|lass|erlass)/.test(surroundings.clause.verb?.value ?? '') ||
+      ([...surroundings.before, surroundings.after[0]].some(
+        (word) => word && word === surroundings.clause.verb && /^(zieh|lass|erlass)/.test(word.value),
+      ) ||
         vocabulary.deductionCues.occursIn([...surroundings.before.slice(-4), token, ...surroundings.after])));
   const isCount =
     token.type === 'number' &&
@@ -84,11 +90,15 @@ function readFigure(tokens, index, surroundings, vocabulary) {
       ? !vocabulary.deductionVerbs.has(tokens[index - 1])
       : !vocabulary.discountSuffixes.has(tokens[index + 1]) && tokens[index + 1]?.type === 'word');
   // In "600 euros less 3%" the deduction is the next figure.
+  const cueEndIndex = Math.max(index + 2, vocabulary.discountSuffixes.matchAt(tokens, index + 1));
+  const cue = tokens[cueEndIndex - 1];
+  const nextFigure = tokens[skipPhrases(tokens, cueEndIndex, [vocabulary.priceLinks, vocabulary.bareArticles])];
   const precedesDeduction =
-    vocabulary.discountCues.has(tokens[index + 1]) &&
-    tokens[skipPhrases(tokens, index + 2, [vocabulary.priceLinks, vocabulary.bareArticles])]?.amount !== undefined &&
-    vocabulary.discountPrefixes.has(tokens[index + 1]) &&
-    !isSentenceEnd(tokens[index + 2]) &&
+    vocabulary.discountCues.has(cue) &&
+    nextFigure?.amount !== undefined &&
+    (vocabulary.discountPrefixes.has(cue) || (nextFigure.type !== 'number' && !vocabulary.particles.has(cue))) &&
+    !isSentenceEnd(tokens[cueEndIndex]) &&
+    tokens[cueEndIndex].value !== ',' &&
     !surroundings.hasPrefix(vocabulary.discountPrefixes);
   if (!isDeducted || isCount || precedesDeduction) return readPrice(tokens, index, surroundings, vocabulary);
   const per = [1, 2]

@@ -1,70 +1,26 @@
 import { getCatalogNameIndex, matchName } from '../../language/names/index.js';
 import { readDuration } from '../time/readDayParts.js';
-import {
-  capitalizeText,
-  isPunctuation,
-  joinTokens,
-  takeNeighbors,
-  trimPhrases,
-  truncateText,
-} from '../text/tokenLists.js';
-import { isFunctionWord } from '../vocabulary/index.js';
+import { isPunctuation, takeNeighbors } from '../text/tokenLists.js';
+import { MAX_DESCRIPTION_WORD_COUNT, isContentWord, isSizeWord, readDescriptionTokens } from './itemWords.js';
 
-const MAX_DESCRIPTION_WORD_COUNT = 9;
-const MAX_DESCRIPTION_LENGTH = 200;
+// The letters of a spoken product code such as "IP 65" or "S three".
+const CODE_PATTERN = /^([b-df-hj-np-tv-wz]{1,4}|ip)$/;
 
-export const isContentWord = (token, vocabulary) =>
-  token?.type === 'word' &&
-  !isFunctionWord(token, vocabulary) &&
-  !vocabulary.descriptionNoise.has(token) &&
-  !vocabulary.weakCorrectionMarkers.has(token);
-
-/** Returns whether two words are forms of one noun, such as "box" and "boxes" or "Fass" and "Fässer". */
-export function isSameNoun(left, right) {
-  const [shorter, longer] = [left, right]
-    .map(({ value }) => value.replace(/([aou])e/g, '$1'))
-    .sort((a, b) => a.length - b.length);
+/** Returns whether no other number can be the quantity for the next unit price, as in "for the hall 30 lamps at …". */
+function isOnlyCount(tokens, index, vocabulary) {
+  const isBoundary = (token) => token.amount !== undefined || isPunctuation(token);
+  const [before, after] = [-1, 1].map((step) =>
+    takeNeighbors(tokens, index, { step, maxCount: MAX_DESCRIPTION_WORD_COUNT, isBoundary }),
+  );
   return (
-    shorter === longer ||
-    (shorter.length >= 3 && longer.startsWith(shorter) && longer.length - shorter.length <= 3) ||
-    (shorter.length >= 5 && longer.includes(shorter.slice(0, -1)))
+    isContentWord(after[0], vocabulary) &&
+    !after.some(vocabulary.itemArticles.has) &&
+    vocabulary.unitPricePrefixes.measureBefore(after, after.length) > 0 &&
+    tokens[index - before.length - 1]?.type !== 'number'
   );
 }
 
-export function trimDescription(tokens, vocabulary) {
-  const noise = {
-    matchAt: (words, index) => (words[index] && !isDescriptive(words[index]) ? index + 1 : 0),
-    measureBefore: (words, index) => Number(!isDescriptive(words[index - 1])),
-  };
-  const isDescriptive = (token) => isContentWord(token, vocabulary) || token.type === 'number' || token.value === ')';
-  return trimPhrases(tokens, [noise]);
-}
-
-export const formatDescription = (tokens) => truncateText(capitalizeText(joinTokens(tokens)), MAX_DESCRIPTION_LENGTH);
-
-/** Returns the words that describe an item, from `index` to its price, the next item or the end of its clause. */
-export function readDescriptionTokens(tokens, index, { vocabulary, clausesByToken, figureTokens }) {
-  const clause = clausesByToken.get(tokens[index]);
-  const isBoundary = (token) =>
-    figureTokens.has(token) ||
-    ['<time>', '<customer>', '<retracted>'].includes(token.value) ||
-    vocabulary.referenceCues.has(token) ||
-    (isPunctuation(token) && !/[-()]/.test(token.value)) ||
-    clausesByToken.get(token) !== clause ||
-    (token.isLineStart && token !== tokens[index]);
-  const words = takeNeighbors(tokens, index - 1, { step: 1, maxCount: MAX_DESCRIPTION_WORD_COUNT, isBoundary });
-  const startsNext = (word, offset) =>
-    (vocabulary.additionCues.has(word) &&
-      !vocabulary.accessoryPrepositions.has(word) &&
-      (words[offset + 1]?.type === 'number' ||
-        vocabulary.itemArticles.has(words[offset + 1]) ||
-        vocabulary.serviceWords.has(words[offset + 1]))) ||
-    (offset > 0 && vocabulary.unitPricePrefixes.matchAt(words, offset) === words.length);
-  const endOffset = words.findIndex(startsNext);
-  return trimDescription(endOffset < 0 ? words : words.slice(0, endOffset), vocabulary);
-}
-
-function isLabel(tokens, index, vocabulary) {
+export function isLabel(tokens, index, vocabulary) {
   const isDimension = (offset) =>
     vocabulary.dimensionSigns.has(tokens[index + offset]) && tokens[index + 2 * offset]?.type === 'number';
   const isPackSize = isDimension(1) && vocabulary.units.has(tokens[index + 3]) && !/^met/.test(tokens[index + 3].value);
@@ -72,11 +28,22 @@ function isLabel(tokens, index, vocabulary) {
   const isRangeEnd = vocabulary.numberJoiners.has(tokens[index - 1]) && tokens[index - 2]?.type === 'number';
   const isListed = isRangeEnd && vocabulary.listJoiners.has(tokens[index - 1]);
   if (isListed) return !isContentWord(tokens[index + 1], vocabulary) && !vocabulary.units.has(tokens[index + 1]);
+  const followsCode =
+    CODE_PATTERN.test(tokens[index - 1]?.value ?? '') &&
+    ![tokens[index - 1], tokens[index + 1]].some(
+      (token) => vocabulary.units.has(token) || vocabulary.measureWords.has(token),
+    );
   const isRangeStart = vocabulary.rangeJoiners.has(tokens[index + 1]) && tokens[index + 2]?.type === 'number';
+  // In "room two forty lamps" the second number is the quantity; in "two 40 litre cans" it is a size.
+  const precedesCount =
+    tokens[index + 1]?.type === 'number' &&
+    [-1, 2].every((offset) => isContentWord(tokens[index + offset], vocabulary)) &&
+    !isSizeWord(tokens[index + 2], vocabulary);
   return (
+    precedesCount ||
     isRangeEnd ||
     isRangeStart ||
-    vocabulary.labelWords.has(tokens[index - 1]) ||
+    ((vocabulary.labelWords.has(tokens[index - 1]) || followsCode) && !isOnlyCount(tokens, index, vocabulary)) ||
     (tokens[index].isLineStart && /^[.)]$/.test(tokens[index + 1]?.value ?? ''))
   );
 }
@@ -88,7 +55,13 @@ function readCountedItem(tokens, index, options) {
     token.raw.toLowerCase() === 'one' &&
     (!isContentWord(next, vocabulary) || vocabulary.adjectives.has(previous) || vocabulary.determiners.has(previous));
   const followsFigure = figureTokens.has(tokens[index - 2]);
-  if (token.amount === 0 || isPronoun || (!followsFigure && isLabel(tokens, index, vocabulary)) || next?.value === '-')
+  if (
+    token.amount === 0 ||
+    isPronoun ||
+    vocabulary.spendingVerbs.matchAt(tokens, index + 1) ||
+    (!followsFigure && isLabel(tokens, index, vocabulary)) ||
+    next?.value === '-'
+  )
     return null;
   // In "five pallet jacks" the singular unit word is part of the name.
   const isCompound =
@@ -96,7 +69,10 @@ function readCountedItem(tokens, index, options) {
     /..[^s]$/.test(next?.value ?? '') &&
     next.value !== 'off' &&
     isContentWord(tokens[index + 2], vocabulary);
-  const unit = vocabulary.units.has(next) && !isCompound ? next : null;
+  const unit =
+    vocabulary.units.has(next) && !isCompound && vocabulary.unitPricePrefixes.matchAt(tokens, index + 1) <= index + 2
+      ? next
+      : null;
   const isMeasure = vocabulary.measureWords.has(next);
   const isOtherDuration =
     token.duration && vocabulary.otherDurationCues.occursIn(tokens.slice(Math.max(0, index - 2), index + 4));
@@ -120,6 +96,7 @@ function readCountedItem(tokens, index, options) {
   const isAttribute =
     isNested ||
     isMeasure ||
+    (unit && isSizeWord(unit, vocabulary) && vocabulary.dimensionWords.has(tokens[index + 2])) ||
     vocabulary.purposePrepositions.has(previous) ||
     vocabulary.attributeWords.has(previous) ||
     (!unit && !isContentWord(next, vocabulary) && next?.value !== 'of');
@@ -137,18 +114,34 @@ function readCountedItem(tokens, index, options) {
   };
 }
 
+/** Counts the words before a service that say what it is for: "boiler repair", "Kopierer zur Miete". */
+function countSubjectWords(tokens, index, { vocabulary, figureTokens }) {
+  const wordCount = vocabulary.lang === 'en' ? 1 : 2 * Number(tokens[index - 1]?.value === 'zur');
+  const noun = tokens[index - wordCount];
+  const isOtherWord =
+    figureTokens.has(noun) ||
+    [vocabulary.totalCues, vocabulary.priceSuffixes, vocabulary.headingWords].some((words) => words.has(noun));
+  return isContentWord(noun, vocabulary) && !isOtherWord && !/s$|^site$/.test(noun.value) ? wordCount : 0;
+}
+
 /** Reads "a ladder" or "installation", which are one item each if a price follows. */
 function readSingleItem(tokens, index, options) {
   const { vocabulary } = options;
   const [previous, token] = [tokens[index - 1], tokens[index]];
   const hasArticle = vocabulary.itemArticles.has(token);
-  const nounIndex = hasArticle ? index + 1 : index;
+  const nounIndex = hasArticle
+    ? index +
+      1 +
+      Number(
+        /^(new|neues)$/.test(tokens[index + 1]?.value ?? '') && !vocabulary.newCustomerCues.matchAt(tokens, index + 1),
+      )
+    : index;
   if (
     hasArticle
       ? !isContentWord(tokens[nounIndex], vocabulary) ||
         options.figureTokens.has(previous) ||
         readDuration(tokens, index, options)
-      : !vocabulary.serviceWords.has(token)
+      : !vocabulary.serviceWords.has(token) || vocabulary.descriptionNoise.has(token)
   )
     return null;
   const leadToken = !hasArticle && vocabulary.determiners.has(previous) ? tokens[index - 2] : previous;
@@ -157,11 +150,16 @@ function readSingleItem(tokens, index, options) {
     isPunctuation(leadToken) ||
     vocabulary.discourseMarkers.has(leadToken) ||
     (vocabulary.additionCues.has(leadToken) && leadToken.value !== 'with');
+  const isCouple = tokens[nounIndex].value === 'couple';
   return {
     index,
-    quantity: 1,
+    quantity: isCouple ? 2 : 1,
     unit: null,
-    descriptionTokens: readDescriptionTokens(tokens, nounIndex, options),
+    descriptionTokens: readDescriptionTokens(
+      tokens,
+      nounIndex + Number(isCouple) - (hasArticle ? 0 : countSubjectWords(tokens, index, options)),
+      options,
+    ),
     isAttribute: !isListed,
   };
 }

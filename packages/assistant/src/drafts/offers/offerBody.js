@@ -1,10 +1,10 @@
 import { formatSentence, groupSentences } from '../text/buildSentences.js';
 import { mentionsCompetitor } from '../text/reportBody.js';
 import { skipPhrases } from '../text/tokenLists.js';
-import { isContentWord } from './findItems.js';
+import { isContentWord } from './itemWords.js';
 
 /** Returns what `clause` says beyond the customer, the lines and the discounts. */
-function extractRemark(clause, { sourceTokens, keepsAll }, vocabulary) {
+function extractRemark(clause, { sourceTokens, discountTokens, referenceTokens, keepsAll }, vocabulary) {
   const lastIndex = clause.tokens.findLastIndex(
     (token) => sourceTokens.has(token) || token.isAside || (token.type === 'customer' && clause.subject !== 'other'),
   );
@@ -15,8 +15,18 @@ function extractRemark(clause, { sourceTokens, keepsAll }, vocabulary) {
     token.type === 'time' ||
     token.amount !== undefined ||
     (isContentWord(token, vocabulary) && !vocabulary.wholeOfferCues.has(token) && !vocabulary.termNouns.has(token));
-  const isForCustomer =
-    keepsAll || clause.tokens.some((token) => sourceTokens.has(token)) || vocabulary.remarkCues.occursIn(tokens);
+  const isLineDetail =
+    lastIndex >= 0 &&
+    sourceTokens.has(clause.tokens[lastIndex]) &&
+    !discountTokens.has(clause.tokens[lastIndex]) &&
+    ![vocabulary.speakerPronouns, vocabulary.objectPronouns].some((pronouns) => tokens.some(pronouns.has)) &&
+    ![vocabulary.definiteArticles, vocabulary.auxiliaries, vocabulary.thirdPersonPossessives].some((words) =>
+      words.has(tokens[0]),
+    );
+  const isPrivate =
+    tokens.some((token) => referenceTokens.has(token)) ||
+    (clause.subject === 'speaker' && !clause.isElided && clause.form === 'finite' && !clause.isProspective);
+  const isForCustomer = keepsAll || (!isPrivate && (isLineDetail || vocabulary.remarkCues.occursIn(tokens)));
   return isForCustomer && tokens.some(isInformative) ? { ...clause, tokens } : null;
 }
 

@@ -8,27 +8,43 @@ const WEEKS_PER_YEAR = 52;
 const YEAR_COUNTS_BY_PREFIX = { ein: 1, zwei: 2, drei: 3, vier: 4, fuenf: 5 };
 const MAX_TERM_DISTANCE = 30;
 
-function readTerm(tokens, index, vocabulary) {
+export function readTerm(tokens, index, vocabulary) {
   const compound = /^(ein|zwei|drei|vier|fuenf)?jahres.*vertrag$/.exec(tokens[index].value);
   if (compound) return { count: YEAR_COUNTS_BY_PREFIX[compound[1] ?? 'ein'], unit: 'year' };
   const isIntroduced = vocabulary.termPrefixes.has(tokens[index - 1]);
   const duration = tokens[index].duration ?? (isIntroduced && readDuration(tokens, index, { vocabulary }));
+  if (!duration) return null;
   const neighbors = [-1, 1].flatMap((step) =>
     takeNeighbors(tokens, index, { step, maxCount: 2, isBoundary: isPunctuation }),
   );
-  return duration && !vocabulary.otherDurationCues.occursIn(neighbors) ? duration : null;
+  const isOther = vocabulary.otherDurationCues.occursIn(neighbors) || vocabulary.freePeriodCues.matchAt(tokens, index);
+  return isOther ? null : duration;
+}
+
+/** Returns how many of `period` fit into a duration, or NaN if the units do not convert. */
+function countPeriods({ count, unit }, period) {
+  const monthCount = count * MONTHS_PER_UNIT[unit];
+  if (period !== 'week') return monthCount / MONTHS_PER_UNIT[period];
+  const weekCount = unit === 'week' ? count : (monthCount * WEEKS_PER_YEAR) / MONTHS_PER_UNIT.year;
+  return Number.isInteger(weekCount) ? weekCount : NaN;
+}
+
+/** Reads the "first two months free" after the term at `index`. */
+function countFreePeriods(tokens, index, { period }, vocabulary) {
+  const followingTokens = tokens.slice(index + 2, index + MAX_TERM_DISTANCE);
+  const cue = vocabulary.freePeriodCues.findIn(followingTokens);
+  if (!cue) return 0;
+  const unit = matchKey(vocabulary.timeUnits, followingTokens, cue.startIndex)?.key;
+  return countPeriods(followingTokens[cue.startIndex].duration ?? { count: 1, unit }, period);
 }
 
 /** Returns the `{ periodCount, index }` of the term that belongs to the recurring `price`, or null. */
 export function findTerm(tokens, price, vocabulary) {
   for (let distance = 1; distance <= MAX_TERM_DISTANCE; distance += 1) {
     for (const index of [price.index + distance, price.index - distance]) {
-      const { count, unit } = (tokens[index] && readTerm(tokens, index, vocabulary)) ?? {};
-      const weeksPerUnit = { week: 1, year: WEEKS_PER_YEAR }[unit];
-      const periodCount =
-        price.period === 'week'
-          ? count * weeksPerUnit
-          : (count * MONTHS_PER_UNIT[unit]) / MONTHS_PER_UNIT[price.period];
+      const duration = tokens[index] && readTerm(tokens, index, vocabulary);
+      if (!duration) continue;
+      const periodCount = countPeriods(duration, price.period) - countFreePeriods(tokens, index, price, vocabulary);
       if (periodCount > 0 && periodCount <= 1000) return { periodCount, index };
     }
   }

@@ -26,6 +26,23 @@ describe('the net total', () => {
     ["50 mats, normally 22 euros each but we'll do 19 euros", 950, 'EUR'],
     ['12 mats at 21 euros, that makes 252 euros', 252, 'EUR'],
     ['12 mats at 21 euros and 3 bins at 20 euros, call it 300 euros for the lot', 300, 'EUR'],
+    ['für die halle vierzig lampen zu zwanzig euro und auf alles zehn prozent', 720, 'EUR'],
+    ['suite two forty lamps at twenty euros', 800, 'EUR'],
+    ['zehn kartons ip fünfundsechzig leuchten zu dreißig euro', 300, 'EUR'],
+    ['two bookends for 90 euros the pair', 90, 'EUR'],
+    ['Angebot über 4 Tische zu 250 Euro Treuerabatt 10 %', 900, 'EUR'],
+    ['4 desks at 250 euros, with the usual 10%', 900, 'EUR'],
+    ['4 desks at 250 euros, freight is another sixty', 1060, 'EUR'],
+    ['10 tins of red and 5 tins of blue, all at 8 euros a tin', 120, 'EUR'],
+    ['half a dozen stools at 30 euros and a couple of desks at 200 euros', 580, 'EUR'],
+    ['kettle rental 10 euros a week for six months', 260, 'EUR'],
+    ['Wartung 50 Euro im Monat, zwei Jahre, die ersten vier Monate frei', 1000, 'EUR'],
+    ['achtzig eimer farbe zu zehn euro das sind dann zwei paletten', 800, 'EUR'],
+    ['We are offering a new oven at 2,400 euros.', 2400, 'EUR'],
+    ['four er five stools at thirty euros', 150, 'EUR'],
+    ['zehn eimer farbe nee er will mehr zwölf eimer zu zehn euro', 120, 'EUR'],
+    ['hundert pinsel zu drei euro moment für ihn zwei euro', 200, 'EUR'],
+    ['10 stools at 30 euros and 2 desks at 200 euros. Sorry, the stools are 25 euros.', 650, 'EUR'],
   ])('of "%s" is %d %s', async (text, amount, currency) => {
     expect((await dictateOffer(text)).record).toMatchObject({ amount, currency });
   });
@@ -41,6 +58,52 @@ describe('the net total', () => {
     const { record, reply } = await dictateOffer(`Kettleby: ${text}`, { lang: text.includes('für') ? 'de' : 'en' });
     expect([record.amount, reply.outcome]).toEqual([null, 'clarify']);
   });
+});
+
+describe('words that the total does not express', () => {
+  it.each([
+    '12 mats at 21 euros and a bin, 40',
+    '12 mats at 21 euros, two of them free',
+    '2 desks at 200 euros, the second at half price',
+    '12 mats at 21 euros, and then the 5%',
+    '12 mats at 21 euros and 3 bins at 20 euros, no, forget the bins',
+    'für die drei Filialen je zwei Tische zu 200 Euro',
+    'kettle rental 10 euros a week for five months',
+  ])('leave the amount of "%s" open', async (text) => {
+    const { record, reply } = await dictateOffer(`Kettleby: ${text}`);
+    expect([record.amount, reply.outcome]).toEqual([null, 'clarify']);
+  });
+
+  const text = 'Kettleby: 12 mats at 20 euros, two of them free.';
+
+  it('are quoted in the question', async () => {
+    expect((await dictateOffer(text)).reply.speechText).toContain(
+      'how “two of them free” affects the total. Say “yes” if €240 is right',
+    );
+  });
+
+  it.each([
+    ['yes', 240],
+    ['take 40 euros off', 200],
+    ['valid for 30 days', null],
+  ])('give, after "%s", the amount %s', async (answer, amount) => {
+    expect((await dictateOffer([text, answer])).record.amount).toBe(amount);
+  });
+});
+
+it.each([
+  ['zwanzig eimer farbe den eimer zu zehn euro', 'Farbe'],
+  ['thirty tins of wax wait he wants more so forty tins at five euros', 'Wax'],
+  ['Kettleby: boiler repair, 300 euros', 'Boiler repair'],
+])('describes the line of "%s" as "%s"', async (text, description) => {
+  expect((await dictateOffer(text)).record.lineItems).toMatchObject([{ description }]);
+});
+
+it.each([
+  "kettleby ten aprons at nine euros i've got all the sizes",
+  'quellhorst zehn eimer zu neun euro nachfassen muss ich nicht',
+])('keeps the private remark of "%s" out of the body', async (text) => {
+  expect((await dictateOffer(text)).record.body).toBe('');
 });
 
 it('keeps lines, tasks and competitors out of the body', async () => {

@@ -1,5 +1,5 @@
 import { matchKey } from '../vocabulary/index.js';
-import { isContentWord, isSameNoun } from './findItems.js';
+import { isContentWord, isSameNoun } from './itemWords.js';
 
 /** Reads the "a box", "per hundred" or "das Stück" after a price. */
 export function readPerPhrase(tokens, index, vocabulary) {
@@ -54,8 +54,13 @@ function isBarePrice(tokens, index, surroundings, per, vocabulary) {
     .slice(Math.max(0, index - 3), index)
     .some(({ retractedToken }) => retractedToken?.type === 'money');
   if (replacesPrice || hasPrefix(vocabulary.unitPricePrefixes)) return true;
-  const isIntroduced =
-    hasPrefix(vocabulary.pricePrefixes) || hasPrefix(vocabulary.totalCues) || vocabulary.serviceWords.has(previous);
+  const followsService =
+    vocabulary.serviceWords.has(previous) ||
+    (token.amount > 9 &&
+      vocabulary.serviceWords.has(surroundings.before.slice(-4).findLast((word) => isContentWord(word, vocabulary))) &&
+      !vocabulary.conjunctions.has(previous) &&
+      !vocabulary.partitives.has(next));
+  const isIntroduced = hasPrefix(vocabulary.pricePrefixes) || hasPrefix(vocabulary.totalCues) || followsService;
   const isForService =
     vocabulary.purposePrepositions.has(next) && vocabulary.serviceWords.occursIn(tokens.slice(index + 2, index + 4));
   const isAddedService =
@@ -97,7 +102,10 @@ export function readPrice(tokens, index, surroundings, vocabulary) {
   const isTotal =
     vocabulary.totalCues.occursIn(cueTokens.slice(-5)) ||
     [0, 1].some(
-      (offset) => vocabulary.totalCues.matchAt(after, offset) && !isContentWord(after[offset - 1], vocabulary),
+      (offset) =>
+        vocabulary.totalCues.matchAt(after, offset) &&
+        !isContentWord(after[offset - 1], vocabulary) &&
+        !/^(vom|aufs|off)$/.test(after[offset - 1]?.value ?? ''),
     );
   const isPerUnit = per || (hasPrefix(vocabulary.unitPricePrefixes) && !isTotal);
   const mode = isPerUnit

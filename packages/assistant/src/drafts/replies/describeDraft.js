@@ -3,6 +3,7 @@ import { countDaysBetween } from '../../language/dates/index.js';
 import { formatDate, formatNumber, formatPercent } from '../../language/format.js';
 import { escapeMarkdown, stripMarkdown } from '../../language/markdown.js';
 import { findIncompleteLine, findPriceChoice } from '../draftState.js';
+import { computeOfferTotal } from '../offers/offerTotals.js';
 import { formatPrice } from '../text/markAmounts.js';
 import { capitalizeText } from '../text/tokenLists.js';
 import { MESSAGES } from './messages.js';
@@ -81,6 +82,11 @@ export function findOpenQuestion(draft, lang) {
     };
   if (record.type !== 'offer' || record.amount != null) return null;
   const line = findIncompleteLine(draft);
+  const total = computeOfferTotal(record);
+  if (total !== null && draft.unclearPhrase) {
+    const price = formatBold(formatPrice(total, { lang, currency: record.currency }));
+    return { text: messages.formatTotalQuestion(escapeMarkdown(draft.unclearPhrase), price) };
+  }
   if (!line) return { text: messages.askLines };
   const description = formatBold(line.description || messages.unnamedLine);
   if (line.unitPrice != null) return { text: messages.formatQuantityQuestion(description) };

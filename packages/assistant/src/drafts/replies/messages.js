@@ -30,6 +30,8 @@ const en = {
   formatPriceChoice: (description, prices) => `Is ${prices} the unit price for ${description}?`,
   formatPriceProposal: (description, price, date) =>
     `The last price for ${description} was ${price}, on ${date}. Say “yes” to use it, or name another price.`,
+  formatTotalQuestion: (phrase, total) =>
+    `I am not sure how “${phrase}” affects the total. Say “yes” if ${total} is right, or tell me what to change.`,
   askWhichValue: 'I am not sure what to change. Please name the item or the task together with its new value.',
   formatSaved: (type, taskCount) =>
     `${type === 'offer' ? 'Offer' : 'Report'} saved${['', ' with one task'][taskCount] ?? ` with ${taskCount} tasks`}.`,
@@ -79,6 +81,8 @@ const de = {
   formatPriceChoice: (description, prices) => `Ist ${prices} der Einzelpreis für ${description}?`,
   formatPriceProposal: (description, price, date) =>
     `Der letzte Preis für ${description} war ${price}, am ${date}. Sagen Sie „ja“, um ihn zu übernehmen, oder nennen Sie einen anderen.`,
+  formatTotalQuestion: (phrase, total) =>
+    `Ich bin nicht sicher, wie sich „${phrase}“ auf die Summe auswirkt. Sagen Sie „ja“, wenn ${total} stimmt, oder was ich ändern soll.`,
   askWhichValue:
     'Ich bin nicht sicher, was ich ändern soll. Bitte nennen Sie die Position oder die Aufgabe mit dem neuen Wert.',
   formatSaved: (type, taskCount) =>

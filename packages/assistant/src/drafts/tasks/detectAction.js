@@ -13,7 +13,9 @@ function isOfferTerm(action, clause, dueTokens, vocabulary) {
   const verb = { value: action.verb ?? '' };
   if (vocabulary.deliveryVerbs.has(verb) && (clause.subject === 'team' || clause.form === 'imperative')) return true;
   if (vocabulary.validityCues.occursIn(clause.tokens.slice(0, 4))) return true;
-  if (dueTokens.length > 0) return false;
+  const dueIndex = clause.tokens.indexOf(dueTokens[0]);
+  if (dueIndex >= 0)
+    return vocabulary.validityCues.occursIn(clause.tokens.slice(Math.max(0, dueIndex - 1), dueIndex + 1));
   const isNecessary =
     vocabulary.necessityCues.occursIn(clause.tokens) && clause.subject === 'speaker' && !clause.isElided;
   const hasFigure = clause.tokens.some(({ amount }) => amount !== undefined);
@@ -29,6 +31,7 @@ function isDoubtfulInstruction(action, clause, previousClause, vocabulary) {
     isPunctuation(previousClause.tokens.at(-1)) ||
     skipPhrases(tokens, 0, [vocabulary.conjunctions, vocabulary.discourseMarkers]) > 0;
   const isComplete =
+    clause.hasObjectClause ||
     hasObject(action, vocabulary) ||
     vocabulary.contactVerbs.has({ value: action.verb }) ||
     vocabulary.objectPronouns.occursIn(tokens);
@@ -45,7 +48,10 @@ function isDoubtfulInstruction(action, clause, previousClause, vocabulary) {
 }
 
 function isAppointment(clause, isFirstClause, vocabulary) {
-  const { tokens } = clause;
+  // In "they will call" the cue word is the customer's action.
+  const tokens = clause.tokens.filter(
+    (token) => token !== clause.verb || clause.subject !== 'other' || !vocabulary.appointmentCues.has(token),
+  );
   const day = tokens.find(isDueDay);
   const isTimedNote = clause.form === 'fragment' && day?.time.clock && tokens.some((token) => token.type === 'word');
   if (!day || day.time.isVague || !(isTimedNote || vocabulary.appointmentCues.occursIn(tokens)) || clause.isSubordinate)
@@ -91,7 +97,9 @@ function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, fo
     isOwedToSpeaker || tokens.some(vocabulary.speakerRecipients.has) ? null : vocabulary.deliverables.findIn(tokens);
   const hasDeadline =
     vocabulary.earlierDateCues.occursIn(tokens) ||
-    clause.tokens.some((token) => isDueDay(token) && token.time.role === 'deadline');
+    clause.tokens.some(
+      (token) => isDueDay(token) && (token.time.role === 'deadline' || vocabulary.dispatchParticles.occursIn(tokens)),
+    );
   if (clause.form === 'fragment')
     return hasDeadline &&
       !clause.isPast &&
@@ -104,7 +112,8 @@ function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, fo
   const necessity = vocabulary.necessityCues.findIn(tokens);
   if (
     hasDeadline &&
-    necessity?.startIndex > deliverable.startIndex &&
+    (necessity?.startIndex > deliverable.startIndex ||
+      (necessity && /^(unser|mein)e?$/.test(tokens[deliverable.startIndex - 1]?.value ?? ''))) &&
     !hasPrice &&
     !vocabulary.validityCues.occursIn(clause.tokens)
   )

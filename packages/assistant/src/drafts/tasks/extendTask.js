@@ -1,4 +1,4 @@
-import { omitPhrases, omitPunctuation, skipPhrases } from '../text/tokenLists.js';
+import { COMMA, omitPhrases, omitPunctuation, skipPhrases } from '../text/tokenLists.js';
 import { isDueDay, selectDueTokens } from './dueTimes.js';
 import { hasObject } from './taskTitle.js';
 
@@ -55,9 +55,16 @@ function continuesTask(task, action, clause, vocabulary) {
   )
     return false;
   const isPurpose =
-    vocabulary.contactVerbs.has({ value: task.verb ?? '' }) &&
-    vocabulary.purposeVerbs.has({ value: action.verb ?? '' });
-  const refersBack = !hasObject(action, vocabulary) && !vocabulary.contactVerbs.has({ value: action.verb ?? '' });
+    (vocabulary.motionVerbs.has({ value: task.verb ?? '' }) &&
+      !vocabulary.undatedCues.occursIn(clause.tokens) &&
+      !vocabulary.discourseMarkers.has(clause.tokens[1]) &&
+      !task.titleTokens.some(vocabulary.deliverables.has)) ||
+    (vocabulary.contactVerbs.has({ value: task.verb ?? '' }) &&
+      vocabulary.purposeVerbs.has({ value: action.verb ?? '' }));
+  const refersBack =
+    !hasObject(action, vocabulary) &&
+    !clause.hasObjectClause &&
+    !vocabulary.contactVerbs.has({ value: action.verb ?? '' });
   return isPurpose || refersBack || (!hasObject(task, vocabulary) && task.dueTokens.length === 0);
 }
 
@@ -88,6 +95,7 @@ export function extendTask(task, clause, action, vocabulary) {
   } else if (clause.isSubordinate || (!action && isContactClause(clause, task.clauses.at(-1), vocabulary))) {
     const isReason = vocabulary.reasonSubordinators.has({ value: clause.subordinator ?? '' });
     if (isUndated && !isReason) adoptDueDate();
+    if (vocabulary.lang === 'de' && task.titleTokens.length > 0) task.titleTokens.push(COMMA);
     task.titleTokens.push(...clause.tokens.filter((token) => !task.dueTokens.includes(token)));
   } else if (action && continuesTask(task, action, clause, vocabulary)) {
     if (isUndated) adoptDueDate();

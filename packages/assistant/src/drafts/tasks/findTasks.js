@@ -3,37 +3,7 @@ import { detectAction } from './detectAction.js';
 import { isDueDay } from './dueTimes.js';
 import { hasObject } from './taskTitle.js';
 import { extendTask } from './extendTask.js';
-
-/** A date before the first of two coordinated actions covers both. */
-function sharesDueDate(task, clause, vocabulary) {
-  const [{ tokens, verb, infinitive }] = task.clauses;
-  const isFronted =
-    task.dueTokens[0]?.time.role !== 'purpose' &&
-    tokens.indexOf(task.dueTokens[0]) < tokens.indexOf(infinitive ?? verb);
-  return (
-    clause.isCoordinated &&
-    isFronted &&
-    vocabulary.conjunctions.has(clause.tokens[0]) &&
-    !vocabulary.undatedCues.occursIn(clause.tokens) &&
-    !vocabulary.discourseMarkers.has(clause.tokens[1])
-  );
-}
-
-/** Without punctuation, the date of "she liked it tomorrow I'll call" ends up in the first clause. */
-function findStrandedDueTokens(clause, previousClause, vocabulary) {
-  const token = previousClause?.tokens.at(-1);
-  if (
-    !token ||
-    clause.opensSentence ||
-    !isDueDay(token) ||
-    clause.isSubordinate ||
-    vocabulary.clauseOpeners.has(clause.tokens[0])
-  )
-    return [];
-  const hasOwnDate = previousClause.tokens.filter(({ time }) => time?.hasDay).length > 1;
-  const cannotBeOwn = !token.time.pastDate && (previousClause.isPast || previousClause.form === 'fragment');
-  return hasOwnDate || cannotBeOwn ? [token] : [];
-}
+import { inferDueTokens, reassignLeadingDueDate } from './inferDueTokens.js';
 
 /** Returns the nearest preceding statement that names something a pronoun can refer to. */
 function findContextTokens(clauses, index, vocabulary) {
@@ -50,7 +20,11 @@ function splitByDueDates(task, vocabulary) {
       (isDueDay(token) || (token.time?.dayPart && token.time.role === 'deadline')) && token.time.role !== 'purpose',
   );
   const between = tokens.slice(tokens.indexOf(days[0]) + 1, tokens.indexOf(days[1]));
-  const joiner = days.length === 2 && between.find((token) => vocabulary.taskJoiners.has(token));
+  const joiner =
+    days.length === 2 &&
+    between.find(
+      (token, index) => vocabulary.taskJoiners.has(token) && !vocabulary.taskJoiners.has(between[index + 1]),
+    );
   if (!joiner || vocabulary.auxiliaries.occursIn(tokens.slice(tokens.indexOf(joiner)))) return task;
   const isFirstPart = (token) => token.start < joiner.start;
   const verb = task.titleTokens.find(({ value }) => value === task.verb);
@@ -65,9 +39,17 @@ function splitByDueDates(task, vocabulary) {
       titleTokens:
         !verb || words.includes(verb) || (index === 1 && vocabulary.appointmentCues.occursIn(words)) ? words : withVerb,
       dueTokens: [days[index]],
+      isSplit: true,
     };
   });
   return parts.every((part) => hasObject(part, vocabulary)) ? parts : task;
+}
+
+/** Finds "forget that", but neither "don't forget that" nor "ich lass das prüfen". */
+function findCancellation({ tokens }, { cancellations, negations }) {
+  const cancellation = cancellations.findIn(tokens);
+  const previous = cancellation && tokens[cancellation.startIndex - 1];
+  return previous?.value === 'ich' || (negations.has(previous) && previous.value !== 'no') ? null : cancellation;
 }
 
 /** Returns the speaker's open actions in `clauses` as `{ clauses, titleTokens, contextTokens, dueTokens }`. */
@@ -96,13 +78,8 @@ export function findTasks(clauses, { vocabulary, type }) {
           type,
           followsTask: Boolean(adjacentTask),
         });
-    const cancellation = vocabulary.cancellations.findIn(clause.tokens);
-    if (
-      cancellation &&
-      !vocabulary.negations.has(
-        clause.tokens[cancellation.startIndex - 1]?.value === 'no' ? null : clause.tokens[cancellation.startIndex - 1],
-      )
-    ) {
+    const cancellation = findCancellation(clause, vocabulary);
+    if (cancellation) {
       if (adjacentTask && (!action || cancellation.startIndex < 2)) tasks.pop();
       return;
     }
@@ -113,20 +90,11 @@ export function findTasks(clauses, { vocabulary, type }) {
       clauses: [clause],
       contextTokens: adjacentTask?.titleTokens ?? findContextTokens(clauses, index, vocabulary),
     };
-    if (task.dueTokens.length === 0 && vocabulary.earlierDateCues.occursIn(clause.tokens)) {
-      task.dueTokens = clauses
-        .slice(Math.max(0, index - 3), index)
-        .flatMap(({ tokens }) => tokens.filter(isDueDay))
-        .slice(-1)
-        .map((token) => ({ ...token, time: { futureDate: token.time.futureDate } }));
-    } else if (task.dueTokens.length === 0) {
-      const isShared = adjacentTask && sharesDueDate(adjacentTask, clause, vocabulary);
-      task.dueTokens = isShared
-        ? adjacentTask.dueTokens.filter(isDueDay)
-        : findStrandedDueTokens(clause, previousClause, vocabulary).filter(
-            (token) => !adjacentTask?.dueTokens.includes(token),
-          );
-    }
+    task.isAboutOffer =
+      type === 'offer' &&
+      (Boolean(adjacentTask) || !task.contextTokens || task.contextTokens.some(({ amount }) => amount !== undefined));
+    if (adjacentTask) reassignLeadingDueDate(adjacentTask, task);
+    if (task.dueTokens.length === 0) task.dueTokens = inferDueTokens(clauses, index, adjacentTask, vocabulary);
     if (
       lastTask?.isTentative &&
       !task.isImplied &&

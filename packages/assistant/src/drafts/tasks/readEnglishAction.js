@@ -25,7 +25,7 @@ function findIntentEnd(clause, tokens) {
       .some(({ value }) => value === 'me' || value === 'us');
     return isDirectedAtSpeaker && vocabulary.conjunctions.has(tokens[0]) ? -1 : verbIndex;
   }
-  const subjectIndex = skipPhrases(tokens, 0, LEAD_WORDS);
+  const subjectIndex = skipPhrases(tokens, 0, [...LEAD_WORDS, vocabulary.adverbs]);
   const reportedEndIndex = clause.isSubordinate && vocabulary.reportedIntentLeads.matchAt(tokens, subjectIndex);
   return vocabulary.intentLeads.matchAt(tokens, subjectIndex) || reportedEndIndex || -1;
 }

@@ -1,5 +1,12 @@
 import { LIMITS } from '@roadlark/protocol';
-import { capitalizeText, isSentenceEnd, joinTokens, trimPhrases, truncateText } from '../text/tokenLists.js';
+import {
+  capitalizeText,
+  isPunctuation,
+  isSentenceEnd,
+  joinTokens,
+  trimPhrases,
+  truncateText,
+} from '../text/tokenLists.js';
 import { isFunctionWord } from '../vocabulary/index.js';
 
 /** Returns whether the title of `action` names anything besides its verb. */
@@ -21,20 +28,54 @@ function formatTokens(tokens, vocabulary) {
   return joinTokens(words);
 }
 
+/** Drops the German adverbs and reflexive pronouns that a title without a subject does not need. */
+function trimGermanAction(tokens, { prepositions, anaphors }) {
+  const endIndex = tokens.findIndex(isPunctuation);
+  const isReflexive = ({ value }, index) =>
+    /^(mich|mir)$/.test(value) && !prepositions.has(tokens[index - 1]) && (endIndex < 0 || index < endIndex);
+  return tokens.filter(
+    (token, index) =>
+      !isReflexive(token, index) &&
+      !(index === 0 && (/^(da|doch|nur)$/.test(token.value) || (tokens.length === 2 && anaphors.has(token)))),
+  );
+}
+
+function addContext(action, context) {
+  const [, verb, remainder = ''] = (context === 'offer' && /^(\w+)(?: (?:it|this|that)( .*)?)?$/.exec(action)) || [];
+  return verb ? `${verb} the offer${remainder}` : `${action} (${context})`;
+}
+
+function formatAction(task, vocabulary) {
+  const {
+    titleTokens,
+    verb,
+    clauses: [{ form, leadTokens = [] }],
+  } = task;
+  if (leadTokens.at(-1)?.value === 'wiedervorlage' && !verb)
+    return formatTokens([leadTokens.at(-1), ...titleTokens], vocabulary);
+  if (!verb && (task.isAppointment || form === 'reminder'))
+    return formatTokens(
+      trimPhrases(titleTokens, [vocabulary.titleNoise, vocabulary.conjunctions, vocabulary.nounTitleNoise]),
+      vocabulary,
+    );
+  return formatTokens(
+    verb && vocabulary.lang === 'de' ? trimGermanAction(titleTokens, vocabulary) : titleTokens,
+    vocabulary,
+  );
+}
+
 /** Returns the title of a task of `findTasks`, or '' if it has no content. "Send it" gets the statement it refers to. */
 export function formatTaskTitle(task, vocabulary) {
   const { leadTokens = [] } = task.clauses[0];
-  const isFollowUpNote = leadTokens.at(-1)?.value === 'wiedervorlage' && !task.verb;
-  const words = formatTokens(isFollowUpNote ? [leadTokens.at(-1), ...task.titleTokens] : task.titleTokens, vocabulary);
-  const action =
-    task.verb || vocabulary.lang !== 'de' ? words : words.replace(/^(an )?((de[nr]|die|das|einen?|ein) )?(?=.)/, '');
+  const action = formatAction(task, vocabulary);
   const isSelfContained =
-    isFollowUpNote ||
+    (leadTokens.at(-1)?.value === 'wiedervorlage' && !task.verb) ||
     hasObject(task, vocabulary) ||
     vocabulary.contactVerbs.has({ value: task.verb ?? '' }) ||
-    (task.contextTokens?.some(({ type }) => type === 'money') && action);
+    (!task.isAboutOffer && task.contextTokens?.some(({ type }) => type === 'money') && action);
   const isRequested = action || vocabulary.reminderRequests.occursIn(leadTokens);
-  const context = isSelfContained || !isRequested ? '' : formatTokens(task.contextTokens ?? [], vocabulary);
-  const title = action && context ? `${action} (${context})` : action || context;
+  const subject = task.isAboutOffer ? vocabulary.offerNoun : formatTokens(task.contextTokens ?? [], vocabulary);
+  const context = isSelfContained || !isRequested ? '' : subject;
+  const title = action && context ? addContext(action, context) : action || context;
   return truncateText(capitalizeText(title), LIMITS.taskTitleLength);
 }

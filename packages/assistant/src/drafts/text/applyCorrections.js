@@ -1,9 +1,11 @@
+import { mergeValues } from './mergeValues.js';
 import { isPunctuation, isSentenceEnd } from './tokenLists.js';
 
 const MAX_REPARANDUM_DISTANCE = 16;
 const MAX_WEAK_REPARANDUM_DISTANCE = 5;
 const MAX_EXPLANATION_LENGTH = 10;
 const MAX_MARKER_COUNT = 8;
+const MAX_SLIP_RATIO = 3;
 const VALUE_TYPES = ['customer', 'time', 'money', 'percent', 'number'];
 
 const isValue = (token) => VALUE_TYPES.includes(token?.type);
@@ -16,8 +18,23 @@ const toPlainWord = ({ raw, hasSpaceBefore, isLineStart }) => ({
   isLineStart,
 });
 
+/** Returns the value that the weak marker at `index` interrupts, unlike the "no" of "on Friday no samples". */
+function findInterruptedValue(tokens, index, vocabulary) {
+  const previous = tokens[index - (tokens[index - 1]?.value === ',' ? 2 : 1)];
+  const next = tokens[index + 1];
+  const isSetOff =
+    tokens[index].value !== 'no' ||
+    next?.value === ',' ||
+    vocabulary.speakerPronouns.has(next) ||
+    vocabulary.otherPronouns.has(next);
+  // After a date, "halt" is a modal particle.
+  const isParticle = tokens[index].value === 'halt' && previous?.type === 'time' && next?.value !== ',';
+  return isValue(previous) && vocabulary.interjections.has(tokens[index]) && isSetOff && !isParticle ? previous : null;
+}
+
 /** Reads a run of correction markers such as "no, wait, make that". */
-function readMarkers(tokens, index, { correctionMarkers, weakCorrectionMarkers }) {
+function readMarkers(tokens, index, vocabulary) {
+  const { correctionMarkers, weakCorrectionMarkers } = vocabulary;
   let endIndex = index;
   let isStrong = false;
   for (let markerCount = 0; markerCount < MAX_MARKER_COUNT; markerCount += 1) {
@@ -54,30 +71,6 @@ function findReparandumIndex(precedingTokens, repair, repairNext, maxDistance, v
   return best.index;
 }
 
-/** Returns the corrected value, which keeps what the repair does not repeat: a currency, a day or a time of day. */
-function mergeValues(reparandum, repair) {
-  const position = { hasSpaceBefore: reparandum.hasSpaceBefore, isLineStart: reparandum.isLineStart };
-  if (reparandum.type === 'time') {
-    const { time: oldTime } = reparandum;
-    const newTime = repair.time ?? { clock: { hour: Math.trunc(repair.amount), minutes: 0 } };
-    const { clock, dayPart } = newTime.clock || newTime.dayPart ? newTime : oldTime;
-    const time = { ...(newTime.hasDay ? newTime : oldTime), clock, dayPart, role: newTime.role ?? oldTime.role };
-    const isPartial = (oldTime.hasDay && !newTime.hasDay) || clock !== newTime.clock;
-    const preposition = oldTime.role && !newTime.role ? `${reparandum.parts[0].raw} ` : '';
-    return { ...reparandum, time, raw: isPartial ? `${reparandum.raw} (→ ${repair.raw})` : preposition + repair.raw };
-  }
-  if (repair.type !== 'number' || reparandum.type === 'number') {
-    return { ...repair, ...position, currency: repair.currency ?? reparandum.currency, rank: reparandum.rank };
-  }
-  const isInCents = reparandum.type === 'money' && reparandum.amount < 1 && repair.amount >= 10;
-  const amount = isInCents ? repair.amount / 100 : repair.amount;
-  const raw =
-    /\d/.test(reparandum.raw) && !isInCents
-      ? reparandum.raw.replace(/\d([\d.,']*\d)?/, /\d/.test(repair.raw) ? repair.raw : amount)
-      : repair.raw;
-  return { ...reparandum, amount, alternativeAmount: null, raw };
-}
-
 /** Returns how many tokens from `index` repeat the start of `earlierTokens`. */
 function countRepeatedTokens(earlierTokens, tokens, index) {
   const mismatchIndex = earlierTokens.findIndex(
@@ -86,11 +79,24 @@ function countRepeatedTokens(earlierTokens, tokens, index) {
   return mismatchIndex < 0 ? earlierTokens.length : mismatchIndex;
 }
 
+/** Recognises "four er six stools", where only a hesitation sound marks the correction. */
+function replacesPreviousValue(tokens, index, previous, { measureWords, labelWords }) {
+  const { followsFiller, type, amount } = tokens[index];
+  const isSameKind = followsFiller && amount !== undefined && previous?.type === type;
+  const isNear = isSameKind && Math.max(amount / previous.amount, previous.amount / amount) <= MAX_SLIP_RATIO;
+  return isNear && !measureWords.has(tokens[index + 1]) && !labelWords.has(tokens[index - 2]);
+}
+
 /** Applies the correction whose markers start at `index` to `outputTokens`. Returns the next input index, or 0. */
 function applyCorrection(tokens, index, outputTokens, vocabulary) {
+  if (replacesPreviousValue(tokens, index, outputTokens.at(-1), vocabulary)) {
+    outputTokens.push(mergeValues(outputTokens.pop(), tokens[index]));
+    return index + 1;
+  }
   const markers = readMarkers(tokens, index, vocabulary);
   if (!markers) return 0;
   const { endIndex, isStrong } = markers;
+  const interruptedValue = findInterruptedValue(tokens, index, vocabulary);
   for (let repairIndex = endIndex; repairIndex <= endIndex + MAX_EXPLANATION_LENGTH; repairIndex += 1) {
     const repair = tokens[repairIndex];
     const explanation = tokens.slice(endIndex, repairIndex);
@@ -102,7 +108,11 @@ function applyCorrection(tokens, index, outputTokens, vocabulary) {
             words.has(token),
           ) && !vocabulary.negations.has(token),
       );
-    if (!repair || isSentenceEnd(repair) || !(isDirect || isStrong)) break;
+    const canResume =
+      interruptedValue &&
+      (!isValue(repair) || repair.type === interruptedValue.type) &&
+      !vocabulary.conjunctions.has(repair);
+    if (!repair || isSentenceEnd(repair) || !(isDirect || isStrong || canResume)) break;
     const isPronoun = repair.type === 'number' && repair.amount === 1 && !isDirect;
     if (!isValue(repair) || isPronoun) continue;
     const maxDistance = isStrong ? MAX_REPARANDUM_DISTANCE : MAX_WEAK_REPARANDUM_DISTANCE;

@@ -21,7 +21,13 @@ function startsItem(tokens, index, vocabulary) {
   const { units, measureWords, percentWords, unitPricePrefixes, pricePrefixes, serviceWords, totalCues } = vocabulary;
   const next = tokens[index];
   const isUnit = (units.has(next) || measureWords.has(next)) && !isFunctionWord(next, vocabulary);
-  if (isUnit || percentWords.matchAt(tokens, index) || matchKey(vocabulary.currencies, tokens, index)) return true;
+  if (
+    isUnit ||
+    vocabulary.countPartitives.matchAt(tokens, index) ||
+    percentWords.matchAt(tokens, index) ||
+    matchKey(vocabulary.currencies, tokens, index)
+  )
+    return true;
   if (
     next?.type !== 'word' ||
     isFunctionWord(next, vocabulary) ||
@@ -38,13 +44,15 @@ function startsItem(tokens, index, vocabulary) {
 }
 
 /** Reads the "fifty" of "eleven pounds fifty" or of "eleven pounds and fifty pence". */
-function readCents(tokens, index, vocabulary) {
+function readCents(tokens, index, majorAmount, vocabulary) {
   const hasConjunction = vocabulary.conjunctions.has(tokens[index]);
   const cents = readCardinal(tokens, hasConjunction ? index + 1 : index, vocabulary);
   if (!cents || !Number.isInteger(cents.value) || cents.value > 99) return null;
   const minorUnit = matchKey(vocabulary.minorUnits, tokens, cents.endIndex);
   if (minorUnit) return { ...cents, endIndex: minorUnit.endIndex };
-  return hasConjunction || startsItem(tokens, cents.endIndex, vocabulary) ? null : cents;
+  // A single digit after a larger amount is the next quantity.
+  const isNegligible = cents.value < 10 && majorAmount > 10 && !tokens[index].value.startsWith('0');
+  return hasConjunction || isNegligible || startsItem(tokens, cents.endIndex, vocabulary) ? null : cents;
 }
 
 /** Reads "twelve fifty", which an English speaker can also mean as 1250; that reading is `alternativeAmount`. */
@@ -62,6 +70,8 @@ function readColloquialPrice(tokens, index, number, vocabulary) {
 }
 
 function readMoney(tokens, index, vocabulary) {
+  const banknote = matchKey(vocabulary.banknotes, tokens, index);
+  if (banknote) return { amount: Number(banknote.key), currency: null, endIndex: banknote.endIndex };
   const isCode = tokens[index].type === 'symbol' || tokens[index].value.length === 3;
   const prefix = isCode ? matchKey(vocabulary.currencies, tokens, index) : null;
   const number = readCardinal(tokens, prefix?.endIndex ?? index, vocabulary, !prefix);
@@ -81,8 +91,10 @@ function readMoney(tokens, index, vocabulary) {
   const suffix = matchKey(vocabulary.currencies, tokens, numberEndIndex);
   const isNextPrefix = suffix && tokens[suffix.endIndex]?.type === 'number' && !tokens[suffix.endIndex].hasSpaceBefore;
   if (isNextPrefix) return null;
+  if (!suffix && tokens[numberEndIndex - 1].value === 'grand')
+    return { amount: number.value, currency: null, endIndex: numberEndIndex };
   if (!suffix) return readCardinal(tokens, index, vocabulary) && readColloquialPrice(tokens, index, number, vocabulary);
-  const cents = Number.isInteger(number.value) ? readCents(tokens, suffix.endIndex, vocabulary) : null;
+  const cents = Number.isInteger(number.value) ? readCents(tokens, suffix.endIndex, number.value, vocabulary) : null;
   return {
     amount: addCents(number.value, cents?.value ?? 0),
     currency: suffix.key,

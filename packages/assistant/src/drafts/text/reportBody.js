@@ -1,4 +1,5 @@
 import { formatSentence, groupSentences } from './buildSentences.js';
+import { markNextSteps } from './markNextSteps.js';
 
 const HEADINGS = {
   en: { discussed: 'Discussed:', competitors: 'Competitors:', nextSteps: 'Next steps:' },
@@ -32,11 +33,11 @@ export function formatSections(sections, lang) {
 }
 
 /** Returns `body` with the sentences of an analysed dictation added to their sections. */
-export function extendReportBody(body, { clauses, tasks, vocabulary }) {
+export function extendReportBody(body, dictation) {
   const sections = parseSections(body);
-  const taskClauses = new Set(tasks.flatMap((task) => task.clauses));
-  groupSentences(clauses, vocabulary).forEach((sentence, index) => {
-    const isNextStep = sentence.some((clause) => taskClauses.has(clause));
+  const { vocabulary } = dictation;
+  groupSentences(markNextSteps(dictation), vocabulary).forEach((sentence, index) => {
+    const isNextStep = sentence.some((clause) => clause.isNextStep);
     const isOpening = index === 0 && !body;
     const isAboutCompetitor = !isOpening && sentence.some((clause) => mentionsCompetitor(clause, vocabulary));
     const name = isNextStep ? 'nextSteps' : isAboutCompetitor ? 'competitors' : 'discussed';

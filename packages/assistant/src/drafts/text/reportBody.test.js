@@ -8,7 +8,7 @@ describe('the body of a report', () => {
       "um visited kettleby they like the er towels they still buy soap from sudsworth i'll post the swatches on friday",
     );
     expect(record.body).toBe(
-      "Discussed:\nVisited Kettleby. They like the towels.\n\nCompetitors:\nThey still buy soap from sudsworth.\n\nNext steps:\nI'll post the swatches on Friday.",
+      "Discussed:\nVisited Kettleby. They like the towels.\n\nCompetitors:\nThey still buy soap from Sudsworth.\n\nNext steps:\nI'll post the swatches on Friday.",
     );
   });
 
@@ -18,6 +18,30 @@ describe('the body of a report', () => {
       { lang: 'de' },
     );
     expect(record.body).toBe('War bei Quellhorst. Er zahlt die Rechnung über 410\u00a0€, weil die Leiter jetzt passt.');
+  });
+
+  it.each([
+    [
+      'quell horst der lack wirft blasen wegen zu kalter luft',
+      'Quellhorst. Der Lack wirft Blasen wegen zu kalter Luft.',
+    ],
+    ['bei quellhorst ist das tor kaputt', 'Bei Quellhorst ist das Tor kaputt.'],
+    ['er meint das liegt am wetter', 'Er meint, das liegt am Wetter.'],
+    ['Sie suchen Schuhe für nasse Böden.', 'Sie suchen Schuhe für nasse Böden.'],
+    ['kettleby in york all quiet', 'Kettleby in York all quiet.'],
+    ["i'll ring on friday at nine no at ten", "I'll ring on Friday at ten."],
+    ["i'll ring on friday no tomorrow", "I'll ring tomorrow."],
+    ['ich ruf morgen nee geht nicht am freitag an', 'Ich ruf am Freitag an.'],
+    [
+      "she liked the towels next week i'll post the swatches",
+      "Discussed:\nShe liked the towels.\n\nNext steps:\nNext week I'll post the swatches.",
+    ],
+    [
+      'she liked the towels remind me on friday to post the swatches',
+      'Discussed:\nShe liked the towels.\n\nNext steps:\nPost the swatches (on Friday).',
+    ],
+  ])('of "%s" reads as prose', async (text, expectedBody) => {
+    expect((await dictate(text)).record.body).toBe(expectedBody);
   });
 
   it('leaves typed text as it is', async () => {

@@ -2,6 +2,10 @@
 // names one value is merged into a token of type `customer`, `time`, `money`, `percent` or `number`.
 const SENTENCE_END_PATTERN = /^[.!?;]$/;
 const PUNCTUATION_PATTERN = /^[.!?;,:–—()•*-]$/;
+// A longer run without a comma is a transcript with one final full stop.
+const MAX_UNPUNCTUATED_LENGTH = 28;
+
+export const COMMA = { type: 'symbol', value: ',', raw: ',', hasSpaceBefore: false };
 
 export const isSentenceEnd = (token) => SENTENCE_END_PATTERN.test(token?.value ?? '');
 export const isPunctuation = (token) => PUNCTUATION_PATTERN.test(token?.value ?? '');
@@ -85,4 +89,9 @@ export function truncateText(text, maxLength) {
   if (text.length <= maxLength) return text;
   const spaceIndex = text.lastIndexOf(' ', maxLength - 1);
   return `${text.slice(0, spaceIndex > 0 ? spaceIndex : maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+/** Returns whether the speaker or the recogniser has set the pauses of `sentenceTokens`. */
+export function isPunctuatedSentence(sentenceTokens) {
+  return sentenceTokens.slice(0, MAX_UNPUNCTUATED_LENGTH).some((token) => token.value === ',' || isSentenceEnd(token));
 }

@@ -43,7 +43,10 @@ function splitWeekdayCompound(token) {
 /** Removes hesitation sounds with the punctuation that sets them off. An acronym such as "ER" stays. */
 function removeFillers(tokens, { fillers }) {
   const isFiller = (token) => fillers.has(token) && token.raw !== token.raw.toUpperCase();
-  return tokens.filter((token, index) => {
+  const markedTokens = tokens.map((token, index) =>
+    isFiller(tokens[index - 1]) ? { ...token, followsFiller: true } : token,
+  );
+  return markedTokens.filter((token, index) => {
     const opensPhrase = index < 2 || isPunctuation(tokens[index - 2]);
     return !isFiller(token) && !(/^[,.…]$/.test(token.value) && isFiller(tokens[index - 1]) && opensPhrase);
   });

@@ -3,6 +3,7 @@ import { omitPunctuation } from '../text/tokenLists.js';
 import { isFunctionWord } from '../vocabulary/index.js';
 
 const OPENING_CLAUSE_COUNT = 2;
+const MAX_CUE_DISTANCE = 14;
 // A day without a year that lies further back is more likely a future one.
 const MAX_AMBIGUOUS_AGE_DAYS = 62;
 
@@ -31,7 +32,9 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
     tokens[dayIndex - 1] === customerToken &&
     (!day.time.futureDate || clause.isPast) &&
     vocabulary.lang === 'en';
-  if (followsCustomer || vocabulary.omissionCues.measureBefore(tokens, dayIndex)) return followsCustomer;
+  const isOmission =
+    vocabulary.omissionCues.measureBefore(tokens, dayIndex) && !/^habe?$/.test(clause.verb?.value ?? '');
+  if (followsCustomer || isOmission) return followsCustomer;
   // "Hallam, stocktake on Friday" dates the stocktake.
   const previous = tokens[dayIndex - 1];
   const datesOtherEvent =
@@ -43,7 +46,9 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
   return (
     isHeading ||
     ((isOpening || hasCustomer) &&
-      vocabulary.visitCues.occursIn(tokens) &&
+      vocabulary.visitCues.occursIn(
+        tokens.slice(Math.max(0, dayIndex - MAX_CUE_DISTANCE), dayIndex + MAX_CUE_DISTANCE),
+      ) &&
       (clause.subject !== 'other' || hasCustomer || clause.isElided || vocabulary.appointmentCues.occursIn(tokens)) &&
       (clause.isPast || !clause.verb || !day.time.futureDate))
   );
@@ -60,5 +65,12 @@ export function findVisitDate({ clauses, tasks, vocabulary }, { today, customerT
     const day = days.find((token) => datesVisit(token, clause, isOpening, { vocabulary, customerToken }));
     if (day) return day.time.pastDate;
   }
-  return null;
+  // "I forgot to log this on Friday" dates the visit if nothing else does.
+  const tokens = clauses
+    .slice(0, OPENING_CLAUSE_COUNT)
+    .filter((clause) => !taskClauses.has(clause) && vocabulary.omissionVerbs.occursIn(clause.tokens))
+    .flatMap((clause) => clause.tokens);
+  const isOmissionDay = (token, index) =>
+    isVisitDay(token, today) && vocabulary.omissionCues.measureBefore(tokens, index);
+  return tokens.find(isOmissionDay)?.time.pastDate ?? null;
 }

@@ -1,4 +1,5 @@
 import {
+  WEEKDAY_NUMBERS,
   addDays,
   getIsoWeekday,
   getNextWeekday,
@@ -87,17 +88,28 @@ function readNextPart(tokens, startIndex, parts, options) {
 function readParts(tokens, index, options) {
   const first = readNextPart(tokens, index, {}, options);
   if (!first) return null;
-  const expression = { ...first, parts: first.addition };
+  const expression = {
+    ...first,
+    parts: first.addition,
+    dayTokens: hasDay(first.addition) ? tokens.slice(index, first.endIndex) : [],
+  };
   for (let partCount = 1; partCount < 5; partCount += 1) {
     const next = readNextPart(tokens, expression.endIndex, expression.parts, options);
     const isOtherDay = next && hasDay(expression.parts) && hasDay(next.addition) && next.role === 'purpose';
+    // "Morgen" is a part of the day only after a weekday, "heute" or "gestern".
+    const isTomorrow =
+      tokens[expression.endIndex]?.value === 'morgen' &&
+      !expression.parts.day?.isRelative &&
+      !WEEKDAY_NUMBERS.has(tokens[expression.endIndex - 1].value);
     if (
       !next ||
       isOtherDay ||
+      (isTomorrow && hasDay(expression.parts)) ||
       (next.role === 'purpose' && !expression.parts.clock && tokens[next.endIndex]?.type === 'word')
     )
       break;
     if (next.role === 'deadline') expression.role = next.role;
+    if (hasDay(next.addition)) expression.dayTokens.push(...tokens.slice(expression.endIndex, next.endIndex));
     Object.assign(expression, { parts: { ...next.addition, ...expression.parts }, endIndex: next.endIndex });
   }
   return expression;
@@ -107,7 +119,12 @@ function readTimeExpression(tokens, index, options) {
   const { vocabulary, today } = options;
   const previous = tokens[index - 1];
   if (vocabulary.personTitles.has(previous) || vocabulary.recurrenceWords.has(previous)) return null;
-  if (vocabulary.correctionMarkers.matchAt(tokens, index - 1) > index) return null;
+  if (
+    [vocabulary.correctionMarkers, vocabulary.strandedPrepositions].some(
+      (phrases) => phrases.matchAt(tokens, index - 1) > index,
+    )
+  )
+    return null;
   const candidate = readParts(tokens, index, { ...options, allowsBareHour: true });
   if (!candidate) return null;
   const allowsBareHour = options.allowsBareHour && vocabulary.bareHourPrepositions.has(tokens[index]);
@@ -116,9 +133,10 @@ function readTimeExpression(tokens, index, options) {
       ? candidate
       : readParts(tokens, index, { ...options, allowsBareHour });
   if (!expression) return null;
-  const { parts, role, endIndex, isPrefixed } = expression;
+  const { parts, role, endIndex, isPrefixed, dayTokens } = expression;
   const { clock, dayPart, offset } = parts;
-  const isAttribute = !role && isPrefixed && !parts.day && !parts.week;
+  const isAttribute =
+    !role && isPrefixed && !parts.week && (!parts.day || (parts.day.isRelative && vocabulary.lang === 'de'));
   const modifiesNoun =
     !role && parts.weekday && vocabulary.weekdayDeterminers.has(previous) && tokens[endIndex]?.type === 'word';
   if (modifiesNoun) return null;
@@ -136,7 +154,7 @@ function readTimeExpression(tokens, index, options) {
     minuteCount,
     role,
   };
-  return { type: 'time', time, endIndex: vocabulary.timeSuffixes.matchAt(tokens, endIndex) || endIndex };
+  return { type: 'time', time, dayTokens, endIndex: vocabulary.timeSuffixes.matchAt(tokens, endIndex) || endIndex };
 }
 
 /**

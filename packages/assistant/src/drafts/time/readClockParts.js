@@ -32,7 +32,10 @@ function readMinutes(tokens, index, vocabulary) {
 function readHourAndMinutes(tokens, index, vocabulary) {
   const digits = CLOCK_DIGITS_PATTERN.exec(tokens[index].value);
   const fraction = matchKey(vocabulary.clockFractions, tokens, index);
-  const fractionHour = fraction && readInteger(tokens, fraction.endIndex, { min: 1, max: 12 });
+  const fractionHour =
+    !fraction || tokens[fraction.endIndex]?.value === 'a'
+      ? null
+      : readInteger(tokens, fraction.endIndex, { min: 1, max: 12 });
   const hour = digits
     ? { value: Number(digits[1]), endIndex: index + 1 }
     : (fractionHour ?? readInteger(tokens, index, { min: 1, max: 23 }));

@@ -1,6 +1,7 @@
 import { isCapitalized, isPunctuation } from '../../text/tokenLists.js';
 import * as vocabulary from '../../vocabulary/de/index.js';
 import { isFunctionWord } from '../../vocabulary/index.js';
+import { findExtendedPhraseStart } from './phraseStarts.js';
 import * as forms from './verbForms.js';
 
 const isSubjectPronoun = (token) => /^(ich|wir|er|sie|es|man)$/.test(token?.value ?? '');
@@ -11,14 +12,29 @@ const endsPhrase = (token) =>
   (vocabulary.subordinators.has(token) && !/^(was|wie)$/.test(token.value));
 const isOpenSubordinate = (clause) => clause.isSubordinate && !clause.verb;
 
-function isUsedAsNoun(tokens, index) {
+function isUsedAsNoun(tokens, index, clause) {
   const previous = tokens[index - 1];
   if (!previous || isPunctuation(previous)) return false;
   const isArticle =
     vocabulary.determiners.has(previous) &&
     !/^(der|die|das|den|dem|ihr|alle|beide|welche|einen?)$/.test(previous.value);
   const isPreposition = vocabulary.prepositions.has(previous) && !vocabulary.particles.has(previous);
+  const isPluralForm = Boolean(forms.getInfinitiveKind(tokens[index]));
+  const isCounted =
+    previous.type === 'number' &&
+    isPluralForm &&
+    !clause.expectsVerb &&
+    !endsPhrase(tokens[index + 1]) &&
+    forms.getInfinitiveKind(tokens[index]) !== 'separable' &&
+    Boolean(clause.verb);
+  const isInPhrase =
+    /^de[mnr]$/.test(previous.value) &&
+    vocabulary.prepositions.has(tokens[index - 2]) &&
+    !isPluralForm &&
+    clause.expectsVerb;
   return (
+    isCounted ||
+    isInPhrase ||
     isCapitalized(tokens[index]) ||
     isArticle ||
     isPreposition ||
@@ -49,12 +65,20 @@ function classifyPluralForm(tokens, index, clause, kind) {
     return 'infinitive';
   if (kind === 'other')
     return endsPhrase(next) &&
-      (vocabulary.lightVerbs.has(tokens[index]) || previous?.type === 'time' || vocabulary.adverbs.has(previous))
+      (vocabulary.lightVerbs.has(tokens[index]) ||
+        previous?.type === 'time' ||
+        vocabulary.adverbs.has(previous) ||
+        (clause.infinitive && vocabulary.taskJoiners.has(tokens[clause.floorIndex])))
       ? 'infinitive'
       : 'finite';
   if (endsPhrase(next)) return 'infinitive';
   const isVerbFirst =
-    (!previous || isPunctuation(previous)) && next.type !== 'time' && !vocabulary.prepositions.has(next);
+    (!previous || isPunctuation(previous)) &&
+    next.type !== 'time' &&
+    !(
+      vocabulary.prepositions.has(next) &&
+      (vocabulary.contactVerbs.has(tokens[index]) || /^(wegen|bezueglich|mit)$/.test(next.value))
+    );
   const continuesStatement =
     vocabulary.conjunctions.has(previous) && clause.subject === 'other' && /n$|sind/.test(clause.verb?.value ?? '');
   const isAgentNoun =
@@ -67,7 +91,12 @@ function classifyPluralForm(tokens, index, clause, kind) {
     isAgentNoun &&
     /^(die|seine|ihre|deren)$/.test(tokens[index - 2]?.value ?? '') &&
     tokens[index - 3]?.type !== 'time';
-  return isVerbFirst || continuesStatement || hasPluralSubject || /^(sich|uns|mir)$/.test(next.value)
+  return isVerbFirst ||
+    continuesStatement ||
+    hasPluralSubject ||
+    /^(sich|uns|mir|seit|bisher|inzwischen|momentan|derzeit|neuerdings|hauptsaechlich|ueberwiegend|selber|selbst)$/.test(
+      next.value,
+    )
     ? 'finite'
     : 'infinitive';
 }
@@ -106,6 +135,17 @@ function isFirstPersonVerb(tokens, index, clause) {
   );
 }
 
+/** Returns whether a due day and a complete noun phrase directly precede `index`, as in "Montag den Plan …". */
+function followsDatedObject(tokens, index, clause) {
+  const startIndex = findExtendedPhraseStart(tokens, index, clause.floorIndex);
+  const canBeAdjective = /en$/.test(tokens[index - 1].value) && !vocabulary.commonNouns.has(tokens[index - 1]);
+  return (
+    !canBeAdjective &&
+    vocabulary.determiners.has(tokens[startIndex]) &&
+    Boolean(tokens[startIndex - 1]?.time?.futureDate)
+  );
+}
+
 /** Recognises a verb that the vocabulary lacks by its ending and its position at the end of a phrase. */
 function isUnlistedInfinitive(tokens, index, clause) {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
@@ -125,6 +165,7 @@ function isUnlistedInfinitive(tokens, index, clause) {
   return (
     isFinal &&
     ((clause.expectsVerb && clause.subject !== 'other') ||
+      followsDatedObject(tokens, index, clause) ||
       (forms.hasVerbPrefix(token) && (!clause.verb || clause.isClosed)))
   );
 }
@@ -149,7 +190,7 @@ export function classifyVerb(tokens, index, clause) {
     return continuesVerbGroup || completesModal ? 'infinitive' : 'finite';
   }
   const isInverted = next?.value === 'ich' && forms.isFirstPersonForm(token) && !forms.isFiniteForm(tokens[index + 2]);
-  if (!isInverted && isUsedAsNoun(tokens, index)) return null;
+  if (!isInverted && isUsedAsNoun(tokens, index, clause)) return null;
   if (isFirstPersonVerb(tokens, index, clause)) return 'finite';
   const kind = forms.getInfinitiveKind(token);
   const awaitsParticiple = vocabulary.auxiliaries.has(clause.verb) && !clause.isClosed;
@@ -167,6 +208,8 @@ export function classifyVerb(tokens, index, clause) {
   )
     return 'participle';
   const isUnknownVerb =
-    hasSubject && /t$/.test(token.value) && !isFunctionWord(token, vocabulary) && !vocabulary.verbLookalikes.has(token);
+    (hasSubject ? /t$/.test(token.value) : isOpenSubordinate(clause) && forms.hasVerbEnding(token)) &&
+    !isFunctionWord(token, vocabulary) &&
+    !vocabulary.verbLookalikes.has(token);
   return forms.isThirdPersonForm(token) || isUnknownVerb ? 'finite' : null;
 }

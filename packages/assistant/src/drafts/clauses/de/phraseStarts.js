@@ -51,6 +51,7 @@ export function findInfinitivePhraseStart(tokens, endIndex, floorIndex) {
     )
       break;
     if (phraseIndex < index) {
+      if (tokens[phraseIndex - 1]?.type === 'money' && vocabulary.units.has(token)) break;
       const isPrepositional = vocabulary.prepositions.has(tokens[phraseIndex]);
       const isIndirect = isPrepositional || vocabulary.dativeDeterminers.has(tokens[phraseIndex]);
       const followsTime = tokens[phraseIndex - 1]?.type === 'time' && !hasTime;

@@ -1,11 +1,12 @@
 // A German main clause has its finite verb in second position, so each finite verb marks a clause that starts
 // one constituent earlier.
-import { isPunctuation } from '../../text/tokenLists.js';
+import { isPunctuatedSentence, isPunctuation } from '../../text/tokenLists.js';
 import * as vocabulary from '../../vocabulary/de/index.js';
 import { getSubject, readAppointmentHead, readReminderHead } from '../clauseHeads.js';
 import { classifyVerb } from './classifyVerb.js';
-import { findExtendedPhraseStart, findInfinitivePhraseStart, findNounPhraseStart, isNoun } from './phraseStarts.js';
-import { getInfinitiveKind, isFiniteForm, isFirstPersonForm, isModal, isPastForm } from './verbForms.js';
+import { findExtendedPhraseStart, findNounPhraseStart } from './phraseStarts.js';
+import { readInfinitiveHead, readTrailingReminderHead } from './readInfinitiveHead.js';
+import { isFiniteForm, isFirstPersonForm, isModal, isPastForm } from './verbForms.js';
 
 const SPEAKER_VERB_PATTERN = /^(muss|muesste|soll|sollte|werde?|habe?|bin)$/;
 const MAX_RELATIVE_CLAUSE_LENGTH = 8;
@@ -24,9 +25,9 @@ function readSubordinateHead(tokens, index, clause) {
   const opensClause =
     !isAmbiguous ||
     (subject && !isFiniteForm(tokens[index + 2])) ||
-    vocabulary.determiners.has(next) ||
+    (vocabulary.determiners.has(next) && !(token.value === 'wie' && /^(ein|ne)/.test(next.value))) ||
     /^viele?$/.test(next?.value ?? '') ||
-    (subject && clause.isClosed);
+    (clause.isClosed && (subject || (clause.infinitive && index === clause.floorIndex && token.value !== 'wie')));
   if (!isRelative && !(vocabulary.subordinators.has(token) && opensClause)) return null;
   if (isRelative) {
     const verbOffset = tokens.slice(index + 2, index + MAX_RELATIVE_CLAUSE_LENGTH).findIndex(isFiniteForm);
@@ -63,6 +64,7 @@ function readPrefield(tokens, index, clause) {
     return { startIndex: index - 1, subject: getSubject(previous, vocabulary) ?? 'other' };
   const isInverted = Boolean(getSubject(next, vocabulary));
   if (previous.type === 'time') {
+    if (/^vo[mn]$/.test(previous.parts[0].value) && !isInverted) return emptyPrefield;
     if (!clause.verb && !isInverted && vocabulary.appointmentCues.has(tokens[index - 2]))
       return { startIndex: floorIndex, subject: 'other' };
     return isInverted || !allowsSpeaker || vocabulary.subjectDeterminers.has(next)
@@ -76,13 +78,19 @@ function readPrefield(tokens, index, clause) {
   );
   const phraseIndex = findNounPhraseStart(tokens, index, floorIndex);
   const isComplement =
-    vocabulary.prepositions.has(tokens[startIndex]) ||
+    (vocabulary.prepositions.has(tokens[startIndex]) && (startIndex > 0 || allowsSpeaker)) ||
     (clause.verb &&
       !clause.isClosed &&
       !tokens.slice(floorIndex, phraseIndex).some((token) => !vocabulary.adverbs.has(token)));
   const isOnlySpeakerForm = allowsSpeaker && !isModal(verb);
   if (startIndex === index || (!isInverted && (isComplement || isOnlySpeakerForm))) return emptyPrefield;
-  return { startIndex: Math.min(startIndex, phraseIndex), subject: 'other' };
+  const opensSentence =
+    !clause.verb &&
+    !clause.isClosed &&
+    floorIndex === 0 &&
+    isPunctuatedSentence(tokens) &&
+    !tokens.slice(0, index).some((token) => isPunctuation(token) || token.type === 'customer');
+  return { startIndex: opensSentence ? 0 : Math.min(startIndex, phraseIndex), subject: 'other' };
 }
 
 function readFiniteHead(tokens, index, clause) {
@@ -96,83 +104,13 @@ function readFiniteHead(tokens, index, clause) {
     (isFirstPersonForm(verb) || /^(habe?|werde?)$/.test(verb.value));
   const invertedSubject = hasOwnSubject || hasObjectPronoun ? null : getSubject(tokens[index + 1], vocabulary);
   const inversion = invertedSubject && { subject: invertedSubject, isElided: false, floorIndex: index + 2 };
-  return { form: 'finite', ...verbFields, expectsVerb: isModal(verb), ...prefield, ...inversion };
-}
-
-/** "Die wollen neue Regale morgen Angebot schicken": the modal verb already has its object. */
-function isModalComplete(tokens, startIndex, index, clause) {
-  const isOtherModal = vocabulary.transitiveModals.has(clause.verb) && clause.subject === 'other';
-  const clauseTokens = tokens.slice(clause.floorIndex, index);
-  const hasObject =
-    tokens.slice(clause.floorIndex, startIndex).some(isNoun) && tokens.slice(startIndex, index).some(isNoun);
-  const hasMarker =
-    /^(also|deshalb|deswegen|bitte|,)$/.test(tokens[startIndex - 1]?.value ?? '') && startIndex > clause.floorIndex + 1;
-  return (
-    isOtherModal &&
-    (hasObject || hasMarker) &&
-    !clauseTokens.some((token) => /^(mir|uns|sich|sein.*)$/.test(token.value))
-  );
-}
-
-function readInfinitiveHead(tokens, index, clause) {
-  const infinitive = tokens[index];
-  const closure = { isClosed: true, expectsVerb: false, floorIndex: index + 1 };
-  const continuation = { ...closure, infinitive: clause.infinitive ?? infinitive };
-  if (clause.isSubordinate && !clause.verb)
-    return { ...continuation, verb: isModal(tokens[index + 1]) ? null : infinitive };
-  const hasZu =
-    tokens[index - 1]?.value === 'zu' ||
-    (getInfinitiveKind(infinitive) === 'separable' &&
-      /.zu.{4}/.test(infinitive.value) &&
-      !/^dazu/.test(infinitive.value));
-  const isAdjacent = index === clause.floorIndex && clause.isClosed && getInfinitiveKind(infinitive) !== 'separable';
-  if (isAdjacent || isModal(infinitive) || vocabulary.auxiliaries.has(infinitive) || (hasZu && !clause.infinitive))
-    return continuation;
-  const phraseIndex = findInfinitivePhraseStart(tokens, index, clause.floorIndex);
-  if (clause.expectsVerb && !isModalComplete(tokens, phraseIndex, index, clause)) return continuation;
-  const continuesList =
-    clause.infinitive &&
-    /^(und|oder|sowie|,|dann)$/.test(tokens[clause.floorIndex].value) &&
-    index - clause.floorIndex < 14;
-  const isHeading =
-    !clause.verb &&
-    clause.startIndex > 0 &&
-    index - clause.floorIndex < 12 &&
-    !tokens
-      .slice(clause.floorIndex, index)
-      .some((token) => isPunctuation(token) || token.type === 'money' || vocabulary.negations.has(token));
-  const isSentence =
-    clause.form === 'fragment' &&
-    clause.floorIndex === 0 &&
-    /^[.!]$/.test(tokens.at(-1).value) &&
-    !tokens.slice(0, index).some(isPunctuation);
-  const startIndex =
-    continuesList || isHeading || isSentence
-      ? clause.floorIndex + Number(tokens[clause.floorIndex].value === ',')
-      : phraseIndex;
-  const subject = continuesList ? clause.subject : 'speaker';
   return {
-    ...closure,
-    startIndex,
-    form: 'imperative',
-    infinitive,
-    subject,
-    isCoordinated: Boolean(continuesList),
-    isSubordinate: hasZu && !continuesList,
+    form: 'finite',
+    ...verbFields,
+    expectsVerb: isModal(verb) || /^lasse?$/.test(verb.value),
+    ...prefield,
+    ...inversion,
   };
-}
-
-/** Reads "die Rechnung nicht vergessen", where the task precedes the reminder. */
-function readTrailingReminderHead(tokens, index, clause) {
-  const [infinitive, next] = [tokens[index + 1], tokens[index + 2]];
-  if (tokens[index].value !== 'nicht' || infinitive?.value !== 'vergessen' || clause.expectsVerb) return null;
-  const isFinal =
-    !next || /^[.!;]$/.test(next.value) || vocabulary.conjunctions.has(next) || vocabulary.discourseMarkers.has(next);
-  const startIndex = findInfinitivePhraseStart(tokens, index, clause.floorIndex);
-  const closure = { endIndex: index + 2, floorIndex: index + 2, isClosed: true };
-  return isFinal && startIndex < index
-    ? { ...closure, startIndex, form: 'imperative', subject: 'speaker', infinitive }
-    : null;
 }
 
 /** Implements the `readClauseHead` contract of `splitClauses` for German. */
@@ -192,7 +130,7 @@ export function readGermanClauseHead(tokens, index, clause) {
     clause.form === 'imperative' &&
     index === clause.floorIndex &&
     /^(ich|wir|er|sie|man|die|der)$/.test(tokens[index + 1]?.value ?? '') &&
-    (isModal(tokens[index]) || /^brauch/.test(tokens[index].value));
+    (isModal(tokens[index]) || /^(brauch|tu[ent]?$)/.test(tokens[index].value));
   const head = readFiniteHead(tokens, index, clause);
   return isFronted ? { ...head, startIndex: undefined, expectsVerb: false } : head;
 }

@@ -80,3 +80,6 @@ export function toInfinitive(word) {
     .replace(/e$/, '');
   return /[^i]e[rl]$/.test(stem) && stem.length > 4 ? `${stem}n` : `${stem}en`;
 }
+
+/** Returns whether `token` ends like a third-person verb and unlike most nouns. */
+export const hasVerbEnding = ({ value }) => /([^wz]e[rl]t|[gb]t|nnt|mmt|ckt|ppt)$/.test(value);

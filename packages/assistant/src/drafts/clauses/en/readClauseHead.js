@@ -12,6 +12,7 @@ import {
   isNominal,
   isPastVerb,
   isPresentOrAuxiliary,
+  isPresentVerb,
   skipAdverbs,
 } from './wordClasses.js';
 import { readImperativeHead } from './readImperativeHead.js';
@@ -54,6 +55,14 @@ function readPronounHead(tokens, index, clause) {
   if (tokens[verbIndex]?.type !== 'word') return null;
   const subject = getSubject(token, vocabulary);
   if (subject) return { subject, ...describeVerbGroup(tokens, verbIndex), ...describeStart(tokens, index) };
+  if (/^(who|which)'(ll|d)$/.test(token.value))
+    return {
+      subject: 'other',
+      ...describeVerbGroup(tokens, index),
+      startIndex: index,
+      isSubordinate: true,
+      subordinator: 'which',
+    };
   const isObject = index === clause.floorIndex && clause.verb;
   const hasVerb = isPresentOrAuxiliary(tokens[verbIndex]) || (isPastVerb(tokens[verbIndex]) && !isObject);
   if (!hasVerb || (/^(it|that|this|there)$/.test(token.value) && /^(need|have|gotta)$/.test(tokens[verbIndex].value)))
@@ -82,17 +91,29 @@ function isFiniteVerb(tokens, index, clause) {
     return !vocabulary.determiners.has(previous) && !/^(per|since|in)$/.test(previous?.value ?? '');
   if (isModifier(previous) || vocabulary.prepositions.has(previous) || (index === clause.floorIndex && clause.verb))
     return false;
-  if (vocabulary.presentVerbs.has(token)) return true;
+  if (isPresentVerb(token)) return true;
   const isInAction = clause.form === 'imperative' || clause.form === 'reminder' || clause.hasInfinitive;
   return (
     isPastVerb(token) && (!isInAction || /^(said|saw|spoke|told|met|went|came|gave|took|promised)$/.test(token.value))
   );
 }
 
+/** Returns the start of a subject such as "Moira in accounts", whose last noun phrase starts at `index`, or null. */
+function findQualifiedSubjectStart(tokens, index, clause) {
+  if (!/^(in|from|at|of|on)$/.test(tokens[index - 1]?.value ?? '')) return null;
+  const { startIndex, endIndex } = findNounPhrase(tokens, index - 1, clause.floorIndex);
+  return startIndex < endIndex && !isComplement(tokens, startIndex, clause) ? startIndex : null;
+}
+
 /** Returns the start of the noun subject of the verb at `index`, or null if the subject is left out. */
 function findSubjectStart(tokens, index, clause) {
   const { startIndex, nounIndex, endIndex } = findNounPhrase(tokens, index, clause.floorIndex);
-  if (startIndex === endIndex) return null;
+  if (startIndex === endIndex) {
+    const completesFragment = !clause.verb && /^(is|are)$/.test(tokens[index].value) && endIndex > clause.floorIndex;
+    return completesFragment && clause.form === 'fragment' && !isLeadWord(tokens, endIndex - 1)
+      ? clause.startIndex
+      : null;
+  }
   const head = tokens[endIndex - 1];
   const isPlural = PLURAL_PATTERN.test(head.value);
   const completesClause = isComplement(tokens, startIndex, clause);
@@ -114,7 +135,9 @@ function findSubjectStart(tokens, index, clause) {
       vocabulary.subordinators.has(tokens[startIndex - 1])
       ? startIndex
       : endIndex - 1;
-  return endIndex - nounIndex > 1 && !isPastVerb(tokens[index]) ? endIndex - 1 : null;
+  if (isPastVerb(tokens[index]) && !vocabulary.auxiliaries.has(tokens[index])) return null;
+  const ownerIndex = findQualifiedSubjectStart(tokens, startIndex, clause);
+  return ownerIndex ?? (endIndex - nounIndex > 1 && !isPastVerb(tokens[index]) ? endIndex - 1 : null);
 }
 
 function findContractionStart(tokens, index, clause) {

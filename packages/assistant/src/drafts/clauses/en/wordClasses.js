@@ -57,11 +57,18 @@ export function findNounPhrase(tokens, index, floorIndex) {
     nounIndex < endIndex &&
     nounIndex > floorIndex &&
     [vocabulary.determiners, vocabulary.personTitles].some((words) => words.has(tokens[nounIndex - 1]));
-  return { startIndex: nounIndex - Number(hasDeterminer), nounIndex, endIndex };
+  const hasPredeterminer =
+    hasDeterminer && nounIndex - 1 > floorIndex && /^(all|both|half|their)$/.test(tokens[nounIndex - 2].value);
+  return { startIndex: nounIndex - Number(hasDeterminer) - Number(hasPredeterminer), nounIndex, endIndex };
 }
 
 export const PLURAL_PATTERN = /s$|^(people|staff|team|purchasing|procurement|finance|management)$/;
-export const isPresentOrAuxiliary = (token) => vocabulary.auxiliaries.has(token) || vocabulary.presentVerbs.has(token);
+export const isPresentVerb = (token) =>
+  vocabulary.presentVerbs.has(token) ||
+  (/[^s]s$/.test(token?.value ?? '') &&
+    vocabulary.actionVerbs.has({ value: token.value.slice(0, -1) }) &&
+    !/^(thanks|sorts|invites|reserves|registers|installs|downloads|uploads)$/.test(token.value));
+export const isPresentOrAuxiliary = (token) => vocabulary.auxiliaries.has(token) || isPresentVerb(token);
 export const isModifier = (token) =>
   [vocabulary.determiners, vocabulary.adjectives].some((words) => words.has(token)) ||
   token?.type === 'number' ||

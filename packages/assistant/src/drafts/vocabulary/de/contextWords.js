@@ -6,7 +6,7 @@ export const reminderNounPrefixes = defineWords('eine');
 export const trailingAdverbs = defineWords('genau');
 export const headingPrepositions = defineWords('für an bei beim zu über ohne');
 export const contrastConjunctions = defineWords('aber sondern denn');
-export const acknowledgements = defineWords('ok okay');
+export const acknowledgements = defineWords('ok okay ja');
 
 // Names
 export const nameParticles = defineWords('von');
@@ -60,6 +60,9 @@ export const linePronouns = defineWords('darauf dadrauf');
 export const restrictionWords = defineWords('nur');
 export const stackingWords = defineWords('weitere zusätzlich nochmal obendrauf');
 export const grossPriceWords = defineWords('brutto mehrwertsteuer');
+export const dimensionWords = defineWords('hoch lang breit tief');
+export const pairWords = defineWords('paar');
+export const setWords = defineWords('set');
 export const spokenZeros = defineWords('null');
 
 // Tasks

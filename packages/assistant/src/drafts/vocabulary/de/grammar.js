@@ -40,7 +40,8 @@ export const adverbs = defineWords(`noch auch mal nochmal nochmals einmal unbedi
 /** Adverbs that can open a main clause. */
 export const frontedAdverbs = defineWords(`da dort hier jetzt dafür dazu davon darauf darüber darum drum dabei trotzdem
   sonst bisher leider vielleicht eventuell eigentlich vorher zuerst erst allerdings inzwischen momentan aktuell alles`);
-export const negations = defineWords(`nicht nichts nix nie niemals weder unnötig entfällt erübrigt
+export const negations =
+  defineWords(`nicht nichts nix nie niemals niemanden niemandem nirgends keinerlei keinesfalls weder unnötig entfällt erübrigt
   ${inflectWords('kein', ['', ...ENDINGS])} keins`);
 
 const ADJECTIVE_STEMS = `neu alt groß klein gut schlecht ander weiter nächst letzt ganz voll leer frei offen kurz lang
@@ -61,7 +62,7 @@ export const commonNouns = defineWords(`kunde kunden kundin kundennamen kundenna
   *gespräch notiz angebot offerte muster lieferung rechnung vertrag auftrag bestellung preis preise zeit tag woche
   monat jahr mittag mittagessen essen kaffee thema ort haus bedarf abnahme gelegenheit interesse fragen ende anfang
   stopp nachtrag ergebnis wettbewerb konkurrenz lieferant problem rabatt service umbau neubau anbau einbau aufbau
-  ausbau abbau stück moment position vorbereitung`);
+  ausbau abbau stück moment position vorbereitung *kontakt empfänger adressat auftraggeber ansprechpartner ansprechpartnerin *anfrage empfehlung akquise *entwurf vorlage stammkunde bestandskunde`);
 
 export const personTitles = defineWords('herr herrn frau dr doktor prof professor hr fr familie');
 
@@ -70,14 +71,25 @@ export const correctionMarkers = definePhrases(`quatsch|blödsinn|unsinn|korrekt
   moment|halt|stopp|warte|ach|oder nein|nee|ne|falsch|stopp, ich meine|mein|meinte|korrigiere, besser gesagt,
   oder besser|lieber, sagen wir, mach|machen_wir lieber|besser|doch, doch lieber|besser|eher, stimmt nicht,
   streich das, was sag|rede|red ich, falscher kunde, hab mich versprochen|vertan, entschuldigung, verzeihung|tschuldigung|berichtigung|schmarrn|versprecher|
-  vielmehr|hoppla, nein|nee|ach komm|was, vergiss das, ich berichtige, genauer gesagt, der|die andere nicht, stimmt gar nicht`);
+  vielmehr|hoppla, nein|nee|ach komm|was, vergiss das, ich berichtige, genauer gesagt, der|die andere nicht, stimmt gar nicht, nein|nee|ne das|da? geht|klappt|passt|schaff|schaffe|kann ich? ja|doch|gar? nicht`);
 /** These mark a correction only directly between two values of one kind. */
 export const weakCorrectionMarkers = defineWords(`nein nee ne sorry stopp halt moment warte falsch doch lieber besser
   beziehungsweise bzw`);
+/** Weak markers that allow an explanation if they directly follow a value. */
+export const interjections = defineWords('nein nee sorry stopp halt moment warte');
 export const retractionPrefixes = definePhrases('nicht|statt|anstatt, anstelle von?');
 export const cancellations = definePhrases(`streich|vergiss das|es, nee|nein|ach doch nicht, hat sich erledigt,
   lass mal|das`);
 /** Words between a correction marker and the new value. */
 export const correctionFillers = defineWords('ach also komm eher natürlich gleich schon mal ruhig okay gut');
 /** Words without meaning at the start of a sentence. */
-export const sentenceFillers = defineWords('okay ok so also naja tja puh');
+export const sentenceFillers = defineWords('okay ok so also ja naja tja puh');
+/** Subordinators of a clause that is the object of the preceding verb. */
+export const questionWords = defineWords('ob was wie wieviel wann warum wieso wo wer');
+export const acronyms = defineWords(`psa crm erp sap pdf edv lkw pkw tüv led din iso agb uvp pvc cnc ffp qs it bg`);
+/** Verbs whose object can be a main clause. */
+export const sayingVerbs = defineWords(
+  'sagt sagen sagte meint meinen meinte glaub glaube glaubt denk denke denkt hoffe heißt',
+);
+/** Words that start a verbless remark after a name. */
+export const remarkOpeners = defineWords('alles nichts nix');

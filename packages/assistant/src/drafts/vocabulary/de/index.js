@@ -1,6 +1,7 @@
 export * from './commands.js';
 export * from './contextWords.js';
 export * from './grammar.js';
+export * from './lowercaseWords.js';
 export * from './offers.js';
 export * from './tasks.js';
 export * from './time.js';

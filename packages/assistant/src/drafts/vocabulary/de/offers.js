@@ -59,7 +59,9 @@ export const discountCues = defineWords(`${DISCOUNT_NOUNS} abzüglich abzgl minu
 export const discountPrefixes = definePhrases(`abzüglich|abzgl|minus|weniger,
   rabatt|nachlass|abzug|gutschrift|abschlag von|ist|auf|in_höhe_von?`);
 export const discountSuffixes = defineWords(`${DISCOUNT_NOUNS} runter abziehen abgezogen weniger nachlassen`);
-export const grantCues = definePhrases('geben|geb|gebe|gibt|kriegt|kriegen|bekommt|bekommen|gewähren|geeinigt|machen');
+export const grantCues = definePhrases(
+  `geben|geb|gebe|gibt|kriegt|kriegen|bekommt|bekommen|gewähren|geeinigt|machen|entgegen|entgegenkommen|üblichen|gewohnten|einräumen|eingeräumt`,
+);
 export const otherPercentCues = definePhrases(`mehrwertsteuer|mwst|umsatzsteuer|ust|steuer|skonto|anzahlung|vorkasse|
   luftfeuchtigkeit|marge|baumwolle|recycling|billiger|teurer|mehr|zinsen|provision, bei auftrag|lieferung|abnahme|zahlung`);
 export const surchargeCues = defineWords('*zuschlag *aufschlag aufpreis');
@@ -120,3 +122,28 @@ export const remarkCues =
 export const samePriceCues = definePhrases('gleichen|gleicher|selben|selber|derselbe preis|stückpreis|kurs, dito');
 export const ownPriceCues = definePhrases('unser|mein angebot|preis, wir|ich bieten|biete, bieten|biete wir|ich');
 export const feeCues = defineWords('*pauschale *zuschlag aufpreis extra zusätzlich obendrauf dazu hinzu einmalig');
+export const sharedPriceCues = definePhrases('alle|beide|beides zu|für|à je|jeweils?, zu|für? jeweils zu|für?');
+export const freePeriodCues = definePhrases(
+  '<number>? monat|monate|woche|wochen ist|sind? frei|gratis|kostenlos|umsonst',
+);
+export const revisionCues = definePhrases('nee|nein|halt|sorry|moment|korrektur|lieber|doch|stattdessen|erhöhen');
+export const lineRemovalCues = definePhrases(
+  'weglassen|streichen|streich|vergiss|rausnehmen|entfallen, lass|nimm ~ weg|raus, doch nicht|keine',
+);
+export const partialDiscountCues = definePhrases(`halben|halber preis,
+  <number>|einer|eine|einen davon gibt's|ist|sind? gratis|kostenlos|umsonst|geschenkt`);
+export const distributionCues =
+  definePhrases(`je|jeweils|jeder|jede|jedem kriegt|bekommt|braucht? <number>|ein|eine|einen,
+  pro ~ <number>|ein|eine|einen`);
+export const countPartitives = definePhrases('davon gratis|kostenlos|umsonst|geschenkt|in');
+/** Words that are an amount of money by themselves. */
+export const banknotes = { 100: definePhrases('einen|nen hunderter'), 1000: definePhrases('einen|nen tausender') };
+/** A quantity after one of these repeats an earlier one in another unit. */
+export const restatementLeads = definePhrases('sind|wären|macht|ergibt|entspricht|also dann? also|so|etwa|genau|rund?');
+/** Words about the customer that cannot start the description of a lump sum. */
+export const headingWords = defineWords('*kunde *kunden kundenname kundennamen interessent neu neuer offen');
+/** A number before one of these is a budget and no quantity. */
+export const spendingVerbs = definePhrases(
+  'ausgeben|ausgegeben|zahlen|gezahlt|bezahlen|bezahlt|investieren|eingeplant|budget',
+);
+export const vagueItemWords = defineWords('projekt paket komplettpaket gesamtpaket');

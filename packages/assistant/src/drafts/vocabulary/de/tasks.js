@@ -17,7 +17,7 @@ export const reminderLeads = definePhrases(`${REMINDER_REQUESTS}, kannst|könnte
   erinnerung|merker|merken|wiedervorlage, mein|der|die? nächster|nächste schritt|schritte ist|sind?,
   was ich ~ muss|soll|werde|mache ist, sag mir <time> bescheid, offener|offene punkt|punkte für_mich|meinerseits?, zu erledigen|tun :,
   für mich bleibt|heißt_das, bleibt für mich, maßnahme|maßnahmen|aktion|wv :, bitte notieren|eintragen|vormerken|merken|erinnern|einplanen,
-  notieren|eintragen|vormerken|notiere|notier|kalendereintrag :|<time>, trag|trage bitte? ein, für mich :`);
+  notieren|eintragen|vormerken|notiere|notier|kalendereintrag :|<time>, trag|trage bitte? ein, für mich :, <number> punkte|sachen|dinge|aufgaben|todos für_mich|zu_tun|zu_erledigen, bitte <time> notieren|eintragen|vormerken|erinnern|einplanen`);
 
 /** Another person's request; the speaker's action follows. */
 export const requestLeads = definePhrases(`will|wollen|möchte|möchten|erwartet|erwarten|wünscht|bittet ~ dass ich,
@@ -66,6 +66,8 @@ export const undatedCues =
 
 export const contactVerbs = defineWords(`anrufen zurückrufen hinfahren vorbeifahren vorbeischauen vorbeikommen fahren
   vorbeigehen hingehen telefonieren melden besuchen sprechen reden kontaktieren rausfahren durchklingeln nachfassen nachhaken nachtelefonieren`);
+/** Whatever follows one of these and "und" is the purpose of the same task. */
+export const motionVerbs = defineWords('*fahren hingehen vorbeigehen vorbeischauen vorbeikommen');
 /** After a contact verb and "und", these give the purpose of the same task. */
 export const purposeVerbs = defineWords(`fragen nachfragen schauen gucken sehen klären besprechen sagen zeigen hören
   nachhaken erklären prüfen anschauen ansehen angucken durchgehen vereinbaren ausmachen abstimmen messen ausmessen
@@ -88,7 +90,24 @@ export const appointmentModifiers = defineWords('nächster nächstes nächste ne
 export const pendingCues = definePhrases('noch nicht, vergessen');
 /** Refers to the day that was named last. */
 export const earlierDateCues = definePhrases('bis dahin');
+/** Each key is a distance in days from the day that was named last. */
+export const earlierDateOffsets = {
+  '-7': definePhrases('eine woche vorher|davor'),
+  '-1': definePhrases('einen|am tag vorher|davor, am vortag'),
+  0: definePhrases('bis dahin, am selben|gleichen tag'),
+  1: definePhrases('einen|am tag danach|später|darauf, am nächsten tag'),
+  7: definePhrases('eine woche später|danach'),
+};
 export const urgencyCues = defineWords('wichtig dringend unbedingt');
 /** A subordinate clause after one of these describes something that will not happen. */
 export const counterfactualCues = definePhrases('dachte|gedacht|befürchtet, glaube|glaub|will|möchte|wollen nicht');
 export const preferredDateCues = definePhrases('am_besten|am_liebsten|möglichst gleich|noch? <time>');
+/** Stand for the verb in a note such as "Muster morgen raus". */
+export const dispatchParticles = defineWords('raus');
+export const assistantPronouns = defineWords('du mir');
+/** Words before and after the noun that names an appointment or a deliverable in a task title. */
+export const nounTitleNoise =
+  definePhrases(`bin ich zur|zum, ich bin zur|zum, hab|habe|haben ich|wir, ich|wir hab|habe|haben, der|die|das|den|ein|eine|einen|ne|nen,
+  an|dort|da|ist|sind, steht an?, findet statt`);
+/** The object that an action in an offer refers to if it names none. */
+export const offerNoun = 'Angebot';

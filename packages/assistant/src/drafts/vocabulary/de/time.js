@@ -6,6 +6,8 @@ export const timePrepositions = {
   purpose: definePhrases('für|auf'),
   origin: definePhrases('seit|vom|von|ab|nach'),
 };
+/** Phrases whose preposition does not belong to a following date. */
+export const strandedPrepositions = definePhrases('ahnung|nichts|nix|viel|wenig|genug von');
 export const timeConnectors = definePhrases('der|den|dem|die|das|so_gegen|so_um');
 export const timeSuffixes = definePhrases('spätestens');
 export const recurrenceWords = defineWords('jeden jede jedes guten immer');
@@ -30,7 +32,7 @@ export const fixedDurations = {
 };
 export const futureDurationPrefixes = definePhrases(`in|binnen|innerhalb von|der_nächsten|den_nächsten?
   etwa|ca|circa|ungefähr|genau|spätestens|gut|rund?`);
-export const pastDurationPrefixes = definePhrases('vor etwa|ca|circa|ungefähr|genau|gut?');
+export const pastDurationPrefixes = definePhrases('heute? vor etwa|ca|circa|ungefähr|genau|gut?');
 export const pastDurationSuffixes = defineWords('her');
 /** Joins a number of weeks to the day from which they count, as in "zwei Wochen ab Freitag". */
 export const durationAnchors = defineWords('ab');

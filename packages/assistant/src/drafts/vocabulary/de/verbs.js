@@ -9,10 +9,14 @@ export const actionVerbs = defineWords(`schicken senden mailen bringen schreiben
   präsentieren zeigen geben fahren treffen schauen gucken testen messen drucken übergeben übersetzen übermitteln
   unterschreiben verhandeln vergleichen beauftragen hinterlegen entwerfen bearbeiten erinnern erkundigen sperren
   bedanken erneuern ermitteln beschaffen faxen scannen pflegen kündigen erklären regeln richten sagen packen
-  einpflegen entsperren schulen bitten entschuldigen vermitteln vermerken verfassen vervollständigen beschreiben begleiten besichtigen bewerten beheben berichtigen benachrichtigen verständigen vermessen veröffentlichen überbringen überreichen unterbreiten erarbeiten erläutern entsorgen faxen kopieren basteln`);
+  einpflegen entsperren schulen bitten entschuldigen vermitteln vermerken verfassen vervollständigen beschreiben begleiten besichtigen bewerten beheben berichtigen benachrichtigen verständigen vermessen veröffentlichen überbringen überreichen unterbreiten erarbeiten erläutern entsorgen basteln
+  kennenlernen erstatten verrechnen verbuchen erhöhen senken löschen zeichnen sammeln sichten sichern verteilen
+  vergeben verabreden beraten betreuen befragen begutachten beschriften benennen beziffern übertragen
+  unterweisen unterstützen untersuchen wiederholen widerrufen verfolgen erwirken schildern simsen`);
 
 /** Infinitives that describe a state or a habit; with a separable prefix they name an action. */
-export const otherVerbs = defineWords(`kaufen brauchen suchen bauen laufen stehen gehen kommen nehmen lassen sehen
+export const otherVerbs =
+  defineWords(`kaufen mieten leasen brauchen suchen bauen laufen stehen gehen kommen nehmen lassen sehen
   rufen fassen haken legen stellen setzen tragen füllen leiten reichen laden bieten bereiten arbeiten stimmen passen
   fordern führen halten ziehen hören finden glauben denken meinen hoffen schätzen wissen kennen warten bleiben
   liegen kosten zahlen bezahlen nutzen benutzen verwenden beziehen klagen überlegen entscheiden wechseln probieren
@@ -22,7 +26,7 @@ export const otherVerbs = defineWords(`kaufen brauchen suchen bauen laufen stehe
   werten lesen sitzen wachsen erweitern investieren expandieren schieben klappen dauern lauten betragen stecken enden steigen sinken gehören gefallen meckern fluchen loben streiken feiern ärgern beschweren bevorzugen besitzen beschäftigen versuchen runden`);
 
 export const SEPARABLE_PREFIXES = `vorbei zusammen zurueck weiter heraus herum hinaus rueber runter fertig bereit
-  durch nach raus rein frei fest klar hoch gut hin her auf aus ein mit vor weg los ab an um zu`.split(/\s+/);
+  durch nach raus rein frei fest klar teil hoch gut hin her auf aus ein mit vor weg los ab an um zu`.split(/\s+/);
 export const particles = defineWords(`${SEPARABLE_PREFIXES.join(' ')} rum drin drauf bescheid`);
 
 /** Modal verbs that express an obligation or an intention. */
@@ -35,8 +39,8 @@ export const transitiveModals = defineWords('will wollen möchte möchten wollte
 export const auxiliaries = defineWords(`bin ist sind war waren wäre wär wären sei hab habe hat haben ham hatte hatten
   hätte hätt hätten wurde wurden gibt's gibts geht's gehts war's wars hab's habs`);
 
-export const irregularVerbs = defineWords(`gibt nimmt läuft fährt hält lässt trägt sieht spricht trifft weiß fällt
-  gefällt mag tut liest lädt schlägt übernimmt empfiehlt gilt wächst misst`);
+export const irregularVerbs = defineWords(`gibt nimmt läuft fährt hält lässt trägt sieht *spricht trifft weiß fällt
+  gefällt mag tut liest lädt schlägt übernimmt empfiehlt gilt wächst misst wirft bricht hilft berät brät rät wäscht fängt`);
 export const pastVerbs = defineWords(`war waren hatte hatten wurde wurden kam kamen ging gingen lief liefen gab fand
   fanden stand sah traf sprach fuhr blieb saß lag hieß rief nahm brachte dachte wusste bat bekam wollte wollten musste
   mussten konnte konnten`);

@@ -7,7 +7,7 @@ export const customerLeads = definePhrases(`firma|fa,
   besuch|kaltbesuch|erstbesuch|termin|ersttermin|stopp|gespräch|kaltakquise|war|gerade|eben|grad bei ${ARTICLE}?,
   bericht|besuchsbericht|notiz|nachtrag|angebot|angebotsentwurf|offerte|kostenvoranschlag für|an|zu|zur|zum|fürs? ${ARTICLE}?,
   kunde|kundin|kunden|neukunde|neukunden|neukundin|interessent|interessenten ist|war|heißt? ${ARTICLE}?,
-  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heißen|heißt, bericht|besuchsbericht über ${ARTICLE}?, gesprächsnotiz|aktennotiz|protokoll|preisangebot|kurzbericht für|an|zu|zur|zum? ${ARTICLE}?, angebot|offerte geht an ${ARTICLE}?, kaltbesuch|kaltakquise|erstbesuch|erstkontakt|neukontakt`);
+  komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heißen|heißt, bericht|besuchsbericht über ${ARTICLE}?, gesprächsnotiz|aktennotiz|protokoll|preisangebot|kurzbericht für|an|zu|zur|zum? ${ARTICLE}?, angebot|offerte geht an ${ARTICLE}?, kaltbesuch|kaltakquise|erstbesuch|erstkontakt|neukontakt, neuer|neue kontakt|anfrage|adresse`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases(`bei|für|mit|von|an|in|zu|war|ist|besuch|termin|auf ${ARTICLE}?,
   beim|im|vom|zur|zum|fürs|ans`);
@@ -22,7 +22,7 @@ export const thirdPartyLeads =
   wettbewerber|konkurrent|konkurrenz|mitbewerber|lieferant|lieferanten ist|war|heißt?,
   kaufen|kauft|beziehen|bezieht|bestellen|bestellt ~ bei|von|beim, wie|als bei|beim|für? ${ARTICLE}?,
   früher|vorher bei|beim ${ARTICLE}?, neben|beliefern|beliefert|gegen ${ARTICLE}?, weg zu|zum|zur, zulieferer von|für,
-  kam|kommt über ${ARTICLE}?`);
+  kam|kommt über ${ARTICLE}?, rückweg|heimweg|weg|rückfahrt von|vom ${ARTICLE}?`);
 export const competitorCues = definePhrases(`wettbewerb|wettbewerber|wettbewerbers|konkurrenz|konkurrent|konkurrenten|
   mitbewerber|konkurrenzangebot|gegenangebot|vergleichsangebot|wechselbereit|unterboten|unterbietet|fremdfabrikat,
   kaufen|kauft|beziehen|bezieht|bestellen ~ bei|von|woanders, anderen|anderer|bisherigen|bisheriger|jetzigen
@@ -45,7 +45,7 @@ export const tradeWords =
 
 /** Phrases that date the visit wherever they stand. */
 export const presenceCues = definePhrases(`ich war ~ dort|da|vor_ort|bei_denen, war ich ~ dort|da|vor_ort|bei_denen,
-  war <time> dort|da|vor_ort, besuch|termin|gespräch|treffen|das selbst? war|fand|ist_von|ist_noch_von, besuchsdatum|besuchstag`);
+  war <time> dort|da|vor_ort, besuch|termin|gespräch|treffen|das selbst? war|fand|ist_von|ist_noch_von, besuchsdatum|besuchstag, bin ich|dann|deshalb? dann? <time> hin|hingefahren|vorbeigefahren`);
 /** Phrases that date the visit at the start of a report or beside the customer's name. */
 export const visitCues =
   defineWords(`*besuch besucht *termin *gespräch *bericht gesprochen getroffen treffen gewesen war
@@ -54,8 +54,28 @@ export const visitCues =
 export const otherVisitCues = definePhrases(`letzter|letzten|letztes|letzte|vorigen|nächster|nächsten|nächstes
   besuch|termin|mal|gespräch|treffen, folgetermin|zuletzt|abgesagt|verschoben`);
 /** A date after one of these is when the report should have been made. */
-export const omissionCues = definePhrases('wollte|wollt|hätte ich|das|den_bericht eigentlich|schon?');
+export const omissionCues = definePhrases('wollte|wollt|hätte|hab|habe ich|das|den_bericht eigentlich? schon?');
+export const omissionVerbs = definePhrases(
+  'diktieren|einsprechen|eintragen|einzusprechen|einzutragen|erfassen, bericht ~ vergessen',
+);
 /** Lines of business that can precede the name. */
 export const leadingTradeWords = tradeWords;
 /** A capitalised name after one of these may be the customer or a person, so it is only proposed. */
 export const possibleCustomerLeads = definePhrases('gespräch|termin|treffen|telefonat mit');
+export const recordNouns = defineWords(
+  '*bericht *notiz nachtrag *angebot angebotsentwurf offerte kostenvoranschlag protokoll',
+);
+/** The word before one of these stands for a customer who is not named. */
+export const openCustomerCues = definePhrases(
+  'ist|bleibt? noch? offen|unbekannt|unklar|leer, folgt|fehlt, steht noch nicht, trag|trage|reich|reiche ich',
+);
+/** Everyday words that are part of a name next to a line of business. */
+export const nameAdjectives = defineWords('schwarz weiß grün klein groß lang kurz alt stark schnell frei');
+/** Words that name the subject of an offer or a circumstance, never a company by themselves. */
+export const topicNouns =
+  defineWords(`*chtung *ttung *erung *stung *dung *gung *schutz *material *bedarf *mittel *zubehör
+  *vertrag *anlage *halle *wetter regen frost hitze kälte nässe`);
+/** A customer before one of these was probably not the one visited. */
+export const absenceCues = definePhrases(
+  'hat|hatte|haben|hatten kurzfristig? abgesagt|geschlossen, ist|war ausgefallen',
+);

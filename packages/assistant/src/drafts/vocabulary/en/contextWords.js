@@ -60,6 +60,9 @@ export const linePronouns = defineWords('those these');
 export const restrictionWords = defineWords('only just those these');
 export const stackingWords = defineWords('another extra further additional');
 export const grossPriceWords = defineWords('gross vat');
+export const dimensionWords = defineWords('high tall long wide deep');
+export const pairWords = defineWords('pair');
+export const setWords = defineWords('set');
 export const spokenZeros = defineWords('oh o');
 
 // Tasks
@@ -72,7 +75,7 @@ export const receivingVerbs = defineWords('like see have get need want');
 export const backReferences = defineWords("that that's that'll");
 export const clauseOpeners = defineWords('so and but also');
 export const taskJoiners = defineWords('and , then plus');
-export const emptyTaskWords = defineWords('done sorted promised');
+export const emptyTaskWords = defineWords('done sorted promised got be sent submitted needs doing');
 
 // Dates
 export const sinceWords = defineWords('since after');

@@ -26,9 +26,9 @@ export const discourseMarkers = definePhrases(`so|okay|ok|right|anyway|well|oh|t
   one more thing, first of all, at some point, in return, apart from that, other than that, for now, so|and|then|but come`);
 export const adverbs = defineWords(`still also just really definitely probably then now already only actually quickly
   urgently always usually often maybe perhaps first finally personally certainly obviously basically apparently
-  currently even ever soon again too very quite all mostly normally simply absolutely better here there sometime however instead though ideally hopefully`);
+  currently even ever soon again too very quite all mostly normally simply absolutely better here there sometime however instead though ideally hopefully nearly almost hardly barely honestly luckily unfortunately recently yet`);
 export const negations = defineWords(`not never no nothing don't doesn't didn't won't wouldn't can't cannot couldn't
-  needn't shouldn't mustn't shan't isn't aren't wasn't weren't haven't hasn't hadn't dont wont neither nor`);
+  needn't shouldn't mustn't shan't isn't aren't wasn't weren't haven't hasn't hadn't dont wont neither nor nobody`);
 
 export const adjectives = defineWords(`new old big small large good bad great next last first second third other same
   whole full free happy unhappy keen fine quiet busy ready short long quick brief nice late early open closed
@@ -43,7 +43,7 @@ export const commonNouns = defineWords(`customer customers client clients prospe
   transport people staff team guy guys lady man woman chap name meeting visit report note notes offer quotation
   proposal sample samples stock delivery invoice contract prices pricing list time day week month year morning
   afternoon evening thing things stuff moment least once length risk present cost total line item head tender
-  appointment demo trial fair show catalogue brochure budget competitor competition supplier problem issue half service equipment tools plant pallets paper water building store stores market`);
+  appointment demo trial fair show catalogue brochure budget competitor competition supplier problem issue half service equipment tools plant pallets paper water building store stores market recipient addressee enquiry inquiry referral template`);
 
 export const personTitles = defineWords('mr mrs ms miss dr doctor prof professor sir mister');
 
@@ -52,9 +52,11 @@ export const correctionMarkers = definePhrases(`no wait, wait no, hang|hold on, 
   my mistake|bad, that's wrong, no sorry|actually, sorry|actually no, let's say|make_it|make_that, change that to,
   that|it should be, what am i saying, let me correct that, better make it|that, scrap|forget|ignore|cancel that, i? beg your pardon, pardon|excuse me,
   apologies|rubbish|nonsense, i misspoke|lie, i'm lying, that's not right, not that one, the other one, on second thought|thoughts,
-  let's go with, better still|yet, got that wrong`);
+  let's go with, better still|yet, got that wrong, no that? won't|doesn't work, no i? can't do|make it|that`);
 /** These mark a correction only directly between two values of one kind. */
 export const weakCorrectionMarkers = defineWords('no nope sorry wait actually rather');
+/** Weak markers that allow an explanation if they directly follow a value. */
+export const interjections = defineWords('no nope sorry');
 export const retractionPrefixes = definePhrases('not, instead of, rather than');
 export const cancellations = definePhrases(`scratch|forget|cancel|ignore|strike|scrap that, forget it, never mind,
   actually no need, no don't bother`);
@@ -62,3 +64,17 @@ export const cancellations = definePhrases(`scratch|forget|cancel|ignore|strike|
 export const correctionFillers = defineWords("oh well ok okay say call let's better go on then more like");
 /** Words without meaning at the start of a sentence. */
 export const sentenceFillers = defineWords('okay ok so right well alright anyway phew');
+/** Subordinators of a clause that is the object of the preceding verb. */
+export const questionWords = defineWords('what whether how why where who');
+export const acronyms = defineWords(
+  'vat ppe crm erp pdf po rfq hr ceo cfo md uk eu iso hq qa rrp sds msds coshh nhs pvc cnc',
+);
+/** An unknown word after one of these is the name of a person or a company. */
+export const nameLeads = definePhrases(`ring|rang|phone|phoned|saw|met|tell|told|ask|asked|thank|invite|remind,
+  speak|spoke|talk|talked|chat|chatted to|with, buy|buys|buying|bought ~ from|off`);
+/** An unknown word before one of these is the name of a person. */
+export const nameFollowers = definePhrases('a bell|ring|buzz, in|from procurement|purchasing|accounts');
+/** Verbs whose object can be a main clause. */
+export const sayingVerbs = defineWords('is was');
+/** Words that start a verbless remark after a name. */
+export const remarkOpeners = defineWords('all not nothing');

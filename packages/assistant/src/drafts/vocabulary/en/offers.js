@@ -45,13 +45,13 @@ export const sumCues = definePhrases(`that's|thats|makes|total|totals|totalling|
 
 /** A price or percentage after one of these is not a term of the offer. */
 export const referenceCues =
-  definePhrases(`list|normally|usually|rrp|budget|previously|currently|were|was|paid|paying|pay|
+  definePhrases(`list|normally|usually|rrp|budget|budget's|previously|currently|were|was|paid|paying|pay|
   pays|quoted|charges|charging|competitor|competition|worth|deposit|minimum|saves|saving|save|spend|spent|turnover|
   limit|owe|owes|outstanding|wanted|asked|asking|pushing|catalogue, instead of, rather than, down|reduced from,
   last time|year|order, orders? over|above, more|less than, normal|usual|regular|old|their price, are|is at|offering|doing, budgeted|allowed|earmarked|hoping|expecting|expected|ceiling|retail|retails|cost_price|target, set aside, up to`);
 /** Cancels a preceding reference cue. */
 export const offerCues = definePhrases(`but|now|so|we|we'll|we're|i'll|i'm|i|our|ours|offer|quote|give|make|special,
-  this time, for them|him|her, they get, they can have, agreed|settled, at the? list, same as last time|year`);
+  we are offering|doing|at, this time, for them|him|her, they get, they can have, agreed|settled, at the? list, same as last time|year`);
 
 export const discountCues = definePhrases(`discount|discounted|rebate|reduction|off|less|minus|knock|deduct|reduce|
   reduced|goodwill|credit|tradein|trade_in|allowance|voucher`);
@@ -60,7 +60,9 @@ export const discountPrefixes =
   discount|rebate|reduction|credit|allowance of|is|to?, reduce|reduced it|that? by`);
 export const discountSuffixes = definePhrases(`off|discount|rebate|reduction|goodwill|credit|tradein|trade_in|voucher,
   loyalty|volume|bulk|introductory|project|special|trade|customer discount|rebate|bonus`);
-export const grantCues = definePhrases('give|giving|gave|get|gets|do|allow|grant|agreed|settled|offer|apply|go');
+export const grantCues = definePhrases(
+  `give|giving|gave|get|gets|do|allow|grant|agreed|settled|offer|apply|go, the|his|her|their usual|standard|customary`,
+);
 export const otherPercentCues = definePhrases(`vat|tax|deposit|upfront|up_front|advance|humidity|margin|cotton|
   recycled|cheaper|dearer|more|interest|settlement|commission, down payment, on order|delivery|signing|completion,
   if they pay, if paid, for early|prompt payment, early|prompt payment`);
@@ -115,3 +117,28 @@ export const remarkCues =
 export const samePriceCues = definePhrases('same price|rate|money, ditto');
 export const ownPriceCues = definePhrases("our|my offer|price|quote|quotation, we|i|we'll|i'll can? offer|quote");
 export const feeCues = definePhrases('fee|charge|surcharge|extra|additional|another, on top');
+export const sharedPriceCues = definePhrases('all|both of_them|sizes? at|for');
+export const freePeriodCues = definePhrases('<number>? month|months|week|weeks is|are? free');
+export const revisionCues = definePhrases(
+  'actually|sorry|instead|correction|wait, make it|that, change|changed|bump|increase',
+);
+export const lineRemovalCues = definePhrases(
+  'forget|scrap|scratch|strike|cancel|skip, leave|take out, leave|take the ~ out',
+);
+export const partialDiscountCues = definePhrases(`half price|off, <number> of them|those|these is|are|for? free,
+  first|second|third|last one is|for? free, a third|quarter off, for the price of <number>`);
+export const distributionCues =
+  definePhrases(`<number> ~ each|apiece at|for, each get|gets|need|needs|with? a|an|<number>,
+  per ~ at <money>`);
+export const countPartitives = definePhrases('of them|those|these');
+/** Words that are an amount of money by themselves. */
+export const banknotes = { 5: definePhrases('a fiver'), 10: definePhrases('a tenner') };
+/** A quantity after one of these repeats an earlier one in another unit. */
+export const restatementLeads = definePhrases(
+  "that's|that_is|which_is|that_makes|that'll_be|comes_to|so then|about|roughly|exactly?",
+);
+/** Words about the customer that cannot start the description of a lump sum. */
+export const headingWords = defineWords('customer client account prospect name unnamed follow confirmed');
+/** A number before one of these is a budget and no quantity. */
+export const spendingVerbs = definePhrases('to spend|play_with, budget|max|tops');
+export const vagueItemWords = defineWords('job work project package bundle deal thing');

@@ -16,7 +16,8 @@ export const reminderLeads = definePhrases(`${REMINDER_REQUESTS},
   first|second|third|another|one|my|only|other? task|tasks|action|actions item|items|point|points? <number>?
     for_me|on_me|on_my_side? is|are?,
   my|the? next step|steps for_me? is|are?, to do list|for_me, my job|homework is,
-  what|all|thing i ~ do is, the? only thing left|for_me|outstanding to_do? is, that leaves me to, for me :, on my side|list|plate :, to do :|<time>, outstanding|mine :, diarise|diarize, my|our bit|part|end|side|plan is to, the plan is to, can|could|would you please? note|diarise|schedule|block_out|pencil_in|put_down|book, need reminding, got to remember, first|one|main job, job for me, all|what that's|that_is|is left to_do? is, all that remains is, my only action|task|job is`);
+  what|all|thing i ~ do is, the? only thing left|for_me|outstanding to_do? is, that leaves me to, for me :, on my side|list|plate :, to do :|<time>, outstanding|mine :, diarise|diarize, my|our bit|part|end|side|plan is to, the plan is to, can|could|would you please? note|diarise|schedule|block_out|pencil_in|put_down|book, need reminding, got to remember, first|one|main job, job for me, all|what that's|that_is|is left to_do? is, all that remains is, my only action|task|job is, can|could|would you please? put|pop|stick|set|add|pencil|block|log in|up|down|out?,
+  my job|jobs|todos|to_dos|actions|followups|follow_ups|priorities is|are|:, <number> actions|jobs|things|tasks|points for_me|to_do, for me it's|that_means|that_leaves, put|add|pop|stick <number>|a_couple_of|a_few things|items|dates|entries|tasks|reminders in|on|to my|the diary|calendar|list`);
 
 /** Another person's request; the speaker's action follows. */
 export const requestLeads = definePhrases(`asked|asks|wants|want|needs|need|like|expects|expect|told|wanted me|us to,
@@ -43,7 +44,7 @@ export const deliverables = defineWords(`quote quotation offer proposal sample s
 
 export const appointmentCues = definePhrases(`meeting|appointment|visit|demo|demonstration|survey|presentation|
   followup|follow_up|callback|call|walkthrough|training|lunch|review|catchup|catch_up|session|fitting,
-  i'm|we're|i_am|we_are due? back|there|on_site|in_again, back in|there|on_site|again, back <time>, in the diary, workshop|handover|walkround|debrief|tour|assessment, pencilled|penciled|rescheduled|rebooked, booked in|<time>`);
+  i'm|we're|i_am|we_are due? back|there|on_site|in_again, back in|there|on_site|again, back <time>, in the diary, workshop|talk|briefing|handover|walkround|debrief|tour|assessment, pencilled|penciled|rescheduled|rebooked, booked in|<time>`);
 export const followUpCues = definePhrases('next|followup|follow_up|callback|again|back|another|second|return');
 export const agreementCues = definePhrases(`agreed|booked|arranged|scheduled|fixed|pencilled|penciled|confirmed|
   planned|moved|rescheduled|set|made|got`);
@@ -64,12 +65,14 @@ export const undatedCues = definePhrases(`at some point|stage, sometime|eventual
 export const contactVerbs = defineWords(
   `call ring phone email go pop come drive head visit speak talk contact nip swing follow followup`,
 );
+/** Whatever follows one of these and "and" is the purpose of the same task. */
+export const motionVerbs = defineWords('go pop come drive head nip swing');
 /** After a contact verb and "and", these give the purpose of the same task. */
 export const purposeVerbs = defineWords(`ask see check find tell let discuss show go talk explain confirm chase look
   apologise apologize get have walk measure arrange book sort agree thank push take fix do pick collect`);
 /** Words that are dropped from the start and the end of a task title. */
 export const titleNoise = definePhrases(`and|but|so|then|also|please|too|though|anyway|okay|ok|still|just|really|
-  definitely|probably|oh|right|first|firstly|secondly|second|finally, as well, at some point, i think|guess|suppose,
+  definitely|probably|oh|right|first|firstly|secondly|second|finally, as well, at some point, sometime, i think|guess|suppose,
   that's it|all, nothing else, thanks|cheers, end of report|note`);
 
 export const necessityCues = definePhrases(`need|must|gotta|should, have|got to, needs|due, has to`);
@@ -87,9 +90,27 @@ export const appointmentModifiers = definePhrases(
 export const pendingCues = definePhrases("haven't|have_not|not ~ yet, still haven't, forgot");
 /** Refers to the day that was named last. */
 export const earlierDateCues = definePhrases('by then');
+/** Each key is a distance in days from the day that was named last. */
+export const earlierDateOffsets = {
+  '-7': definePhrases('a|the week before|earlier|beforehand'),
+  '-1': definePhrases('a|the day before|earlier|beforehand'),
+  0: definePhrases('by then, the same day'),
+  1: definePhrases('the next|following day, the day after'),
+  7: definePhrases('a week later'),
+};
 export const urgencyCues = defineWords('urgent important priority');
 /** A subordinate clause after one of these describes something that will not happen. */
 export const counterfactualCues = definePhrases(
   "thought|assumed|feared|doubt, don't|didn't|not|never think|say|said|promise|promised|sure",
 );
 export const preferredDateCues = definePhrases('ideally|preferably <time>');
+/** Stand for the verb in a note such as "samples out tomorrow". */
+export const dispatchParticles = defineWords('out');
+export const assistantPronouns = defineWords('you');
+/** Words before and after the noun that names an appointment or a deliverable in a task title. */
+export const nounTitleNoise =
+  definePhrases(`i|we|i've|we've have|got|have_got a|an|the|my|our, there's|there_is a|an, a|an|the|my|our,
+  i|we|i've|we've? have? agreed|booked|arranged|scheduled|fixed on? a|an|the|our, is|are|will_be,
+  is|are booked|set|scheduled|planned|fixed|agreed|arranged|pencilled in?`);
+/** The object that an action in an offer refers to if it names none. */
+export const offerNoun = 'offer';

@@ -6,6 +6,8 @@ export const timePrepositions = {
   purpose: definePhrases('for'),
   origin: definePhrases('since|from|of|dated|after'),
 };
+/** Phrases whose preposition does not belong to a following date. */
+export const strandedPrepositions = definePhrases('heard|rid|care of');
 export const timeConnectors = definePhrases('the|sometime|some_time');
 export const timeSuffixes = definePhrases("at the latest, latest|sharp, ' time, time");
 export const recurrenceWords = defineWords('every each most');

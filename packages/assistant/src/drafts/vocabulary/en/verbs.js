@@ -6,7 +6,10 @@ export const actionVerbs = defineWords(`send resend bring ask prepare arrange or
   reschedule cancel calculate recalculate revise amend verify investigate escalate enquire inquire apologise
   apologize thank meet translate upload register replace finalise finalize compile obtain negotiate explain
   approve deliver install add enter fetch sort dig pop nudge rebook redo requote reorder resolve circulate
-  demonstrate attach ensure fill finish remove rework liaise reach propose`);
+  demonstrate attach ensure fill finish remove rework liaise reach propose apply reapply resubmit reissue reprice recheck reconfirm rearrange replenish restock
+  activate adjust advise allocate analyse analyze assemble assess assign authorise authorize configure consult convert coordinate
+  determine download enrol establish evaluate examine expedite gather generate identify inspect instruct locate notarise persuade
+  recommend reconcile refer reimburse retrieve rewrite seek summarise summarize suspend terminate unblock validate`);
 
 /** Base forms that are also nouns or that often describe a state. */
 export const ambiguousVerbs = defineWords(`call ring phone email mail text message ping check book order quote price
@@ -15,7 +18,8 @@ export const ambiguousVerbs = defineWords(`call ring phone email mail text messa
   print present show walk pull line draw knock have keep head swing drive loop share sign issue credit process
   open close start complete correct brief report answer reply respond offer supply source test try catch circle
   double doublecheck cost spec survey place build shoot fire type scan copy note move push pencil agree extend
-  block feed query read research study compare count refund dispatch courier deal lend leave stop cc nip train touch stick bung whizz lodge register tackle quiz sound nail firm tee rustle cancel swap exchange chat hold host`);
+  block feed query read research study compare count refund dispatch courier deal lend leave stop cc nip train touch stick bung whizz lodge register tackle quiz sound nail firm tee rustle cancel swap exchange chat hold host benchmark claim design estimate figure map pitch prep
+  recover release reset secure sketch transfer turn suggest track`);
 
 export const auxiliaries = defineWords(`is are was were am has have had does did will would can could shall should
   must may might isn't aren't wasn't weren't hasn't haven't hadn't doesn't don't didn't won't wouldn't can't cannot
@@ -24,7 +28,7 @@ export const auxiliaries = defineWords(`is are was were am has have had does did
 export const presentVerbs = defineWords(`wants want needs need says thinks think reckons reckon likes loves prefers
   prefer expects expect seems seem looks goes comes gets sends buys buy uses use takes makes gives knows know feels
   keeps opens starts ends expires decides decide meets asks tells brings pays arrives runs leaves retires hopes
-  agrees confirms handles manages closes begins finishes lands launches shuts returns happens sits signs gives tries believes wonders understands includes owns likes hates love hate`);
+  agrees confirms handles manages closes begins finishes lands launches shuts returns happens sits signs gives tries believes wonders understands includes owns likes hates love hate falls remains depends sounds appears belongs insists complains sells becomes fails lacks stays`);
 
 export const pastVerbs = defineWords(`was were had did wasn't weren't didn't saw met went came spoke said told gave
   took got sent left made rang brought bought sold thought found knew kept felt paid won lost wrote drove ran sat
@@ -43,7 +47,7 @@ export const nounCompounds = definePhrases(`price list|lists|increase|rise|sheet
   stock check|take, floor|project|recovery|action plan, supply chain, print run|room|shop, line manager,
   head office|of, open day, set of, call centre|center|off|out, list|unit|fixed price, walk round|around,
   contact certificate|certificates, test certificate|certificates, line <number>, make that, set|call|pick|drop up|out|off charge|charges|fee|fees|cost|costs, file note, trade|road show,
-  start date|up, work experience, sign off|writing from|by, open order|orders|invoice|invoices|items, test rig|lab|phase|period`);
+  start date|up, work experience, sign off|writing from|by, open order|orders|invoice|invoices|items, test rig|lab|phase|period, in touch|place|contact|order|line|return, on order|hold|offer|test`);
 
 const ADVERBS =
   'still|also|just|really|definitely|probably|then|now|urgently|only|actually|personally|certainly|obviously|do';

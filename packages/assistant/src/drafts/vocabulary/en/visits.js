@@ -36,15 +36,15 @@ export const tradeWords = defineWords(`engineering engineers electrical electric
   technology supplies trading partners associates holdings international interiors furniture kitchens glass glazing
   timber textiles chemicals coatings pharma pharmacy labs laboratories medical dental clinic hospital surgery school
   college academy university council nurseries nursery garden centre center landscapes landscaping cleaning catering
-  restaurant cafe inn distillery distribution warehousing foundry castings forge mill mills works quarry aggregates
-  concrete components precision automotive coachworks coaches bodyshop boatyard boats shipping energy utilities
+  restaurant cafe inn distillery distribution warehousing foundry castings forge *mill *mills *works *craft *smiths *makers boatyard shipyard vineyard scrapyard quarry aggregates
+  concrete components precision automotive coaches bodyshop boats shipping energy utilities
   welding windows flooring signs studios media retail stores market meats butchers fisheries seafoods produce
-  vets veterinary leisure estates properties facilities hydraulics pumps cycles removals laundry ceramics sawmill
-  agricultural machinery equipment repairs trailers crafts cabinets carpentry shopfitters roasters drinks paper exports imports cider wines vineyard
+  vets veterinary leisure estates properties facilities hydraulics pumps cycles removals laundry ceramics
+  agricultural machinery equipment repairs trailers crafts cabinets carpentry shopfitters roasters drinks paper exports imports cider wines
   orchards growers feeds poultry confectionery bakehouse brewhouse smokehouse coffee caterers contracting installations
   insulation fencing paving stone masonry brickworks demolition drainage refrigeration ventilation lifts security
   plating polymers rubber mouldings pressings fasteners bearings cables optics instruments robotics software
-  upholstery carpets blinds bedding clothing workwear tannery pottery ironworks steelworks woodworks woodworking
+  upholstery carpets blinds bedding clothing workwear tannery pottery woodworking
   sheetmetal fabricators coachbuilders boatbuilders marina yachts aviation airport rail buses trucks vans cars
   commercials salvage skips waste water rentals merchants wholesalers distributors suppliers enterprises products
   designs design gym club trust hospice lodge resort dentistry practice electricians plumbers decorators pallets`);
@@ -60,8 +60,24 @@ export const visitCues = definePhrases(`visit|visited|visiting|saw|met|meeting|a
 export const otherVisitCues = definePhrases(`last|previous|next|earlier visit|meeting|time|call, last saw|visited|met,
   supposed|meant to, cancelled|postponed`);
 /** A date after one of these is when the report should have been made. */
-export const omissionCues = definePhrases('do|log|dictate|write|record|file this|it|these|notes up?');
+export const omissionCues = definePhrases(
+  'do|done|log|logged|dictate|dictated|write|written|record|file this|it|these|notes one? up?',
+);
+export const omissionVerbs = definePhrases("forgot|meant|didn't|never, should have");
 /** Lines of business that can precede the name. */
 export const leadingTradeWords = defineWords('hotel cafe restaurant studio');
 /** A capitalised name after one of these may be the customer or a person, so it is only proposed. */
 export const possibleCustomerLeads = definePhrases('meeting|call|met|lunch|review with, from|at|offer|quote');
+export const recordNouns = defineWords('report note notes offer quotation proposal estimate pricing one this');
+/** The word before one of these stands for a customer who is not named. */
+export const openCustomerCues = definePhrases(
+  'is? still? unknown|open|blank|tbc|tbd|missing|to_follow|to_be_confirmed|not_known|not_yet',
+);
+/** Everyday words that are part of a name next to a line of business. */
+export const nameAdjectives = defineWords('red green blue black white grey gray brown orange little long high');
+/** Words that name the subject of an offer or a circumstance, never a company by themselves. */
+export const topicNouns = defineWords(
+  'parts spares consumables lighting shelving safety ppe refit refurbishment upgrade project renewal',
+);
+/** A customer before one of these was probably not the one visited. */
+export const absenceCues = definePhrases('have|has|had? cancelled|canceled|postponed, was|were closed|shut');

@@ -1,0 +1,140 @@
+// Each check recognises a token that probably changes the total although no line or discount expresses it.
+import { isPunctuation, isSentenceEnd, joinTokens, takeNeighbors, trimPhrases } from '../text/tokenLists.js';
+import { isLabel } from './findItems.js';
+import { isContentWord, isSameNoun, isSizeWord } from './itemWords.js';
+import { readTerm } from './offerTerms.js';
+
+const MAX_CUE_DISTANCE = 4;
+// A smaller number without a noun is usually a pronoun or a position in a list.
+const MIN_BARE_AMOUNT = 10;
+const MAX_SERVICE_COUNT = 50;
+const MAX_PRICE_RATIO = 20;
+const MAX_CHECKED_TOKEN_COUNT = 600;
+
+const namesLine = (words, { lines, vocabulary }) =>
+  words.some(
+    (word) =>
+      isContentWord(word, vocabulary) &&
+      lines.some(({ sourceTokens }) =>
+        sourceTokens.some((token) => token.start < word.start && isSameNoun(token, word)),
+      ),
+  );
+
+/** "With the five percent": neither a discount nor a share of something. */
+function isUnassignedPercent({ token, figure, before, after, clause }, { vocabulary }) {
+  return (
+    token.type === 'percent' &&
+    !figure?.isReference &&
+    clause.subject !== 'other' &&
+    !after.slice(0, 3).some((word) => isContentWord(word, vocabulary) && clause.tokens.includes(word)) &&
+    ![vocabulary.otherPercentCues, vocabulary.negations].some((cues) => cues.occursIn([...before, ...after]))
+  );
+}
+
+/** "And a trolley, 150": a number that counts nothing. */
+function isUnassignedNumber({ token, index, figure, before, after, clause }, { tokens, lines, vocabulary }) {
+  if (token.type !== 'number' || figure || token.duration || isLabel(tokens, index, vocabulary)) return false;
+  if (
+    isContentWord(after[0], vocabulary) ||
+    [before.at(-1), after[0]].some(vocabulary.partitives.has) ||
+    tokens[index + 1]?.value === '-'
+  )
+    return false;
+  if (lines.some(({ price }) => price?.token.type === 'number' && price.index === index - 1)) return true;
+  return (
+    token.amount >= MIN_BARE_AMOUNT &&
+    index > lines[0].price?.index &&
+    clause.subject !== 'other' &&
+    !vocabulary.referenceCues.occursIn([...before, ...after])
+  );
+}
+
+/** "Actually he said 120 boxes": another figure for a line that is complete. */
+function isRevisedFigure({ token, index, figure, before, after }, options) {
+  const { tokens, vocabulary } = options;
+  if (token.amount === undefined || figure?.isReference || figure?.isConditional) return false;
+  const precedingTokens = tokens.slice(Math.max(0, index - 2 * MAX_CUE_DISTANCE), index);
+  const isRevision = token.type === 'money' || vocabulary.revisionCues.occursIn(precedingTokens);
+  return isRevision && namesLine(token.type === 'money' ? before.slice(-2) : after.slice(0, 2), options);
+}
+
+/** "Forget the stools". */
+function isRemovedLine({ index, before, after }, options) {
+  return options.vocabulary.lineRemovalCues.matchAt(options.tokens, index) && namesLine([...before, ...after], options);
+}
+
+/** "One of them free", "the second at half price". */
+const isPartialDiscount = ({ index }, { tokens, vocabulary }) => vocabulary.partialDiscountCues.matchAt(tokens, index);
+
+/** "Four branches, one printer each": a count that multiplies a later line. */
+function isMultiplier({ token, index, after }, { tokens, lines, vocabulary }) {
+  const line = token.type === 'number' && !token.duration && lines.find((other) => other.index > index);
+  if (!line?.price || line.index - index > 2 * MAX_CUE_DISTANCE || !isContentWord(after[0], vocabulary)) return false;
+  const isResolved = line.quantity !== tokens[line.index].amount && line.isCounted;
+  const isRestated = vocabulary.equationWords.occursIn(tokens.slice(line.index - 2, line.index));
+  return (
+    !isResolved && !isRestated && vocabulary.distributionCues.occursIn(tokens.slice(index + 2, line.price.index + 1))
+  );
+}
+
+/** "45 euros a week for five months": a term that is no whole number of periods. */
+function isUnappliedTerm({ index }, { tokens, lines, vocabulary }) {
+  return lines.some(({ price, periodCount }) => price?.period && !periodCount) && readTerm(tokens, index, vocabulary);
+}
+
+const CHECKS = [
+  isUnassignedPercent,
+  isUnassignedNumber,
+  isRevisedFigure,
+  isRemovedLine,
+  isPartialDiscount,
+  isMultiplier,
+  isUnappliedTerm,
+];
+
+/** Two numbers can be the quantity, a price was read as the quantity of a service, or it lacks its scale: "he wanted 4000, I said four and a half". */
+function isImplausibleLine({ index, quantity, unit, price }, figures, { tokens, vocabulary }) {
+  const reference = figures[figures.indexOf(price) - 1];
+  const isBareTotal = quantity === 1 && price?.token.type === 'number';
+  if (isBareTotal && reference?.isReference && reference.token.amount > price.token.amount * MAX_PRICE_RATIO)
+    return true;
+  const hasTwoCounts =
+    quantity > 1 && tokens[index + 1]?.type === 'number' && !isSizeWord(tokens[index + 2], vocabulary);
+  return (
+    hasTwoCounts ||
+    (quantity > MAX_SERVICE_COUNT && !unit && price?.mode !== 'unit' && vocabulary.serviceWords.has(tokens[index + 1]))
+  );
+}
+
+/** Returns the words that put the total of `lines` in doubt, or null. `sourceTokens` are those that it expresses. */
+export function findUnclearPhrase(tokens, { lines, figures, sourceTokens }, { vocabulary, clausesByToken }) {
+  if (lines.length === 0) return null;
+  const options = { tokens, lines, vocabulary };
+  const figuresByToken = new Map(figures.map((figure) => [figure.token, figure]));
+  const implausibleIndex = lines.find((line) => isImplausibleLine(line, figures, options))?.index;
+  for (const [index, token] of tokens.slice(0, MAX_CHECKED_TOKEN_COUNT).entries()) {
+    if (sourceTokens.has(token) && index !== implausibleIndex) continue;
+    const [before, after] = [-1, 1].map((step) =>
+      takeNeighbors(tokens, index, { step, maxCount: MAX_CUE_DISTANCE, isBoundary: isPunctuation }),
+    );
+    const candidate = {
+      token,
+      index,
+      before,
+      after,
+      figure: figuresByToken.get(token),
+      clause: clausesByToken.get(token),
+    };
+    if (index !== implausibleIndex && !CHECKS.some((check) => check(candidate, options))) continue;
+    const [leadingTokens, trailingTokens] = [-1, 1].map((step) =>
+      takeNeighbors(tokens, index, {
+        step,
+        maxCount: MAX_CUE_DISTANCE,
+        isBoundary: (other) =>
+          sourceTokens.has(other) !== sourceTokens.has(token) || isSentenceEnd(other) || other.type === 'customer',
+      }),
+    );
+    return joinTokens(trimPhrases([...leadingTokens, token, ...trailingTokens], [vocabulary.conjunctions]));
+  }
+  return null;
+}
