@@ -179,6 +179,25 @@ describe('ownership', () => {
   });
 });
 
+it('sends records and edits again that the workspace has lost', async () => {
+  const [offer, keptOffer] = [buildOffer(), buildOffer()];
+  for (const record of [report, offer, keptOffer]) await runAndSync(actions.createRecord, phone, record);
+  await runAndSync(actions.updateRecord, phone, report.id, { title: 'Edited' });
+  await backend.dependencies.database.withWorkspace(member.workspaceId, async ({ $client }) => {
+    await $client.query('DELETE FROM records WHERE id = $1', [offer.id]);
+    await $client.query('UPDATE records SET revision = 1, title = $1 WHERE id = $2', [report.title, report.id]);
+  });
+  const sentIds = [];
+  phone.services.interceptRequest = (sendRequest, { body }) => {
+    if (body) sentIds.push(JSON.parse(body).id);
+    return sendRequest();
+  };
+  await phone.recordSync.refreshRecords();
+  await phone.recordSync.requestSync();
+  expect(sentIds).toEqual([report.id, offer.id]);
+  expect((await listFiledRecords()).map(({ title }) => title).sort()).toEqual(['Edited', offer.title, offer.title]);
+});
+
 describe('a second phone', () => {
   let otherPhone;
 

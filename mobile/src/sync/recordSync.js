@@ -3,7 +3,7 @@ import { createSerialQueue } from '../domain/serialQueue';
 import { reopenUploadQuestion } from '../records/syncSummary';
 import { selectIsOnline, selectOwnerKey } from '../redux/slices/workspaceSlice';
 import { flushOutbox } from './recordOutbox';
-import { resetRestoreProgress, restoreNextPage } from './recordRestore';
+import { resetRestoreProgress, restoreNextBatch } from './recordRestore';
 
 const MAX_TIMER_DELAY_MS = 3_600_000;
 
@@ -34,7 +34,7 @@ export function createRecordSync(runtime) {
       await makeEntriesDue(database, ownerKey, { now: services.clock.now().toISOString(), includesRejected });
     }
     await flushOutbox(runtime, ownerKey);
-    const restoreDueAt = await restoreNextPage(runtime, ownerKey, { ignoresBackoff });
+    const restoreDueAt = await restoreNextBatch(runtime, ownerKey, { ignoresBackoff });
     scheduleNextPass([restoreDueAt, await findNextAttemptAt(database, ownerKey)]);
   }
 

@@ -44,3 +44,9 @@ export function listRecords(database, { type, customer, search = '', limit, offs
 }
 
 export const countLocalRecords = (database) => database.$count(records, isNull(records.ownerKey));
+
+export async function listFiledRecordIds(database, ownerKey) {
+  const isFiled = and(eq(records.ownerKey, ownerKey), eq(records.status, 'filed'));
+  const rows = await database.select({ id: records.id }).from(records).where(isFiled);
+  return rows.map(({ id }) => id);
+}

@@ -69,8 +69,21 @@ export async function assignLocalRecords(transaction, { ownerKey, recordId }, ch
   for (const record of assignedRecords) await enqueueChange(transaction, record, 'upsert', change);
 }
 
-/** Stores the `filedRecords` that are new or newer, except where this phone has an unsent change or deletion. */
-export async function mergeFiledRecords(transaction, filedRecords, ownerKey) {
+/** Queues the filed record `id` again, unchanged. Does nothing if it has been edited or deleted. */
+export async function requeueFiledRecord(transaction, id, change) {
+  const [record] = await transaction
+    .update(records)
+    .set({ status: 'syncFailed' })
+    .where(and(eq(records.id, id), eq(records.status, 'filed')))
+    .returning();
+  if (record) await enqueueChange(transaction, record, 'upsert', change);
+}
+
+/**
+ * Stores the `filedRecords` that are new or newer, except where this phone has an unsent change or deletion, and
+ * queues this phone's version of those that are older.
+ */
+export async function mergeFiledRecords(transaction, filedRecords, ownerKey, change) {
   const ids = filedRecords.map(({ id }) => id);
   const queuedIds = new Set(await listQueuedRecordIds(transaction, ids));
   const localRecords = await transaction.select().from(records).where(inArray(records.id, ids));
@@ -81,6 +94,11 @@ export async function mergeFiledRecords(transaction, filedRecords, ownerKey) {
     return isNewer && !queuedIds.has(record.id) ? { ...localRecord, ...record, ownerKey, status: 'filed' } : [];
   });
   await replaceRows(transaction, rows);
+  for (const { id, revision } of filedRecords) {
+    const localRecord = localRecordsById.get(id);
+    if (localRecord?.ownerKey === ownerKey && localRecord.revision > revision)
+      await requeueFiledRecord(transaction, id, change);
+  }
 }
 
 /** Resolves a refusal by taking the workspace's version, or its deletion. */
