@@ -46,10 +46,10 @@ const listDeltas = (events) => events.filter(({ type }) => type === 'assistant_d
 
 describe('roleplay', () => {
   it('streams the generated customer in whole sentences and tells the model what to disclose', async () => {
-    modelServer.enqueueReplies('Badly, to be frank. Lorries come late.');
+    modelServer.enqueueReplies('Badly, to be frank. One delivery in five is late.');
     const events = await runSession('roleplay', [OPEN_QUESTION]);
-    expect(listDeltas(events)).toEqual(['Badly, to be frank.', ' Lorries come late.']);
-    expect(events.at(-1).text).toBe('Badly, to be frank. Lorries come late.');
+    expect(listDeltas(events)).toEqual(['Badly, to be frank.', ' One delivery in five is late.']);
+    expect(events.at(-1).text).toBe('Badly, to be frank. One delivery in five is late.');
     expect(modelServer.requests[0].body.messages).toEqual([
       { role: 'system', content: expect.stringContaining(SCRIPTED_CONCERN) },
       { role: 'user', content: OPEN_QUESTION },
@@ -57,8 +57,15 @@ describe('roleplay', () => {
   });
 
   it('drops a sentence that the customer has said before', async () => {
-    modelServer.enqueueReplies('Lorries come late.', 'Lorries come late. It costs overtime.');
-    expect((await runSession('roleplay', [OPEN_QUESTION, IMPACT_QUESTION])).at(-1).text).toBe('It costs overtime.');
+    modelServer.enqueueReplies('One delivery in five is late.', 'One delivery in five is late. It costs overtime.');
+    expect((await runSession('roleplay', [OPEN_QUESTION, IMPACT_QUESTION])).at(-1).text).toMatch(
+      /^It costs overtime\./,
+    );
+  });
+
+  it('adds the concern when the model leaves it out', async () => {
+    modelServer.enqueueReplies('We open at eight.');
+    expect((await runSession('roleplay', [OPEN_QUESTION])).at(-1).text).toBe(`We open at eight. ${SCRIPTED_CONCERN}`);
   });
 
   it('continues a broken stream with the built-in line', async () => {
@@ -90,7 +97,7 @@ describe('roleplay', () => {
   it("takes the model's advice, but keeps the score and the learner's words", async () => {
     const builtInResult = (await runSession('roleplay', [OPEN_QUESTION, END_EVENT])).at(-1).sessionResult;
     const advice = ['first', 'second', 'third'].map((ordinal) => `This is the ${ordinal} piece of advice.`);
-    modelServer.enqueueReplies('Lorries come late.', { advice, score: 100 });
+    modelServer.enqueueReplies('One delivery in five is late.', { advice, score: 100 });
     const { score, tips } = (await runSession('roleplay', [OPEN_QUESTION, END_EVENT])).at(-1).sessionResult;
     expect(score).toBe(builtInResult.score);
     expect(tips).toEqual(builtInResult.tips.map((tip, index) => `${tip.split('\n')[0]}\n${advice[index]}`));
@@ -121,6 +128,7 @@ describe('live coaching', () => {
 
   it.each([
     ['The customer objects to the service fee.', 'The customer objects to the service fee.'],
+    ['The salesperson offered cheaper alternatives.', 'Objections: price. No next step was heard.'],
     ['The customer will pay 900 euros for service.', 'Objections: price. No next step was heard.'],
   ])('answers the generated summary "%s" with "%s"', async (summary, expectedSummary) => {
     modelServer.enqueueReplies({ advice: '' }, { summary });

@@ -13,7 +13,7 @@ export const callSummaryPrompt = {
       [
         'You summarise a sales call for the salesperson. "excerpts" are its important sentences, from either speaker.',
         `Reply as {"summary": "..."}: two or three sentences on the customer's objections and the agreed next steps.`,
-        `Use only what the excerpts say, in your own words and without quotations. Write in ${LANGUAGE_NAMES[lang]}.`,
+        `Use only what the excerpts say, keep their terms and quote nobody. Write in ${LANGUAGE_NAMES[lang]}.`,
       ],
       { excerpts },
     ),

@@ -1,5 +1,5 @@
 import { liveHintPrompt } from '../../prompts/liveHint.js';
-import { hasUnsupportedNumber } from '../hasUnsupportedNumber.js';
+import { hasUnsupportedNumber } from '../generatedText.js';
 import { TEXTS } from '../texts/index.js';
 import { MAX_HINT_AGE_MS, isHintAllowed } from './hintLimiter.js';
 

@@ -1,8 +1,11 @@
 import { escapeMarkdown } from '../../language/markdown.js';
 import { callSummaryPrompt } from '../../prompts/callSummary.js';
-import { hasUnsupportedNumber } from '../hasUnsupportedNumber.js';
+import { computeWordCoverage, hasUnsupportedNumber } from '../generatedText.js';
 import { TEXTS } from '../texts/index.js';
 import { readLiveState } from './liveState.js';
+
+// A summary that consists mostly of words nobody said describes events that the model made up.
+const MIN_SUMMARY_COVERAGE = 0.6;
 
 function buildSummary({ signals, tasks }, { signalNames, summary }) {
   const signalTypes = [...new Set(signals.map(({ signalType }) => signalType))];
@@ -19,7 +22,10 @@ function buildSummary({ signals, tasks }, { signalNames, summary }) {
 async function generateSummary({ event: { lang }, languageModel, signal }, { excerpts }) {
   if (excerpts.length === 0) return null;
   const reply = await languageModel?.generateJson(callSummaryPrompt, { lang, excerpts }, { signal });
-  return reply && !hasUnsupportedNumber(reply.summary, excerpts.join('. '), lang) ? reply.summary : null;
+  const spokenText = excerpts.join('. ');
+  if (!reply || hasUnsupportedNumber(reply.summary, spokenText, lang)) return null;
+  const coverage = computeWordCoverage(reply.summary, `${spokenText} ${TEXTS[lang].live.reportingWords}`, lang);
+  return coverage >= MIN_SUMMARY_COVERAGE ? reply.summary : null;
 }
 
 export async function endLiveSession(turn) {

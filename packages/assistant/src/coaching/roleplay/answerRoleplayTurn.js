@@ -27,7 +27,9 @@ export async function answerRoleplayTurn(turn) {
   const lines = [...lineGroups.map((group) => group.find(isUnused)), isLastTurn && script.lastLine].filter(Boolean);
   const scriptedLine =
     lines.join(' ') || ([...script.prompts, ...script.impatientPrompts].find(isUnused) ?? script.lastLine);
-  const modelInput = { persona, opening: script.opening, turns, text: learnerTurn.text, scriptedLine };
+  const isDisclosure =
+    earnedMoves.includes('concernUncovered') || (state.isObjectionOpen && !previousState.isObjectionOpen);
+  const modelInput = { persona, opening: script.opening, turns, text: learnerTurn.text, scriptedLine, isDisclosure };
   const isGenerated = turn.languageModel && !isVerbatim && !isLastTurn;
   const reply = isGenerated ? await streamCustomerLine(turn, modelInput, isUnused) : scriptedLine;
   return {

@@ -1,7 +1,9 @@
 import { escapeMarkdown } from '../../language/markdown.js';
 import { roleplayCustomerPrompt } from '../../prompts/roleplayCustomer.js';
+import { computeWordCoverage } from '../generatedText.js';
 
 const MAX_GENERATED_LENGTH = 400;
+const MIN_DISCLOSURE_COVERAGE = 0.5;
 
 /**
  * Streams the model's wording of `scriptedLine` one whole sentence at a time, so that no broken or repeated
@@ -32,6 +34,9 @@ export async function streamCustomerLine({ event, languageModel, signal, emitEve
   const options = { signal, onText: handleText };
   const generatedText = await languageModel.streamText(roleplayCustomerPrompt, { ...input, lang: event.lang }, options);
   if (generatedText) emitSentence(pendingText);
-  if (!generatedText || !emittedText) emitText(input.scriptedLine);
+  // The score counts a concern or an objection as said, so the learner must really hear it.
+  const isIncomplete =
+    input.isDisclosure && computeWordCoverage(input.scriptedLine, emittedText, event.lang) < MIN_DISCLOSURE_COVERAGE;
+  if (!generatedText || !emittedText || isIncomplete) emitText(input.scriptedLine);
   return emittedText;
 }

@@ -48,7 +48,8 @@ export const feedback = {
     askFurther: 'Haken Sie nach so einer Frage nach, was sonst noch stört, bevor Sie weitergehen.',
     summarize:
       'Fassen Sie vor so einem Satz die Antwort in eigenen Worten zusammen. So merkt der Kunde, dass Sie zuhören.',
-    acknowledge: 'Erkennen Sie den Zweifel an, bevor Sie so argumentieren. Wer sich ernst genommen fühlt, hört zu.',
+    acknowledge:
+      'Stößt das auf Zweifel, erkennen Sie ihn an, bevor Sie argumentieren. Wer sich ernst genommen fühlt, hört zu.',
     offerProof:
       'Verständnis allein räumt keinen Einwand aus. Ergänzen Sie einen Beleg, etwa eine Referenz oder einen kleinen Test.',
     nameBenefit: 'Ergänzen Sie, was der Kunde gewinnt: weniger Zeitverlust, weniger Kosten oder weniger Risiko.',

@@ -9,6 +9,8 @@ export const live = {
     meetingLead: 'Ich besuche den Kunden',
     meetingTitle: 'Termin mit dem Kunden',
   },
+  reportingWords:
+    'Kunde Verkäufer Einwand Bedenken äußerte sagte findet hält fragte möchte vereinbart wurde nächster Schritt',
   signalNames: {
     price: 'Preis',
     competitor: 'Wettbewerb',

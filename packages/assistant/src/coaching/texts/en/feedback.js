@@ -42,7 +42,7 @@ export const feedback = {
     askForImpact: 'Go one step deeper after this question: ask what the problem costs in time or money.',
     askFurther: 'After a question like this, ask what else gets in their way before you move on.',
     summarize: "Before a line like this, sum up the customer's answer in your own words, so they know you heard it.",
-    acknowledge: 'Before you argue like this, acknowledge the doubt. People listen once they feel taken seriously.',
+    acknowledge: 'If this meets doubt, acknowledge it before you argue. People listen once they feel taken seriously.',
     offerProof: "Understanding alone doesn't settle an objection. Add proof, such as a reference or a small trial.",
     nameBenefit: 'Add what the customer gains: less time lost, lower cost or less risk.',
     quantifyBenefit: 'Put a number on this benefit, ideally one the customer gave you.',

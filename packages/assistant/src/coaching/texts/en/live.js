@@ -9,6 +9,7 @@ export const live = {
     meetingLead: 'I will visit the customer',
     meetingTitle: 'Meeting with the customer',
   },
+  reportingWords: 'customer salesperson objection concern raised said finds considers asked wants agreed next step',
   signalNames: {
     price: 'price',
     competitor: 'competitor',

@@ -1,5 +1,7 @@
 import { readNumber } from '../language/numbers/index.js';
-import { tokenizeText } from '../language/tokens.js';
+import { foldText, tokenizeText } from '../language/tokens.js';
+import { extractStems } from './roleplay/turnForm.js';
+import { readUtterance } from './vocabulary/index.js';
 
 function listNumbers(text, lang) {
   const tokens = tokenizeText(text);
@@ -18,4 +20,12 @@ function listNumbers(text, lang) {
 export function hasUnsupportedNumber(generatedText, sourceText, lang) {
   const sourceNumbers = new Set(listNumbers(sourceText, lang));
   return listNumbers(generatedText, lang).some((value) => !sourceNumbers.has(value));
+}
+
+/** Returns the share, from 0 to 1, of the content words of `text` that also occur in `sourceText`. */
+export function computeWordCoverage(text, sourceText, lang) {
+  const { words, vocabulary } = readUtterance(text, lang);
+  const stems = extractStems(words, vocabulary.grammar);
+  const foldedSource = foldText(sourceText);
+  return stems.length === 0 ? 1 : stems.filter((stem) => foldedSource.includes(stem)).length / stems.length;
 }
