@@ -1,9 +1,16 @@
-// Arithmetic on `yyyy-MM-dd` strings. It uses UTC throughout, so the process's time zone has no effect.
+// Arithmetic on `yyyy-MM-dd` strings. The process's time zone has no effect on a result.
+import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { getISOWeekYear } from 'date-fns/getISOWeekYear';
+
 const DAY_MS = 86_400_000;
 const MONTHS_PER_UNIT = { month: 1, quarter: 3, halfYear: 6, year: 12 };
 
 const toEpochMs = (date) => Date.parse(`${date}T00:00:00Z`);
 const fromEpochMs = (epochMs) => new Date(epochMs).toISOString().slice(0, 10);
+// date-fns works on local fields, and no daylight-saving change skips noon.
+const toLocalNoon = (date) => new Date(`${date}T12:00:00`);
 const createOverflowingDate = (year, month, day) => fromEpochMs(new Date(0).setUTCFullYear(year, month - 1, day));
 
 export function getDateParts(date) {
@@ -26,9 +33,7 @@ export const countDaysBetween = (startDate, endDate) => (toEpochMs(endDate) - to
 
 /** Adds calendar months. A day that the resulting month lacks becomes its last day. */
 export function addMonths(date, monthCount) {
-  const { year, month, day } = getDateParts(date);
-  const lastDay = getDateParts(createOverflowingDate(year, month + monthCount + 1, 0)).day;
-  return createOverflowingDate(year, month + monthCount, Math.min(day, lastDay));
+  return formatISO(addCalendarMonths(toLocalNoon(date), monthCount), { representation: 'date' });
 }
 
 /** Adds `count` periods. `unit` is `day`, `week`, `month`, `quarter`, `halfYear` or `year`, here and below. */
@@ -56,8 +61,8 @@ export function getIsoWeekStart(year, week) {
 
 /** Returns the ISO `{ year, week }` of `date`. */
 export function getIsoWeek(date) {
-  const { year } = getDateParts(addDays(getPeriodStart(date, 'week'), 3));
-  return { year, week: Math.floor(countDaysBetween(getIsoWeekStart(year, 1), date) / 7) + 1 };
+  const noon = toLocalNoon(date);
+  return { year: getISOWeekYear(noon), week: getISOWeek(noon) };
 }
 
 /** Returns the first date after `date` that falls on the ISO `weekday`. */
