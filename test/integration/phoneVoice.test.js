@@ -84,6 +84,18 @@ describe('on-device recognition', () => {
     expect(restartedRuntime.select(selectComposerText)).toBe('They need pallets');
   });
 
+  it('returns a dictation to the text field if storing it fails after the session has ended', async () => {
+    const { runtime, controller, microphone, startListening } = await startVoicePhone('ios17');
+    await runtime.database.run(`CREATE TRIGGER fail BEFORE INSERT ON messages BEGIN SELECT RAISE(ABORT, 'full'); END`);
+    runtime.store.dispatch(setScenario('report'));
+    await startListening('handsFree');
+    microphone.hear('They need pallets');
+    controller.interrupt();
+    controller.stop();
+    expect(runtime.select(selectComposerText)).toBe('');
+    await pollValue(() => runtime.select(selectComposerText)).toBe('They need pallets');
+  });
+
   it('says that the connection dropped, and then dictates into the text field only with the setting on', async () => {
     const phone = await startConnectedPhone();
     const { server, runtime, controller, microphone, speech } = phone;

@@ -56,6 +56,7 @@ export function createAssistantVoiceOptions(runtime, mode) {
   const lang = select(selectSettings).assistantLang;
   const t = i18n.getFixedT(lang, 'voice');
   let offlineText = '';
+  let hasEnded = false;
 
   function storeUnsentText(text) {
     if (recognizesOnDevice) store.dispatch(setComposerText(joinTexts(offlineText, text)));
@@ -66,7 +67,18 @@ export function createAssistantVoiceOptions(runtime, mode) {
       offlineText = joinTexts(offlineText, text);
       return null;
     }
-    return createSpokenReply(runtime, await conversation.sendText({ text, inputMode: 'voice', signal }));
+    try {
+      return createSpokenReply(runtime, await conversation.sendText({ text, inputMode: 'voice', signal }));
+    } catch (error) {
+      // Only a running session hands back text that could not be stored.
+      if (hasEnded) store.dispatch(setComposerText(joinTexts(text, select(selectComposerText))));
+      throw error;
+    }
+  }
+
+  function handleEnd({ transcript }) {
+    hasEnded = true;
+    storeUnsentText(transcript);
   }
 
   return {
@@ -80,6 +92,6 @@ export function createAssistantVoiceOptions(runtime, mode) {
     isCommand: (text) => text.length <= MAX_COMMAND_LENGTH && isDraftCommand(text, { lang }),
     endAnnouncements: { offline: t('spoken.offline'), failed: t('ended.failed') },
     onTranscript: storeUnsentText,
-    onEnd: ({ transcript }) => storeUnsentText(transcript),
+    onEnd: handleEnd,
   };
 }
