@@ -10,10 +10,10 @@ beforeEach(async () => {
   ({ contacts } = await startTestRuntime());
   await contacts.saveContact('kolb', { name: 'Sören von Kolb', company: 'Talwerk AG', phone: '+493023125100' });
   await contacts.saveContact('roos', { name: 'ilka Roos' });
-  await contacts.saveContact('aksoy', { name: 'Özlem Aksoy' });
+  await contacts.saveContact('aksoy', { name: 'Dr. Özlem Aksoy' });
 });
 
-it('lists the first contacts by initial, whatever their case and umlauts', async () => {
+it('lists the first contacts by initial, whatever their case, titles and umlauts', async () => {
   expect(groupContacts(await contacts.listContacts({ limit: 2 }))).toMatchObject([
     { title: 'I', data: [{ id: 'roos' }] },
     { title: 'O', data: [{ id: 'aksoy' }] },

@@ -51,19 +51,20 @@ export function isDuplicateContact(left, right) {
 export const listMergedFields = (contact, input) =>
   CONTACT_FIELDS.filter((field) => input[field] && input[field] !== contact[field]);
 
+/** The text starts with the name without its titles, so that it also serves as the sort key. */
 export function buildContactSearchText(contact) {
-  return buildSearchText([...CONTACT_FIELDS.map((field) => contact[field] ?? ''), extractDigits(contact.phone)]);
+  const fieldTexts = CONTACT_FIELDS.map((field) => contact[field] ?? '');
+  return buildSearchText([listNameWords(contact.name).join(' '), ...fieldTexts, extractDigits(contact.phone)]);
 }
 
 /** A query of only digits and separators finds a number in any spelling. */
 export const parseContactSearch = (query) =>
   /^[\d\s+()/-]+$/.test(query) ? [extractDigits(query).replace(/^0+(?=\d)/, '')] : parseSearchTerms(query);
 
-/** Returns the contacts that match `query` as `{ title, data }` sections by initial letter. They need a `searchText`. */
-export function groupContacts(contacts, query = '') {
-  const terms = parseContactSearch(query);
+/** Returns `contacts` as `{ title, data }` sections by the initial letter of their `searchText`. */
+export function groupContacts(contacts) {
   const sectionsByTitle = new Map();
-  for (const contact of contacts.filter(({ searchText }) => terms.every((term) => searchText.includes(term)))) {
+  for (const contact of contacts) {
     const title = /^[a-z]/.exec(contact.searchText)?.[0].toUpperCase() ?? '#';
     if (!sectionsByTitle.has(title)) sectionsByTitle.set(title, { title, data: [] });
     sectionsByTitle.get(title).data.push(contact);
