@@ -4,3 +4,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 // The test renderer has no native views, and a bottom sheet needs the handle of its scroll view.
 jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
+// Hermes lacks these constructors.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter']) delete Intl[name];
