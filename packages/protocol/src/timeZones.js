@@ -25,7 +25,8 @@ export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'expected an
 /** Returns the wall-clock `{ date: 'yyyy-MM-dd', time: 'HH:mm' }` of `instant` in `timeZone`. */
 export function toLocalDateTime(instant, timeZone) {
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
-  return { date: `${year.padStart(4, '0')}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android can format the first hour of a day as 24, whatever `hourCycle` is.
+  return { date: `${year.padStart(4, '0')}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
 /**
