@@ -51,7 +51,6 @@ export const readIdiomWords = createPhraseReader({
   'calendar day 0': 'heutig~',
   'calendar day -1': 'gestrig~',
   'trailing day 14': '(last|past) fortnight',
-  'trailing day 90': 'recently, lately, in letzter Zeit, kürzlich',
   'trailing month 12': 'ttm, ltm',
   'offset year -1': 'Vorjahr(|es|s)',
   'offset year -2': 'Vorvorjahr',

@@ -1,10 +1,11 @@
-// Requests for advice that past sales can answer. Each is rewritten to the spans of the question that it stands for.
+// Advice and other vague requests that past sales can answer. Each is rewritten to the spans of an exact question.
 import { createPeriodToDate, createTrailingPeriod } from '../../language/periods/index.js';
 import { Refusal } from '../refusal.js';
 import { parseTags } from '../vocabulary/lexicon.js';
 import { isSpan } from './SpanList.js';
 
 const OVERDUE_DAYS = 60;
+const RECENT_DAYS = 90;
 
 function replaceSpan(spans, span, replacements) {
   const { startIndex, endIndex } = span;
@@ -54,6 +55,7 @@ function rewriteOverview(spans, today) {
 }
 
 export function rewriteAdvice(spans, { today }) {
+  for (const span of spans.filter('recent')) replaceSpan(spans, span, [createTrailingSpan(today, RECENT_DAYS, 'day')]);
   rewriteOverview(spans, today);
   // The modal follows the question word; "can I see who …" is only polite.
   const modal = spans

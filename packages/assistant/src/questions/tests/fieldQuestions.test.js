@@ -10,6 +10,7 @@ const askOverLines = async (turns, lines) =>
 describeValues({
   'the state of the business': {
     'How are we doing?': 300,
+    'Wie viel hat Ashgrove in letzter Zeit ausgegeben?': 150,
     'Am I ahead of last year?': 50,
     'Show me the orders of Ashgrove in 2026': 2,
   },

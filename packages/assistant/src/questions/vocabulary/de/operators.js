@@ -178,4 +178,5 @@ export const OPERATORS = {
   'action:offer': 'anbieten',
   position: 'welche(|m|n|r) (Platz|Rang|Stelle|Position), wievielte(|m|n|r) (Platz|Stelle)',
   overview: 'wie (läuft das Geschäft|laufen die Geschäfte)',
+  recent: 'in letzter Zeit, kürzlich',
 };

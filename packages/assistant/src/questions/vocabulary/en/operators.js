@@ -178,4 +178,5 @@ export const OPERATORS = {
   position: '(what|which) (rank|place|position|spot)',
   'sort:desc verb:sell': '(sell|sells|selling) well',
   overview: 'how (are we|am i) doing, how(s| is) business, how business',
+  recent: 'recently, lately',
 };
