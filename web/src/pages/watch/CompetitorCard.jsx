@@ -43,7 +43,7 @@ export default function CompetitorCard({ competitor: { id, name, keywords, sourc
   );
 
   return (
-    <Card isFlush title={name} actions={actions}>
+    <Card isFlush title={name} actions={actions} className="[&>:first-child]:flex-nowrap">
       <ul className="divide-y divide-slate-100">
         {sources.map((source) => (
           <SourceRow key={source.id} source={source} />
