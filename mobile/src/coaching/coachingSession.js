@@ -1,18 +1,25 @@
 import { RoadlarkError } from '@roadlark/protocol';
 import { insertCoachingSession } from '../db/repositories/coachingRepository';
+import { createSerialQueue } from '../domain/serialQueue';
+import { selectOwnerKey } from '../redux/slices/workspaceSlice';
 
 /**
  * What a roleplay and a live session share: turns go out one at a time with the previous `context`, which stays in
  * memory, and only the result is stored. `eventFields` are added to every client event.
  */
-export function createCoachingSession({ assistant, database, services, invalidateTags }, eventFields) {
+export function createCoachingSession({ assistant, database, services, select, invalidateTags }, eventFields) {
   const sessionId = services.createId();
   const startedAt = services.clock.now().toISOString();
+  // The context must never reach a workspace that is connected later.
+  const ownerKey = select(selectOwnerKey);
+  const enqueueJob = createSerialQueue();
   let context;
-  let queueTail = Promise.resolve();
 
   async function exchangeEvents(fields, options) {
-    const events = await assistant.sendEvent({ ...eventFields, ...fields, sessionId, context }, options);
+    const events = await assistant.sendEvent(
+      { ...eventFields, ...fields, sessionId, context },
+      { ...options, ownerKey },
+    );
     const terminalEvent = events.at(-1);
     if (terminalEvent.type === 'error') throw new RoadlarkError(terminalEvent.code, terminalEvent.message);
     // The context outlives `session_end`, so that a failed save can be repeated.
@@ -22,9 +29,7 @@ export function createCoachingSession({ assistant, database, services, invalidat
 
   /** Resolves with the turn's events, or rejects with the code of its `error` event. */
   function sendEvent(fields, options) {
-    const result = queueTail.then(() => exchangeEvents(fields, options));
-    queueTail = result.catch(() => {});
-    return result;
+    return enqueueJob(() => exchangeEvents(fields, options));
   }
 
   /** Ends the session and stores its result with `getColumns()`. Resolves with its id, or null if nothing was said. */

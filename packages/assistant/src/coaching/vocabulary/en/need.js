@@ -24,7 +24,7 @@ export const needConcepts = {
     we only send/ship/use/do/make/run/print ~ dozen/#/few, coals to newcastle, white elephant, hole in the head,
     bells and whistles, fit for purpose, tried and tested, always done it, ticking over/along,
     what we have ~ fine/works/does, more ~ than we know, out of our ears, gilding the lily, redundant, superfluous,
-    irrelevant`,
+    irrelevant, would sit/stand there`,
   sufficing: `works/work/working/runs/running/going/doing/does/manage/managing/cope/copes/coping fine/well/okay/strong/nicely/alright,
     does/do/doing the job/trick, good/is/are/have/got/than enough, plenty, get/getting by, we manage/cope,
     no bother/hassle, serves/served/suits/does/do us, still works/work/runs/run/going/good/fine, adequate/sufficient,
