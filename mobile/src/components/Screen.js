@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from './AppText';
+import BottomBar from './BottomBar';
 import IconButton from './IconButton';
 
 function ScreenHeader({ title, isTab, actions }) {
@@ -41,7 +42,7 @@ export default function Screen({ title, actions, footer, isTab = false, isScroll
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer && <View className="gap-2 px-4 py-3">{footer}</View>}
+        {footer && <BottomBar className="gap-2 border-t border-border px-4 py-3">{footer}</BottomBar>}
       </View>
     </KeyboardAvoidingView>
   );

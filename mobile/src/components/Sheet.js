@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastInsetLayout } from '../hooks/useToastInset';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -28,6 +29,7 @@ const SheetHandle = () => <View className="my-2 h-1 w-10 self-center rounded-ful
 function OpenSheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastInsetLayout();
   const sheetRef = useRef(null);
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -61,6 +63,7 @@ function OpenSheet({ title, onClose, children }) {
           aria-modal
           accessibilityViewIsModal
           onAccessibilityEscape={onClose}
+          onLayout={handleLayout}
           className="gap-3 px-4"
           style={{ paddingBottom: insets.bottom + 20 }}
         >

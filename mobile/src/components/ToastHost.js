@@ -1,15 +1,30 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { useToastInset } from '../hooks/useToastInset';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
+const GAP = 12;
+const MIN_TOP_DISTANCE = 160;
+
+/** `marginBottom` lifts a toast above the keyboard, bottom bars and sheets. Above a tall sheet it has no room. */
+function useToastPosition() {
+  const insets = useSafeAreaInsets();
+  const maxMargin = useWindowDimensions().height - insets.top - MIN_TOP_DISTANCE;
+  const margin = insets.bottom + useKeyboardHeight() + useToastInset() + GAP;
+  return { marginBottom: Math.min(margin, maxMargin), hasRoom: margin <= maxMargin };
+}
+
 function ToastCard({ icon, tone, isVisible, text1, props: { actionLabel, onAction } }) {
-  if (!isVisible) return null;
+  const { marginBottom, hasRoom } = useToastPosition();
+  const isEssential = tone !== 'success' || Boolean(onAction);
+  if (!isVisible || !(hasRoom || isEssential)) return null;
   function handleAction() {
     Toast.hide();
     onAction();
@@ -17,7 +32,8 @@ function ToastCard({ icon, tone, isVisible, text1, props: { actionLabel, onActio
   return (
     <View
       role="status"
-      className="min-h-14 w-[92%] flex-row items-center gap-3 rounded-card border border-borderStrong bg-surfaceRaised pl-4 pr-2"
+      style={{ marginBottom }}
+      className="mx-4 min-h-14 self-stretch flex-row items-center gap-3 rounded-card border border-borderStrong bg-surfaceRaised pl-4 pr-2"
     >
       <Icon icon={icon} tone={tone} />
       <AppText variant="label" className="flex-1 py-3">
@@ -34,6 +50,7 @@ const TOAST_CONFIG = {
   info: (params) => <ToastCard icon={Info} tone="brandText" {...params} />,
 };
 
+/** The library fixes `bottomOffset` when a toast is shown, often just before the screen changes, so the card sets it. */
 export default function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 60} />;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />;
 }

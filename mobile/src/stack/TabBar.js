@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import AppText from '../components/AppText';
+import BottomBar from '../components/BottomBar';
 import BrandGradient from '../components/BrandGradient';
 import Icon from '../components/Icon';
 
@@ -33,7 +34,7 @@ export default function TabBar({ state, navigation, insets }) {
   return (
     <View className="mx-3" style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
       <View className="absolute inset-x-0 bottom-0 top-5 rounded-t-3xl border border-b-0 border-border bg-surfaceRaised" />
-      <View role="tablist" className="flex-row items-end px-1">
+      <BottomBar role="tablist" className="flex-row items-end px-1">
         {state.routes.map((route, index) => {
           const isFocused = state.index === index;
           const tone = isFocused ? 'brandText' : 'textSecondary';
@@ -58,7 +59,7 @@ export default function TabBar({ state, navigation, insets }) {
             </Pressable>
           );
         })}
-      </View>
+      </BottomBar>
     </View>
   );
 }

@@ -2,14 +2,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import BottomBar from '../../components/BottomBar';
 import IconButton from '../../components/IconButton';
 import HoldToTalkButton from '../../components/voice/HoldToTalkButton';
 import LiveTranscript from '../../components/voice/LiveTranscript';
 import VoiceNotice from '../../components/voice/VoiceNotice';
 import VoiceStage from '../../components/voice/VoiceStage';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import LoudModeToggle from './LoudModeToggle';
 import MicrophoneButton from './MicrophoneButton';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const PANEL_CLASSES = 'mx-4 mb-1 mt-2 rounded-[28px] border bg-surface px-4';
 const SIDE_BUTTON_CLASSES = 'border border-border bg-surfaceRaised';
@@ -29,9 +30,9 @@ function HandsFreePanel({ voice }) {
     />
   );
   return (
-    <View className={`${PANEL_CLASSES} border-brand/40 pb-2.5 pt-1.5`}>
+    <BottomBar className={`${PANEL_CLASSES} border-brand/40 pb-2.5 pt-1.5`}>
       <VoiceStage voice={voice} leading={endButton} trailing={sendButton} />
-    </View>
+    </BottomBar>
   );
 }
 
@@ -52,11 +53,11 @@ export default function VoiceControls({
   const isActive = voice.state.status !== 'idle';
   const isHandsFree = mode === 'handsFree';
   // Above an open keyboard a small phone has room for the text field only.
-  const isTyping = useIsKeyboardVisible() && !isActive;
+  const isTyping = useKeyboardHeight() > 0 && !isActive;
   const canDictateOffline = voice.state.endReason === 'offline' && !isHandsFree && !isUnavailable;
   if (isActive && isHandsFree) return <HandsFreePanel voice={voice} />;
   return (
-    <View>
+    <BottomBar>
       {!isTyping && !canDictateOffline && (
         <VoiceNotice voice={voice} onRetry={isHandsFree ? startListening : undefined} className="mx-4 mt-2" />
       )}
@@ -81,6 +82,6 @@ export default function VoiceControls({
           />
         </View>
       )}
-    </View>
+    </BottomBar>
   );
 }
