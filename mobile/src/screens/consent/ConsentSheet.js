@@ -1,12 +1,22 @@
 import { CONSENT_CATEGORIES } from '@roadlark/protocol';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Sheet from '../../components/Sheet';
-import { selectRequestedCategories } from '../../redux/slices/consentSlice';
+import { selectGrantedConsents, selectRequestedCategories } from '../../redux/slices/consentSlice';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import ConsentCard from './ConsentCard';
 import { useRecipientText } from './useRecipientText';
+
+/** The categories that are still needed come first. The order then stays fixed, so that a double tap allows only one. */
+function ConsentCards({ requestedCategories }) {
+  const [initialConsents] = useState(useSelector(selectGrantedConsents));
+  const missingCategories = requestedCategories.filter((category) => !initialConsents.includes(category));
+  return [...new Set([...missingCategories, ...requestedCategories, ...CONSENT_CATEGORIES])].map((category) => (
+    <ConsentCard key={category} category={category} isRequested={requestedCategories.includes(category)} />
+  ));
+}
 
 export default function ConsentSheet() {
   const { t } = useTranslation('consent');
@@ -17,9 +27,7 @@ export default function ConsentSheet() {
   return (
     <Sheet isOpen title={t('title')} onClose={consent.dismissRequest}>
       <AppText variant="label" tone="textSecondary">{`${recipientText} ${t('withdrawal')}`}</AppText>
-      {[...new Set([...requestedCategories, ...CONSENT_CATEGORIES])].map((category) => (
-        <ConsentCard key={category} category={category} isRequested={requestedCategories.includes(category)} />
-      ))}
+      <ConsentCards requestedCategories={requestedCategories} />
     </Sheet>
   );
 }
