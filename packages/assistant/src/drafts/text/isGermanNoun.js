@@ -20,17 +20,8 @@ function isAdjective({ value }) {
   return [value, stem].some(isAdjectiveStem) || (positive.length > 3 && isAdjectiveStem(positive));
 }
 
-/** Returns whether `token` is an inflected participle, as in "die gelieferten Kisten". */
-function isInflectedParticiple(token) {
-  const stem = { ...token, value: token.value.replace(ADJECTIVE_ENDING_PATTERN, '') };
-  return (
-    stem.value !== token.value &&
-    (/ge.{3,}t$/.test(stem.value) ||
-      forms.isParticiple(stem) ||
-      forms.isInseparableParticiple(stem) ||
-      /...end$/.test(stem.value))
-  );
-}
+const resemblesParticiple = (token) =>
+  forms.isInflectedParticiple(token) || /(ge.{3,}t|...end)e[mnrs]?$/.test(token.value);
 
 const isOpenClassWord = (token) =>
   token?.type === 'word' &&
@@ -54,7 +45,7 @@ export function isGermanNoun(clause, index) {
   if (isKnownNoun(token) || vocabulary.commonNouns.has(token) || vocabulary.personTitles.has(previous)) return true;
   if (
     isAdjective(token) ||
-    (isInflectedParticiple(token) && isOpenClassWord(next) && ![clause.verb, clause.infinitive].includes(next))
+    (resemblesParticiple(token) && isOpenClassWord(next) && ![clause.verb, clause.infinitive].includes(next))
   )
     return false;
   if (

@@ -56,8 +56,14 @@ export function detectVocabulary(tokens, preferredLang) {
   return countWords(other) >= countWords(preferred) + 2 ? other : preferred;
 }
 
-/** Returns `{ key, endIndex }` for the longest match at `index` among the values of `phraseSetsByKey`, or null. */
+const firstWordsByTable = new WeakMap();
+
+/** Returns `{ key, endIndex }` for the longest match at `index` among `phraseSetsByKey`, which hold no `*suffix`, or null. */
 export function matchKey(phraseSetsByKey, tokens, index) {
+  if (!firstWordsByTable.has(phraseSetsByKey))
+    firstWordsByTable.set(phraseSetsByKey, new Set(listFirstWords(phraseSetsByKey)));
+  const firstWords = firstWordsByTable.get(phraseSetsByKey);
+  if (!firstWords.has(tokens[index]?.value) && !firstWords.has(tokens[index]?.parts?.[0].value)) return null;
   let longestMatch = null;
   for (const key in phraseSetsByKey) {
     const endIndex = phraseSetsByKey[key].matchAt(tokens, index);

@@ -1,7 +1,7 @@
 import { isCapitalized, isPunctuation } from '../../text/tokenLists.js';
 import * as vocabulary from '../../vocabulary/de/index.js';
 import { isFunctionWord } from '../../vocabulary/index.js';
-import { findExtendedPhraseStart } from './phraseStarts.js';
+import { findExtendedPhraseStart, isNoun } from './phraseStarts.js';
 import * as forms from './verbForms.js';
 
 const isSubjectPronoun = (token) => /^(ich|wir|er|sie|es|man)$/.test(token?.value ?? '');
@@ -40,6 +40,17 @@ function isUsedAsNoun(tokens, index, clause) {
     isPreposition ||
     (vocabulary.adjectives.has(previous) && !/er$/.test(previous.value))
   );
+}
+
+/** Returns whether a word that has the form of a past tense qualifies a noun, as in "das korrigierte Angebot". */
+function isUsedAsAdjective(tokens, index, clause) {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const followsAdverbial = tokens[index - 2]?.type === 'time' || vocabulary.adverbs.has(tokens[index - 2]);
+  const isObject =
+    Boolean(clause.verb && !clause.isClosed) ||
+    vocabulary.deliverables.has(next) ||
+    (vocabulary.determiners.has(previous) && followsAdverbial);
+  return isObject && isNoun(next) && forms.isInflectedParticiple(token);
 }
 
 function classifyPluralForm(tokens, index, clause, kind) {
@@ -190,7 +201,7 @@ export function classifyVerb(tokens, index, clause) {
     return continuesVerbGroup || completesModal ? 'infinitive' : 'finite';
   }
   const isInverted = next?.value === 'ich' && forms.isFirstPersonForm(token) && !forms.isFiniteForm(tokens[index + 2]);
-  if (!isInverted && isUsedAsNoun(tokens, index, clause)) return null;
+  if (!isInverted && (isUsedAsNoun(tokens, index, clause) || isUsedAsAdjective(tokens, index, clause))) return null;
   if (isFirstPersonVerb(tokens, index, clause)) return 'finite';
   const kind = forms.getInfinitiveKind(token);
   const awaitsParticiple = vocabulary.auxiliaries.has(clause.verb) && !clause.isClosed;

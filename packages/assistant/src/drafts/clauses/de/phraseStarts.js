@@ -2,6 +2,7 @@
 import { isPunctuation } from '../../text/tokenLists.js';
 import * as vocabulary from '../../vocabulary/de/index.js';
 import { isFunctionWord } from '../../vocabulary/index.js';
+import { isInflectedParticiple } from './verbForms.js';
 
 const MAX_PHRASE_COUNT = 8;
 
@@ -18,7 +19,13 @@ export function findNounPhraseStart(tokens, endIndex, floorIndex) {
     for (let count = 0; count < maxCount && index > floorIndex && isMember(tokens[index - 1]); count += 1) index -= 1;
   };
   skipWhile(2, (token) => vocabulary.personTitles.has(token) || (vocabulary.units.has(token) && token.value !== 'mal'));
-  skipWhile(3, (token) => vocabulary.adjectives.has(token) || token.type === 'number');
+  skipWhile(
+    3,
+    (token) =>
+      vocabulary.adjectives.has(token) ||
+      token.type === 'number' ||
+      (vocabulary.determiners.has(tokens[index - 2]) && isInflectedParticiple(token)),
+  );
   skipWhile(1, vocabulary.determiners.has);
   skipWhile(1, vocabulary.prepositions.has);
   return index;

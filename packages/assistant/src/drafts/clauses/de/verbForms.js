@@ -83,3 +83,15 @@ export function toInfinitive(word) {
 
 /** Returns whether `token` ends like a third-person verb and unlike most nouns. */
 export const hasVerbEnding = ({ value }) => /([^wz]e[rl]t|[gb]t|nnt|mmt|ckt|ppt)$/.test(value);
+
+/** Returns whether `token` is a participle with the ending of an adjective, as in "die gelieferten Kisten". */
+export function isInflectedParticiple(token) {
+  const stem = { ...token, value: token.value.replace(/e[mnrs]?$/, '') };
+  const isUninflected = stem.value === token.value || /(boten|halten|itten|beten|raten|treten)$/.test(token.value);
+  return (
+    !isUninflected &&
+    (isParticiple(stem) || isInseparableParticiple(stem)) &&
+    !getInfinitiveKind(token) &&
+    !isFirstPersonForm(token)
+  );
+}
