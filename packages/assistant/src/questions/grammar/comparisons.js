@@ -65,9 +65,13 @@ export function takeChange(spans, { hasGroup, comparesNames, isFollowUp }) {
     throw new Refusal('needsTwoPeriods');
   const isChange = asksForChange && !ranksByLevel(spans);
   const [step] = spans.take('step');
+  const baseBounds = periodSpans
+    .filter((span) => hasBasePeriod && periodCount === 1 && isBase(span, 'bound:gt bound:lt'))
+    .map((span) => spans.getPrevious(span, 'preposition measure hint'));
+  // A bound gives the direction only by itself: in "growth over last year" it merely introduces the base.
+  const changeSpans = spans.take('change comparative');
   const directions = new Set(
-    spans
-      .take('change comparative')
+    (changeSpans.length > 0 || spans.has('trend difference') ? changeSpans : baseBounds)
       .map(({ value }) => ({ gt: 'up', lt: 'down' })[value] ?? value)
       .filter(Boolean),
   );

@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { runConversation } from '../../../../../test/support/turns.js';
+import { createMemorySalesSource } from '../../index.js';
+
+const salesSource = createMemorySalesSource({
+  currency: 'EUR',
+  lines: [
+    { date: '2026-01-01', customer: 'Fjord Tools', revenue: 100 },
+    { date: '2026-02-10', customer: 'Alpen Bau', revenue: 900 },
+    { date: '2027-02-10', customer: 'Alpen Bau', revenue: 300 },
+    { date: '2027-03-17', customer: 'Fjord Tools', revenue: 500 },
+  ],
+});
+
+it.each([
+  ['Which customers are below last year?', 'Alpen Bau', 'Fjord Tools'],
+  ['Welche Kunden liegen unter Vorjahr?', 'Alpen Bau', 'Fjord Tools'],
+  ['Which customers are above last year?', 'Fjord Tools', 'Alpen Bau'],
+  ['Welche Kunden liegen über dem Vorjahr?', 'Fjord Tools', 'Alpen Bau'],
+])('answers "%s" with %s only', async (text, expectedCustomer, excludedCustomer) => {
+  const reply = (await runConversation([text], { salesSource })).at(-1);
+  expect(reply.text).toContain(expectedCustomer);
+  expect(JSON.stringify([reply.text, reply.attachments])).not.toContain(excludedCustomer);
+});
