@@ -25,6 +25,10 @@ function StoredTaskForm({ taskId }) {
   );
 }
 
-export default function TaskFormScreen({ route: { params: { taskId, customer } = {} } }) {
-  return taskId ? <StoredTaskForm key={taskId} taskId={taskId} /> : <TaskForm task={null} initialCustomer={customer} />;
+export default function TaskFormScreen({ route: { params: { taskId, ...initialValues } = {} } }) {
+  return taskId ? (
+    <StoredTaskForm key={taskId} taskId={taskId} />
+  ) : (
+    <TaskForm task={null} initialValues={initialValues} />
+  );
 }

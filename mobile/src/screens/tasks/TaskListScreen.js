@@ -20,7 +20,7 @@ export default function TaskListScreen({ navigation }) {
     if (!sections) return <Skeleton className="px-4" />;
     if (sections.length > 0) return <TaskSectionList sections={sections} toughJob={toughJob} onShowMore={showMore} />;
     return (
-      <EmptyState icon={ListChecks} title={t('empty.title')} text={t('empty.text')}>
+      <EmptyState icon={ListChecks} title={t('empty.title')} text={t('empty.text')} className="mx-4">
         <Button icon={Plus} label={t('empty.action')} onPress={openForm} />
       </EmptyState>
     );

@@ -16,9 +16,9 @@ import TaskSourceRow from './TaskSourceRow';
 
 const TITLE_STYLE = { minHeight: 68 };
 
-export default function TaskForm({ task, initialCustomer }) {
+export default function TaskForm({ task, initialValues }) {
   const { t } = useTranslation('tasks');
-  const { control, isSubmitting, saveForm, saveAndToggle, deleteAndClose } = useTaskForm(task, initialCustomer);
+  const { control, isSubmitting, saveForm, saveAndToggle, deleteAndClose } = useTaskForm(task, initialValues);
   const { field: toughField } = useController({ control, name: 'isTough' });
   const isDone = task?.status === 'done';
 
@@ -40,9 +40,7 @@ export default function TaskForm({ task, initialCustomer }) {
   return (
     <Screen
       title={t(`form.screenTitle.${task?.status ?? 'new'}`)}
-      actions={
-        task && <IconButton icon={Trash} tone="danger" size={20} label={t('common:delete')} onPress={deleteAndClose} />
-      }
+      actions={task && <IconButton icon={Trash} size={20} label={t('common:delete')} onPress={deleteAndClose} />}
       footer={footer}
     >
       <TextField

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
+import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,6 +33,7 @@ export function ToughJobHeader({ streak: { current, best }, className = '' }) {
 /** Stands in for the tough job while none is set: today's result, and the task that the app proposes next. */
 export function ToughJobPrompt({ toughJob: { candidate, isCompletedToday }, className = '' }) {
   const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
   const { toggleTough } = useTaskActions();
   return (
     <Card className={`gap-3 ${className}`}>
@@ -54,6 +57,14 @@ export function ToughJobPrompt({ toughJob: { candidate, isCompletedToday }, clas
             onPress={() => toggleTough(candidate)}
           />
         </>
+      )}
+      {!candidate && !isCompletedToday && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('tough.add')}
+          onPress={() => navigation.navigate('TaskForm', { isTough: true })}
+        />
       )}
     </Card>
   );

@@ -12,14 +12,14 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 
 const resolver = zodResolver(taskInputSchema.extend({ isTough: z.boolean() }));
 
-/** `task` is null for a new task. A failed save keeps the form open with its text. */
-export function useTaskForm(task, initialCustomer) {
+/** `task` is null for a new task, which starts from `initialValues`. A failed save keeps the form open with its text. */
+export function useTaskForm(task, initialValues) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const { tasks, services } = useRuntime();
   const { toggleTask, deleteTask } = useTaskActions();
   const [id] = useState(() => task?.id ?? services.createId());
-  const { title = '', dueAt = null, customer = initialCustomer ?? '', note, isTough = false } = task ?? {};
+  const { title = '', dueAt = null, customer, note, isTough = false } = task ?? initialValues;
   const defaultValues = { title, dueAt, customer: customer ?? '', note: note ?? '', isTough };
   const {
     control,
@@ -36,7 +36,10 @@ export function useTaskForm(task, initialCustomer) {
   const createSubmitHandler = (finishSave) =>
     handleSubmit(async (values) => {
       try {
-        await tasks.saveTask(id, { ...values, isTough: dirtyFields.isTough ? values.isTough : undefined });
+        await tasks.saveTask(id, {
+          ...values,
+          isTough: dirtyFields.isTough || initialValues?.isTough ? values.isTough : undefined,
+        });
         await finishSave();
         closeForm();
       } catch (error) {
