@@ -22,6 +22,15 @@ const TONE_CLASSES = {
   violet: 'text-violet',
 };
 
+/** A style for figures in columns. NativeWind has no native equivalent of the class `tabular-nums`. */
+export const TABULAR_NUMBERS = { fontVariant: ['tabular-nums'] };
+
 export default function AppText({ variant = 'body', tone = 'textPrimary', className = '', ...props }) {
-  return <Text className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`} {...props} />;
+  return (
+    <Text
+      android_hyphenationFrequency="normal"
+      className={`web:min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      {...props}
+    />
+  );
 }

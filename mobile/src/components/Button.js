@@ -5,7 +5,7 @@ import Icon from './Icon';
 
 const VARIANTS = {
   primary: { classes: 'bg-brand', tone: 'onBrand' },
-  secondary: { classes: 'border border-border bg-surfaceRaised', tone: 'textPrimary' },
+  secondary: { classes: 'border border-borderStrong/50 bg-surfaceRaised', tone: 'textPrimary' },
   danger: { classes: 'border border-danger/40 bg-danger/10', tone: 'danger' },
   plain: { classes: '', tone: 'brandText' },
 };

@@ -21,7 +21,7 @@ export default function SegmentedControl({ label, options, value, onChange, clas
             className="min-h-12 shrink grow p-1 active:opacity-70"
           >
             <View
-              className={`grow items-center justify-center rounded-full px-2 ${isSelected ? 'bg-brand' : 'bg-brand/0'}`}
+              className={`grow items-center justify-center rounded-full px-1 ${isSelected ? 'bg-brand' : 'bg-brand/0'}`}
             >
               <AppText
                 variant="label"

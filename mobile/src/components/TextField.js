@@ -33,7 +33,7 @@ export default function TextField({ control, name, rules, label, hint, multiline
         // iOS scrolls a multiline field above the keyboard only if the field does not scroll by itself.
         scrollEnabled={!multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
-        className={`rounded-2xl border bg-surfaceRaised px-4 py-3 focus:border-brand ${error ? 'border-danger' : 'border-border'} ${multiline ? 'min-h-32' : ''}`}
+        className={`rounded-2xl border bg-surfaceRaised px-4 py-3 ${error ? 'border-danger focus:border-danger' : 'border-border focus:border-brand'} ${multiline ? 'min-h-32' : ''}`}
         {...props}
       />
       {error && (

@@ -34,7 +34,7 @@ export default function HoldToTalkButton({
       className={`min-h-24 w-full select-none flex-row items-center gap-1 rounded-[48px] border py-0.5 pl-0.5 pr-6 ${isHeld ? 'border-brand bg-brand/15' : 'border-border bg-surfaceRaised'}`}
     >
       <VoiceOrb status={status} size={58} isUnavailable={isUnavailable} />
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1 gap-0.5 py-2">
         <AppText variant="heading" tone={status === 'idle' ? 'textPrimary' : 'brandText'}>
           {t(status === 'idle' ? 'hold.label' : `status.${status}`)}
         </AppText>

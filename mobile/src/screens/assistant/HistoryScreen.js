@@ -1,5 +1,3 @@
-import { formatDate } from '@roadlark/assistant';
-import { toLocalDateTime } from '@roadlark/protocol';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -12,8 +10,10 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
+import { readCurrentTime } from '../../domain/localCalendar';
 import { useListConversationsQuery } from '../../redux/endpoints/conversationEndpoints';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { formatInstant } from '../../tasks/dueLabels';
 
 const PAGE_SIZE = 30;
 
@@ -40,13 +40,12 @@ export default function HistoryScreen({ navigation }) {
   }
 
   function renderItem({ item: { id, title, updatedAt } }) {
-    const { date, time } = toLocalDateTime(updatedAt, services.clock.getTimeZone());
     return (
       <View className="flex-row items-center rounded-card border border-border bg-surface pr-1">
         <View className="flex-1">
           <ListRow
             title={title}
-            subtitle={`${formatDate(date, { lang: i18n.language })} · ${time}`}
+            subtitle={formatInstant(updatedAt, readCurrentTime(services.clock), { t, lang: i18n.language })}
             trailing={null}
             onPress={() => openConversation(id)}
           />

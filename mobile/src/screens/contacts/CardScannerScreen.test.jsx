@@ -26,7 +26,7 @@ it('opens the form with Retry and deletes the photo while the recognition model 
 
   fireEvent.changeText(screen.getByLabelText('Role'), 'Head of Purchasing');
   camera.isModelDownloaded = true;
-  await pressButton('Retry');
+  await pressButton('Try again');
   await pressButton('Take photo');
   await screen.findByDisplayValue('Ilka Roos');
   expect(screen.getByLabelText('Phone')).toHaveDisplayValue('+49 171 3920042');

@@ -11,6 +11,7 @@ import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
+import { selectNameVariant } from '../../components/nameVariant';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Skeleton from '../../components/Skeleton';
@@ -27,7 +28,7 @@ function ContactHeader({ contact: { name, role, company } }) {
   return (
     <View className="items-center gap-1 pb-2">
       <ContactAvatar name={name} isLarge />
-      <AppText role="heading" variant="title" className="mt-2 max-w-full text-center">
+      <AppText role="heading" variant={selectNameVariant(name)} className="mt-2 max-w-full text-center">
         {name}
       </AppText>
       {role && (
@@ -80,12 +81,20 @@ export default function ContactDetailScreen({
     <Screen
       title={t('detail.title')}
       actions={
-        <IconButton
-          icon={Pencil}
-          size={20}
-          label={t('common:edit')}
-          onPress={() => navigation.navigate('ContactForm', { contact })}
-        />
+        <>
+          <IconButton
+            icon={Pencil}
+            size={20}
+            label={t('common:edit')}
+            onPress={() => navigation.navigate('ContactForm', { contact })}
+          />
+          <IconButton
+            icon={Trash}
+            size={20}
+            label={t('detail.delete')}
+            onPress={() => deleteContact().catch(reportError)}
+          />
+        </>
       }
     >
       <ContactHeader contact={contact} />
@@ -102,13 +111,6 @@ export default function ContactDetailScreen({
           title={t('detail.export')}
           trailing={null}
           onPress={() => contacts.exportContacts([contact], contact.name).catch(reportError)}
-        />
-        <ListRow
-          icon={Trash}
-          tone="danger"
-          title={t('detail.delete')}
-          trailing={null}
-          onPress={() => deleteContact().catch(reportError)}
         />
       </Section>
     </Screen>

@@ -11,6 +11,7 @@ import CustomerLink from '../../components/CustomerLink';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import IconButton from '../../components/IconButton';
+import { selectNameVariant } from '../../components/nameVariant';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Skeleton from '../../components/Skeleton';
@@ -26,8 +27,6 @@ import ShareSection from './components/ShareSection';
 import SyncBadge from './components/SyncBadge';
 import SyncNotice from './components/SyncNotice';
 import { useRecordTranslation } from './hooks/useRecordTranslation';
-
-const CUSTOMER_STYLE = { fontSize: 22, lineHeight: 28 };
 
 export default function RecordDetailScreen({ navigation, route }) {
   const { recordId } = route.params;
@@ -77,7 +76,7 @@ export default function RecordDetailScreen({ navigation, route }) {
   return (
     <Screen title={labels[record.type]} actions={actions}>
       <View className="gap-1 px-1 pb-1">
-        <CustomerLink customer={record.customer} variant="title" style={CUSTOMER_STYLE} />
+        <CustomerLink customer={record.customer} variant={selectNameVariant(record.customer)} />
         {getCustomTitle(record) !== '' && <AppText variant="strong">{record.title}</AppText>}
         <View testID="record-status" className="mt-1 flex-row flex-wrap items-center justify-between gap-2">
           <AppText variant="label" tone="textSecondary">

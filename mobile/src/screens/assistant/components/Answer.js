@@ -51,6 +51,8 @@ const ATTACHMENT_COMPONENTS = {
   customerSummary: CustomerSummaryCard,
 };
 
+const preventDateBreaks = (text) => text.replace(/\b(\d{1,2}) (\w+) (\d{4})\b/g, '$1\u00A0$2\u00A0$3');
+
 export default function Answer({ reply, isNewest }) {
   const { t } = useTranslation('assistant');
   const copyText = useCopyText();
@@ -97,7 +99,7 @@ export default function Answer({ reply, isNewest }) {
       })}
       {footnote !== '' && (
         <AppText variant="caption" tone="textSecondary">
-          {footnote}
+          {preventDateBreaks(footnote)}
         </AppText>
       )}
     </AssistantBubble>

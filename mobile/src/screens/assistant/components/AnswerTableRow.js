@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
+import AppText, { TABULAR_NUMBERS } from '../../../components/AppText';
 import CustomerLink from '../../../components/CustomerLink';
 
 /**
@@ -27,7 +27,8 @@ export default function AnswerTableRow({ labelCells, figureCells, barFraction })
             role="cell"
             variant="label"
             tone={mainFigure.value < 0 ? 'danger' : 'textPrimary'}
-            className="text-right tabular-nums"
+            className="text-right"
+            style={TABULAR_NUMBERS}
           >
             {mainFigure.text}
           </AppText>
@@ -46,7 +47,7 @@ export default function AnswerTableRow({ labelCells, figureCells, barFraction })
           <AppText variant="caption" tone="textSecondary" className="shrink">
             {column.label}
           </AppText>
-          <AppText variant="caption" tone="textSecondary" className="text-right tabular-nums">
+          <AppText variant="caption" tone="textSecondary" className="text-right" style={TABULAR_NUMBERS}>
             {text}
           </AppText>
         </View>

@@ -15,13 +15,15 @@ export default function TurnList({ sessionId }) {
   const listRef = useRef(null);
   const layout = useRef({ listHeight: 0, draftHeight: 0, revealedId: null });
 
-  /** Scrolls once per new message or reply: to the start of a long answer, else to the end of the list. */
+  /** Scrolls once per new message or reply: to an unanswered message or the start of a long answer, else to the end. */
   function revealNewestTurn({ message, reply }, turnHeight) {
     const { listHeight, draftHeight, revealedId } = layout.current;
     const newestId = (reply ?? message).id;
     if (newestId === revealedId) return;
     layout.current.revealedId = newestId;
-    const offset = reply?.interpretation && listHeight > 0 ? Math.max(0, turnHeight + draftHeight - listHeight) : 0;
+    const hiddenHeight = listHeight > 0 ? Math.max(0, turnHeight + draftHeight - listHeight) : 0;
+    const replyOffset = reply?.interpretation ? hiddenHeight : 0;
+    const offset = reply ? replyOffset : Math.min(hiddenHeight, draftHeight);
     listRef.current?.scrollToOffset({ offset, animated: false });
   }
 

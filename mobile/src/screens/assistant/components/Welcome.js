@@ -22,7 +22,7 @@ export default function Welcome() {
   const examples = isQuestion || !hasComposerText ? t(`${scenario}.examples`, { returnObjects: true }) : [];
   return (
     <EmptyState icon={ICONS_BY_SCENARIO[scenario]} title={t(`${scenario}.title`)} text={t(`${scenario}.text`)}>
-      <View className="items-center gap-2">
+      <View className="flex-row flex-wrap justify-center gap-2">
         {examples.map((example) => (
           <Chip
             key={example}

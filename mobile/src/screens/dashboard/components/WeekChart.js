@@ -21,7 +21,7 @@ export default function WeekChart({ weeks, rings }) {
   return (
     <Card className="gap-4">
       <SegmentedControl label={t('history')} options={options} value={metric} onChange={setMetric} />
-      <View className="flex-row">
+      <View className="-mx-2 flex-row">
         {weeks.map(({ weekNumber, counts: { [metric]: count } }, index) => {
           const tone = index === weeks.length - 1 ? 'textPrimary' : 'textSecondary';
           return (

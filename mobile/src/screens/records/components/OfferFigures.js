@@ -1,9 +1,7 @@
 import { presentOffer } from '@roadlark/assistant/records';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-
-const TABULAR_NUMBERS = { fontVariant: ['tabular-nums'] };
+import AppText, { TABULAR_NUMBERS } from '../../../components/AppText';
 
 function FigureRow({ label, value, isOpen = false, ...textProps }) {
   return (

@@ -61,7 +61,7 @@ function WatchItemCard({ item }) {
           {summary}
         </AppText>
       )}
-      <View className="-mb-4 mt-3 flex-row justify-between gap-4 border-t border-border">
+      <View className="-mb-4 mt-3 flex-row flex-wrap justify-between gap-x-4 border-t border-border">
         <CardAction
           role="link"
           aria-label={t('openSource', { host })}
