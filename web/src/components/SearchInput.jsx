@@ -3,7 +3,7 @@ import { Search } from 'lucide-react';
 
 export default function SearchInput({ label, value, onChange }) {
   return (
-    <div className="w-full sm:w-72">
+    <div className="w-full sm:w-64">
       <Input
         allowClear
         aria-label={label}

@@ -10,7 +10,8 @@ import { useFeedback } from '../../hooks/useFeedback.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useGetDevicesQuery, useRevokeDeviceMutation } from '../../services/deviceApi.js';
 
-function DeviceName({ device: { name, member } }) {
+function DeviceName({ device }) {
+  const { name, member } = device;
   return (
     <div className="flex items-center gap-3">
       <Smartphone size={18} className="shrink-0 text-slate-500" />
@@ -18,7 +19,12 @@ function DeviceName({ device: { name, member } }) {
         <div className="truncate font-medium" title={name}>
           {name}
         </div>
-        <div className="truncate text-[13px] text-slate-600 md:hidden">{member.name}</div>
+        <div className="md:hidden">
+          <div className="truncate text-[13px] text-slate-600">{member.name}</div>
+          <div className="-ml-2">
+            <RevokeButton device={device} />
+          </div>
+        </div>
       </div>
     </div>
   );
@@ -69,6 +75,7 @@ export default function DevicesPage() {
       title: <span className="sr-only">{t('actions.label')}</span>,
       align: 'right',
       width: 176,
+      responsive: ['md'],
       render: (device) => <RevokeButton device={device} />,
     },
   ];

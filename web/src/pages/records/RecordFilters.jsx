@@ -39,7 +39,7 @@ export default function RecordFilters({ values, onChange }) {
         />
       )}
       <DatePicker.RangePicker
-        className="w-64"
+        className="w-full sm:w-64"
         allowEmpty={[true, true]}
         format={t('filters.dateFormat')}
         placeholder={[t('filters.startDate'), t('filters.endDate')]}

@@ -58,15 +58,15 @@ export default function EndpointCard({ webhook }) {
         >
           <Input inputMode="url" autoComplete="off" placeholder="https://crm.example.com/roadlark" />
         </Form.Item>
-        <div className="flex flex-wrap justify-between gap-2">
-          <Button type="primary" htmlType="submit" loading={isLoading}>
-            {t('actions.save')}
-          </Button>
+        <div className="flex flex-wrap gap-2">
           {webhook && (
             <Button danger type="text" onClick={confirmRemoval}>
               {t('remove.action')}
             </Button>
           )}
+          <Button type="primary" htmlType="submit" loading={isLoading} className="ml-auto">
+            {t('actions.save')}
+          </Button>
         </div>
       </Form>
     </Card>
