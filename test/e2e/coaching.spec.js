@@ -86,9 +86,14 @@ test.describe('phone', () => {
 
   test('a connected learner interrupts the customer by speaking and hears the reply', async ({ page, backend }) => {
     await connectPhone(page, backend, (await createTestWorkspace(backend)).admin);
+    // The page itself waits for the first sentence, so a slow test runner cannot miss the opening line.
+    const interruption = page.evaluate(async (text) => {
+      const { simulation } = window.roadlarkServices.voice;
+      while (simulation.getState().captions.length === 0) await new Promise((resolve) => setTimeout(resolve, 20));
+      await simulation.speakText(text);
+    }, SKILLED_TURNS.en[0]);
     await startRoleplay(page, 'Start talking');
-    await expect.poll(() => getSpokenSentences(page)).not.toEqual([]);
-    await speak(page, SKILLED_TURNS.en[0]);
+    await interruption;
     await expect.poll(async () => (await getSpokenSentences(page)).at(-1)).toContain('one delivery in five');
     expect(await getSpokenSentences(page)).not.toContain('What is this about?');
   });

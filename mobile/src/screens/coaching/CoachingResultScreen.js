@@ -39,9 +39,7 @@ export default function CoachingResultScreen({ navigation, route }) {
   return (
     <Screen
       title={t(`result.title.${kind}`)}
-      actions={
-        <IconButton icon={Trash} size={20} tone="textSecondary" label={t('common:delete')} onPress={confirmDeletion} />
-      }
+      actions={<IconButton icon={Trash} size={20} label={t('common:delete')} onPress={confirmDeletion} />}
       footer={
         kind === 'roleplay' && (
           <Button

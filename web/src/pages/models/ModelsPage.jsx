@@ -21,7 +21,7 @@ export default function ModelsPage() {
     >
       <QueryState query={query} namespace="models">
         {({ languageModel, transcription }) => (
-          <div className="grid items-start gap-5 lg:grid-cols-2">
+          <div className="grid gap-5 lg:grid-cols-2">
             <ModelServerCard kind="languageModel" variablePrefix="LLM" server={languageModel} />
             <ModelServerCard kind="transcription" variablePrefix="TRANSCRIPTION" server={transcription} />
           </div>

@@ -53,7 +53,7 @@ export default function CoachingOverview() {
       />
       {sessions.length > 0 && (
         <View className="px-1 pt-2">
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="strong">
             {t('history.title')}
           </AppText>
           <AppText variant="caption" tone="textSecondary">

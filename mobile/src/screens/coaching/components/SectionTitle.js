@@ -2,7 +2,7 @@ import AppText from '../../../components/AppText';
 
 export default function SectionTitle({ text }) {
   return (
-    <AppText role="heading" variant="heading" className="px-1 pt-1">
+    <AppText role="heading" variant="strong" className="px-1 pt-1">
       {text}
     </AppText>
   );
