@@ -1,5 +1,12 @@
 import { expect, test } from './support/fixtures.js';
-import { allowRequestedConsents, getLastAnswer, openTab, sendMessage, startDemo } from './support/phone.js';
+import {
+  allowRequestedConsents,
+  getLastAnswer,
+  installTestClock,
+  openTab,
+  sendMessage,
+  startDemo,
+} from './support/phone.js';
 
 async function askFirstQuestion(page) {
   await startDemo(page);
@@ -7,6 +14,8 @@ async function askFirstQuestion(page) {
   await allowRequestedConsents(page);
   await expect(getLastAnswer(page)).toBeVisible();
 }
+
+test.beforeEach(({ page }) => installTestClock(page));
 
 test('acceptance 01: a typed demo question asks for consent, then shows a table and a chart', async ({ page }) => {
   await startDemo(page);
@@ -48,7 +57,7 @@ test('a conversation survives a restart, takes follow-ups and can be reopened', 
   await page.reload();
   await sendMessage(page, 'and last year?');
   await expect(page.getByTestId('assistant-message')).toHaveCount(2);
-  await expect(getLastAnswer(page)).toContainText(String(new Date().getFullYear() - 1));
+  await expect(getLastAnswer(page)).toContainText('2026');
   await expect(getLastAnswer(page).getByRole('row')).toHaveCount(5);
 
   await page.getByRole('button', { name: 'New conversation' }).click();
@@ -58,6 +67,15 @@ test('a conversation survives a restart, takes follow-ups and can be reopened', 
   await page.getByRole('button', { name: 'Conversations' }).click();
   await page.getByRole('button', { name: /^Revenue by region/ }).click();
   await expect(page.getByTestId('user-message')).toHaveText(['and last year?', 'Revenue by region?']);
+});
+
+test('the customer briefing example asks for a customer and summarises the chosen one', async ({ page }) => {
+  await startDemo(page);
+  await page.getByRole('button', { name: 'Brief me on a customer' }).click();
+  await allowRequestedConsents(page);
+  await expect(getLastAnswer(page)).toContainText(/which customer/i);
+  await getLastAnswer(page).getByRole('button', { name: 'Alpenresort Firnblick' }).click();
+  await expect(getLastAnswer(page)).toContainText(/Alpenresort Firnblick.*Last order/);
 });
 
 test('a copied answer holds its table and says that it is demo data', async ({ page, context }) => {

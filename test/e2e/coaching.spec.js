@@ -1,5 +1,6 @@
 import { createTestWorkspace } from '../support/accounts.js';
 import { SKILLED_TURNS } from '../support/roleplayScripts.js';
+import { getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { allowRequestedConsents, connectPhone, openTab, sendMessage, startDemo } from './support/phone.js';
 import {
@@ -11,8 +12,6 @@ import {
   updateSimulation,
 } from './support/voice.js';
 import { DESKTOP_VIEWPORT, expectAccessiblePage, openWebPage } from './support/web.js';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function startRoleplay(page, buttonName) {
   await openTab(page, 'Coaching');
@@ -123,6 +122,15 @@ test.describe('phone', () => {
     await getButton(page, 'Back').click();
     await openTab(page, 'Tasks');
     await expect(page.getByRole('checkbox', { name: /revised quote/ })).toBeVisible();
+  });
+
+  test('the consent sheet for live coaching begins with the category that is still missing', async ({ page }) => {
+    await startRoleplay(page, 'Type');
+    await getButton(page, 'Leave roleplay').click();
+    await getButton(page, 'Live coaching').click();
+    await page.getByRole('checkbox', { name: /I have told the other party/ }).click();
+    await getButton(page, 'Start').click();
+    await expect(page.getByRole('button', { name: /^Allow:/ }).first()).toHaveAccessibleName('Allow: Call audio');
   });
 
   test('live coaching warns when the microphone delivers only silence, and writes no summary', async ({ page }) => {

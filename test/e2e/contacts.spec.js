@@ -1,18 +1,22 @@
 import { readFile } from 'node:fs/promises';
-import {
-  getField,
-  openFromDashboard,
-  pressButton,
-  showSampleCard,
-  submitContact,
-  updateCamera,
-} from './support/contacts.js';
+import { openFromDashboard, showSampleCard, submitContact, updateCamera } from './support/contacts.js';
+import { getField, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { allowRequestedConsents, getLastAnswer, openTab, sendMessage, startDemo } from './support/phone.js';
+import {
+  allowRequestedConsents,
+  getLastAnswer,
+  installTestClock,
+  openTab,
+  sendMessage,
+  startDemo,
+} from './support/phone.js';
 
 const CONTACT = { Name: 'Sören Kolb', Company: 'Hotel Möwenkai', Phone: '+49 171 3920042' };
 
-test.beforeEach(({ page }) => startDemo(page));
+test.beforeEach(async ({ page }) => {
+  await installTestClock(page);
+  await startDemo(page);
+});
 
 async function addContact(page) {
   await openFromDashboard(page, 'Contacts');

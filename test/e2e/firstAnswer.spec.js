@@ -35,7 +35,7 @@ test('an invited admin goes from a raw export to a branded answer on the phone',
     .setInputFiles({ name: 'logo.png', mimeType: 'image/png', buffer: createPngImage() });
   await expect(page.getByRole('button', { name: 'Remove' })).toBeVisible();
   await clickButton('Save');
-  await expect(page.getByText(/saved/i)).toBeVisible();
+  await expect(page.getByText('Branding saved')).toBeVisible();
 
   await openPage('Connect a phone');
   const qrImage = await page.getByRole('img', { name: 'QR code' }).screenshot();

@@ -2,9 +2,10 @@ import { deleteRecord, fileRecord } from '../../backend/src/services/records/rec
 import { listOwnRecords } from '../../backend/src/services/records/recordQueries.js';
 import { createTestWorkspace } from '../support/accounts.js';
 import { buildOffer } from '../support/records.js';
+import { getButton } from './support/controls.js';
 import { test as phoneTest, expect } from './support/fixtures.js';
 import { connectPhone, openTab, startDemo } from './support/phone.js';
-import { editTitle, fileReportByForm, getButton, getRecordRows, openRecords } from './support/records.js';
+import { editTitle, fileReportByForm, getRecordRows, openRecords } from './support/records.js';
 
 const test = phoneTest.extend({
   member: async ({ backend }, use) => use((await createTestWorkspace(backend)).admin),

@@ -1,6 +1,7 @@
+import { getButton, getField } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { allowRequestedConsents, openTab, sendMessage, startDemo } from './support/phone.js';
-import { editTitle, fileReportByForm, getButton, getField, getRecordRows, openRecords } from './support/records.js';
+import { allowRequestedConsents, installTestClock, openTab, sendMessage, startDemo } from './support/phone.js';
+import { editTitle, fileReportByForm, getRecordRows, openRecords } from './support/records.js';
 
 const describeVisit = (customer) =>
   `I was at ${customer} today. They liked the new samples. I need to send the price list tomorrow.`;
@@ -16,7 +17,10 @@ async function expectRings(page, expectedTexts) {
   await expect(page.getByTestId(/^(visits|reports|offers)-ring$/)).toContainText(expectedTexts);
 }
 
-test.beforeEach(({ page }) => startDemo(page));
+test.beforeEach(async ({ page }) => {
+  await installTestClock(page);
+  await startDemo(page);
+});
 
 test('acceptance 02: a typed visit is previewed, saved once on a double tap and raises two rings', async ({ page }) => {
   await dictateFirstDraft(page, 'Visit report', describeVisit('Brightmoor Bakery'));
@@ -120,7 +124,6 @@ test('an offer from the form is validated, found, edited, shared and copied with
 });
 
 test('text typed into the form survives a restart until it is discarded', async ({ page }) => {
-  await page.clock.install();
   await openRecords(page);
   await fileReportByForm(page, 'Brightmoor Bakery');
   await getButton(page, 'New record').click();

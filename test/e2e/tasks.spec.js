@@ -1,10 +1,17 @@
+import { pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { allowRequestedConsents, getLastAnswer, openTab, sendMessage, startDemo } from './support/phone.js';
+import {
+  allowRequestedConsents,
+  getLastAnswer,
+  installTestClock,
+  openTab,
+  sendMessage,
+  startDemo,
+} from './support/phone.js';
 
 const DAY_MS = 86_400_000;
 const TOAST_DURATION_MS = 6000;
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const getSectionRows = (page, sectionName) => page.getByTestId(`${sectionName}-task`);
 const callNotifier = (page, method, argument) =>
   page.evaluate((call) => window.roadlarkServices.notifier[call.method](call.argument), { method, argument });
@@ -12,15 +19,15 @@ const callNotifier = (page, method, argument) =>
 async function pickValue(page, buttonName, value) {
   await page.getByRole('button', { name: buttonName }).click();
   await page.getByRole('dialog').locator('input').fill(value);
-  await clickButton(page, 'Apply');
+  await pressButton(page, 'Apply');
 }
 
 async function addTask(page, title, { dueAt, isTough } = {}) {
-  await clickButton(page, 'Add task');
+  await pressButton(page, 'Add task');
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
   if (dueAt) await pickValue(page, /^Due:/, dueAt);
   if (isTough) await page.getByRole('switch', { name: 'Set as tough job' }).click();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByRole('checkbox', { name: title })).toBeVisible();
   await page.clock.fastForward(TOAST_DURATION_MS);
 }
@@ -39,7 +46,7 @@ async function swipeRow(page, row, distance) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.clock.install({ time: '2027-03-17T09:50:00+01:00' });
+  await installTestClock(page);
   await startDemo(page);
   await openTab(page, 'Tasks');
   await page.clock.setSystemTime('2027-03-17T10:00:00+01:00');
@@ -58,7 +65,7 @@ test('acceptance 05: a task due in two minutes notifies on time, unless it is co
   expect(await callNotifier(page, 'listDeliveries')).toMatchObject([{ title: 'Call back', body: 'Due now' }]);
   await page.clock.resume();
   await expect(getSectionRows(page, 'overdue')).toContainText('Call back');
-  await clickButton(page, 'Open');
+  await pressButton(page, 'Open');
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Call back');
 });
 
@@ -70,17 +77,26 @@ test('acceptance 06: the streak grows from 3 to 4 and stays there after a second
   }
   await addTask(page, 'Settle the complaint');
   await expect(page.getByText('Streak: 3')).toBeVisible();
-  await clickButton(page, 'Set as tough job');
+  await pressButton(page, 'Set as tough job');
   await expect(getSectionRows(page, 'tough')).toContainText('Settle the complaint');
   await completeTask(page, 'Settle the complaint');
   await expect(page.getByText('Streak: 4')).toBeVisible();
 
-  await clickButton(page, 'Undo');
+  await pressButton(page, 'Undo');
   await expect(page.getByText('Best: 3')).toBeVisible();
   await completeTask(page, 'Settle the complaint');
   await addTask(page, 'Renegotiate the rebate', { isTough: true });
   await completeTask(page, 'Renegotiate the rebate');
   await expect(page.getByText('Streak: 4')).toBeVisible();
+});
+
+test('the dashboard adds a first tough job', async ({ page }) => {
+  await openTab(page, 'Dashboard');
+  await pressButton(page, 'Add a tough job');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Settle the complaint');
+  await pressButton(page, 'Save');
+  await openTab(page, 'Tasks');
+  await expect(getSectionRows(page, 'tough')).toContainText('Settle the complaint');
 });
 
 test('swiping completes and deletes, undo restores, and the menu does the same', async ({ page }) => {
@@ -89,12 +105,12 @@ test('swiping completes and deletes, undo restores, and the menu does the same',
   await swipeRow(page, upcomingRow, -60);
   await swipeRow(page, upcomingRow, 160);
   await expect(doneRow).toContainText('Call back');
-  await clickButton(page, 'Undo');
+  await pressButton(page, 'Undo');
 
   await swipeRow(page, upcomingRow, -160);
   await expect(page.getByRole('heading', { name: 'No tasks yet' })).toBeVisible();
   await expect.poll(() => callNotifier(page, 'listPending')).toEqual([]);
-  await clickButton(page, 'Undo');
+  await pressButton(page, 'Undo');
   await expect(upcomingRow).toContainText('Tomorrow, 09:00');
   await expect.poll(() => callNotifier(page, 'listPending')).toMatchObject([{ fireAt: '2027-03-18T08:00:00.000Z' }]);
 
@@ -105,8 +121,8 @@ test('swiping completes and deletes, undo restores, and the menu does the same',
     ['Delete', page.getByRole('heading', { name: 'No tasks yet' })],
   ]) {
     await page.clock.fastForward(TOAST_DURATION_MS);
-    await clickButton(page, 'Actions for Call back');
-    await clickButton(page, action);
+    await pressButton(page, 'Actions for Call back');
+    await pressButton(page, action);
     await expect(expectedLocator).toBeVisible();
   }
 });
@@ -141,7 +157,7 @@ test('a reminder that launches the app opens its task', async ({ page }) => {
   );
   await page.reload();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Call back');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(page.getByRole('tablist')).toBeVisible();
 });
 
@@ -150,7 +166,7 @@ test('a task from a conversation links back to it', async ({ page }) => {
   await sendMessage(page, 'Remind me to order brochures tomorrow');
   await allowRequestedConsents(page);
   await expect(getLastAnswer(page)).toContainText('brochures');
-  await clickButton(page, 'New conversation');
+  await pressButton(page, 'New conversation');
   await openTab(page, 'Tasks');
   await getSectionRows(page, 'upcoming').click();
   await page.getByRole('button', { name: /^From a conversation/ }).click();
@@ -161,11 +177,11 @@ test('a ring opens the goal editor, and the assistant answers from the new goals
   await openTab(page, 'Dashboard');
   await page.getByTestId('reports-ring').click();
   await page.getByRole('textbox', { name: 'Reports per week' }).fill('100');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 1 to 99.');
   await page.getByRole('textbox', { name: 'Reports per week' }).fill('2');
-  await clickButton(page, 'Offers per week: more');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Offers per week: more');
+  await pressButton(page, 'Save');
   await expect(page.getByTestId('reports-ring')).toContainText('0/2');
   await expect(page.getByTestId('offers-ring')).toContainText('0/6');
   await openTab(page, 'Assistant');
@@ -179,12 +195,12 @@ test('the reminder time applies at once, and deleting all data returns to an emp
   await pickValue(page, /^Tough-job reminder/, '07:15');
   await expect.poll(() => callNotifier(page, 'listPending')).toMatchObject([{ dailyTime: '07:15' }]);
 
-  await clickButton(page, 'Delete all local data');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Delete all local data');
+  await pressButton(page, 'Cancel');
   expect(await callNotifier(page, 'listPending')).toHaveLength(1);
-  await clickButton(page, 'Delete all local data');
-  await clickButton(page, 'Delete everything');
-  await clickButton(page, 'Try demo');
+  await pressButton(page, 'Delete all local data');
+  await pressButton(page, 'Delete everything');
+  await pressButton(page, 'Try demo');
   expect(await callNotifier(page, 'listPending')).toEqual([]);
   await openTab(page, 'Tasks');
   await expect(page.getByRole('heading', { name: 'No tasks yet' })).toBeVisible();

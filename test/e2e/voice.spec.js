@@ -1,6 +1,14 @@
+import { getButton, getField } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { allowRequestedConsents, getLastAnswer, openTab, sendMessage, startDemo } from './support/phone.js';
-import { getButton, getField, getRecordRows, openRecords } from './support/records.js';
+import {
+  allowRequestedConsents,
+  getLastAnswer,
+  installTestClock,
+  openTab,
+  sendMessage,
+  startDemo,
+} from './support/phone.js';
+import { getRecordRows, openRecords } from './support/records.js';
 import {
   getSimulationState,
   isMicrophoneOpen,
@@ -22,7 +30,10 @@ async function startHandsFree(page) {
   await waitUntilListening(page);
 }
 
-test.beforeEach(({ page }) => startDemo(page));
+test.beforeEach(async ({ page }) => {
+  await installTestClock(page);
+  await startDemo(page);
+});
 
 test('acceptance 02: a dictated visit is previewed, saved and raises two rings', async ({ page }) => {
   await page.getByRole('radio', { name: 'Visit report' }).click();

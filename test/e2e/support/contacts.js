@@ -1,8 +1,5 @@
+import { getField, pressButton } from './controls.js';
 import { openTab } from './phone.js';
-
-export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-export const pressButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 export async function openFromDashboard(page, name) {
   await openTab(page, /Dashboard|Übersicht/);

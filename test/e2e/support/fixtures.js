@@ -1,11 +1,16 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { startCompetitorSite } from '../../../dev/server/competitorSite/startCompetitorSite.js';
+import { createLoopbackOutboundClient } from '../../fakes/loopbackOutboundClient.js';
 import { startTestBackend } from '../../support/backend.js';
 import { serveDirectory } from '../../support/staticServer.js';
 import { PHONE_BUILD_DIRECTORY, WEB_BUILD_DIRECTORY } from './buildApps.js';
 
 export { expect };
 
-/** `baseURL` serves the phone app. `backend` starts on first use and serves the web workspace at `backend.origin`. */
+/**
+ * `baseURL` serves the phone app. `backend` starts on first use and serves the web workspace at `backend.origin`.
+ * `site` is a competitor's website that receives all of the backend's outbound requests.
+ */
 export const test = baseTest.extend({
   phoneOrigin: [
     async ({}, use) => {
@@ -23,6 +28,15 @@ export const test = baseTest.extend({
     },
     { scope: 'worker' },
   ],
+  async site({ backend }, use) {
+    const site = await startCompetitorSite();
+    const { clients } = backend.dependencies;
+    const { outbound } = clients;
+    clients.outbound = createLoopbackOutboundClient({ getPort: () => site.port });
+    await use(site);
+    clients.outbound = outbound;
+    site.stop();
+  },
   baseURL: ({ phoneOrigin }, use) => use(phoneOrigin),
   async page({ page }, use) {
     const uncaughtErrors = [];

@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { createPairingCode } from '../../../backend/src/services/pairingService.js';
 
+/**
+ * Starts the phone's clock on a Wednesday morning, so that no test depends on the date or meets the end of a day or a
+ * week. A test that connects to a backend keeps the system clock, which the backend uses too.
+ */
+export const installTestClock = (page) => page.clock.install({ time: '2027-03-17T09:50:00+01:00' });
+
 // Each function matches the English and the German label, so it works in either interface language.
 
 export async function startDemo(page) {

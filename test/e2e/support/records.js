@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
+import { getButton, getField } from './controls.js';
 import { openTab } from './phone.js';
 
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-export const getField = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 export const getRecordRows = (page) => page.getByTestId('record-row');
 
 export async function openRecords(page) {

@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { CSRF_HEADER } from '@roadlark/protocol';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { createTestWorkspace, ensureTestPassword } from '../../support/accounts.js';
 import { test as baseTest, expect } from './fixtures.js';
+import { findSeriousViolations } from './pageAudit.js';
 
 export const DESKTOP_VIEWPORT = { width: 1360, height: 860 };
 
@@ -23,11 +23,7 @@ export async function decodeQrCode(locator) {
 }
 
 export async function expectAccessiblePage(page) {
-  // Contrast is measured wrongly while a dialog or a message fades in.
-  await page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const seriousViolations = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  expect(seriousViolations.map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }))).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
 }
 
 /** Runs in a desktop window and gives each test a `workspace` of its own. */
