@@ -47,6 +47,7 @@ CREATE TABLE "imports" (
 	"content_hash" text,
 	"status" text NOT NULL,
 	"progress_percent" integer DEFAULT 0 NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"options" jsonb,
 	"summary" jsonb,
 	"error" jsonb,

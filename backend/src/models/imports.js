@@ -26,6 +26,8 @@ export const imports = pgTable(
     contentHash: text(),
     status: text().notNull(),
     progressPercent: integer().notNull().default(0),
+    // The jobs that have started the current check or import.
+    attemptCount: integer().notNull().default(0),
     options: jsonb(),
     summary: jsonb(),
     error: jsonb(),
