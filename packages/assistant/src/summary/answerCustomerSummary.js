@@ -50,12 +50,19 @@ async function offerTopCustomers({ salesSource, lang }) {
     outcome: 'clarify',
     text: SUMMARY_MESSAGES[lang].missingCustomer,
     attachments: [{ type: 'choices', options }],
+    context: { isSummaryPending: true },
   };
 }
 
 /** Answers "Brief me on …". Returns null when the text asks for anything more specific than one customer. */
-export async function answerCustomerSummary({ event, context, today, salesSource }) {
+export async function answerCustomerSummary(turn) {
+  const { event, today, salesSource } = turn;
+  const { isSummaryPending, ...context } = turn.context;
+  // "Which customer?" applies to one turn, whichever step answers it.
+  turn.context = context;
   let readings = listSummaryReadings(event.text);
+  const isBareName = isSummaryPending === true && readings.length === 0;
+  if (isBareName) readings = listSummaryReadings(formatSummaryRequest(event.text, event.lang));
   if (readings.length === 0 && !context.question?.pending) return null;
   const catalog = await salesSource.getCatalog();
   const { pending, ...previous } = readQuestionContext(context, catalog);
@@ -66,7 +73,7 @@ export async function answerCustomerSummary({ event, context, today, salesSource
   const previousCustomers =
     previous.plan?.filters.find(({ field, isExcluded }) => field === 'customer' && !isExcluded)?.values ?? [];
   const resolution = readings.length > 0 && resolveCustomer(readings, { ...environment, isSpoken, previousCustomers });
-  if (!resolution) return null;
+  if (!resolution || (isBareName && resolution.customers.length === 0)) return null;
   if (resolution.subject === '' && resolution.customers.length === 0) return offerTopCustomers(environment);
   if (resolution.customers.length !== 1) return askForCustomer(resolution, previous, environment);
 

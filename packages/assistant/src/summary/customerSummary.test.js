@@ -189,3 +189,14 @@ describe('listCustomerSpellings', () => {
     expect(listCustomerSpellings(customer, names, catalog)).toEqual(expected);
   });
 });
+
+it.each([
+  [['Talwerk'], CUSTOMER],
+  [['Brodkorb', 'Logistik'], 'Brodkorb Logistik'],
+  [['Revenue of Talwerk last year'], undefined],
+  [['Revenue by product'], undefined],
+  [['Revenue by product', 'Talwerk'], undefined],
+])('answers %j after "Which customer?" with the summary of %s', async (texts, expectedCustomer) => {
+  const reply = await askAssistant(['Brief me on a customer', ...texts]);
+  expect([reply.outcome, findSummary(reply)?.customer]).toEqual(['answered', expectedCustomer]);
+});

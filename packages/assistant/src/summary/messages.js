@@ -1,7 +1,7 @@
 export const SUMMARY_MESSAGES = {
   en: {
     requestPrefix: 'Brief me on ',
-    missingCustomer: 'Which customer? Say “Brief me on” and the name.',
+    missingCustomer: 'Which customer?',
     interpretation: 'Customer summary',
     recent: ({ amount }) => `${amount ?? 'no revenue'} in the last 12 months`,
     yearToDate: ({ amount, year }) => `${amount ?? 'no revenue'} ${year ? `in ${year}` : 'so far this year'}`,
@@ -13,7 +13,7 @@ export const SUMMARY_MESSAGES = {
   },
   de: {
     requestPrefix: 'Briefing zu ',
-    missingCustomer: 'Zu welchem Kunden? Sagen Sie „Briefing zu“ und den Namen.',
+    missingCustomer: 'Zu welchem Kunden?',
     interpretation: 'Kundenüberblick',
     recent: ({ amount }) => `in den letzten 12 Monaten ${amount ?? 'kein Umsatz'}`,
     yearToDate: ({ amount, year }) => `${year ? `im Jahr ${year}` : 'dieses Jahr bisher'} ${amount ?? 'kein Umsatz'}`,
