@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { recoverImports } from '../../backend/src/services/imports/importJobs.js';
+import { getImport } from '../../backend/src/repositories/importRepository.js';
 import { listOlderRecords } from '../../backend/src/repositories/recordRepository.js';
 import { listDeliveryReferences } from '../../backend/src/repositories/webhookRepository.js';
 import { records } from '../../mobile/src/db/tables/records.js';
@@ -9,7 +10,7 @@ import { startLoadBalancer } from '../fakes/loadBalancer.js';
 import { createReplyHandler, startModelServer } from '../fakes/modelServer.js';
 import { createTestMember, createTestWorkspace, pairTestPhone, signInTestMember } from '../support/accounts.js';
 import { createBackendCluster } from '../support/backendProcess.js';
-import { withDatabaseOutage, withHeldLock } from '../support/database.js';
+import { querySql, withDatabaseOutage, withHeldLock } from '../support/database.js';
 import { runImportStep, uploadImportFile, waitForImportJob } from '../support/importWizard.js';
 import { startRecordPhone } from '../support/recordPhone.js';
 import { buildReport } from '../support/records.js';
@@ -143,14 +144,17 @@ describe('phones that file records', () => {
 
 describe('an import that has written half of its lines', () => {
   const LINES = Array(40_000).fill({ date: '2026-03-14', customer: CUSTOMER, revenue: 2 });
+  const TERMINATION_SQL = `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event = 'advisory'`;
 
   it.each([
     ['its process is killed', (callback) => withKilledServers([0, 1], callback)],
-    ['its database connections are terminated', withLostConnections],
+    ['the database has an outage', withLostConnections],
+    ['its own connection is terminated', () => querySql(cluster.databaseUrl, TERMINATION_SQL)],
   ])('stays invisible and is resumed when %s', async (_name, withFault) => {
     await importTestLines(cluster, workspace, [{ date: '2026-03-14', customer: 'Alpen Bau', revenue: 5 }]);
     const path = await uploadImportFile(web, formatSalesCsv(LINES));
-    await runImportStep(web, path, 'check');
+    const { id: importId } = await runImportStep(web, path, 'check');
     // The trigger stops the import in the batch that reaches 20,000 lines, for as long as the lock is held.
     await cluster.dependencies.database.runAsOwner(`
       CREATE OR REPLACE FUNCTION wait_for_lock() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
@@ -171,8 +175,10 @@ describe('an import that has written half of its lines', () => {
         $client.query("UPDATE imports SET updated_at = now() - interval '1 minute'"),
       );
       await recoverImports(cluster.dependencies);
+      const { status, attemptCount } = await runTransaction((transaction) => getImport(transaction, importId));
+      return status !== 'importing' || attemptCount > 1;
     }
-    await runRecovery();
+    await vi.waitUntil(runRecovery, { ...POLL_OPTIONS, interval: 500 });
     expect(await waitForImportJob(web, path)).toMatchObject({ status: 'completed', replacedRowCount: 1 });
     expect(await getRevenueByCustomer(cluster, workspace)).toEqual({ [CUSTOMER]: 80_000 });
   });

@@ -6,6 +6,8 @@ const KEEP_ALIVE_DELAY_MS = 30_000;
 const SCHEMA_LOCK_KEY = 7_262_352_751;
 // By default PostgreSQL holds the transaction and locks of a vanished host for over two hours.
 const KEEP_ALIVE_SETTINGS = { tcp_keepalives_idle: 15, tcp_keepalives_interval: 5, tcp_keepalives_count: 3 };
+// Connection exception, transaction rollback, insufficient resources and operator intervention.
+const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
 
 const types = {
   // pg would convert a `date` to midnight in the time zone of the process.
@@ -24,6 +26,13 @@ export function getConnectionOptions(databaseUrl, settings) {
     options: settingEntries.map(([name, value]) => `-c ${name}=${value}`).join(' '),
     types,
   };
+}
+
+/** Returns whether a retry can succeed. pg reports a lost connection as a plain `Error`, which Drizzle wraps. */
+export function isTransientError(error) {
+  const cause = error.cause ?? error;
+  if (cause instanceof pg.DatabaseError) return cause.severity === 'FATAL' || TRANSIENT_SQL_STATE.test(cause.code);
+  return ['Error', 'AggregateError'].includes(cause.name);
 }
 
 /** A lost connection also rejects the running or next query, which is where callers handle it. */

@@ -1,18 +1,13 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import PgBoss from 'pg-boss';
-import { getConnectionOptions, ignoreConnectionErrors, withSchemaLock } from './connections.js';
+import { getConnectionOptions, ignoreConnectionErrors, isTransientError, withSchemaLock } from './connections.js';
 import { grantSchemaAccess } from './rowLevelSecurity.js';
 
 const SCHEMA_NAME = 'pgboss';
 const STOP_TIMEOUT_MS = 10_000;
 const STOP_POLL_INTERVAL_MS = 20;
 const RETRY_DELAY_MS = 1000;
-// Connection exception, transaction rollback, insufficient resources and operator intervention.
-const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
-
-const isTransientError = (error) =>
-  !(error instanceof pg.DatabaseError) || error.severity === 'FATAL' || TRANSIENT_SQL_STATE.test(error.code);
 
 const createExecutor = (client) => ({ executeSql: (text, values) => client.query(text, values) });
 

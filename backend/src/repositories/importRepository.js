@@ -67,13 +67,23 @@ export async function markReplacementsFinal(transaction) {
     .where(isInWorkspace(transaction, eq(imports.isRevertible, true), gt(imports.replacedRowCount, 0)));
 }
 
+/** Counts the attempt that follows `attemptCount` and returns the running import. Of duplicate jobs, one receives it. */
+export async function startImportAttempt(transaction, { id, attemptCount }) {
+  const [row] = await transaction
+    .update(imports)
+    .set({ attemptCount: attemptCount + 1, updatedAt: sql`now()` })
+    .where(and(eq(imports.id, id), inArray(imports.status, RUNNING_STATUSES), eq(imports.attemptCount, attemptCount)))
+    .returning();
+  return row;
+}
+
 /** Returns the running imports without a heartbeat for `idleSeconds`, and restarts that interval. */
 export function claimInterruptedImports(transaction, idleSeconds) {
   return transaction
     .update(imports)
     .set({ updatedAt: sql`now()`, progressPercent: 0 })
     .where(isInWorkspace(transaction, inArray(imports.status, RUNNING_STATUSES), isIdleFor(idleSeconds)))
-    .returning({ id: imports.id });
+    .returning({ id: imports.id, attemptCount: imports.attemptCount });
 }
 
 export async function deleteAbandonedUploads(transaction, idleSeconds) {

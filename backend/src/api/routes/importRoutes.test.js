@@ -1,9 +1,16 @@
 import { LIMITS } from '@roadlark/protocol';
-import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createTestWorkspace, signInTestMember } from '../../../../test/support/accounts.js';
 import { startTestBackend } from '../../../../test/support/backend.js';
+import {
+  runImportStep,
+  sendImportFile,
+  uploadImportFile,
+  waitForImportJob,
+} from '../../../../test/support/importWizard.js';
 import { getRevenueByCustomer } from '../../../../test/support/sales.js';
 import { recoverImports } from '../../services/imports/importJobs.js';
+import { MAX_NAME_COUNT } from '../../services/imports/lineWriter.js';
 
 const CONTENT = 'Date;Who;Takings\n2026-03-14;Fjord Tools;12,50';
 const COLUMNS = { date: 'Date', customer: 'Who', revenue: 'Takings' };
@@ -21,24 +28,11 @@ beforeEach(async () => {
   web = await signInTestMember(backend, workspace.admin);
 });
 
-const sendFile = (content, fileName = 'sales.csv') =>
-  web.post('/imports').query({ fileName }).type('application/octet-stream').send(Buffer.from(content));
-const uploadFile = async (content) => `/imports/${(await sendFile(content).expect(201)).body.id}`;
+const sendFile = (content, fileName) => sendImportFile(web, content, fileName);
+const uploadFile = (content) => uploadImportFile(web, content);
+const runStep = (path, step, body, agent = web) => runImportStep(agent, path, step, body);
 const querySql = (statement) =>
   backend.dependencies.database.withWorkspace(workspace.workspaceId, ({ $client }) => $client.query(statement));
-
-function waitForJob(path) {
-  async function getFinishedImport() {
-    const { body } = await web.get(path).expect(200);
-    return !['checking', 'importing'].includes(body.status) && body;
-  }
-  return vi.waitUntil(getFinishedImport, { timeout: 30_000 });
-}
-
-async function runStep(path, step, body, agent = web) {
-  await agent.post(`${path}/${step}`).send(body).expect(202);
-  return waitForJob(path);
-}
 
 it('imports an upload of several chunks through a second process, and only after its check', async () => {
   const path = await uploadFile(CONTENT + '\n2026-03-15;Fjord Tools;1'.repeat(50_000));
@@ -111,7 +105,26 @@ it('resumes an import whose process died, and deletes an abandoned upload', asyn
     UPDATE imports SET updated_at = now() - interval '25 hours' WHERE status = 'uploaded';
     UPDATE imports SET updated_at = now() - interval '1 minute', status = 'importing' WHERE status = 'checked'`);
   await recoverImports(backend.dependencies);
-  expect((await waitForJob(interruptedPath)).status).toBe('completed');
+  expect((await waitForImportJob(web, interruptedPath)).status).toBe('completed');
   expect(await getRevenueByCustomer(backend, workspace)).toEqual({ 'Fjord Tools': 12.5 });
   await web.get(abandonedPath).expect(404);
+});
+
+it('gives up an import that was interrupted three times, and runs it again on request', async () => {
+  const path = await uploadFile(CONTENT);
+  await runStep(path, 'check', { columns: COLUMNS });
+  await querySql(
+    "UPDATE imports SET updated_at = now() - interval '1 minute', status = 'importing', attempt_count = 3",
+  );
+  await recoverImports(backend.dependencies);
+  expect(await waitForImportJob(web, path)).toMatchObject({ status: 'uploaded', error: { code: 'INTERNAL_ERROR' } });
+  expect((await runStep(path, 'check', { columns: COLUMNS })).status).toBe('checked');
+});
+
+it('refuses more distinct names than a workspace can hold', async () => {
+  const rows = Array.from({ length: MAX_NAME_COUNT / 4 + 1 }, (_, index) => `2026-03-14;1${`;N${index}`.repeat(4)}`);
+  const path = await uploadFile(['Date;Revenue;Customer;Product;City;Category', ...rows].join('\n'));
+  await runStep(path, 'check');
+  expect((await runStep(path, 'commit')).error.details).toEqual({ cause: 'tooManyNames', maximum: MAX_NAME_COUNT });
+  expect(await getRevenueByCustomer(backend, workspace)).toEqual({});
 });

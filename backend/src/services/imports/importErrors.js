@@ -26,6 +26,8 @@ const MESSAGE_BUILDERS = {
   invalidNumber: ({ decimalMark }) =>
     `not a valid number${decimalMark ? ` with the file's decimal mark "${decimalMark}"` : ''}`,
   textTooLong: ({ maximum }) => `a name must have at most ${maximum} characters`,
+  tooManyNames: ({ maximum }) =>
+    `a workspace can hold at most ${maximum} distinct names; do not map a column that differs in every row`,
   ambiguousDateOrder: () => 'the date order is ambiguous; pass --date-order DMY, MDY or YMD',
   ambiguousDecimalMark: () => 'the decimal mark is ambiguous; pass --decimal-mark comma or --decimal-mark point',
   foreignCurrency: ({ currency }) => `amounts must be in the workspace currency ${currency}`,

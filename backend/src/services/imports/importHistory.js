@@ -17,6 +17,7 @@ export function toImportResponse({
   workspaceId,
   memberId,
   contentHash,
+  attemptCount,
   dataVersion,
   isRevertible,
   updatedAt,

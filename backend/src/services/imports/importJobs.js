@@ -1,9 +1,9 @@
 import { RoadlarkError } from '@roadlark/protocol';
+import { isTransientError } from '../../core/connections.js';
 import {
-  RUNNING_STATUSES,
   claimInterruptedImports,
   deleteAbandonedUploads,
-  getImport,
+  startImportAttempt,
   updateImport,
 } from '../../repositories/importRepository.js';
 import { listWorkspaces } from '../../repositories/workspaceRepository.js';
@@ -16,10 +16,12 @@ export const IMPORT_QUEUE = 'sales-import';
 
 const HEARTBEAT_INTERVAL_MS = 500;
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
+// A file that crashes its process must not crash one after another.
+const MAX_ATTEMPT_COUNT = 3;
 const UPLOAD_RETENTION_SECONDS = 24 * 60 * 60;
 
-export function enqueueImport({ jobQueue }, transaction, importId) {
-  return jobQueue.send(IMPORT_QUEUE, { workspaceId: transaction.workspaceId, importId }, { transaction });
+export function enqueueImport({ jobQueue }, transaction, { id: importId, attemptCount }) {
+  return jobQueue.send(IMPORT_QUEUE, { workspaceId: transaction.workspaceId, importId, attemptCount }, { transaction });
 }
 
 /** Calls `saveProgress(percent)` periodically, which also shows that the job is alive. */
@@ -37,11 +39,13 @@ function startHeartbeat({ logger }, saveProgress) {
   };
 }
 
-/** Checks or imports an upload, as its status says. A repeated job finds another status and does nothing. */
-export async function runImportJob(dependencies, { workspaceId, importId }) {
+/** Checks or imports an upload, as its status says. A repeated job does nothing. */
+export async function runImportJob(dependencies, { workspaceId, importId, attemptCount }) {
   const { database, logger } = dependencies;
-  const upload = await database.withWorkspace(workspaceId, (transaction) => getImport(transaction, importId));
-  if (!RUNNING_STATUSES.includes(upload?.status)) return;
+  const upload = await database.withWorkspace(workspaceId, (transaction) =>
+    startImportAttempt(transaction, { id: importId, attemptCount }),
+  );
+  if (!upload) return;
   const importFilter = { id: importId, statuses: [upload.status] };
   const saveFields = (fields) =>
     database.withWorkspace(workspaceId, (transaction) => updateImport(transaction, importFilter, fields));
@@ -50,10 +54,15 @@ export async function runImportJob(dependencies, { workspaceId, importId }) {
   );
   const request = { file: openUploadedFile(dependencies, upload), options: upload.options, importId, onProgress };
   try {
+    if (attemptCount >= MAX_ATTEMPT_COUNT) {
+      throw new RoadlarkError('INTERNAL_ERROR', `import ${importId} was interrupted ${attemptCount} times`);
+    }
     if (upload.status === 'importing') await importSales(dependencies, workspaceId, request);
     else await saveFields({ status: 'checked', summary: await checkSales(dependencies, workspaceId, request) });
   } catch (error) {
     if (!(error instanceof RoadlarkError)) logger.error({ error, importId }, 'import failed');
+    // The status stays, so `recoverImports` starts the next attempt.
+    if (isTransientError(error)) return;
     await saveFields({ status: 'uploaded', summary: null, error: serializeError(error) });
   } finally {
     stopHeartbeat();
@@ -65,8 +74,8 @@ export async function recoverImports(dependencies) {
   for (const workspace of await listWorkspaces(dependencies.database)) {
     await dependencies.database.withWorkspace(workspace.id, async (transaction) => {
       await deleteAbandonedUploads(transaction, UPLOAD_RETENTION_SECONDS);
-      for (const { id } of await claimInterruptedImports(transaction, HEARTBEAT_TIMEOUT_SECONDS)) {
-        await enqueueImport(dependencies, transaction, id);
+      for (const row of await claimInterruptedImports(transaction, HEARTBEAT_TIMEOUT_SECONDS)) {
+        await enqueueImport(dependencies, transaction, row);
       }
     });
     await buildMissingRollups(dependencies, workspace.id);

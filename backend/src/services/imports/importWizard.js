@@ -61,8 +61,14 @@ export async function previewImport(dependencies, workspaceId, id, { encoding, s
 function startJob(dependencies, workspaceId, importFilter, getFields) {
   return dependencies.database.withWorkspace(workspaceId, async (transaction) => {
     const fields = getFields(await requireImport(transaction, importFilter));
-    await enqueueImport(dependencies, transaction, importFilter.id);
-    return updateImport(transaction, importFilter, { ...fields, progressPercent: 0, error: null });
+    const row = await updateImport(transaction, importFilter, {
+      ...fields,
+      progressPercent: 0,
+      attemptCount: 0,
+      error: null,
+    });
+    await enqueueImport(dependencies, transaction, row);
+    return row;
   });
 }
 

@@ -1,6 +1,10 @@
 import { insertValues, listValues } from '../../repositories/sales/datasetRepository.js';
 import { prepareLineInsert } from '../../repositories/sales/lineRepository.js';
 import { getSpellingKey, memoizeCellParser } from './cells/textCells.js';
+import { createImportError } from './importErrors.js';
+
+// Every process holds all names of a workspace in memory.
+export const MAX_NAME_COUNT = 500_000;
 
 const BATCH_LINE_COUNT = 5000;
 const LINE_FIELDS = ['date', 'orderId', 'revenue', 'profit', 'quantity'];
@@ -22,6 +26,8 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
       if (name === null) return null;
       const spellingKey = getSpellingKey(name);
       if (!keysBySpelling.has(spellingKey)) {
+        if (storedValues.length + newValues.length >= MAX_NAME_COUNT)
+          throw createImportError('tooManyNames', { maximum: MAX_NAME_COUNT });
         lastKey += 1;
         keysBySpelling.set(spellingKey, lastKey);
         newValues.push({ key: lastKey, field, name });

@@ -3,9 +3,13 @@ import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { LIMITS } from '@roadlark/protocol';
+import pLimit from 'p-limit';
 import { createImportError, createImportLimitError } from '../importErrors.js';
 
 const WORKER_HEAP_MEGABYTES = 1024;
+
+// Each thread can fill its heap, so concurrent previews and imports take turns.
+const serializeRead = pLimit(1);
 
 /** The XLSX library parses a whole workbook in memory, so it runs in a thread with a bounded heap. */
 async function readSheets(workbookBytes, maxRowCount) {
@@ -27,7 +31,7 @@ async function readSheets(workbookBytes, maxRowCount) {
 /** Returns each sheet of the workbook `file` as `{ sheetName, headRows, readRowBatches, currencyCells }`. */
 export async function openXlsxTables(file, { headRowCount }) {
   const workbookBytes = await buffer(file.readChunks());
-  const { sheets, exceededLimit } = await readSheets(workbookBytes, LIMITS.xlsxRowCount + headRowCount);
+  const { sheets, exceededLimit } = await serializeRead(readSheets, workbookBytes, LIMITS.xlsxRowCount + headRowCount);
   if (exceededLimit) throw createImportLimitError(exceededLimit);
 
   return sheets.map(({ sheetName, serializedBatches, currencyCells }) => ({
