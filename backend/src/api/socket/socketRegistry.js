@@ -67,6 +67,7 @@ export function createSocketRegistry({ config, database, eventBus, logger }) {
   });
 
   return {
+    listConnections,
     getChangeCount: () => changeCount,
 
     /** `knownChangeCount` is the value from before authentication; a change since then may concern `connection`. */

@@ -2,6 +2,7 @@ import { LIMITS, SOCKET_CLOSE_UNAUTHORIZED, SOCKET_PATH } from '@roadlark/protoc
 import pLimit from 'p-limit';
 import { WebSocketServer } from 'ws';
 import { authenticatePhone } from '../../services/phoneSessionService.js';
+import { createCatalogPreloader } from '../../services/sales/catalogPreloader.js';
 import { requireWorkspace } from '../../services/workspaceService.js';
 import { readBearerToken } from '../guards.js';
 import { CLOSE_GOING_AWAY, CLOSE_TRY_AGAIN, createConnection } from './connection.js';
@@ -17,6 +18,12 @@ const readProtocolToken = (request) => request.headers['sec-websocket-protocol']
 /** Serves the assistant socket on `httpServer`. Returns `{ close }`. */
 export function attachSocketServer(httpServer, dependencies) {
   const registry = createSocketRegistry(dependencies);
+  const catalogPreloader = createCatalogPreloader(dependencies);
+  for (const topic of ['rollupsBuilt', 'synonymsChanged']) {
+    dependencies.eventBus.subscribe(topic, ({ workspaceId }) => {
+      for (const { auth } of registry.listConnections(workspaceId)) catalogPreloader.preloadCatalog(auth);
+    });
+  }
   // After a restart all phones reconnect at once. Unlimited, they would time out waiting for the pool.
   const limitAuthentication = pLimit(dependencies.config.databasePoolSize);
   const server = new WebSocketServer({
@@ -41,6 +48,7 @@ export function attachSocketServer(httpServer, dependencies) {
     const connection = createConnection(dependencies, socket, auth);
     registry.addConnection(connection, { workspace, knownChangeCount });
     socket.on('close', () => registry.removeConnection(connection));
+    catalogPreloader.preloadCatalog(auth);
   }
 
   // The handshake completes before authentication because clients can read a close code but not an HTTP status.
@@ -63,6 +71,7 @@ export function attachSocketServer(httpServer, dependencies) {
   return {
     close() {
       clearInterval(heartbeatTimer);
+      catalogPreloader.close();
       server.close();
       for (const connection of registry.listAllConnections()) connection.close(CLOSE_GOING_AWAY);
     },

@@ -1,7 +1,7 @@
 import { createErrorEvent, runTurn } from '@roadlark/assistant';
 import { RoadlarkError, isTerminalEvent } from '@roadlark/protocol';
 import pLimit from 'p-limit';
-import { createSalesSource } from '../../services/sales/salesSource.js';
+import { SALES_CHANGED, withConsistentSales } from '../../services/sales/salesSource.js';
 import { createWatchSource } from '../../services/watch/watchSource.js';
 
 const MAX_CONCURRENT_TURNS = 4;
@@ -35,12 +35,23 @@ export function createTurnRunner(dependencies, connection) {
     await connection.pendingReload;
     signal.throwIfAborted();
     const sources = {
-      salesSource: createSalesSource(dependencies, connection.auth),
       watchSource: createWatchSource(dependencies, connection.auth),
       languageModel: clients.languageModel,
       hintTimesBySession,
     };
-    await runTurn(event, { sources, emitEvent, signal, reportError: (error) => signal.aborted || reportError(error) });
+    // `runTurn` reports an error as an event, but `withConsistentSales` repeats only an attempt that throws.
+    async function runAttempt(salesSource) {
+      let changeEvent;
+      await runTurn(event, {
+        sources: { ...sources, salesSource },
+        signal,
+        emitEvent: (serverEvent) =>
+          serverEvent.code === SALES_CHANGED ? (changeEvent = serverEvent) : emitEvent(serverEvent),
+        reportError: (error) => signal.aborted || reportError(error),
+      });
+      if (changeEvent) throw new RoadlarkError(SALES_CHANGED, changeEvent.message);
+    }
+    await withConsistentSales(dependencies, connection.auth, runAttempt, { signal });
   }
 
   return {

@@ -1,26 +1,49 @@
+import { LRUCache } from 'lru-cache';
 import { getDataset, listValues } from '../../repositories/sales/datasetRepository.js';
 import { KEY_FIELDS } from '../../repositories/sales/rollupDefinitions.js';
 
+// An indexed name takes about 650 bytes, and each sales scope has its own catalog.
+const MAX_CATALOG_NAMES_PER_WORKSPACE = 500_000;
+
 const cachesByDependencies = new WeakMap();
 
-/** Returns the promise stored under `key`, starting `load` if there is none. A rejected promise is not kept. */
+/** Returns the value or promise stored under `key`, starting `load` if there is none. A rejected promise is not kept. */
 export function getOrLoad(cache, key, load) {
   if (!cache.has(key)) {
     const promise = load();
     cache.set(key, promise);
-    promise.catch(() => cache.delete(key));
+    promise.then(
+      (value) => cache.set(key, value),
+      () => cache.delete(key),
+    );
   }
   return cache.get(key);
 }
 
-function getEntriesByWorkspace(dependencies) {
+function createCatalogCache() {
+  const countNames = ({ values = {} }) => Object.values(values).reduce((count, names) => count + names.length, 1);
+  return new LRUCache({
+    maxSize: MAX_CATALOG_NAMES_PER_WORKSPACE,
+    sizeCalculation: (catalog) => Math.min(countNames(catalog), MAX_CATALOG_NAMES_PER_WORKSPACE / 2),
+  });
+}
+
+function getCache(dependencies) {
   if (!cachesByDependencies.has(dependencies)) {
     const entries = new Map();
-    dependencies.eventBus.subscribe('synonymsChanged', ({ workspaceId }) => entries.get(workspaceId)?.catalogs.clear());
+    const synonymChangeCounts = new Map();
+    dependencies.eventBus.subscribe('synonymsChanged', ({ workspaceId }) => {
+      synonymChangeCounts.set(workspaceId, getSynonymChangeCount(dependencies, workspaceId) + 1);
+      entries.get(workspaceId)?.catalogs.clear();
+    });
     dependencies.eventBus.subscribe('reconnected', () => entries.clear());
-    cachesByDependencies.set(dependencies, entries);
+    cachesByDependencies.set(dependencies, { entries, synonymChangeCounts });
   }
   return cachesByDependencies.get(dependencies);
+}
+
+export function getSynonymChangeCount(dependencies, workspaceId) {
+  return getCache(dependencies).synonymChangeCounts.get(workspaceId) ?? 0;
 }
 
 async function loadDictionary(transaction) {
@@ -38,11 +61,11 @@ async function loadDictionary(transaction) {
  * that are cached for its `dataVersion`. Reading the version each time keeps the cache fresh across processes.
  */
 export async function loadDataset(dependencies, transaction) {
-  const entries = getEntriesByWorkspace(dependencies);
+  const { entries } = getCache(dependencies);
   const dataset = await getDataset(transaction);
   let entry = entries.get(transaction.workspaceId);
   if (entry?.dataVersion !== dataset.dataVersion) {
-    entry = { dataVersion: dataset.dataVersion, dictionaries: new Map(), catalogs: new Map() };
+    entry = { dataVersion: dataset.dataVersion, dictionaries: new Map(), catalogs: createCatalogCache() };
     entries.set(transaction.workspaceId, entry);
   }
   const dictionary = await getOrLoad(entry.dictionaries, entry.dataVersion, () => loadDictionary(transaction));

@@ -18,7 +18,7 @@ async function buildGroup(transaction, rollups) {
 }
 
 /** Builds the rollups that the workspace's current lines lack, concurrently, and updates the table statistics. */
-export async function buildMissingRollups({ config, database }, workspaceId) {
+export async function buildMissingRollups({ config, database, eventBus }, workspaceId) {
   if (!lacksRollups(await database.withWorkspace(workspaceId, getDataset), ROLLUPS)) return;
   const limitConcurrency = pLimit(Math.min(MAX_CONCURRENT_BUILDS, Math.floor(config.databasePoolSize / 2)));
   const vacuumTable = (tableName) => database.runAsOwner(`VACUUM (ANALYZE, TRUNCATE false) ${tableName}`);
@@ -29,6 +29,7 @@ export async function buildMissingRollups({ config, database }, workspaceId) {
     ),
   ]);
   await vacuumTable('sales_rollups');
+  await database.withWorkspace(workspaceId, (transaction) => eventBus.publish(transaction, 'rollupsBuilt'));
 }
 
 /**

@@ -4,7 +4,7 @@ import { listDevices } from '../../repositories/deviceRepository.js';
 import { getLatestImport } from '../../repositories/importRepository.js';
 import { listMembers } from '../../repositories/memberRepository.js';
 import { getWorkspace } from '../../repositories/workspaceRepository.js';
-import { createSalesSource } from './salesSource.js';
+import { withConsistentSales } from './salesSource.js';
 
 const MONTH_COUNT = 12;
 const TOP_CUSTOMER_COUNT = 6;
@@ -87,5 +87,6 @@ export async function getOverview(dependencies, auth) {
     };
   });
   const today = toLocalDateTime(now, timeZone).date;
-  return { ...status, sales: await summarizeSales(createSalesSource(dependencies, auth), today) };
+  const sales = await withConsistentSales(dependencies, auth, (salesSource) => summarizeSales(salesSource, today));
+  return { ...status, sales };
 }
