@@ -3,15 +3,20 @@ import Card from '../../components/Card.jsx';
 import FigureRow from '../../components/FigureRow.jsx';
 import { useFormat } from '../../hooks/useFormat.js';
 
+const APPEARANCES_BY_SIGN = new Map([
+  [-1, { prefix: '−', colorClass: 'text-danger' }],
+  [0, { prefix: '', colorClass: 'text-slate-600' }],
+  [1, { prefix: '+', colorClass: 'text-success' }],
+]);
+
 function Change({ value, previousValue }) {
   const { t } = useTranslation('overview');
   const { formatPercent } = useFormat();
   const percent = (100 * (value - previousValue)) / previousValue;
+  const { prefix, colorClass } = APPEARANCES_BY_SIGN.get(Math.sign(percent));
   return (
     <>
-      <span className={`font-semibold ${percent < 0 ? 'text-danger' : 'text-success'}`}>
-        {`${percent < 0 ? '−' : '+'}${formatPercent(Math.abs(percent))}`}
-      </span>
+      <span className={`font-semibold ${colorClass}`}>{`${prefix}${formatPercent(Math.abs(percent))}`}</span>
       {` ${t('versusPreviousYear')}`}
     </>
   );

@@ -35,7 +35,7 @@ function RecordContent({ record }) {
   ].filter(([, value]) => value);
 
   return (
-    <article className="flex flex-col gap-6 break-words">
+    <article tabIndex={0} className="flex flex-col gap-6 break-words">
       <header>
         <h2 className="text-xl font-semibold tracking-tight">{record.customer}</h2>
         <p className="mt-1 text-base text-slate-600">{getCustomTitle(record)}</p>
