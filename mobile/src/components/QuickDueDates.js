@@ -5,8 +5,6 @@ import { listQuickDueDates } from '../domain/taskInput';
 import { useServices } from '../runtime/RuntimeContext';
 import Chip from './Chip';
 
-const CHIP_STYLE = { paddingLeft: 8, paddingRight: 8 };
-
 export default function QuickDueDates({ onSelect }) {
   const { t } = useTranslation('tasks');
   const { clock } = useServices();
@@ -20,8 +18,7 @@ export default function QuickDueDates({ onSelect }) {
           key={option.name}
           label={t(`quickDates.${option.name}`)}
           onPress={() => selectOption(option)}
-          style={CHIP_STYLE}
-          className="grow basis-[40%] justify-center"
+          isGridCell
         />
       ))}
     </View>

@@ -46,7 +46,7 @@ export default function RoleplaySetupScreen({ route }) {
             label={t(`goals.${value}.title`)}
             isSelected={value === goal}
             onPress={() => setGoal(value)}
-            className="grow basis-[40%] !px-3"
+            isGridCell
           />
         ))}
       </View>
