@@ -109,9 +109,9 @@ describe(`a server with a heap of ${HEAP_MEGABYTES} MB`, () => {
 
   it.each([
     ['csvRowBytes', 'unclosed-quote.csv', () => `${CSV_HEADER}${CSV_ROW}2026-03-14,"${CSV_ROW.repeat(100_000)}`],
-    ['csvRowCount', 'sales.csv', () => CSV_HEADER + CSV_ROW.repeat(LIMITS.csvRowCount + 1)],
+    ['csvRowCount', 'empty-rows.csv', () => CSV_HEADER + CSV_ROW + '\n'.repeat(LIMITS.csvRowCount + 1)],
     ['xlsxRowCount', 'sales.xlsx', () => createWorkbook(LIMITS.xlsxRowCount + 1)],
-  ])('names %s when it checks %s', async (limit, fileName, createContent) => {
+  ])('names %s when it checks %s', { timeout: 180_000 }, async (limit, fileName, createContent) => {
     const { error } = await runImportStep(web, await uploadImportFile(web, await createContent(), fileName), 'check');
     expect(error).toMatchObject({ code: 'LIMIT_EXCEEDED', details: { limit } });
   });

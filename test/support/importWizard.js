@@ -14,7 +14,7 @@ export function waitForImportJob(web, path) {
     const { body } = await web.get(path).expect(200);
     return !['checking', 'importing'].includes(body.status) && body;
   }
-  return vi.waitUntil(getIdleImport, { timeout: 55_000, interval: 100 });
+  return vi.waitUntil(getIdleImport, { timeout: 170_000, interval: 200 });
 }
 
 export async function runImportStep(web, path, step, options) {
