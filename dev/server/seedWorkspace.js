@@ -33,6 +33,10 @@ async function findSeededAdmin(dependencies) {
 export async function seedWorkspace(dependencies) {
   const existingAdmin = await findSeededAdmin(dependencies);
   if (existingAdmin) return { admin: existingAdmin, isNew: false };
+  // Keeps the published test logins out of a real installation.
+  if ((await listWorkspaces(dependencies.database)).length > 0) {
+    throw new Error('DATABASE_URL must name an empty database or one that npm run dev has seeded');
+  }
 
   const { admin: adminLogin, rep: repLogin } = TEST_LOGINS;
   const admin = await createWorkspace(dependencies, {
