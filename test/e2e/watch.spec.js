@@ -78,6 +78,7 @@ test("a price change on a competitor's site reaches the phone as one item", asyn
   await getButton(desktop, 'Save prices').click();
   await expect(desktop.getByRole('row', { name: 'Pallet wrap' })).toContainText('€12.90');
   await desktop.goto(`${backend.origin}/watch`);
+  await expect(desktop.getByTestId('watch-source')).toHaveCount(3);
   await Promise.all([
     page.getByRole('status').filter({ hasText: PRICE_HEADLINE }).waitFor({ timeout: 60_000 }),
     checkEachSource(desktop),
