@@ -1,38 +1,40 @@
-import { encodeIntegerArray } from './binaryArrays.js';
+import { BinaryArrayEncoder } from './binaryArrays.js';
 import { KEY_FIELDS, getKeyColumn } from './rollupDefinitions.js';
 
-const AMOUNT_COLUMNS = ['revenue', 'profit', 'quantity'];
-const ALL_COLUMNS = [
-  'workspace_id',
-  'data_version',
-  'date',
-  'order_id',
-  ...AMOUNT_COLUMNS,
-  ...KEY_FIELDS.map(getKeyColumn),
-];
+const LINE_COLUMNS = ['workspace_id', 'data_version', 'date', 'order_id', 'revenue', 'profit', 'quantity'];
+const listColumns = (nameFields) => [...LINE_COLUMNS, ...nameFields.map(getKeyColumn)];
+const ALL_COLUMNS = listColumns(KEY_FIELDS);
 const ALL_DATES = { firstDate: '-infinity', lastDate: 'infinity' };
 const IDENTITY_COLUMNS = 'date, revenue, order_id, customer_key, product_key, region_key, sales_rep_key';
 
-/** JSON and PostgreSQL's array literal agree on null and on strings without control characters. */
-const formatTextArray = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
-
 /**
- * Returns a function that inserts lines with one statement, since row-level security rules out `COPY`.
- * The last argument holds one array per field, with keys in place of names.
+ * Collects lines as one array per column, since row-level security rules out `COPY`. `prepareInsert()` empties the
+ * batch and returns a function that inserts its lines.
  */
-export function prepareLineInsert({ $client: client, workspaceId }, dataVersion, { date, orderId, ...valuesByField }) {
-  const columns = [
-    { name: 'date', type: 'date', parameter: formatTextArray(date) },
-    { name: 'order_id', type: 'text', parameter: formatTextArray(orderId) },
-    ...Object.entries(valuesByField).map(([field, values]) => {
-      const [name, type] = AMOUNT_COLUMNS.includes(field) ? [field, 'int8'] : [getKeyColumn(field), 'int4'];
-      return { name, type, parameter: encodeIntegerArray(values, type) };
-    }),
-  ];
+export function createLineBatch({ $client: client, workspaceId }, { dataVersion, nameFields }) {
+  const lineEncoders = ['date', 'text', 'int8', 'int8', 'int8'].map((type) => new BinaryArrayEncoder(type));
+  const [dates, orderIds, revenues, profits, quantities] = lineEncoders;
+  const keyEncoders = nameFields.map(() => new BinaryArrayEncoder('int4'));
+  const encoders = [...lineEncoders, ...keyEncoders];
   const statement = `
-    INSERT INTO sales_lines (workspace_id, data_version, ${columns.map(({ name }) => name)})
-    SELECT $1, $2, ${columns.map(({ type }, index) => `unnest($${index + 3}::${type}[])`)}`;
-  return () => client.query(statement, [workspaceId, dataVersion, ...columns.map(({ parameter }) => parameter)]);
+    INSERT INTO sales_lines (${listColumns(nameFields)})
+    SELECT $1, $2, ${encoders.map(({ elementType }, index) => `unnest($${index + 3}::${elementType}[])`)}`;
+  return {
+    getLineCount: () => dates.length,
+    /** `keys` follows `nameFields`. */
+    appendLine({ date, orderId, revenue, profit, quantity }, keys) {
+      dates.appendValue(date);
+      orderIds.appendValue(orderId);
+      revenues.appendValue(revenue);
+      profits.appendValue(profit);
+      quantities.appendValue(quantity);
+      keys.forEach((key, index) => keyEncoders[index].appendValue(key));
+    },
+    prepareInsert() {
+      const parameters = [workspaceId, dataVersion, ...encoders.map((encoder) => encoder.flushArray())];
+      return () => client.query(statement, parameters);
+    },
+  };
 }
 
 /** Summarises the lines from `firstDate` to `lastDate`, except those added by `dataVersion`. */

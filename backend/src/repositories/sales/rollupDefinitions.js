@@ -14,19 +14,20 @@ const SCOPE_FIELDS = ['region', 'salesRep'];
  * Order counts are not additive. With `hasOrders`, a row counts only the orders that lie wholly in one month and one
  * combination of fields, apart from `LINE_FIELDS`. The parts of any other order are rows that keep `order_id`.
  *
- * The rollups of a group are built in one pass over the lines, so they must have the same `LINE_FIELDS`.
+ * The rollups of a group are built by one statement and must have the same `LINE_FIELDS`. `sourceId` names an earlier,
+ * finer rollup of the group that is read instead of the lines.
  */
 export const ROLLUP_GROUPS = [
   [
-    { id: 1, grain: 'month', fields: SCOPE_FIELDS, hasOrders: true },
     { id: 2, grain: 'month', fields: ['country', 'segment', ...SCOPE_FIELDS], hasOrders: true },
+    { id: 1, grain: 'month', fields: SCOPE_FIELDS, hasOrders: true, sourceId: 2 },
     {
       id: 3,
       grain: 'quarter',
       fields: ['customer', 'customerNumber', 'city', 'country', 'segment', ...SCOPE_FIELDS],
       hasOrders: true,
     },
-    { id: 4, grain: 'year', fields: ['customer', ...SCOPE_FIELDS], hasOrders: true },
+    { id: 4, grain: 'year', fields: ['customer', ...SCOPE_FIELDS], hasOrders: true, sourceId: 3 },
   ],
   [{ id: 5, grain: 'month', fields: ['category', ...SCOPE_FIELDS], hasOrders: true }],
   [{ id: 6, grain: 'year', fields: ['product', 'category', ...SCOPE_FIELDS] }],

@@ -5,6 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 import { RoadlarkError } from '@roadlark/protocol';
 
 const SLICE_BYTES = 64 * 1024;
+const DISK_READ_BYTES = 1024 * 1024;
 
 /** Yields `bytes` in slices and lets the event loop run between them, so that parsing delays no question. */
 export async function* readSlices(bytes) {
@@ -12,6 +13,10 @@ export async function* readSlices(bytes) {
     await setImmediate();
     yield bytes.subarray(offset, offset + SLICE_BYTES);
   }
+}
+
+async function* readDiskSlices(filePath) {
+  for await (const bytes of createReadStream(filePath, { highWaterMark: DISK_READ_BYTES })) yield* readSlices(bytes);
 }
 
 /** Returns the `file` argument of `importSales` for a string or buffer. */
@@ -25,5 +30,5 @@ export async function openDiskFile(filePath) {
   const stats = await stat(filePath);
   if (!stats.isFile())
     throw new RoadlarkError('VALIDATION_FAILED', `FILE must be a regular file; received ${filePath}`);
-  return { fileName: basename(filePath), sizeBytes: stats.size, readChunks: () => createReadStream(filePath) };
+  return { fileName: basename(filePath), sizeBytes: stats.size, readChunks: () => readDiskSlices(filePath) };
 }

@@ -1,5 +1,5 @@
 import { insertValues, listValues } from '../../repositories/sales/datasetRepository.js';
-import { prepareLineInsert } from '../../repositories/sales/lineRepository.js';
+import { createLineBatch } from '../../repositories/sales/lineRepository.js';
 import { getSpellingKey, memoizeCellParser } from './cells/textCells.js';
 import { createImportError } from './importErrors.js';
 
@@ -7,15 +7,13 @@ import { createImportError } from './importErrors.js';
 export const MAX_NAME_COUNT = 500_000;
 
 const BATCH_LINE_COUNT = 5000;
-const LINE_FIELDS = ['date', 'orderId', 'revenue', 'profit', 'quantity'];
 
 /** Returns `{ writeLines, flush }`, which store lines whose `names` follow `nameFields` under integer keys. */
 export async function createLineWriter(transaction, { dataVersion, nameFields }) {
   const storedValues = await listValues(transaction);
   const newValues = [];
   let lastKey = storedValues.reduce((maximum, { key }) => Math.max(maximum, key), 0);
-  const createBatch = () => Object.fromEntries([...LINE_FIELDS, ...nameFields].map((field) => [field, []]));
-  let batch = createBatch();
+  const batch = createLineBatch(transaction, { dataVersion, nameFields });
   let runningInsert;
 
   /** Spellings of one name share a key, and the first one is shown. */
@@ -23,7 +21,6 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
     const fieldValues = storedValues.filter((value) => value.field === field);
     const keysBySpelling = new Map(fieldValues.map(({ key, name }) => [getSpellingKey(name), key]));
     return memoizeCellParser((name) => {
-      if (name === null) return null;
       const spellingKey = getSpellingKey(name);
       if (!keysBySpelling.has(spellingKey)) {
         if (storedValues.length + newValues.length >= MAX_NAME_COUNT)
@@ -36,11 +33,11 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
     });
   }
   const keyResolvers = nameFields.map(createKeyResolver);
+  const resolveKey = (name, index) => (name === null ? null : keyResolvers[index](name));
 
   /** Starts the insert without awaiting it, so that PostgreSQL works while the next batch is parsed. */
   async function startInsert() {
-    const insertLines = prepareLineInsert(transaction, dataVersion, batch);
-    batch = createBatch();
+    const insertLines = batch.prepareInsert();
     await runningInsert;
     runningInsert = insertLines();
     // The next await reports a failure; until then it must not count as unhandled.
@@ -49,11 +46,8 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
 
   return {
     async writeLines(lines) {
-      for (const field of LINE_FIELDS) batch[field].push(...lines.map((line) => line[field]));
-      nameFields.forEach((field, index) =>
-        batch[field].push(...lines.map(({ names }) => keyResolvers[index](names[index]))),
-      );
-      if (batch.date.length >= BATCH_LINE_COUNT) await startInsert();
+      for (const line of lines) batch.appendLine(line, line.names.map(resolveKey));
+      if (batch.getLineCount() >= BATCH_LINE_COUNT) await startInsert();
     },
     async flush() {
       await startInsert();

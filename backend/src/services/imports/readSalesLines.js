@@ -13,12 +13,20 @@ function createSummaryBuilder() {
   const summary = { rowCount: 0, firstDate: null, lastDate: null, skippedRowCount: 0, skippedRows: [] };
   const countsByReason = {};
   let scaledRevenue = 0n;
+  let partialRevenue = 0;
+  let previousDate = null;
   return {
     addLine({ date, revenue }) {
-      scaledRevenue += BigInt(revenue);
+      summary.rowCount += 1;
+      if (!Number.isSafeInteger(partialRevenue + revenue)) {
+        scaledRevenue += BigInt(partialRevenue);
+        partialRevenue = 0;
+      }
+      partialRevenue += revenue;
+      if (date === previousDate) return;
+      previousDate = date;
       if (summary.firstDate === null || date < summary.firstDate) summary.firstDate = date;
       if (summary.lastDate === null || date > summary.lastDate) summary.lastDate = date;
-      summary.rowCount += 1;
     },
     addSkippedRow({ lineNumber, cells }, reason) {
       summary.skippedRowCount += 1;
@@ -31,7 +39,7 @@ function createSummaryBuilder() {
       });
     },
     exceedsRowCount: (maxRowCount) => Math.max(summary.rowCount, summary.skippedRowCount) > maxRowCount,
-    buildSummary: () => ({ ...summary, totalRevenue: fromScaledAmount(scaledRevenue) }),
+    buildSummary: () => ({ ...summary, totalRevenue: fromScaledAmount(scaledRevenue + BigInt(partialRevenue)) }),
   };
 }
 

@@ -33,22 +33,18 @@ export function getSpellingKey(text) {
 
 /** Caches `parseCell` for a column whose values repeat. A thrown error is not cached. */
 export function memoizeCellParser(parseCell) {
-  const cache = new Map();
-  let lastCell = NaN;
-  let lastValue;
+  // V8 finds a new substring in a dictionary object about twice as fast as in a Map. Its keys have no type.
+  const createCaches = () => ({ text: Object.create(null), other: Object.create(null), size: 0 });
+  let caches = createCaches();
   return (cell) => {
-    // The lines of an order repeat most cells, and comparing a string costs less than hashing it.
-    if (cell === lastCell) return lastValue;
-    let value = cache.get(cell);
-    if (value === undefined) {
-      if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-      // A V8 substring retains its whole parent chunk; the clone does not.
-      const cellCopy = structuredClone(cell);
-      value = parseCell(cellCopy);
-      if (String(cell).length <= MAX_CACHED_LENGTH) cache.set(cellCopy, value);
-    }
-    lastCell = cell;
-    lastValue = value;
+    const cache = typeof cell === 'string' ? caches.text : caches.other;
+    const cachedValue = cache[cell];
+    if (cachedValue !== undefined) return cachedValue;
+    // A V8 substring retains its whole parent chunk; the clone does not.
+    const value = parseCell(structuredClone(cell));
+    if (String(cell).length <= MAX_CACHED_LENGTH) cache[cell] = value;
+    caches.size += 1;
+    if (caches.size >= MAX_CACHE_SIZE) caches = createCaches();
     return value;
   };
 }
