@@ -63,7 +63,8 @@ function buildSegmentSql({ rollupId, startDate, endDate }, { keyColumns, conditi
 
 /**
  * Aggregates the union of `segments`, each a date range of the lines or of one rollup. `filters` hold dimension
- * keys. Returns one array per group: its `groupBy` keys, then its `metrics`. `top` keeps all rows tied with the last.
+ * keys. `top` keeps all groups tied with the last. Returns `{ groupCount, columns }`, with one array per `groupBy` key
+ * and then per metric, because thousands of groups are transferred and parsed much faster as JSON than as rows.
  */
 export async function selectAggregates({ $client: client, workspaceId }, { segments, groupBy, metrics, filters, top }) {
   const parameters = [workspaceId];
@@ -76,9 +77,13 @@ export async function selectAggregates({ $client: client, workspaceId }, { segme
     ? `ORDER BY ${getMetricExpression(top.metric)} ${top.direction === 'asc' ? 'ASC' : 'DESC'} NULLS LAST
        FETCH FIRST ${bindParameter(top.count)} ROWS WITH TIES`
     : '';
+  const expressions = [...groupBy.map(getKeyExpression), ...metrics.map(getMetricExpression)];
   const text = `
-    SELECT ${[...groupBy.map(getKeyExpression), ...metrics.map(getMetricExpression)]}
-    FROM (${segmentQueries.join(' UNION ALL ')}) AS facts
-    ${groupBy.length > 0 ? `GROUP BY ${groupBy.map(getGroupExpression)}` : 'HAVING count(*) > 0'} ${topClause}`;
-  return (await client.query({ text, values: parameters, rowMode: 'array' })).rows;
+    SELECT ${['count(*)::int', ...expressions.map((_, index) => `json_agg(column_${index})`)]} FROM (
+      SELECT ${expressions.map((expression, index) => `${expression} AS column_${index}`)}
+      FROM (${segmentQueries.join(' UNION ALL ')}) AS facts
+      ${groupBy.length > 0 ? `GROUP BY ${groupBy.map(getGroupExpression)}` : 'HAVING count(*) > 0'} ${topClause}
+    ) AS groups`;
+  const [[groupCount, ...columns]] = (await client.query({ text, values: parameters, rowMode: 'array' })).rows;
+  return { groupCount, columns };
 }

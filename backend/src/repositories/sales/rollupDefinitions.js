@@ -28,11 +28,18 @@ export const ROLLUP_GROUPS = [
       hasOrders: true,
     },
     { id: 4, grain: 'year', fields: ['customer', ...SCOPE_FIELDS], hasOrders: true, sourceId: 3 },
+    { id: 9, grain: 'allTime', fields: ['customer', ...SCOPE_FIELDS], hasOrders: true, sourceId: 4 },
   ],
-  [{ id: 5, grain: 'month', fields: ['category', ...SCOPE_FIELDS], hasOrders: true }],
+  [
+    { id: 5, grain: 'month', fields: ['category', ...SCOPE_FIELDS], hasOrders: true },
+    { id: 10, grain: 'year', fields: ['category', ...SCOPE_FIELDS], hasOrders: true, sourceId: 5 },
+  ],
   [{ id: 6, grain: 'year', fields: ['product', 'category', ...SCOPE_FIELDS] }],
   [{ id: 7, grain: 'year', fields: ['customer', 'category', ...SCOPE_FIELDS] }],
-  [{ id: 8, grain: 'quarter', fields: ['product', 'category'] }],
+  [
+    { id: 8, grain: 'quarter', fields: ['product', 'category'] },
+    { id: 11, grain: 'allTime', fields: ['product', 'category'], sourceId: 8 },
+  ],
 ];
 
 export const ROLLUPS = ROLLUP_GROUPS.flat();

@@ -4,7 +4,8 @@ import { LINE_FIELDS, MEASURE_COLUMNS, getKeyColumn } from './rollupDefinitions.
 const CLUSTERING_FIELDS = ['region', 'salesRep', 'category'];
 const WORKSPACE_LINES = 'sales_lines WHERE workspace_id = $1';
 
-const truncateDate = (grain) => `date_trunc('${grain}', date::timestamp)::date`;
+const truncateDate = (grain) =>
+  grain === 'allTime' ? `'-infinity'::date` : `date_trunc('${grain}', date::timestamp)::date`;
 const listKeyColumns = (candidates, fields) => candidates.filter((field) => fields.includes(field)).map(getKeyColumn);
 
 const LINE_MEASURES = Object.entries(MEASURE_COLUMNS).filter(([column]) => column !== 'whole_order_count');

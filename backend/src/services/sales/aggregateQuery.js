@@ -4,11 +4,20 @@ import { fromScaledAmount } from './scaledAmounts.js';
 import { planSegments } from './segmentPlanner.js';
 
 const SCALED_METRICS = ['revenue', 'profit', 'quantity'];
-const DATE_METRICS = ['firstDate', 'lastDate'];
 
-function decodeMetric(metric, value) {
-  if (value === null || DATE_METRICS.includes(metric)) return value;
-  return SCALED_METRICS.includes(metric) ? fromScaledAmount(value) : Number(value);
+function decodeRows({ groupCount, columns }, { groupBy, metrics }, { namesByKey }) {
+  if (groupCount === 0) return [];
+  const keyColumns = groupBy.map((field, index) =>
+    KEY_FIELDS.includes(field) ? columns[index].map((key) => namesByKey.get(key) ?? null) : columns[index],
+  );
+  const rows = Array.from({ length: groupCount }, (_, index) => ({ keys: keyColumns.map((keys) => keys[index]) }));
+  metrics.forEach((metric, metricIndex) => {
+    const isScaled = SCALED_METRICS.includes(metric);
+    columns[groupBy.length + metricIndex].forEach((value, index) => {
+      rows[index][metric] = isScaled ? fromScaledAmount(value) : value;
+    });
+  });
+  return rows;
 }
 
 function encodeFilter(filter, { keysByField }) {
@@ -39,15 +48,8 @@ export async function runAggregateQuery(transaction, dataset, query) {
   const segments = planSegments({ ...query, groupBy, metrics, filters }, dataset);
   if (segments.length === 0) return [];
 
-  const isKeyField = groupBy.map((field) => KEY_FIELDS.includes(field));
-  const records = await selectAggregates(transaction, { segments, groupBy, metrics, filters, top });
-  const rows = records.map((record) => {
-    const row = {
-      keys: isKeyField.map((isKey, index) => (isKey ? (dataset.namesByKey.get(record[index]) ?? null) : record[index])),
-    };
-    metrics.forEach((metric, index) => (row[metric] = decodeMetric(metric, record[groupBy.length + index])));
-    return row;
-  });
+  const result = await selectAggregates(transaction, { segments, groupBy, metrics, filters, top });
+  const rows = decodeRows(result, { groupBy, metrics }, dataset);
   if (!top) return rows;
   const topRows = selectTopRows(rows, top);
   return requestedMetrics.includes(top.metric) ? topRows : topRows.map(({ [top.metric]: _value, ...row }) => row);

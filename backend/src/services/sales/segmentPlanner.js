@@ -2,7 +2,7 @@ import { addDays, countDaysBetween, getPeriodEnd, getPeriodStart } from '@roadla
 import { isTimeGrain } from '../../repositories/sales/aggregateRepository.js';
 import { LINE_FIELDS, ROLLUPS } from '../../repositories/sales/rollupDefinitions.js';
 
-const NESTED_GRAINS = ['month', 'quarter', 'year'];
+const NESTED_GRAINS = ['month', 'quarter', 'year', 'allTime'];
 const FIELDS_BY_METRIC = { customerCount: 'customer', productCount: 'product' };
 const ORDER_METRICS = ['orderCount', 'orderLineCount'];
 
@@ -32,6 +32,8 @@ function canAnswer(rollup, { groupBy, metrics, filters }) {
 
 /** Covers `range` with whole periods of `rollup` and lines at both ends. A period is whole once it holds all its data. */
 function splitRange({ id, grain }, { startDate, endDate }, { firstDate, lastDate }) {
+  if (grain === 'allTime')
+    return [startDate === firstDate && endDate === lastDate ? { rollupId: id } : { startDate, endDate }];
   const rollupStart =
     startDate === firstDate
       ? getPeriodStart(startDate, grain)
@@ -46,15 +48,15 @@ function splitRange({ id, grain }, { startDate, endDate }, { firstDate, lastDate
 }
 
 /** Returns a number proportional to the rows that `segments` read, assuming that rows are spread evenly over time. */
-function estimateCost(segments, { lineCount, rollupRowCounts }) {
+function estimateCost(segments, { lineCount, rollupRowCounts, firstDate, lastDate }) {
   return segments.reduce(
-    (cost, { rollupId, startDate, endDate }) =>
+    (cost, { rollupId, startDate = firstDate, endDate = lastDate }) =>
       cost + (rollupId ? rollupRowCounts[rollupId] : lineCount + 1) * (countDaysBetween(startDate, endDate) + 1),
     0,
   );
 }
 
-/** Returns the cheapest list of `{ rollupId?, startDate, endDate }` that answers `query` exactly; empty without data. */
+/** Returns the cheapest list of `{ rollupId?, startDate?, endDate? }` that answers `query` exactly; empty without data. */
 export function planSegments(query, dataset) {
   const { firstDate, lastDate, rollupRowCounts } = dataset;
   const startDate = query.startDate && query.startDate > firstDate ? query.startDate : firstDate;

@@ -33,8 +33,6 @@ export async function comparePeriods({ operation, measures, filters, periods, av
   return { rows, difference: { ...computeDifference(baseValue, currentValue), periods: [base, current] } };
 }
 
-const indexValues = (rows, measure) => new Map(rows.map((row) => [row.keys[0], row[measure]]));
-
 /** Returns the table of `{ keys, base, current, change, percent }` rows for a plan with one group. */
 export async function compareRows(plan, { salesSource, catalog, today }) {
   const { operation, measures, groupBy, filters, averagePer, change } = plan;
@@ -44,8 +42,10 @@ export async function compareRows(plan, { salesSource, catalog, today }) {
   const rowsByPeriod = await Promise.all(
     periods.map((period) => fetchRows(salesSource, { measures, groupBy, filters, period, averagePer })),
   );
-  assertComplete(rowsByPeriod.flat(), measures);
-  const [baseValues, currentValues] = rowsByPeriod.map((rows) => indexValues(rows, measures[0]));
+  const [baseRows, currentRows] = rowsByPeriod;
+  assertComplete(baseRows.concat(currentRows), measures);
+  const baseValues = new Map();
+  for (const row of baseRows) baseValues.set(row.keys[0], row[measures[0]]);
   const absentValue = isTotalMeasure(measures[0]) && !averagePer ? 0 : null;
   const getBase = (key) => {
     if (!grain) return baseValues.get(key) ?? absentValue;
@@ -53,11 +53,15 @@ export async function compareRows(plan, { salesSource, catalog, today }) {
       baseValues.get(getPeriodKey(shiftPeriod(parsePeriodKey(key, grain), -1, change.step).startDate, grain)) ?? null
     );
   };
-  const keys = new Set([...currentValues.keys(), ...(grain ? [] : baseValues.keys())]);
-  const rows = Array.from(keys, (key) => ({
-    keys: [key],
-    ...computeDifference(getBase(key), currentValues.get(key) ?? absentValue),
-  }));
+  function createRow(keys, value) {
+    const { base, current, change, percent } = computeDifference(getBase(keys[0]), value ?? absentValue);
+    return { keys, base, current, change, percent };
+  }
+  const rows = currentRows.map((row) => createRow(row.keys, row[measures[0]]));
+  if (!grain) {
+    for (const { keys } of currentRows) baseValues.delete(keys[0]);
+    for (const key of baseValues.keys()) rows.push(createRow([key], null));
+  }
   const property = operation === 'comparison' ? 'current' : ({ percent: 'percent' }[change.unit] ?? 'change');
   const listsDeclines = plan.thresholds.some(({ operator, value }) => operator === 'lt' && value === 0);
   const ranking = plan.ranking ?? (listsDeclines && !grain ? { direction: 'asc', count: null, offset: 0 } : null);

@@ -14,9 +14,9 @@ const CONDITION_DATES = { notOrdered: 'lastDate', firstOrder: 'firstDate', lastO
 /** Returns a predicate on the values of `field`. */
 async function evaluateCondition(salesSource, { type, filters, period }, field, planFilters) {
   const isAboutEdge = type === 'firstOrder' || type === 'lastOrder';
-  const measure = isAboutEdge ? CONDITION_DATES[type] : 'revenue';
+  const measure = CONDITION_DATES[type];
   const query = {
-    measures: [measure],
+    measures: isAboutEdge ? [measure] : [],
     groupBy: [field],
     filters: [...planFilters, ...filters],
     period: isAboutEdge ? null : period,
@@ -123,7 +123,7 @@ export async function computeTable(plan, { salesSource, catalog }) {
       openConditions.map((condition) => evaluateCondition(salesSource, condition, plan.groupBy[0], plan.filters)),
     ),
   ]);
-  const candidateRows = rowsByPeriod.flat().filter(({ keys }) => predicates.every((isKept) => isKept(keys[0])));
+  const candidateRows = [].concat(...rowsByPeriod).filter(({ keys }) => predicates.every((isKept) => isKept(keys[0])));
   assertAllOrdersScanned(candidateRows, top, plan);
   const decidingMeasures = [plan.measures[0], ...plan.thresholds.map(({ measure }) => measure)];
   assertComplete(candidateRows, decidingMeasures);
