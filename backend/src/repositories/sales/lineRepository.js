@@ -4,7 +4,6 @@ import { KEY_FIELDS, getKeyColumn } from './rollupDefinitions.js';
 const LINE_COLUMNS = ['workspace_id', 'data_version', 'date', 'order_id', 'revenue', 'profit', 'quantity'];
 const listColumns = (nameFields) => [...LINE_COLUMNS, ...nameFields.map(getKeyColumn)];
 const ALL_COLUMNS = listColumns(KEY_FIELDS);
-const ALL_DATES = { firstDate: '-infinity', lastDate: 'infinity' };
 const IDENTITY_COLUMNS = 'date, revenue, order_id, customer_key, product_key, region_key, sales_rep_key';
 
 /**
@@ -38,15 +37,19 @@ export function createLineBatch({ $client: client, workspaceId }, { dataVersion,
 }
 
 /** Summarises the lines from `firstDate` to `lastDate`, except those added by `dataVersion`. */
-export async function summarizeLines(
-  { $client: client, workspaceId },
-  { firstDate, lastDate } = ALL_DATES,
-  dataVersion = 0,
-) {
+export async function summarizeLines({ $client: client, workspaceId }, { firstDate, lastDate }, dataVersion = 0) {
   const { rows } = await client.query(
     `SELECT count(*)::int AS "rowCount", sum(revenue) AS "scaledRevenue", min(date) AS "firstDate", max(date) AS "lastDate"
      FROM sales_lines WHERE workspace_id = $1 AND date BETWEEN $2 AND $3 AND data_version <> $4`,
     [workspaceId, firstDate, lastDate, dataVersion],
+  );
+  return rows[0];
+}
+
+export async function getLineDateRange({ $client: client, workspaceId }) {
+  const { rows } = await client.query(
+    'SELECT min(date) AS "firstDate", max(date) AS "lastDate" FROM sales_lines WHERE workspace_id = $1',
+    [workspaceId],
   );
   return rows[0];
 }
@@ -98,9 +101,11 @@ export async function deleteArchivedLines({ $client: client, workspaceId }) {
   await client.query('DELETE FROM replaced_sales_lines WHERE workspace_id = $1', [workspaceId]);
 }
 
+/** Deletes the lines that `dataVersion` added, and returns their count. */
 export async function deleteLines({ $client: client, workspaceId }, dataVersion) {
-  await client.query('DELETE FROM sales_lines WHERE workspace_id = $1 AND data_version = $2', [
+  const { rowCount } = await client.query('DELETE FROM sales_lines WHERE workspace_id = $1 AND data_version = $2', [
     workspaceId,
     dataVersion,
   ]);
+  return rowCount;
 }

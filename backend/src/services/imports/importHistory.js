@@ -61,9 +61,10 @@ export async function revertImport(dependencies, workspaceId, id) {
         'only the latest import can be reverted, while the lines it replaced are kept',
       );
     }
-    await deleteLines(transaction, dataVersion);
+    const replacedRowCount = await deleteLines(transaction, dataVersion);
     await deleteValues(transaction, dataVersion);
-    await restoreArchivedLines(transaction);
+    const rowCount = await restoreArchivedLines(transaction);
     await updateImport(transaction, { id, statuses: ['completed'] }, { status: 'reverted' });
+    return { rowCount, replacedRowCount };
   });
 }

@@ -5,6 +5,7 @@ import { createOwnedTestDatabase } from '../../../../test/support/database.js';
 import { formatSalesCsv, getRevenueByCustomer, importTestLines } from '../../../../test/support/sales.js';
 import { getDataset, saveDataset } from '../../repositories/sales/datasetRepository.js';
 import { ROLLUPS } from '../../repositories/sales/rollupDefinitions.js';
+import { createSalesSource } from '../sales/salesSource.js';
 import { createMemoryFile } from './importFiles.js';
 import { getImportHistory, revertImport } from './importHistory.js';
 import { recoverImports } from './importJobs.js';
@@ -38,6 +39,22 @@ const getRevenue = () => getRevenueByCustomer(backend, workspace);
 const listHistory = async () => (await getImportHistory(backend.dependencies, workspace.workspaceId)).items;
 const revertItem = ({ id }) => revertImport(backend.dependencies, workspace.workspaceId, id);
 const expectCause = (promise, cause) => expect(promise).rejects.toMatchObject({ details: { cause } });
+
+it('stores long order ids, dates before 2000 and large amounts exactly across batches', async () => {
+  // The running total leaves the range of safe integers before the credit notes cancel it.
+  const lines = Array.from({ length: 6000 }, (_, index) => ({
+    date: `${1970 + (index % 50)}-12-31`,
+    orderId: `${'€😀'.repeat(index % 40)}A${index}`,
+    revenue: index <= 3000 ? 9_000_000_000.0001 : -9_000_000_000.0001,
+  }));
+  expect(await importLines(lines)).toMatchObject({ rowCount: 6000, totalRevenue: 18_000_000_000.0002 });
+  const salesSource = createSalesSource(backend.dependencies, { ...workspace, salesScope: { type: 'all' } });
+  const query = { groupBy: ['day', 'orderId'], metrics: ['revenue'], endDate: '2025-12-31' };
+  const rows = await salesSource.queryAggregates(query);
+  expect(rows.map(({ keys, revenue }) => [...keys, revenue].join()).sort()).toEqual(
+    lines.map((line) => Object.values(line).join()).sort(),
+  );
+});
 
 describe('overlapping dates', () => {
   it('need a mode, unlike a file that fills a gap', async () => {
@@ -127,6 +144,16 @@ describe('atomicity', () => {
 });
 
 describe('revert', () => {
+  it("restores the dataset's line count and date range", async () => {
+    const readDataset = () => backend.dependencies.database.withWorkspace(workspace.workspaceId, getDataset);
+    await importLines([...OVERLAPPING_LINES, { date: '2026-04-01', customer: 'April', revenue: 4 }], {
+      mode: 'replace',
+    });
+    expect(await readDataset()).toMatchObject({ lineCount: 4, firstDate: '2026-01-15', lastDate: '2026-04-01' });
+    await revertItem((await listHistory())[0]);
+    expect(await readDataset()).toMatchObject({ lineCount: 3, firstDate: '2026-01-15', lastDate: '2026-03-15' });
+  });
+
   it('restores the replaced lines, once, and allows the file again', async () => {
     await importLines(OVERLAPPING_LINES, { mode: 'replace' });
     const [latestItem, firstItem] = await listHistory();

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { lockKey } from '../../repositories/advisoryLocks.js';
 import { getDataset, publishRollups, saveDataset } from '../../repositories/sales/datasetRepository.js';
-import { summarizeLines } from '../../repositories/sales/lineRepository.js';
+import { getLineDateRange } from '../../repositories/sales/lineRepository.js';
 import { ROLLUPS, ROLLUP_GROUPS } from '../../repositories/sales/rollupDefinitions.js';
 import { rebuildRollups } from '../../repositories/sales/rollupRepository.js';
 
@@ -35,13 +35,16 @@ export async function buildMissingRollups({ config, database, eventBus }, worksp
 /**
  * Runs `changeLines(transaction, dataVersion)` in one transaction, after any other change of the workspace's sales,
  * then rebuilds the rollups. Readers see the previous data until the commit, and scan lines until the rollups exist.
+ * The result of `changeLines` counts the lines it added as `rowCount` and those it removed as `replacedRowCount`.
  */
 export async function changeSales(dependencies, workspaceId, changeLines) {
   const result = await dependencies.database.withWorkspace(workspaceId, async (transaction) => {
     await lockKey(transaction, 'sales');
-    const dataVersion = (await getDataset(transaction)).dataVersion + 1;
+    const dataset = await getDataset(transaction);
+    const dataVersion = dataset.dataVersion + 1;
     const changeResult = await changeLines(transaction, dataVersion);
-    const { rowCount: lineCount, firstDate, lastDate } = await summarizeLines(transaction);
+    const lineCount = dataset.lineCount + changeResult.rowCount - changeResult.replacedRowCount;
+    const { firstDate, lastDate } = await getLineDateRange(transaction);
     await saveDataset(transaction, { dataVersion, lineCount, firstDate, lastDate, rollupRowCounts: {} });
     return changeResult;
   });

@@ -7,11 +7,22 @@ import { getHeaderKey } from '../columns/headerKeys.js';
 import { matchesCurrency } from './currencies.js';
 import { parseDateCell } from './dateCells.js';
 import { parseNumberCell } from './numberCells.js';
-import { getSpellingKey, parseTextCell } from './textCells.js';
+import { getSpellingKey, memoizeCellParser, parseTextCell } from './textCells.js';
 
 const RUN_OPTIONS = { seed: 4711, numRuns: 3000 };
 
 describe('parseNumberCell', () => {
+  it('rounds a plain number of any length as Number does', () => {
+    const property = fc.property(
+      fc.stringMatching(/^-?[1-9]\d{0,17}(\.\d{1,20})?$/),
+      fc.constantFrom(...DECIMAL_MARKS),
+      (text, decimalMark) => {
+        expect(parseNumberCell(text.replace('.', decimalMark), decimalMark)).toEqual({ value: Number(text) });
+      },
+    );
+    fc.assert(property, RUN_OPTIONS);
+  });
+
   it.each([
     ['1.234.567,89', ',', 1_234_567.89],
     ['1\u202f234,5', ',', 1234.5],
@@ -139,6 +150,14 @@ describe('parseDateCell', () => {
     expect(parseDate('2026-01-31T23:30:00Z', { timeZone: 'Europe/Berlin' })).toBe('2026-02-01');
     expect(parseDate('2026-02-01T00:00:00.000Z', { timeZone: 'America/Chicago' })).toBe('2026-02-01');
   });
+});
+
+it('memoizes cells apart that differ only in type or are named like object properties', () => {
+  const cells = [1.25, '1.25', null, 'null', '7', '007', '__proto__', 'constructor'];
+  const parsedCells = [];
+  const parseCell = memoizeCellParser((cell) => parsedCells.push(cell) - 1);
+  expect([...cells, ...cells].map(parseCell)).toEqual([...cells.keys(), ...cells.keys()]);
+  expect(parsedCells).toEqual(cells);
 });
 
 it('keeps identifiers and names, and drops placeholders', () => {
