@@ -15,10 +15,11 @@ const SITE_URL = 'http://halcott.test';
 const PRICE_HEADLINE = 'Pallet wrap: €12.90, was €14.50';
 
 const test = baseTest.extend({
-  async desktop({ context }, use) {
-    const desktop = await context.newPage();
-    await desktop.setViewportSize(DESKTOP_VIEWPORT);
+  // A second tab in the phone's window would throttle the phone's animation frames.
+  async desktop({ browser }, use) {
+    const desktop = await browser.newPage({ viewport: DESKTOP_VIEWPORT });
     await use(desktop);
+    await desktop.close();
   },
 });
 
