@@ -69,7 +69,11 @@ function resolveEndpoints(from, to, options) {
     const last = to.resolve({ year: getYear(first) });
     return [first, last && last.endDate < first.startDate ? to.resolve({ year: getYear(first) + 1 }) : last];
   }
-  const last = to.resolve(to.isRelative && !from.isRelative ? { anchor: from.resolve(options) } : options);
+  if (to.isRelative && !from.isRelative) {
+    const anchor = from.resolve(options);
+    return [anchor, to.resolve({ anchor })];
+  }
+  const last = to.resolve(options);
   if (!isClosedPeriod(last)) return null;
   const first = from.resolve({ year: getYear(last), anchor: last });
   const isReversed = from.isYearless && first && first.startDate > last.endDate;

@@ -177,7 +177,17 @@ function resolveFirstTime(spans) {
   if (span && !spans.has('dimension:customer wh:who')) retypeSpan(span, 'edge', 'first');
 }
 
+/** "Zum Vorjahr" is short for "im Vergleich zum Vorjahr". */
+function resolveShortComparison(spans) {
+  if (spans.has('versus change comparative difference')) return;
+  const preposition = spans
+    .filter('preposition')
+    .find((span) => /^zu[mr] vor(jahr|quartal|monat|woche)/.test(`${spans.getWord(span)} ${spans.getWord(span, 1)}`));
+  if (preposition) retypeSpan(preposition, 'versus');
+}
+
 export function resolveWordSenses(spans) {
+  resolveShortComparison(spans);
   resolveSeparableVerbs(spans);
   resolveFirstTime(spans);
   resolveListEdges(spans);

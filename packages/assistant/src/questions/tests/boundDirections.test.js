@@ -22,3 +22,10 @@ it.each([
   expect(reply.text).toContain(expectedCustomer);
   expect(JSON.stringify([reply.text, reply.attachments])).not.toContain(excludedCustomer);
 });
+
+it.each([
+  ['Umsatz zum Vorjahr', '**€800**, **20%** less'],
+  ['Umsatz im Februar zum Vorjahr', '**€300**, **66.7%** less'],
+])('reads "%s" as a comparison', async (text, expectedText) => {
+  expect((await runConversation([text], { salesSource })).at(-1).text).toContain(expectedText);
+});
