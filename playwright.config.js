@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./test/support/chromium.cjs');
 
@@ -6,7 +7,7 @@ module.exports = defineConfig({
   globalSetup: './test/e2e/support/buildApps.js',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -120,7 +120,7 @@ describe('generateJson', () => {
   it('closes the request after timeoutMs', async () => {
     server.enqueueReplies(stallRequest);
     expect(await createClient({ timeoutMs: 1000 }).generateJson(prompt, 'When?')).toBeNull();
-    await vi.waitFor(() => expect(server.requests[0].isClosed).toBe(true));
+    await expect.poll(() => server.requests[0].isClosed).toBe(true);
   });
 });
 
@@ -172,7 +172,7 @@ describe('streamText', () => {
       onText: () => controller.abort(),
     });
     expect(text).toBeNull();
-    await vi.waitFor(() => expect(server.requests[0].isClosed).toBe(true));
+    await expect.poll(() => server.requests[0].isClosed).toBe(true);
     expect(logger.warn).not.toHaveBeenCalled();
   });
 });
@@ -192,7 +192,7 @@ describe('concurrency limit', () => {
 
     controller.abort();
     expect(await Promise.all([replies[2], replies[5]])).toEqual([null, null]);
-    await vi.waitFor(() => expect(server.requests).toHaveLength(1));
+    await expect.poll(() => server.requests).toHaveLength(1);
     finishFirstRequest();
     await Promise.all(replies);
     expect(server.requests.map(({ body }) => body.messages[0].content)).toEqual(['0', '1', '3', '4']);
