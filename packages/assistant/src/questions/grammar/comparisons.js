@@ -25,6 +25,42 @@ function ranksByLevel(spans) {
 const isUnionOfPeriods = (spans) =>
   spans.has('verb:buy') && !spans.has('rank') && spans.has('wh:who wh:howMany dimension:customer');
 
+const getIntroduction = (spans, periodSpan) => spans.getPrevious(periodSpan, 'preposition measure hint');
+
+/** Returns the period span that the question compares with: the one after "versus", "than" or "below". */
+function findBasePeriod(spans, { periodCount, comparesNames, isFollowUp }) {
+  return spans.filter('period').find((span) => {
+    const introduction = getIntroduction(spans, span);
+    const previousWord = spans.getWord(span, -1);
+    if (isSpan(introduction, 'versus than')) {
+      const isObjectOfVerb =
+        /^(compare|vergleiche?)$/.test(spans.getWord(introduction)) && !previousWord.startsWith('zu');
+      return !comparesNames && (periodCount > 1 || isFollowUp || !isObjectOfVerb);
+    }
+    // "Over 2025 and 2026" covers both years.
+    const startsList = isSpan(spans.getNext(span), 'and') && isSpan(spans.getNext(span, 'and'), 'period');
+    if (!isSpan(introduction, 'bound:gt bound:lt') || startsList) return false;
+    return periodCount > 1 || span.expression.isRelative || /^(above|below)$/.test(previousWord);
+  });
+}
+
+/** Consumes the words of change. Returns the direction that they give from the earlier period to the later, or null. */
+function takeDirection(spans, base) {
+  const changeSpans = spans.take('change comparative');
+  // A bound gives the direction only by itself: in "growth over last year" it merely introduces the base.
+  const bound = base && changeSpans.length === 0 && !spans.has('trend difference') && getIntroduction(spans, base);
+  // "Less in 2025 than in 2026" is an increase.
+  const isBaseLater =
+    base && spans.filter('period').some(({ periods }) => periods[0].startDate < base.periods[0].startDate);
+  const directionsByBound = isBaseLater ? { gt: 'down', lt: 'up' } : { gt: 'up', lt: 'down' };
+  const directions = new Set(
+    (isSpan(bound, 'bound:gt bound:lt') ? [bound] : changeSpans)
+      .map(({ value }) => directionsByBound[value] ?? value)
+      .filter(Boolean),
+  );
+  return directions.size === 1 ? [...directions][0] : null;
+}
+
 /**
  * Consumes growth and the comparison of periods. Returns `{ operation, change, sign }`, where `sign` is the direction
  * that rows must have moved in, or undefined for a question that compares no periods.
@@ -32,18 +68,8 @@ const isUnionOfPeriods = (spans) =>
 export function takeChange(spans, { hasGroup, comparesNames, isFollowUp }) {
   const periodSpans = spans.filter('period');
   const periodCount = periodSpans.flatMap(({ periods }) => periods).length;
-  const isBase = (span, selector) => isSpan(spans.getPrevious(span, 'preposition measure hint'), selector);
-  const hasBasePeriod = periodSpans.some(
-    (span) =>
-      (isBase(span, 'versus than') &&
-        !comparesNames &&
-        (periodCount > 1 ||
-          isFollowUp ||
-          !/^(compare|vergleiche?)$/.test(spans.getWord(spans.getPrevious(span, 'preposition measure hint'))) ||
-          spans.getWord(span, -1).startsWith('zu'))) ||
-      (isBase(span, 'bound:gt bound:lt') &&
-        (periodCount > 1 || span.expression.isRelative || /^(above|below)$/.test(spans.getWord(span, -1)))),
-  );
+  const base = findBasePeriod(spans, { periodCount, comparesNames, isFollowUp });
+  const hasBasePeriod = Boolean(base);
   const comparesPeriods = hasBasePeriod || periodCount > 1 || spans.has('step');
   const asksForChange =
     spans.has('change likeForLike') ||
@@ -65,21 +91,12 @@ export function takeChange(spans, { hasGroup, comparesNames, isFollowUp }) {
     throw new Refusal('needsTwoPeriods');
   const isChange = asksForChange && !ranksByLevel(spans);
   const [step] = spans.take('step');
-  const baseBounds = periodSpans
-    .filter((span) => hasBasePeriod && periodCount === 1 && isBase(span, 'bound:gt bound:lt'))
-    .map((span) => spans.getPrevious(span, 'preposition measure hint'));
-  // A bound gives the direction only by itself: in "growth over last year" it merely introduces the base.
-  const changeSpans = spans.take('change comparative');
-  const directions = new Set(
-    (changeSpans.length > 0 || spans.has('trend difference') ? changeSpans : baseBounds)
-      .map(({ value }) => ({ gt: 'up', lt: 'down' })[value] ?? value)
-      .filter(Boolean),
-  );
+  const sign = takeDirection(spans, base);
   spans.take('versus trend likeForLike');
   return {
     operation: isChange ? 'change' : 'comparison',
     change: { unit: takeChangeUnit(spans), step: step?.value ?? null },
-    sign: isChange && hasGroup && directions.size === 1 ? [...directions][0] : null,
+    sign: isChange && hasGroup ? sign : null,
     isBaseOnly:
       periodCount === 1 &&
       (hasBasePeriod ||

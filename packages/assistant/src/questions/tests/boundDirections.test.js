@@ -17,6 +17,10 @@ it.each([
   ['Welche Kunden liegen unter Vorjahr?', 'Alpen Bau', 'Fjord Tools'],
   ['Which customers are above last year?', 'Fjord Tools', 'Alpen Bau'],
   ['Welche Kunden liegen über dem Vorjahr?', 'Fjord Tools', 'Alpen Bau'],
+  ['Which customers were below February 2026 in February 2027?', 'Alpen Bau', 'Fjord Tools'],
+  ['Which customers bought less in 2026 than in 2027?', 'Fjord Tools', 'Alpen Bau'],
+  ['Welche Kunden lagen 2026 über 2027?', 'Alpen Bau', 'Fjord Tools'],
+  ['Best customer over 2026 and 2027', 'Alpen Bau', 'Fjord Tools'],
 ])('answers "%s" with %s only', async (text, expectedCustomer, excludedCustomer) => {
   const reply = (await runConversation([text], { salesSource })).at(-1);
   expect(reply.text).toContain(expectedCustomer);
