@@ -120,8 +120,8 @@ const containsOwnerData = ({ text, headers }) =>
   new RegExp(`${MARKER}|987654`).test(`${text} ${headers['content-disposition']}`);
 
 async function dumpWorkspace() {
-  const statement = `SELECT query_to_xml(format('TABLE %I', tablename), false, false, '') FROM pg_tables
-    WHERE rowsecurity ORDER BY tablename`;
+  const statement = `SELECT query_to_xml(format('SELECT t::text FROM %I t', tablename), false, false, '')
+    FROM pg_tables WHERE rowsecurity ORDER BY tablename`;
   return (await runTransaction(({ $client }) => $client.query(statement))).rows;
 }
 
