@@ -23,11 +23,12 @@ function matchFilter(transaction, filter) {
   );
 }
 
+// With a join, the planner can start from the small `members` table and then sort all records for every page.
 function selectWithMember(transaction, columns, condition) {
+  const memberName = sql`${transaction.select({ name: members.name }).from(members).where(eq(members.id, memberId))}`;
   return transaction
-    .select({ ...columns, memberId, memberName: members.name })
+    .select({ ...columns, memberId, memberName })
     .from(records)
-    .innerJoin(members, eq(members.id, memberId))
     .where(condition);
 }
 
