@@ -8,6 +8,11 @@ function omitVerbPhrase(words, { determiners, prepositions, lang }) {
   return index > 0 && !prepositions.has(words[index - 1]) ? words.slice(index + 1) : words;
 }
 
+function findIndexBetween(tokens, startIndex, endIndex, predicate) {
+  const offset = tokens.slice(startIndex, endIndex).findIndex(predicate);
+  return offset < 0 ? -1 : startIndex + offset;
+}
+
 /** Finds words for a price that follows no item: those before it, after it, or after the customer's name. */
 export function findLooseDescription(tokens, price, startIndex, options) {
   const { vocabulary } = options;
@@ -25,9 +30,7 @@ export function findLooseDescription(tokens, price, startIndex, options) {
     )
   )
     return followingTokens;
-  const customerIndex = tokens.findIndex(
-    ({ type }, index) => type === 'customer' && index >= startIndex && index < price.index,
-  );
+  const customerIndex = findIndexBetween(tokens, startIndex, price.index, ({ type }) => type === 'customer');
   // In "the oven costs 900 euros" the subject of the price's clause is the item.
   const { verb, tokens: clauseTokens } = price.clause;
   const clauseIndex =
@@ -39,12 +42,13 @@ export function findLooseDescription(tokens, price, startIndex, options) {
     customerIndex + 1 || startIndex,
     startIndex,
   ]) {
-    const index = tokens.findIndex(
-      (token, tokenIndex) =>
-        tokenIndex >= firstIndex && isContentWord(token, vocabulary) && !vocabulary.headingWords.has(token),
+    const index = findIndexBetween(
+      tokens,
+      firstIndex,
+      price.index,
+      (token) => isContentWord(token, vocabulary) && !vocabulary.headingWords.has(token),
     );
-    if (index >= 0 && index < price.index)
-      return omitVerbPhrase(readDescriptionTokens(tokens, index, options), vocabulary);
+    if (index >= 0) return omitVerbPhrase(readDescriptionTokens(tokens, index, options), vocabulary);
   }
   return [];
 }
