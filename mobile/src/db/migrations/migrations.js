@@ -9,4 +9,3 @@ export default {
     m0000,
   },
 };
-// checksum 976cf447c637
