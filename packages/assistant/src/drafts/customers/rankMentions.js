@@ -61,7 +61,7 @@ export function rankNewName(
     return lead === 'strong' || isEarly ? RANKS.introduced : isCased || hasNewCustomerCue ? RANKS.person : null;
   const isHeading =
     lead === 'opening' && isCased && isPunctuation(tokens[endIndex]) && (hasNewCustomerCue || endIndex > index + 1);
-  const isVisitedPlace =
+  const isVisitedLocation =
     isCased &&
     (isEarly || hasNewCustomerCue) &&
     endIndex > index + 1 &&
@@ -79,7 +79,7 @@ export function rankNewName(
     endIndex === 3 &&
     vocabulary.definiteArticles.has(tokens[0]) &&
     /(ie|ei|ur|ik|schaft)$/.test(tokens[1].value);
-  return isApposition || isHeading || isNamed || isVisitedPlace || isDeclaredNew
+  return isApposition || isHeading || isNamed || isVisitedLocation || isDeclaredNew
     ? hasNewCustomerCue
       ? RANKS.introduced
       : RANKS.person

@@ -80,8 +80,8 @@ function assertFullyParsed(spans, parts, previousPlan) {
     parts;
   const hasSeveralFigures = groups.length > 0 || periods?.length > 1 || measures?.length > 1;
   const hasRows = Boolean(hasSeveralFigures || comparedField || trend || change || previousPlan);
-  const leftover = spans.find(QUALIFIERS) ?? (hasRows ? null : spans.find('versus'));
-  if (leftover) throw new Refusal('unusedQualifier', { phrase: spans.getText(leftover) });
+  const unusedQualifier = spans.find(QUALIFIERS) ?? (hasRows ? null : spans.find('versus'));
+  if (unusedQualifier) throw new Refusal('unusedQualifier', { phrase: spans.getText(unusedQualifier) });
   const selectsRows = Boolean(ranking?.count) || thresholds.length > 0;
   if (groups.length > 1 && selectsRows && groups.filter(isBreakdownGroup).length !== 1) throw new Refusal('tooComplex');
   const asksForRows =
@@ -89,10 +89,10 @@ function assertFullyParsed(spans, parts, previousPlan) {
   if (asksForRows && !hasRows && !shareFields) throw new Refusal('needsRows');
 }
 
-/** Periods that are listed with "and" form one range where the question wants one figure or one ranking. */
+/** Periods that are listed with "and" form one range where the question asks for one figure or one ranking. */
 function combinePeriods(spans, { periods, groups, change }) {
-  const wantsOneRange = !change && periods?.length > 1 && (spans.has('total share percent or') || groups.length > 0);
-  const range = wantsOneRange && joinPeriods(periods);
+  const expectsOneRange = !change && periods?.length > 1 && (spans.has('total share percent or') || groups.length > 0);
+  const range = expectsOneRange && joinPeriods(periods);
   return range ? [range] : periods;
 }
 

@@ -47,14 +47,18 @@ function resolveLocatives(spans) {
 
 /** "I'm driving to York, what has Ashgrove spent": a customer in the question outranks the destination. */
 function removeDestination(spans) {
-  const place = spans
+  const locationSpan = spans
     .filter('name')
     .find(
       (name) => hasField(name, PLACE_FIELDS) && isSpan(spans.getPrevious(name, 'preposition by period'), 'situation'),
     );
   const isOneCustomer = (span) => hasField(span, ['customer']) && selectPlausibleMatches(span.matches).length === 1;
-  if (place && !spans.hasWord(/^(here|there|hier|dort|da)$/) && spans.listBetween(place, null).some(isOneCustomer))
-    spans.remove(place);
+  if (
+    locationSpan &&
+    !spans.hasWord(/^(here|there|hier|dort|da)$/) &&
+    spans.listBetween(locationSpan, null).some(isOneCustomer)
+  )
+    spans.remove(locationSpan);
 }
 
 /** "Ines asked me for the total" names who wants to know. */

@@ -141,12 +141,12 @@ function resolveListEdges(spans) {
   for (const edge of spans.filter('edge').filter((span) => !findSeniorityNoun(spans, span))) {
     const number = [spans.getNext(edge), spans.getPrevious(edge)].find((span) => isSpan(span, 'number'));
     const isFinalWord = spans.tokens.slice(edge.endIndex).every(({ type }) => type === 'symbol');
-    const namesLastPlace =
+    const namesLastRank =
       edge.value === 'last' &&
       isFinalWord &&
       spans.has('wh:who wh:which') &&
       !spans.has('verb:buy verb:sell dimension:orderId');
-    if (namesLastPlace) retypeSpan(edge, 'rank', 'asc');
+    if (namesLastRank) retypeSpan(edge, 'rank', 'asc');
     const countsOrders = isSpan(spans.getNext(edge, 'number name'), 'dimension:orderId times') && !spans.has('sort');
     const isListEnd = edge.value === 'first' ? !spans.has('verb:buy') : !spans.has('verb:buy verb:sell');
     if (number && !countsOrders && (isListEnd || spans.has('sort rank'))) {
