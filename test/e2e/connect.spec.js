@@ -55,6 +55,7 @@ test('offline questions are answered in order once the connection returns', asyn
   await sendMessage(page, 'Revenue in 2025?');
   await expect(page.getByRole('dialog')).toContainText(new URL(backend.origin).host);
   await allowRequestedConsents(page);
+  await expect(page.getByText('Will answer when online')).toHaveCount(1);
   await sendMessage(page, 'and in 2026?');
   await expect(page.getByText('Will answer when online')).toHaveCount(2);
   await setOffline(page, false);

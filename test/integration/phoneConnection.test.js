@@ -70,6 +70,18 @@ describe('questions', () => {
     expect(server.events[0].createdAt <= restartTime).toBe(true);
   });
 
+  it('keeps the order when the connection returns while a later question is being prepared', async () => {
+    await goOffline();
+    await runtime.conversation.sendText({ text: 'first' });
+    runtime.draft.findCurrentDraft = async () => {
+      goOnline();
+      await waitForState(selectIsOnline);
+    };
+    await runtime.conversation.sendText({ text: 'second' });
+    await pollValue(getSentTexts).toHaveLength(2);
+    expect(server.events).toMatchObject([{ text: 'first' }, { text: 'second', context: { question: 'first' } }]);
+  });
+
   it('repeats a question whose socket dropped before the reply', async () => {
     const { createReply } = server;
     server.createReply = () => {

@@ -46,7 +46,8 @@ export function createAssistantClient(runtime) {
     return [...events, terminalEvent];
   }
 
-  async function sendToOwner(event, { ownerKey, ...options }) {
+  async function sendToOwner(event, { ownerKey, isLocalOnly, ...options }) {
+    if (isLocalOnly) throw new RoadlarkError('OFFLINE', `turn ${event.id} has isLocalOnly set`);
     const client = socket.getClient();
     if (client) {
       assertFrameSize(event);
@@ -70,8 +71,9 @@ export function createAssistantClient(runtime) {
   /**
    * Completes `fields` to a client event, sends it and resolves with the turn's server events. The last one is
    * `assistant_done` or `error`; the promise never rejects. `onEvent` receives the others as they arrive.
+   * `isLocalOnly` treats the workspace as unreachable.
    */
-  async function sendEvent(fields, { onEvent, signal, ownerKey = select(selectOwnerKey) } = {}) {
+  async function sendEvent(fields, { onEvent, signal, isLocalOnly, ownerKey = select(selectOwnerKey) } = {}) {
     const event = {
       id: services.createId(),
       lang: select(selectSettings).assistantLang,
@@ -86,7 +88,7 @@ export function createAssistantClient(runtime) {
     signal?.addEventListener('abort', abortTurn);
     if (signal?.aborted) abortTurn();
     try {
-      return await routeEvent(event, { ownerKey, onEvent, signal: abortController.signal });
+      return await routeEvent(event, { ownerKey, onEvent, isLocalOnly, signal: abortController.signal });
     } finally {
       stopObserving();
       signal?.removeEventListener('abort', abortTurn);

@@ -46,7 +46,7 @@ export async function loadTurnInput(runtime, message) {
   return { ...(await selectContactsForTurn(runtime, { text, scenario, context })), draft };
 }
 
-function requestReply(runtime, message, { context, contacts }, signal) {
+function requestReply(runtime, message, { context, contacts }, { signal, isLocalOnly }) {
   const { id, sessionId, scenario, lang, text, inputMode, createdAt, timeZone, ownerKey } = message;
   let streamedText = '';
   return runtime.assistant.sendEvent(
@@ -55,6 +55,7 @@ function requestReply(runtime, message, { context, contacts }, signal) {
       // Cancelling a dictated turn would drop its words from the draft.
       signal: scenario === 'question' ? signal : undefined,
       ownerKey,
+      isLocalOnly,
       onEvent(event) {
         if (event.type !== 'assistant_delta') return;
         streamedText += event.text;
@@ -70,11 +71,11 @@ async function takeAudioReply({ pendingEvents, sentContext }, { context, contact
   return isFailedTurn(events) || contacts || JSON.stringify(context) !== JSON.stringify(sentContext) ? null : events;
 }
 
-async function answerMessage(runtime, message, { signal, audioTurn }) {
+async function answerMessage(runtime, message, { audioTurn, ...options }) {
   const { sessionId, ownerKey } = message;
   const input = await loadTurnInput(runtime, message);
   const events =
-    (audioTurn && (await takeAudioReply(audioTurn, input))) ?? (await requestReply(runtime, message, input, signal));
+    (audioTurn && (await takeAudioReply(audioTurn, input))) ?? (await requestReply(runtime, message, input, options));
   if (isFailedTurn(events)) return events.at(-1);
 
   const doneEvent = await addLocalSummarySpeech(runtime, events.at(-1), message.lang);

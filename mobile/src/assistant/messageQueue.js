@@ -20,7 +20,8 @@ export function createMessageQueue(runtime) {
         continue;
       }
       const request = requestsByMessageId.get(message.id) ?? {};
-      request.terminalEvent = await deliverMessage(runtime, message, request);
+      // The connection can also return while this message is being prepared.
+      request.terminalEvent = await deliverMessage(runtime, message, { ...request, isLocalOnly: hasDeferredMessage });
       if (request.terminalEvent.code === 'OFFLINE') hasDeferredMessage = true;
       else invalidateTags(['Message']);
     }
