@@ -1,11 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { runConversation } from '../../../../../test/support/turns.js';
-import { createConversationSuites } from './conversationSuites.js';
-import { FIXTURE_LINES, NAMES, createFixtureSource, getRows, getValue } from './salesFixture.js';
+import { FIXTURE_LINES, NAMES } from '../../../../../test/support/questionFixture.js';
+import {
+  askConversation,
+  describeTables,
+  describeValues,
+  getRows,
+  getValue,
+} from '../../../../../test/support/questions.js';
 
-const { askConversation, describeTables, describeValues } = createConversationSuites(runConversation);
-const askOverLines = async (turns, lines) =>
-  (await runConversation([turns].flat(), { salesSource: createFixtureSource({ lines }) })).at(-1);
+const askOverLines = (conversation, lines) => askConversation(conversation, { source: { lines } });
 
 describeValues({
   'the state of the business': {
@@ -23,11 +26,11 @@ describeValues({
 
 describeTables({
   advice: {
-    'Who should I visit this week?': [NAMES.tri, 1600, NAMES.kie, 500],
-    'Welche Kunden in Kiel sollte ich morgen anrufen?': [NAMES.kie, 500],
-    'Who should I call today?': [NAMES.tri, 1600, NAMES.kie, 500],
+    'Who should I visit this week?': [NAMES.seyfert, 1600, NAMES.seifert, 500],
+    'Welche Kunden in Kiel sollte ich morgen anrufen?': [NAMES.seifert, 500],
+    'Who should I call today?': [NAMES.seyfert, 1600, NAMES.seifert, 500],
     'What could I sell to Bellamy?': ['Torque Wrench', 2300, 'Claw Hammer', 600],
-    'Can I see who bought furniture in York?': [NAMES.bel, 600],
+    'Can I see who bought furniture in York?': [NAMES.bellamy, 600],
   },
 });
 

@@ -1,9 +1,7 @@
-import { runConversation } from '../../../../../test/support/turns.js';
-import { createConversationSuites } from './conversationSuites.js';
-import { NAMES } from './salesFixture.js';
+import { NAMES } from '../../../../../test/support/questionFixture.js';
+import { describeTables, describeValues } from '../../../../../test/support/questions.js';
 
-const { describeTables, describeValues } = createConversationSuites(runConversation);
-const { ash, bel, kie, tri, dun } = NAMES;
+const { ashgrove, bellamy, seifert, seyfert, dunmore } = NAMES;
 
 const VALUES_BY_TOPIC = {
   measures: {
@@ -77,14 +75,14 @@ const ROWS_BY_TOPIC = {
     'Jahresumsätze bitte': ['2025', 2000, '2026', 3000, '2027', 300],
     'customers per region': ['North', 3, 'West', 2],
     'Was kauft Bellamy bei uns?': ['Oak Bench', 600],
-    "I'm in Leeds today, what has each customer spent?": [ash, 1450],
+    "I'm in Leeds today, what has each customer spent?": [ashgrove, 1450],
   },
   rankings: {
-    'top two customers': [tri, 1600, kie, 1500],
-    'Wer ist unser drittgrößter Kunde?': [ash, 1450],
+    'top two customers': [seyfert, 1600, seifert, 1500],
+    'Wer ist unser drittgrößter Kunde?': [ashgrove, 1450],
     'Welches Land ist am umsatzschwächsten?': ['USA', 150],
     'Of our three countries, which has the most revenue?': ['Germany', 3100],
-    'Who orders most often?': [ash, 4],
+    'Who orders most often?': [ashgrove, 4],
     'Which tool sells best by units?': ['Claw Hammer', 60],
     'Rank the cities, first two only': ['Trier', 1600, 'Kiel', 1500],
     'Who sold the most in 2026?': ['Oskar Lindner', 2100],
@@ -95,29 +93,29 @@ const ROWS_BY_TOPIC = {
   comparisons: {
     'Werkzeuge gegen Möbel 2025': ['Tools', 1100, 'Furniture', 900],
     'Compare first and third quarter 2026': ['2026-Q1', 700, '2026-Q3', 1600],
-    'Which customer grew the most in 2026?': [tri, 1600],
-    'Welche Kunden haben 2026 weniger gekauft als im Vorjahr?': [bel, -600, kie, -500],
-    'Biggest customer decline, 2026 versus 2025': [bel, -600],
+    'Which customer grew the most in 2026?': [seyfert, 1600],
+    'Welche Kunden haben 2026 weniger gekauft als im Vorjahr?': [bellamy, -600, seifert, -500],
+    'Biggest customer decline, 2026 versus 2025': [bellamy, -600],
   },
   selections: {
-    'customers with at least 1,500 euros in revenue': [tri, 1600, kie, 1500],
-    'kunden mit mehr als fünfzehnhundert euro umsatz': [tri, 1600],
-    'On which customers have we lost more than 10 euros?': [bel, -50],
-    'Wer hat seit einem Jahr nichts mehr bestellt?': [bel, 600],
-    'Who became a customer in 2026?': [tri, 1600],
-    'Who buys tools but has never bought furniture?': [kie, 1500, dun, 150],
-    'welche kunden haben 2025 bestellt 2026 aber nicht': [bel, 600],
-    'customers with furniture but without tools': [bel, 600],
-    'Who bought both the bench and the wrench?': [ash, 300],
+    'customers with at least 1,500 euros in revenue': [seyfert, 1600, seifert, 1500],
+    'kunden mit mehr als fünfzehnhundert euro umsatz': [seyfert, 1600],
+    'On which customers have we lost more than 10 euros?': [bellamy, -50],
+    'Wer hat seit einem Jahr nichts mehr bestellt?': [bellamy, 600],
+    'Who became a customer in 2026?': [seyfert, 1600],
+    'Who buys tools but has never bought furniture?': [seifert, 1500, dunmore, 150],
+    'welche kunden haben 2025 bestellt 2026 aber nicht': [bellamy, 600],
+    'customers with furniture but without tools': [bellamy, 600],
+    'Who bought both the bench and the wrench?': [ashgrove, 300],
     'Which products has Ashgrove not ordered this year?': ['Oak Bench', 2400],
   },
   'follow-ups': {
-    'top two customers > and in 2025?': [kie, 1000, bel, 600],
-    'top two customers > und die schlechtesten?': [dun, 150, bel, 600],
+    'top two customers > and in 2025?': [seifert, 1000, bellamy, 600],
+    'top two customers > und die schlechtesten?': [dunmore, 150, bellamy, 600],
     'top two cities > drop Trier': ['Kiel', 1500, 'Leeds', 1450],
     'best product > make it two': ['Oak Bench', 2400, 'Torque Wrench', 2300],
     'best customer > what do they buy?': ['Oak Bench', 1500, 'Claw Hammer', 100],
-    'how many customers in the US > which ones?': [dun, 150],
+    'how many customers in the US > which ones?': [dunmore, 150],
   },
 };
 

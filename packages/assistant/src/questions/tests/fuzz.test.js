@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { runConversation } from '../../../../../test/support/turns.js';
-import { createFixtureSource } from './salesFixture.js';
+import { createFixtureSource } from '../../../../../test/support/questionFixture.js';
 
 const PHRASES =
   `revenue|profit|margin|units|orders|order|customers|product|by region|per month|by year|week|top|worst|most|3|0

@@ -1,13 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
-import { runConversation } from '../../../../../test/support/turns.js';
-import { NAMES, createFixtureSource, getRows } from './salesFixture.js';
+import { NAMES } from '../../../../../test/support/questionFixture.js';
+import { askConversation, getRows } from '../../../../../test/support/questions.js';
 
 const QUESTION = 'Who were our two cash cows outside Leeds in 2025?';
 
 async function askWithModel(turns, modelReply) {
   const generateJson = vi.fn(async (prompt) => modelReply && prompt.replySchema.parse(modelReply));
-  const events = await runConversation(turns, { salesSource: createFixtureSource(), languageModel: { generateJson } });
-  return { reply: events.at(-1), generateJson };
+  return { reply: await askConversation(turns, { languageModel: { generateJson } }), generateJson };
 }
 
 const createRewording = (question) => ({ unknownWordsAre: 'wording', question });
@@ -25,7 +24,7 @@ describe('language model fallback', () => {
 
   it.each(['yes', rewording.question])('answers after the confirmation %s', async (confirmation) => {
     const { reply, generateJson } = await askWithModel([QUESTION, confirmation], rewording);
-    expect(getRows(reply).flat()).toEqual([NAMES.kie, 1000, NAMES.bel, 600]);
+    expect(getRows(reply).flat()).toEqual([NAMES.seifert, 1000, NAMES.bellamy, 600]);
     expect(generateJson).toHaveBeenCalledTimes(1);
   });
 

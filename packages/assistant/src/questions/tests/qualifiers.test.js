@@ -1,10 +1,8 @@
 import { expect, it } from 'vitest';
-import { runConversation } from '../../../../../test/support/turns.js';
-import { createConversationSuites } from './conversationSuites.js';
-import { NAMES } from './salesFixture.js';
+import { NAMES } from '../../../../../test/support/questionFixture.js';
+import { askConversation, describeTables, describeValues } from '../../../../../test/support/questions.js';
 
-const { askConversation, describeTables, describeValues } = createConversationSuites(runConversation);
-const { ash, bel, kie, tri, dun } = NAMES;
+const { ashgrove, bellamy, seifert, seyfert, dunmore } = NAMES;
 
 describeValues({
   'a plural subject': {
@@ -55,28 +53,28 @@ describeValues({
 
 describeTables({
   'negated limits': {
-    'Which customers have not reached 700 euros?': [bel, 600, dun, 150],
-    'Kunden, die nicht über 200 Euro kommen': [dun, 150],
+    'Which customers have not reached 700 euros?': [bellamy, 600, dunmore, 150],
+    'Kunden, die nicht über 200 Euro kommen': [dunmore, 150],
   },
   selections: {
-    'Wer hat im dritten Quartal 2026 zum ersten Mal bestellt?': [tri, 1600],
-    'Who ordered only in 2025?': [bel, 600],
-    'Who bought the hammer and the bench but never the wrench?': [tri, 100],
+    'Wer hat im dritten Quartal 2026 zum ersten Mal bestellt?': [seyfert, 1600],
+    'Who ordered only in 2025?': [bellamy, 600],
+    'Who bought the hammer and the bench but never the wrench?': [seyfert, 100],
     'Which products do Ashgrove and Dunmore both buy?': ['Claw Hammer', 350],
-    'our two newest customers': [dun, '2027-02-09', tri, '2026-07-14'],
+    'our two newest customers': [dunmore, '2027-02-09', seyfert, '2026-07-14'],
   },
   rankings: {
-    'Who was buying less in 2026?': [bel, -600, kie, -500],
+    'Who was buying less in 2026?': [bellamy, -600, seifert, -500],
     'Which products sell badly?': ['Claw Hammer', 600, 'Torque Wrench', 2300, 'Oak Bench', 2400],
-    'Which customer earns us the least?': [bel, -50],
-    'Which customer had the worst growth in 2026?': [bel, -600],
-    'Who is the biggest customer after Seyfert Garten?': [kie, 1500],
+    'Which customer earns us the least?': [bellamy, -50],
+    'Which customer had the worst growth in 2026?': [bellamy, -600],
+    'Who is the biggest customer after Seyfert Garten?': [seifert, 1500],
     'Who has the most customers?': ['Oskar Lindner', 3],
-    'best customer in Germany and in Britain': ['Germany', tri, 'United Kingdom', ash],
+    'best customer in Germany and in Britain': ['Germany', seyfert, 'United Kingdom', ashgrove],
   },
   'a selection as a follow-up': {
     'Revenue with Bellamy in 2025 > What have they never bought?': ['Torque Wrench', 2300, 'Claw Hammer', 600],
-    'Revenue in 2026 > And who did not order?': [bel, 600, dun, 150],
+    'Revenue in 2026 > And who did not order?': [bellamy, 600, dunmore, 150],
   },
   'a share within each row': {
     'furniture share by year': ['2025', 45, '2026', 50, '2027', 0],

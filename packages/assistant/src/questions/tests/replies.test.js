@@ -1,10 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { runConversation } from '../../../../../test/support/turns.js';
-import { FIXTURE_LINES, NAMES, createFixtureSource, getChoices, getTable, getValue } from './salesFixture.js';
-
-async function askTurns(turns, { source, ...eventFields } = {}) {
-  return (await runConversation([turns].flat(), { salesSource: createFixtureSource(source) }, eventFields)).at(-1);
-}
+import { FIXTURE_LINES, NAMES } from '../../../../../test/support/questionFixture.js';
+import { askConversation, getChoices, getTable, getValue } from '../../../../../test/support/questions.js';
 
 function expectNoFigure(reply, outcome) {
   expect(reply.outcome, reply.text).toBe(outcome);
@@ -13,14 +9,14 @@ function expectNoFigure(reply, outcome) {
 
 describe('wording', () => {
   it('names the matched customer and the period, and says when the data ends first', async () => {
-    const reply = await askTurns('revenue with ashgrove this year');
+    const reply = await askConversation('revenue with ashgrove this year');
     expect(reply.text).toBe(
       'Revenue with Ashgrove Hardware Ltd in 2027 so far is **€150**. The data ends on 10 March 2027.',
     );
     expect(reply.interpretation).toEqual({
       summary: 'Revenue · Customer: Ashgrove Hardware Ltd · 1 Jan 2027 – 17 Mar 2027',
       measures: ['revenue'],
-      filters: [{ field: 'customer', values: [NAMES.ash], isExcluded: false }],
+      filters: [{ field: 'customer', values: [NAMES.ashgrove], isExcluded: false }],
       startDate: '2027-01-01',
       endDate: '2027-03-17',
       newestDataDate: '2027-03-10',
@@ -33,13 +29,13 @@ describe('wording', () => {
       { date: '2026-01-02', revenue: 1_234_567.89 },
       { date: '2027-01-04', revenue: 1 },
     ];
-    const reply = await askTurns('revenue last year', { source: { lines }, lang: 'de' });
+    const reply = await askConversation('revenue last year', { source: { lines }, lang: 'de' });
     expect(reply.speechText).toBe('Der Umsatz im Jahr 2026 lag bei rund 1,23 Millionen Euro.');
     expect(getValue(reply)).toBe(1_234_567.89);
   });
 
   it('keeps markup in a name as text', async () => {
-    const reply = await askTurns('best customer', {
+    const reply = await askConversation('best customer', {
       source: { lines: [{ date: '2027-01-04', revenue: 5, customer: '*A* [b](c)' }] },
     });
     expect(reply.text).toContain('**\\*A\\* \\[b\\](c)**');
@@ -52,9 +48,9 @@ describe('wording', () => {
       revenue: 7,
       customer: `K${100 + index}`,
     }));
-    const table = getTable(await askTurns('revenue by customer', { source: { lines } }));
+    const table = getTable(await askConversation('revenue by customer', { source: { lines } }));
     expect([table.rows.length, table.totalRowCount, table.chartType]).toEqual([25, 40, 'bar']);
-    const reply = await askTurns('top 30 customers', { source: { lines } });
+    const reply = await askConversation('top 30 customers', { source: { lines } });
     expect(getTable(reply).rows).toHaveLength(30);
     expect(reply.text).toContain('K130 is level with K129.');
   });
@@ -64,13 +60,13 @@ describe('wording', () => {
       { term: 'Eisenwaren', field: 'category', value: 'Tools' },
       { term: 'Ergebnis', field: 'measure', value: 'profit' },
     ];
-    expect(getValue(await askTurns('Ergebnis mit Eisenwaren 2025', { source: { synonyms } }))).toBe(320);
+    expect(getValue(await askConversation('Ergebnis mit Eisenwaren 2025', { source: { synonyms } }))).toBe(320);
   });
 
   it.each(['en', 'de'])('offers only examples that it can answer, in %s', async (lang) => {
-    const choices = getChoices(await askTurns('What can I ask?', { lang }));
+    const choices = getChoices(await askConversation('What can I ask?', { lang }));
     expect(choices).toHaveLength(5);
-    for (const { text } of choices) expect((await askTurns(text, { lang })).outcome, text).toBe('answered');
+    for (const { text } of choices) expect((await askConversation(text, { lang })).outcome, text).toBe('answered');
   });
 });
 
@@ -94,7 +90,7 @@ describe('refusals', () => {
     ['revenue on 3/4/2026', 'clarify', 'Which dates'],
     ['when did they last order', 'clarify', '“they”'],
   ])('states no figure for %s', async (question, outcome, expectedText) => {
-    const reply = await askTurns(question);
+    const reply = await askConversation(question);
     expectNoFigure(reply, outcome);
     expect(reply.text).toContain(expectedText);
   });
@@ -104,7 +100,7 @@ describe('refusals', () => {
     [FIXTURE_LINES.map(({ profit, ...line }) => line), 'no column for profit'],
     [[...FIXTURE_LINES, { date: '2026-05-05', revenue: 9 }], 'have no profit'],
   ])('explains missing data: %#', async (lines, expectedText) => {
-    const reply = await askTurns('profit in 2026', { source: { lines } });
+    const reply = await askConversation('profit in 2026', { source: { lines } });
     expectNoFigure(reply, 'unsupported');
     expect(reply.text).toContain(expectedText);
   });
@@ -114,30 +110,33 @@ describe('clarifying questions', () => {
   const question = 'Umsatz mit Saifert 2026';
 
   it('offers each plausible name as a complete question', async () => {
-    const reply = await askTurns(question);
+    const reply = await askConversation(question);
     expectNoFigure(reply, 'clarify');
-    expect(getChoices(reply).map(({ label }) => label)).toEqual([`${NAMES.kie} in Kiel`, `${NAMES.tri} in Trier`]);
-    expect(getValue(await askTurns([question, getChoices(reply)[1].text]))).toBe(1600);
+    expect(getChoices(reply).map(({ label }) => label)).toEqual([
+      `${NAMES.seifert} in Kiel`,
+      `${NAMES.seyfert} in Trier`,
+    ]);
+    expect(getValue(await askConversation([question, getChoices(reply)[1].text]))).toBe(1600);
   });
 
   it.each(['den in Trier', 'Garten', 'the second one', 'den letzten'])('accepts the answer %s', async (answer) => {
-    expect(getValue(await askTurns([question, answer]))).toBe(1600);
+    expect(getValue(await askConversation([question, answer]))).toBe(1600);
   });
 
   it('takes a new question in place of an answer', async () => {
-    expect(getValue(await askTurns([question, 'profit in 2025']))).toBe(330);
+    expect(getValue(await askConversation([question, 'profit in 2025']))).toBe(330);
   });
 
   it('trusts a typed spelling but not a recognised one', async () => {
-    expect(getValue(await askTurns('Umsatz mit Seifert'))).toBe(1500);
-    expectNoFigure(await askTurns('Umsatz mit Seifert', { inputMode: 'voice' }), 'clarify');
+    expect(getValue(await askConversation('Umsatz mit Seifert'))).toBe(1500);
+    expectNoFigure(await askConversation('Umsatz mit Seifert', { inputMode: 'voice' }), 'clarify');
   });
 
   it('drops an unknown word only after a yes', async () => {
     const strayQuestion = 'how much revenue did we wangle in 2026';
-    expectNoFigure(await askTurns(strayQuestion), 'clarify');
-    expectNoFigure(await askTurns([strayQuestion, 'no']), 'clarify');
-    expect(getValue(await askTurns([strayQuestion, 'yes please']))).toBe(3000);
+    expectNoFigure(await askConversation(strayQuestion), 'clarify');
+    expectNoFigure(await askConversation([strayQuestion, 'no']), 'clarify');
+    expect(getValue(await askConversation([strayQuestion, 'yes please']))).toBe(3000);
   });
 });
 
@@ -148,8 +147,10 @@ describe('untrusted context', () => {
     { operation: 'order' },
     { periods: [{ startDate: '2026-12-31', endDate: '2026-01-01', unit: null }] },
   ])('ignores a plan with %j', async (fields) => {
-    const { plan } = (await askTurns('profit in Leeds')).context.question;
-    const reply = await askTurns('and revenue in 2026?', { context: { question: { plan: { ...plan, ...fields } } } });
+    const { plan } = (await askConversation('profit in Leeds')).context.question;
+    const reply = await askConversation('and revenue in 2026?', {
+      context: { question: { plan: { ...plan, ...fields } } },
+    });
     expect(getValue(reply)).toBe(3000);
   });
 });
@@ -159,6 +160,6 @@ it.each([
   ['Umsatz messen 2027', { city: 'Essen' }],
   ['Umsatz zugestimmt 2027', { category: 'Zug' }],
 ])('does not turn the ordinary word in %s into a name', async (question, fields) => {
-  const reply = await askTurns(question, { source: { lines: [{ date: '2027-01-04', revenue: 5, ...fields }] } });
+  const reply = await askConversation(question, { source: { lines: [{ date: '2027-01-04', revenue: 5, ...fields }] } });
   expect(reply.outcome, reply.text).not.toBe('answered');
 });
