@@ -1,10 +1,12 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { fileRecord } from '../../backend/src/services/records/recordFiling.js';
+import { deleteRecord, fileRecord } from '../../backend/src/services/records/recordFiling.js';
 import { listOwnRecords } from '../../backend/src/services/records/recordQueries.js';
 import { findNextAttemptAt } from '../../mobile/src/db/repositories/outboxRepository.js';
 import { findRecord, listRecords } from '../../mobile/src/db/repositories/recordQueryRepository.js';
+import { writeStoredValue } from '../../mobile/src/db/repositories/storedValueRepository.js';
 import { listTasksBySource } from '../../mobile/src/db/repositories/taskQueryRepository.js';
 import { activities } from '../../mobile/src/db/tables/records.js';
+import { loadFormSubject, saveFormSubject } from '../../mobile/src/records/formSubject.js';
 import * as actions from '../../mobile/src/records/recordActions.js';
 import { closeUploadQuestion, getSyncSummary } from '../../mobile/src/records/syncSummary.js';
 import { createTestMember, createTestWorkspace } from '../support/accounts.js';
@@ -88,7 +90,7 @@ describe('outbox', () => {
   it('sends an edit that was made during the upload', async () => {
     phone.services.interceptRequest = async (sendRequest) => {
       phone.services.interceptRequest = null;
-      await actions.updateRecord(phone, report.id, { title: 'Edited' });
+      await actions.updateRecord(phone, report, { title: 'Edited' });
       return sendRequest();
     };
     await runAndSync(actions.createRecord, phone, report);
@@ -182,7 +184,7 @@ describe('ownership', () => {
 it('sends records and edits again that the workspace has lost', async () => {
   const [offer, keptOffer] = [buildOffer(), buildOffer()];
   for (const record of [report, offer, keptOffer]) await runAndSync(actions.createRecord, phone, record);
-  await runAndSync(actions.updateRecord, phone, report.id, { title: 'Edited' });
+  await runAndSync(actions.updateRecord, phone, report, { title: 'Edited' });
   await backend.dependencies.database.withWorkspace(member.workspaceId, async ({ $client }) => {
     await $client.query('DELETE FROM records WHERE id = $1', [offer.id]);
     await $client.query('UPDATE records SET revision = 1, title = $1 WHERE id = $2', [report.title, report.id]);
@@ -223,8 +225,8 @@ describe('a second phone', () => {
     ['acceptWorkspaceVersion', 'Theirs'],
   ])('overwrites neither of two edits until %s', async (actionName, expectedTitle) => {
     phone.services.interceptRequest = dropRequest;
-    for (const title of ['Mine', 'Mine again']) await runAndSync(actions.updateRecord, phone, report.id, { title });
-    await runAndSync(actions.updateRecord, otherPhone, report.id, { title: 'Theirs' });
+    for (const title of ['Mine', 'Mine again']) await runAndSync(actions.updateRecord, phone, report, { title });
+    await runAndSync(actions.updateRecord, otherPhone, report, { title: 'Theirs' });
     await restoreNetwork();
     await phone.recordSync.refreshRecords();
     expect(await readReport()).toMatchObject({
@@ -243,17 +245,63 @@ describe('a second phone', () => {
     ['acceptWorkspaceVersion', []],
   ])('keeps an edit of a deleted record until %s', async (actionName, expectedRecords) => {
     await runAndSync(actions.deleteRecord, otherPhone, report.id);
-    await runAndSync(actions.updateRecord, phone, report.id, { title: 'Mine' });
+    await runAndSync(actions.updateRecord, phone, report, { title: 'Mine' });
     expect(await readReport()).toMatchObject({ title: 'Mine', refusal: 'gone' });
     await runAndSync(actions[actionName], phone, report.id);
     expect(await listFiledRecords()).toMatchObject(expectedRecords);
     expect(await listRecords(phone.database, { limit: 10 })).toMatchObject(expectedRecords);
   });
 
+  const openApp = (runtime) => runtime.services.appState.emit('active');
+
+  it.each([
+    ['the app is opened', openApp],
+    ['the network returns', (runtime) => runtime.services.network.emit()],
+    ['the list is pulled down', (runtime) => runtime.recordSync.refreshRecords()],
+  ])('removes a deleted record and its activities when %s', async (_name, triggerSync) => {
+    const offer = buildOffer();
+    await runAndSync(actions.createRecord, phone, offer);
+    await runAndSync(actions.deleteRecord, otherPhone, report.id);
+    await runAndSync(triggerSync, phone);
+    expect(await listRecords(phone.database, { limit: 10 })).toMatchObject([{ id: offer.id, status: 'filed' }]);
+    expect(await phone.database.select().from(activities)).toMatchObject([{ recordId: offer.id }]);
+    expect(await phone.recordSync.countUnsentRecords()).toBe(0);
+  });
+
+  it('keeps a deleted record whose edit could not be sent yet', async () => {
+    phone.services.interceptRequest = (_sendRequest, { method }) => (method === 'POST' ? dropRequest() : null);
+    await runAndSync(actions.updateRecord, phone, report, { title: 'Mine' });
+    await runAndSync(actions.deleteRecord, otherPhone, report.id);
+    await runAndSync(openApp, phone);
+    expect(await readReport()).toMatchObject({ title: 'Mine', refusal: null });
+    await restoreNetwork();
+    expect(await readReport()).toMatchObject({ title: 'Mine', refusal: 'gone' });
+  });
+
+  it.each([
+    ['before', { title: 'Mine' }, 1],
+    ['after', null, 0],
+  ])('keeps what is typed into an open form %s the deletion arrives', async (_name, typedValues, expectedCount) => {
+    const subject = await loadFormSubject(phone, { recordId: report.id });
+    await writeStoredValue(phone.database, subject.recoveryKey, typedValues);
+    await runAndSync(actions.deleteRecord, otherPhone, report.id);
+    await runAndSync(openApp, phone);
+    expect(await listRecords(phone.database, { limit: 10 })).toHaveLength(expectedCount);
+    await runAndSync(saveFormSubject, phone, subject, { title: 'Mine' });
+    expect(await readReport()).toMatchObject({ title: 'Mine', body: report.body, refusal: 'gone' });
+  });
+
+  it("keeps another member's record whose id the connected member has deleted", async () => {
+    const colleague = await createTestMember(backend, workspace);
+    await deleteRecord(backend.dependencies, colleague, report.id);
+    await connectRuntime(phone, backend, colleague);
+    expect(await readReport()).toMatchObject({ status: 'filed' });
+  });
+
   it('keeps the tasks of a deleted record that is filed again', async () => {
     await phone.tasks.createTasks([{ id: 'task', title: 'Call back' }], { source: 'report', sourceId: report.id });
     await runAndSync(actions.deleteRecord, otherPhone, report.id);
-    await runAndSync(actions.updateRecord, phone, report.id, { title: 'Mine' });
+    await runAndSync(actions.updateRecord, phone, report, { title: 'Mine' });
     const recordId = await runAndSync(actions.keepPhoneVersion, phone, report.id);
     expect(await listTasksBySource(phone.database, recordId)).toMatchObject([{ title: 'Call back' }]);
   });
@@ -270,7 +318,7 @@ it('shares the PDF of a filed offer, but none that lacks an unsent change', asyn
   expect(sharing.contentsByUri.size).toBe(0);
 
   phone.services.interceptRequest = (_sendRequest, { method }) => (method === 'POST' ? dropRequest() : null);
-  await actions.updateRecord(phone, offer.id, { body: 'New terms' });
+  await actions.updateRecord(phone, offer, { body: 'New terms' });
   await expect(actions.shareOfferPdf(phone, offer.id, { lang: 'en' })).rejects.toMatchObject({
     code: 'RECORD_NOT_FILED',
   });

@@ -84,7 +84,7 @@ async function applyOperation(phone, expectedRecords, { operation, recencyIndex 
     await createRecord(phone, record);
   } else if (operation === 'edit') {
     Object.assign(expectedRecords.get(id), fields);
-    await updateRecord(phone, id, fields);
+    await updateRecord(phone, { id }, fields);
   } else {
     expectedRecords.delete(id);
     await deleteRecord(phone, id);

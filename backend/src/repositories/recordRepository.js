@@ -65,6 +65,16 @@ export function listRecordsAfterId(transaction, filter, { afterId, limit }) {
   return transaction.select(RECORD_COLUMNS).from(records).where(condition).orderBy(records.id).limit(limit);
 }
 
+export function listTombstonesAfterId(transaction, filter, { afterId, limit }) {
+  const { id } = recordTombstones;
+  const condition = and(
+    eq(recordTombstones.workspaceId, transaction.workspaceId),
+    eq(recordTombstones.memberId, filter.memberId),
+    afterId ? gt(id, afterId) : undefined,
+  );
+  return transaction.select({ id }).from(recordTombstones).where(condition).orderBy(id).limit(limit);
+}
+
 export async function findRecord(transaction, filter) {
   const [record] = await selectWithMember(transaction, RECORD_COLUMNS, matchFilter(transaction, filter));
   return record;

@@ -1,6 +1,5 @@
 import { RoadlarkError } from '@roadlark/protocol';
-import { findRecord } from '../db/repositories/recordQueryRepository';
-import { insertRecord, updateRecord } from '../db/repositories/recordRepository';
+import { upsertRecord } from '../db/repositories/recordRepository';
 import { readStoredValue, writeStoredValue } from '../db/repositories/storedValueRepository';
 import { findTask } from '../db/repositories/taskQueryRepository';
 import { insertTasks, updateTask } from '../db/repositories/taskRepository';
@@ -46,8 +45,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
     const record = { ...draft.record, ...fields, ownerKey: draft.ownerKey ?? select(selectOwnerKey) };
     if (record.customer !== draft.record.customer) record.contactId = null;
     // The record exists after a double tap, or after Save was tapped during a turn that added to the draft.
-    if (await findRecord(transaction, record.id)) await updateRecord(transaction, record.id, record, change);
-    else await insertRecord(transaction, record, change);
+    await upsertRecord(transaction, record, record, change);
     return draftState.markDraftSaved(state, draft, record);
   }
 

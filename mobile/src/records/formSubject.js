@@ -6,6 +6,9 @@ import { readCurrentTime } from '../domain/localCalendar';
 import { selectWorkspace } from '../redux/slices/workspaceSlice';
 import { createRecord, updateRecord } from './recordActions';
 
+/** Returns the stored-value key of the unsaved input in the form for `subjectId`. */
+export const getRecoveryKey = (subjectId) => `recordForm:${subjectId}`;
+
 async function loadRecord({ database, services, select }, { recordId, draftId, ...fields }) {
   const draft = draftId && findDraft(await readDraftState(database), draftId);
   const currency = select(selectWorkspace)?.currency ?? 'EUR';
@@ -22,13 +25,13 @@ async function loadRecord({ database, services, select }, { recordId, draftId, .
  * for a new record.
  */
 export async function loadFormSubject(runtime, params = {}) {
-  const recoveryKey = `recordForm:${params.recordId ?? params.draftId ?? params.customer ?? ''}`;
+  const recoveryKey = getRecoveryKey(params.recordId ?? params.draftId ?? params.customer ?? '');
   const recoveredValues = params.body ? null : await readStoredValue(runtime.database, recoveryKey);
   return { ...(await loadRecord(runtime, params)), recoveryKey, recoveredValues };
 }
 
 export function saveFormSubject(runtime, { record, draft, isNew }, content) {
   if (draft) return runtime.draft.saveDraft(draft, content);
-  if (!isNew) return updateRecord(runtime, record.id, content);
+  if (!isNew) return updateRecord(runtime, record, content);
   return createRecord(runtime, { ...content, id: record.id, contactId: record.contactId });
 }

@@ -9,8 +9,9 @@ export function createRecord({ recordSync, select }, input) {
   return recordSync.commitChange((transaction, change) => repository.insertRecord(transaction, record, change));
 }
 
-export function updateRecord({ recordSync }, id, fields) {
-  return recordSync.commitChange((transaction, change) => repository.updateRecord(transaction, id, fields, change));
+/** Restores `record` if another phone deleted it during the edit. Its upload then gets a 410, which asks the user. */
+export function updateRecord({ recordSync }, record, fields) {
+  return recordSync.commitChange((transaction, change) => repository.upsertRecord(transaction, record, fields, change));
 }
 
 export function deleteRecord({ recordSync }, id) {

@@ -2,6 +2,7 @@ import { countOutboxEntries, findNextAttemptAt, makeEntriesDue } from '../db/rep
 import { createSerialQueue } from '../domain/serialQueue';
 import { reopenUploadQuestion } from '../records/syncSummary';
 import { selectIsOnline, selectOwnerKey } from '../redux/slices/workspaceSlice';
+import { applyRemoteDeletions } from './recordDeletions';
 import { flushOutbox } from './recordOutbox';
 import { resetRestoreProgress, restoreNextBatch } from './recordRestore';
 
@@ -25,7 +26,7 @@ export function createRecordSync(runtime) {
     timer = setTimeout(() => requestSync(), Math.min(Math.max(delayMs, 0), MAX_TIMER_DELAY_MS));
   }
 
-  async function runPass({ ignoresBackoff, includesRejected, restartsRestore }) {
+  async function runPass({ ignoresBackoff, includesRejected, checksDeletions, restartsRestore }) {
     clearTimeout(timer);
     if (restartsRestore) await resetRestoreProgress(database);
     const ownerKey = select(selectOwnerKey);
@@ -34,6 +35,8 @@ export function createRecordSync(runtime) {
       await makeEntriesDue(database, ownerKey, { now: services.clock.now().toISOString(), includesRejected });
     }
     await flushOutbox(runtime, ownerKey);
+    // The restore sends unlisted records again, so those that were deleted must be removed before it.
+    if (checksDeletions) await applyRemoteDeletions(runtime, ownerKey);
     const restoreDueAt = await restoreNextBatch(runtime, ownerKey, { ignoresBackoff });
     scheduleNextPass([restoreDueAt, await findNextAttemptAt(database, ownerKey)]);
   }
@@ -61,13 +64,16 @@ export function createRecordSync(runtime) {
     return result;
   }
 
+  /** Also downloads what the member has filed from another phone. */
+  const refreshRecords = () => requestSync({ ignoresBackoff: true, checksDeletions: true, restartsRestore: true });
+
   function handleOwnerChange() {
     reopenUploadQuestion(runtime).catch(reportError);
-    requestSync({ ignoresBackoff: true, restartsRestore: true });
+    refreshRecords();
   }
 
   function start() {
-    const syncWithoutBackoff = () => requestSync({ ignoresBackoff: true });
+    const syncWithoutBackoff = () => requestSync({ ignoresBackoff: true, checksDeletions: true });
     syncWithoutBackoff();
     return [
       observe(selectOwnerKey, handleOwnerChange),
@@ -86,8 +92,7 @@ export function createRecordSync(runtime) {
     commitChange,
     requestSync,
     retryNow: () => requestSync({ ignoresBackoff: true, includesRejected: true }),
-    /** Also downloads what the member has filed from another phone. */
-    refreshRecords: () => requestSync({ ignoresBackoff: true, restartsRestore: true }),
+    refreshRecords,
     /** Counts the unsent changes for the connected workspace, or with `includesAllOwners` for every workspace. */
     countUnsentRecords: async ({ includesAllOwners = false } = {}) =>
       countOutboxEntries(database, includesAllOwners ? null : select(selectOwnerKey)),

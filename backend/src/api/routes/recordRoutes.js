@@ -1,7 +1,9 @@
 import { idSchema, parseInput, recordUploadSchema } from '@roadlark/protocol';
 import { deleteRecord, fileRecord } from '../../services/records/recordFiling.js';
-import { listOwnRecords } from '../../services/records/recordQueries.js';
+import { listDeletedRecords, listOwnRecords } from '../../services/records/recordQueries.js';
 import { sendOfferDocument } from '../sendOfferDocument.js';
+
+const parseCursor = ({ query }) => (query.cursor ? parseInput(idSchema, query.cursor) : null);
 
 export function registerRecordRoutes(routes, dependencies) {
   routes.phone.post('/records', async (request, response) => {
@@ -10,8 +12,11 @@ export function registerRecordRoutes(routes, dependencies) {
   });
 
   routes.phone.get('/records', async (request, response) => {
-    const cursor = request.query.cursor ? parseInput(idSchema, request.query.cursor) : null;
-    response.json(await listOwnRecords(dependencies, request.auth, cursor));
+    response.json(await listOwnRecords(dependencies, request.auth, parseCursor(request)));
+  });
+
+  routes.phone.get('/records/deleted', async (request, response) => {
+    response.json(await listDeletedRecords(dependencies, request.auth, parseCursor(request)));
   });
 
   routes.phone.delete('/records/:id', async (request, response) => {

@@ -97,6 +97,20 @@ it('pages through all records of the member', async () => {
   expect(lastPage.nextCursor).toBeNull();
 });
 
+it('pages through the ids that the member has deleted', async () => {
+  const member = await createTestMember(backend, workspace);
+  const { api } = await pairTestPhone(backend, member);
+  await phone.api.delete('/records/colleague').expect(204);
+  await api.delete('/records/own').expect(204);
+  const statement = 'INSERT INTO record_tombstones (member_id, id) SELECT $1, generate_series(1000, 1999)';
+  await backend.dependencies.database.withWorkspace(member.workspaceId, ({ $client }) =>
+    $client.query(statement, [member.memberId]),
+  );
+  const { items, nextCursor } = (await api.get('/records/deleted').expect(200)).body;
+  expect([items.length, nextCursor]).toEqual([1000, '1999']);
+  await api.get(`/records/deleted?cursor=${nextCursor}`).expect(200, { items: [{ id: 'own' }], nextCursor: null });
+});
+
 it('serves the PDF of an own offer only', async () => {
   const [offer, report] = [buildOffer(), buildReport()];
   for (const record of [offer, report]) await postRecord(record).expect(200);

@@ -7,10 +7,12 @@ import {
   listOlderRecords,
   listRecordSummaries,
   listRecordsAfterId,
+  listTombstonesAfterId,
 } from '../../repositories/recordRepository.js';
 import { generateRecordCsv } from './recordCsv.js';
 
 const RESTORE_PAGE_SIZE = 100;
+const TOMBSTONE_PAGE_SIZE = 1000;
 // A body has up to 100,000 characters, and a batch is held in memory as rows and as CSV text.
 const EXPORT_BATCH_SIZE = 200;
 
@@ -19,12 +21,21 @@ function restrictFilter({ role, memberId }, { search = '', ...filter }) {
   return { ...filter, searchTerms: parseSearchTerms(search), ...(role !== 'admin' && { memberId }) };
 }
 
-export async function listOwnRecords({ database }, { workspaceId, memberId }, cursor) {
-  const records = await database.withWorkspace(workspaceId, (transaction) =>
-    listRecordsAfterId(transaction, { memberId }, { afterId: cursor, limit: RESTORE_PAGE_SIZE + 1 }),
+async function readOwnPage({ database }, { workspaceId, memberId }, listRows, { cursor, pageSize }) {
+  const rows = await database.withWorkspace(workspaceId, (transaction) =>
+    listRows(transaction, { memberId }, { afterId: cursor, limit: pageSize + 1 }),
   );
-  const items = records.slice(0, RESTORE_PAGE_SIZE).map((record) => ({ ...record, status: 'filed' }));
-  return { items, nextCursor: records.length > items.length ? items.at(-1).id : null };
+  const items = rows.slice(0, pageSize);
+  return { items, nextCursor: rows.length > items.length ? items.at(-1).id : null };
+}
+
+export async function listOwnRecords(dependencies, auth, cursor) {
+  const page = await readOwnPage(dependencies, auth, listRecordsAfterId, { cursor, pageSize: RESTORE_PAGE_SIZE });
+  return { ...page, items: page.items.map((record) => ({ ...record, status: 'filed' })) };
+}
+
+export function listDeletedRecords(dependencies, auth, cursor) {
+  return readOwnPage(dependencies, auth, listTombstonesAfterId, { cursor, pageSize: TOMBSTONE_PAGE_SIZE });
 }
 
 export function searchRecords({ database }, auth, { page, ...query }) {

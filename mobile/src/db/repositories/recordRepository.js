@@ -43,12 +43,18 @@ export async function insertRecord(transaction, input, change) {
   await writeNextRevision(transaction, record, change);
 }
 
-export async function updateRecord(transaction, id, fields, change) {
+async function updateRecord(transaction, id, fields, change) {
   const record = await requireRecord(transaction, id);
   const content = parseContent({ ...record, ...fields });
   if (isSameRecordContent(record, content)) return;
   const contactId = content.customer === record.customer ? record.contactId : null;
   await writeNextRevision(transaction, { ...record, ...content, contactId }, change);
+}
+
+/** Applies `fields` to the stored `record`, which is inserted if it does not exist. */
+export async function upsertRecord(transaction, record, fields, change) {
+  if (await findRecord(transaction, record.id)) await updateRecord(transaction, record.id, fields, change);
+  else await insertRecord(transaction, { ...record, ...fields }, change);
 }
 
 /** Queues the deletion even without a `remoteId`, because an upload may have arrived although its response did not. */
@@ -99,6 +105,17 @@ export async function mergeFiledRecords(transaction, filedRecords, ownerKey, cha
     if (localRecord?.ownerKey === ownerKey && localRecord.revision > revision)
       await requeueFiledRecord(transaction, id, change);
   }
+}
+
+/** Removes the records of `ownerKey` among `deletedIds`, except those with an unsent change. Returns their count. */
+export async function removeDeletedRecords(transaction, deletedIds, ownerKey) {
+  const rows = await transaction
+    .select({ id: records.id })
+    .from(records)
+    .where(and(inArray(records.id, deletedIds), eq(records.ownerKey, ownerKey), eq(records.status, 'filed')));
+  const ids = rows.map(({ id }) => id);
+  await deleteRows(transaction, ids);
+  return ids.length;
 }
 
 /** Resolves a refusal by taking the workspace's version, or its deletion. */

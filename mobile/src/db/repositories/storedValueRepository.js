@@ -6,6 +6,11 @@ export async function readStoredValue(database, key) {
   return row?.value ?? null;
 }
 
+export async function listStoredKeys(database) {
+  const rows = await database.select({ key: storedValues.key }).from(storedValues);
+  return rows.map(({ key }) => key);
+}
+
 /** Stores `value` under `key`; a null `value` deletes the entry. */
 export async function writeStoredValue(database, key, value) {
   if (value === null) await database.delete(storedValues).where(eq(storedValues.key, key));
