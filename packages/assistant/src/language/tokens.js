@@ -1,13 +1,26 @@
 const LETTER = '\\u0300-\\u1fffA-Za-zÀ-ÖØ-öø-ɏ\\u3040-\\ud7af';
 const TOKEN_PATTERN = new RegExp(`(\\d+(?:[.,:'’]\\d+)*)|([${LETTER}]+(?:['’][${LETTER}]+)*)|\\S`, 'g');
-const TRANSLITERATIONS = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', '’': "'" };
+const TRANSLITERATIONS = {
+  ä: 'ae',
+  ö: 'oe',
+  ü: 'ue',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  '’': "'",
+  '≠': '!=',
+};
 
 /** Returns `text` in lower case with umlauts transliterated (`ü` to `ue`) and other diacritics removed. */
 export function foldText(text) {
+  if (!/[\u0080-\uffff]/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFC')
     .toLowerCase()
-    .replace(/[äöüßæœøłđ’]/g, (character) => TRANSLITERATIONS[character])
+    .replace(/[äöüßæœøłđ’≠]/g, (character) => TRANSLITERATIONS[character])
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 }

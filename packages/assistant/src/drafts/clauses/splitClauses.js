@@ -6,6 +6,13 @@ const HEAD_READERS = { en: readEnglishClauseHead, de: readGermanClauseHead };
 // Bounds the distance that a head reader looks back, which keeps the running time linear.
 const MAX_CLAUSE_LENGTH = 60;
 
+const createFragment = (startIndex, mainClause = null) => ({
+  form: 'fragment',
+  startIndex,
+  floorIndex: startIndex,
+  mainClause,
+});
+
 function splitSentences(tokens) {
   const sentences = [];
   tokens.forEach((token, index) => {
@@ -38,30 +45,28 @@ function includeLeadWords(tokens, startIndex, clause, { conjunctions, discourseM
 
 function splitSentence(tokens, vocabulary) {
   const readClauseHead = HEAD_READERS[vocabulary.lang];
-  const createFragment = (startIndex) => ({ form: 'fragment', startIndex, floorIndex: startIndex });
   const clauses = [createFragment(0)];
   for (let index = 0; index < tokens.length;) {
     if (index - clauses.at(-1).startIndex > MAX_CLAUSE_LENGTH) clauses.push(createFragment(index));
     const clause = clauses.at(-1);
-    const { startIndex: headIndex, endIndex = index + 1, ...fields } = readClauseHead(tokens, index, clause) ?? {};
+    const head = readClauseHead(tokens, index, clause);
+    index = head?.endIndex ?? index + 1;
+    if (!head) continue;
+    const { startIndex: headIndex, ...fields } = head;
     const startIndex = headIndex === undefined ? 0 : includeLeadWords(tokens, headIndex, clause, vocabulary);
     if (startIndex > clause.startIndex)
-      clauses.push({
-        ...createFragment(startIndex),
-        ...fields,
-        mainClause: fields.isSubordinate ? (clause.mainClause ?? clause) : null,
-      });
-    else Object.assign(clause, fields);
-    index = endIndex;
+      clauses.push(createFragment(startIndex, fields.isSubordinate ? (clause.mainClause ?? clause) : null));
+    Object.assign(clauses.at(-1), fields);
   }
   const isPunctuated = isPunctuatedSentence(tokens) || tokens.some(({ value }) => value === ',');
-  return clauses.map((clause, index) => ({
-    ...clause,
-    opensSentence: index === 0,
-    isPunctuated,
-    hasObjectClause: vocabulary.questionWords.has({ value: clauses[index + 1]?.subordinator ?? '' }),
-    tokens: tokens.slice(clause.startIndex, clauses[index + 1]?.startIndex),
-  }));
+  return clauses.map((clause, index) =>
+    Object.assign(clause, {
+      opensSentence: index === 0,
+      isPunctuated,
+      hasObjectClause: vocabulary.questionWords.has({ value: clauses[index + 1]?.subordinator ?? '' }),
+      tokens: tokens.slice(clause.startIndex, clauses[index + 1]?.startIndex),
+    }),
+  );
 }
 
 /**

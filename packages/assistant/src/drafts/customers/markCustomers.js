@@ -90,11 +90,10 @@ function readMention(tokens, index, lead, options) {
 }
 
 /** Once the customer is known, only a correction or "the customer is" can name another. */
-function canReplaceCustomer(tokens, index, vocabulary) {
+function startsReplacementCue(tokens, index, vocabulary) {
   const { correctionMarkers, weakCorrectionMarkers, retractionPrefixes, customerEditLeads } = vocabulary;
-  const precedingTokens = tokens.slice(Math.max(0, index - OPENING_TOKEN_COUNT), index);
   return [correctionMarkers, weakCorrectionMarkers, retractionPrefixes, customerEditLeads].some((cues) =>
-    cues.occursIn(precedingTokens),
+    cues.matchAt(tokens, index),
   );
 }
 
@@ -114,8 +113,11 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
   const { entriesByTerm } = getCatalogNameIndex(catalog, 'customer');
   let lookupCount = 0;
   let isSettled = false;
+  let cueIndex = -Infinity;
   return mergeSpans(tokens, (index) => {
     const token = tokens[index];
+    if (startsReplacementCue(tokens, index - 1, vocabulary)) cueIndex = index - 1;
+    if (lookupCount >= 2 * MAX_LOOKUP_COUNT || (isSettled && index - cueIndex > OPENING_TOKEN_COUNT)) return null;
     if (token.type === 'symbol' || isFunctionWord(token, vocabulary)) return null;
     if (tokens[index + 1]?.value === 'ich' && isFirstPersonForm(token)) return null;
     const isIndexed = entriesByTerm.has(token.value) || entriesByTerm.has(token.value + tokens[index + 1]?.value);
@@ -126,7 +128,6 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
         (isCommonWord(token, vocabulary) && !precedesTrade && !isCompanyWord(tokens[index + 2])))
     )
       return null;
-    if (isSettled && !canReplaceCustomer(tokens, index, vocabulary)) return null;
     const lead = classifyLead(tokens, index, vocabulary);
     const isLikely = lead !== 'none' || isIndexed || precedesTrade || index < OPENING_TOKEN_COUNT;
     if (!isLikely || lookupCount >= MAX_LOOKUP_COUNT * (lead === 'declaration' || isIndexed ? 2 : 1)) return null;

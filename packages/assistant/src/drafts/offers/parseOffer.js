@@ -21,9 +21,9 @@ export function parseOffer({ clauses, tasks, vocabulary }, { catalog, today }) {
   const hasOtherPrices = clauses.some((clause) => !taskClauses.has(clause) && hasType(clause, 'money'));
   const isOfferClause = (clause) =>
     !taskClauses.has(clause) || (hasType(clause, 'money') && (hasType(clause, 'number') || !hasOtherPrices));
-  const clausesByToken = new Map(
-    clauses.filter(isOfferClause).flatMap((clause) => clause.tokens.map((token) => [token, clause])),
-  );
+  const clausesByToken = new Map();
+  for (const clause of clauses.filter(isOfferClause))
+    clause.tokens.forEach((token) => clausesByToken.set(token, clause));
   const tokens = [...clausesByToken.keys()].filter(({ isAside }) => !isAside);
   const figures = findFigures(tokens, { vocabulary, clausesByToken });
   const figureTokens = new Set(figures.flatMap(({ index, endIndex }) => tokens.slice(index, endIndex)));

@@ -81,8 +81,9 @@ function countRepeatedTokens(earlierTokens, tokens, index) {
 
 /** Recognises "four er six stools", where only a hesitation sound marks the correction. */
 function replacesPreviousValue(tokens, index, previous, { measureWords, labelWords }) {
-  const { followsFiller, type, amount } = tokens[index];
-  const isSameKind = followsFiller && amount !== undefined && previous?.type === type;
+  if (!tokens[index].followsFiller) return false;
+  const { type, amount } = tokens[index];
+  const isSameKind = amount !== undefined && previous?.type === type;
   const isNear = isSameKind && Math.max(amount / previous.amount, previous.amount / amount) <= MAX_SLIP_RATIO;
   return isNear && !measureWords.has(tokens[index + 1]) && !labelWords.has(tokens[index - 2]);
 }

@@ -3,7 +3,7 @@ import { formatCurrency, formatNumber, formatPercent } from '../../language/form
 import { readNumber } from '../../language/numbers/index.js';
 import { readDuration } from '../time/readDayParts.js';
 import { isFunctionWord, matchKey } from '../vocabulary/index.js';
-import { isPunctuation, mergeSpans, takeNeighbors } from './tokenLists.js';
+import { createToken, isPunctuation, mergeSpans, takeNeighbors } from './tokenLists.js';
 
 const MAX_NUMBER = 1e9;
 const MAX_NUMBER_IN_WORDS = 12;
@@ -141,6 +141,6 @@ function readAmount(tokens, index, vocabulary) {
 export function markAmounts(tokens, vocabulary) {
   // Digits that are no amount, such as a phone number or the day of "3rd", stay plain text.
   return mergeSpans(tokens, (index) => readAmount(tokens, index, vocabulary)).map((token) =>
-    token.type === 'number' && token.amount === undefined ? { ...token, type: 'word' } : token,
+    token.type === 'number' && token.amount === undefined ? createToken(token, { type: 'word' }) : token,
   );
 }

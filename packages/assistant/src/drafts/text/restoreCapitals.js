@@ -73,10 +73,9 @@ const isCapitalizedWord = (token) => isCapitalized(token) && !/^i('|$)/.test(tok
 export function restoreCapitals(clauses, { vocabulary, catalog }) {
   const nameWords = collectNameWords(clauses, vocabulary, catalog);
   const isCased = clauses.some(({ tokens, opensSentence }) =>
-    tokens
-      .flatMap((token) => token.parts ?? token)
-      .slice(Number(opensSentence))
-      .some(isCapitalizedWord),
+    tokens.some((token, index) =>
+      (token.parts ?? [token]).slice(Number(opensSentence && index === 0)).some(isCapitalizedWord),
+    ),
   );
   const takesCapital = vocabulary.lang === 'de' ? isGermanNoun : isEnglishProperNoun;
   for (const clause of clauses) {

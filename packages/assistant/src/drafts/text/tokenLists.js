@@ -18,9 +18,24 @@ export function joinTokens(tokens) {
   return tokens.map(({ raw, hasSpaceBefore }, index) => (index > 0 && hasSpaceBefore ? ` ${raw}` : raw)).join('');
 }
 
-/** Returns one token of `type` that stands for `parts`. Phrase patterns match it as `<type>`. */
-export function mergeTokens(parts, type, fields) {
-  return { ...parts[0], end: parts.at(-1).end, type, value: `<${type}>`, raw: joinTokens(parts), parts, ...fields };
+/**
+ * Returns the text and position of `token` with `fields`. Tokens from one object literal share a hidden class, whereas
+ * spread syntax creates many, which makes each property read of the grammar several times slower.
+ */
+export function createToken(token, fields) {
+  const { type, raw, value, start, end, hasSpaceBefore, isLineStart, followsFiller, parts } = token;
+  return Object.assign({ type, raw, value, start, end, hasSpaceBefore, isLineStart, followsFiller, parts }, fields);
+}
+
+/** Returns one token with `fields` that stands for `parts`. Phrase patterns match it as `<type>`. */
+function mergeTokens(parts, fields) {
+  const token = createToken(parts[0], {
+    end: parts.at(-1).end,
+    value: `<${fields.type}>`,
+    raw: joinTokens(parts),
+    parts,
+  });
+  return Object.assign(token, fields);
 }
 
 /**
@@ -30,9 +45,9 @@ export function mergeTokens(parts, type, fields) {
 export function mergeSpans(tokens, readSpan) {
   const outputTokens = [];
   for (let index = 0; index < tokens.length;) {
-    const { type, endIndex = index + 1, ...fields } = readSpan(index, outputTokens) ?? {};
-    outputTokens.push(type ? mergeTokens(tokens.slice(index, endIndex), type, fields) : tokens[index]);
-    index = endIndex;
+    const span = readSpan(index, outputTokens);
+    outputTokens.push(span ? mergeTokens(tokens.slice(index, span.endIndex), span) : tokens[index]);
+    index = span ? span.endIndex : index + 1;
   }
   return outputTokens;
 }

@@ -2,12 +2,12 @@ import { WEEKDAY_NUMBERS } from '../../language/dates/index.js';
 import { readNumber } from '../../language/numbers/index.js';
 import { tokenizeText } from '../../language/tokens.js';
 import { detectVocabulary } from '../vocabulary/index.js';
-import { isPunctuation, mergeSpans } from './tokenLists.js';
+import { createToken, isPunctuation, mergeSpans } from './tokenLists.js';
 
 const ABBREVIATION_PATTERN =
   /^(mrs?|ms|dr|prof|hr|fr|fa|gebr|bros|co|st|stk|nr|pos|ca|approx|bzw|inkl|incl|exkl|excl|zzgl|abzgl|ggf|evtl|mtl|bzgl|wg|lt|vs|zb|eg|ie|ua|dh|mio|tsd)$/;
 const NUMBER_PREFIX_PATTERN = /^(kw|cw|eur|gbp|usd|chf|x|a|mid)$/;
-const WEEKDAY_COMPOUND_PATTERN = /^(.+?)(frueh|morgen|vormittag|nachmittag|mittag|abend)$/;
+const WEEKDAY_COMPOUND_PATTERN = /^(.{6,10}?)(frueh|morgen|vormittag|nachmittag|mittag|abend)$/;
 
 /** Reads a word with inner hyphens, dots or digits, such as "follow-up", "p.m.", "A4" or an e-mail address. */
 function readCompoundWord(tokens, index) {
@@ -32,11 +32,16 @@ function readCompoundWord(tokens, index) {
 }
 
 function splitWeekdayCompound(token) {
-  const [, weekday, dayPart] = (token.value.length < 30 && WEEKDAY_COMPOUND_PATTERN.exec(token.value)) || [];
+  const [, weekday, dayPart] = WEEKDAY_COMPOUND_PATTERN.exec(token.value) ?? [];
   if (!WEEKDAY_NUMBERS.has(weekday)) return token;
   return [
-    { ...token, value: weekday, raw: token.raw.slice(0, weekday.length) },
-    { ...token, value: dayPart, raw: token.raw.slice(weekday.length), hasSpaceBefore: false, isLineStart: false },
+    createToken(token, { value: weekday, raw: token.raw.slice(0, weekday.length) }),
+    createToken(token, {
+      value: dayPart,
+      raw: token.raw.slice(weekday.length),
+      hasSpaceBefore: false,
+      isLineStart: false,
+    }),
   ];
 }
 
@@ -44,7 +49,7 @@ function splitWeekdayCompound(token) {
 function removeFillers(tokens, { fillers }) {
   const isFiller = (token) => fillers.has(token) && token.raw !== token.raw.toUpperCase();
   const markedTokens = tokens.map((token, index) =>
-    isFiller(tokens[index - 1]) ? { ...token, followsFiller: true } : token,
+    isFiller(tokens[index - 1]) ? createToken(token, { followsFiller: true }) : token,
   );
   return markedTokens.filter((token, index) => {
     const opensPhrase = index < 2 || isPunctuation(tokens[index - 2]);
@@ -56,7 +61,7 @@ function removeFillers(tokens, { fillers }) {
 export function tokenizeDictation(text, preferredLang) {
   const spacedTokens = tokenizeText(text).map((token, index, allTokens) => {
     const gap = index === 0 ? '\n' : text.slice(allTokens[index - 1].end, token.start);
-    return { ...token, hasSpaceBefore: gap !== '', isLineStart: gap.includes('\n') };
+    return createToken(token, { hasSpaceBefore: gap !== '', isLineStart: gap.includes('\n') });
   });
   const tokens = mergeSpans(spacedTokens, (index) => readCompoundWord(spacedTokens, index)).flatMap(
     splitWeekdayCompound,

@@ -15,6 +15,8 @@ import { DAY_READERS, addDuration } from './readDayParts.js';
 const MAX_CONNECTOR_COUNT = 3;
 const MAX_DAY_DISTANCE = 6;
 const MINUTES_PER_UNIT = { minute: 1, hour: 60 };
+const READERS = [...DAY_READERS, readPartOfDay, readClock];
+const READERS_AFTER_DAY = [readPartOfDay, ...DAY_READERS, readClock];
 
 const hasDay = ({ day, week, weekday, offset }) => Boolean(day || week || weekday || offset);
 
@@ -57,24 +59,35 @@ function combineTimeParts({ day, week, weekday, offset }, today, role) {
     : { past: addDays(base.past, -7 * offset.weekCount) };
 }
 
+/** A fast test that rejects most tokens at which no reader can match. */
+function canStartPart(tokens, index, vocabulary) {
+  const token = tokens[index];
+  if (vocabulary.timePartWords.has(token.value)) return true;
+  if (token.type !== 'number') return isDateWord(token) || readNumber(tokens, index, { allowArticle: true });
+  // Without an adjacent word, digits need the punctuation of a date or a time: "9.7.", "9:30", "9/7/26", "2026-07-09".
+  const next = tokens[index + 1];
+  return (
+    tokens[index - 1]?.type === 'word' ||
+    next?.type === 'word' ||
+    next?.value === '.' ||
+    token.value.length > 2 ||
+    (next?.value === '/' && tokens[index + 4]?.value.length > 1)
+  );
+}
+
 /** Reads the next part, skipping the prepositions and articles before it. */
 function readNextPart(tokens, startIndex, parts, options) {
   const { vocabulary } = options;
   const isFirst = Object.keys(parts).length === 0;
-  const readers = hasDay(parts)
-    ? [readPartOfDay, ...DAY_READERS, readClock]
-    : [...DAY_READERS, readPartOfDay, readClock];
+  const readers = hasDay(parts) ? READERS_AFTER_DAY : READERS;
   let index = !isFirst && tokens[startIndex]?.value === ',' ? startIndex + 1 : startIndex;
   let role = null;
   for (let skipCount = 0; tokens[index] && skipCount <= MAX_CONNECTOR_COUNT; skipCount += 1) {
-    const canStartPart =
-      vocabulary.timePartWords.has(tokens[index].value) ||
-      isDateWord(tokens[index]) ||
-      tokens[index].type === 'number' ||
-      readNumber(tokens, index, { allowArticle: true });
-    for (const readPart of canStartPart ? readers : []) {
-      const { endIndex, ...addition } = readPart(tokens, index, options) ?? {};
-      if (endIndex && canCombine(parts, addition)) return { addition, role, endIndex, isPrefixed: index > startIndex };
+    for (const readPart of canStartPart(tokens, index, vocabulary) ? readers : []) {
+      const part = readPart(tokens, index, options);
+      if (!part) continue;
+      const { endIndex, ...addition } = part;
+      if (canCombine(parts, addition)) return { addition, role, endIndex, isPrefixed: index > startIndex };
     }
     const preposition = matchKey(vocabulary.timePrepositions, tokens, index);
     if (preposition && role && !vocabulary.clockPrefixes.has(tokens[index]) && role !== 'deadline') return null;
@@ -115,8 +128,9 @@ function readParts(tokens, index, options) {
   return expression;
 }
 
-function readTimeExpression(tokens, index, options) {
-  const { vocabulary, today } = options;
+function readTimeExpression(tokens, index, precedingTokens, { vocabulary, today, type }) {
+  const candidate = readParts(tokens, index, { vocabulary, today, allowsBareHour: true });
+  if (!candidate) return null;
   const previous = tokens[index - 1];
   if (vocabulary.personTitles.has(previous) || vocabulary.recurrenceWords.has(previous)) return null;
   if (
@@ -125,13 +139,13 @@ function readTimeExpression(tokens, index, options) {
     )
   )
     return null;
-  const candidate = readParts(tokens, index, { ...options, allowsBareHour: true });
-  if (!candidate) return null;
-  const allowsBareHour = options.allowsBareHour && vocabulary.bareHourPrepositions.has(tokens[index]);
+  const followsDay = precedingTokens.slice(-MAX_DAY_DISTANCE).some((token) => token.time?.futureDate);
+  const canBePrice = type === 'offer' && tokens[index].value === 'at' && !followsDay;
+  const allowsBareHour = !canBePrice && vocabulary.bareHourPrepositions.has(tokens[index]);
   const expression =
     hasDay(candidate.parts) || candidate.parts.dayPart
       ? candidate
-      : readParts(tokens, index, { ...options, allowsBareHour });
+      : readParts(tokens, index, { vocabulary, today, allowsBareHour });
   if (!expression) return null;
   const { parts, role, endIndex, isPrefixed, dayTokens } = expression;
   const { clock, dayPart, offset } = parts;
@@ -161,10 +175,6 @@ function readTimeExpression(tokens, index, options) {
  * Merges each time expression, with its preposition, into a `time` token. Its `time` holds `pastDate` and
  * `futureDate` (both for "on Tuesday"), `clock`, `dayPart`, `minuteCount` and the `role` of the preposition.
  */
-export function markTimes(tokens, { vocabulary, today, type }) {
-  return mergeSpans(tokens, (index, outputTokens) => {
-    const followsDay = outputTokens.slice(-MAX_DAY_DISTANCE).some((token) => token.time?.futureDate);
-    const allowsBareHour = type !== 'offer' || tokens[index].value !== 'at' || followsDay;
-    return readTimeExpression(tokens, index, { vocabulary, today, allowsBareHour });
-  });
+export function markTimes(tokens, options) {
+  return mergeSpans(tokens, (index, outputTokens) => readTimeExpression(tokens, index, outputTokens, options));
 }

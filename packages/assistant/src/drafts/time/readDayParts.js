@@ -108,8 +108,9 @@ function isPlausibleDate(tokens, index, { endIndex, hasMonth }, vocabulary) {
 
 function readDate(tokens, index, { vocabulary, today }) {
   const startIndex = vocabulary.weekStartPrefixes.matchAt(tokens, index) || index;
-  const options = { lang: vocabulary.lang, today, allowDayOnly: true };
-  const future = readCalendarDate(tokens, startIndex, { ...options, direction: 'future' });
+  const readInDirection = (direction) =>
+    readCalendarDate(tokens, startIndex, { lang: vocabulary.lang, today, direction, allowDayOnly: true });
+  const future = readInDirection('future');
   if (!future || !isPlausibleDate(tokens, startIndex, future, vocabulary)) return null;
   const monthIndex = tokens[future.endIndex]?.value === 'of' ? future.endIndex + 1 : future.endIndex;
   const month = future.hasMonth ? null : readRelativePeriod(tokens, monthIndex, { vocabulary, today }, 'start');
@@ -117,7 +118,7 @@ function readDate(tokens, index, { vocabulary, today }) {
     const date = addDays(month.startDate, getDateParts(future.date).day - 1);
     return { day: { [date < today ? 'past' : 'future']: date }, endIndex: month.endIndex };
   }
-  const past = readCalendarDate(tokens, startIndex, options);
+  const past = readInDirection('past');
   const day = { past: past?.date <= today ? past.date : null, future: future.date >= today ? future.date : null };
   return { day, endIndex: future.endIndex };
 }

@@ -57,13 +57,13 @@ export function detectVocabulary(tokens, preferredLang) {
 }
 
 const firstWordsByTable = new WeakMap();
+const indexFirstWords = (table) => firstWordsByTable.set(table, new Set(listFirstWords(table))).get(table);
 
 /** Returns `{ key, endIndex }` for the longest match at `index` among `phraseSetsByKey`, which hold no `*suffix`, or null. */
 export function matchKey(phraseSetsByKey, tokens, index) {
-  if (!firstWordsByTable.has(phraseSetsByKey))
-    firstWordsByTable.set(phraseSetsByKey, new Set(listFirstWords(phraseSetsByKey)));
-  const firstWords = firstWordsByTable.get(phraseSetsByKey);
-  if (!firstWords.has(tokens[index]?.value) && !firstWords.has(tokens[index]?.parts?.[0].value)) return null;
+  const token = tokens[index];
+  const firstWords = firstWordsByTable.get(phraseSetsByKey) ?? indexFirstWords(phraseSetsByKey);
+  if (!token || !(firstWords.has(token.value) || (token.parts && firstWords.has(token.parts[0].value)))) return null;
   let longestMatch = null;
   for (const key in phraseSetsByKey) {
     const endIndex = phraseSetsByKey[key].matchAt(tokens, index);

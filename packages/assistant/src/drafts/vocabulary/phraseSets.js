@@ -2,7 +2,7 @@ import { foldText } from '../../language/tokens.js';
 
 const MAX_GAP_LENGTH = 7;
 const MAX_PHRASE_LENGTH = 7;
-const GAP_SLOT = { isGap: true };
+const GAP_SLOT = { isOptional: false, alternatives: [] };
 
 function parseSlot(text) {
   if (text === '~') return GAP_SLOT;
@@ -13,42 +13,53 @@ function parseSlot(text) {
 /** A merged token of one word, such as the number "one", still matches that word. */
 const isWord = (token, word) => token?.value === word || (token?.parts?.length === 1 && token.parts[0].value === word);
 
+function addToIndex(phrasesByWord, word, slots) {
+  const phrases = phrasesByWord.get(word) ?? [];
+  if (phrases.at(-1) !== slots) phrases.push(slots);
+  phrasesByWord.set(word, phrases);
+}
+
+const getPhrases = (phrasesByWord, token) =>
+  token && (phrasesByWord.get(token.value) ?? (token.parts && phrasesByWord.get(token.parts[0].value)));
+
 function matchSlots(slots, slotIndex, tokens, index) {
   const slot = slots[slotIndex];
   if (!slot) return index;
-  const matchRemainder = (length) => matchSlots(slots, slotIndex + 1, tokens, index + length);
-  let endIndex = slot.isOptional ? matchRemainder(0) : 0;
-  for (let length = 0; slot.isGap && !endIndex && length <= MAX_GAP_LENGTH; length += 1) {
-    endIndex = matchRemainder(length);
+  let endIndex = slot.isOptional ? matchSlots(slots, slotIndex + 1, tokens, index) : 0;
+  for (let length = 0; slot === GAP_SLOT && !endIndex && length <= MAX_GAP_LENGTH; length += 1) {
+    endIndex = matchSlots(slots, slotIndex + 1, tokens, index + length);
   }
-  for (const words of slot.alternatives ?? []) {
-    if (words.every((word, offset) => isWord(tokens[index + offset], word))) {
-      endIndex = Math.max(endIndex, matchRemainder(words.length));
+  for (const words of slot.alternatives) {
+    if (isWord(tokens[index], words[0]) && words.every((word, offset) => isWord(tokens[index + offset], word))) {
+      endIndex = Math.max(endIndex, matchSlots(slots, slotIndex + 1, tokens, index + words.length));
     }
   }
   return endIndex;
 }
 
-function createPhraseSet(matchAt, has) {
-  const findIn = (tokens) => {
-    const startIndex = tokens.findIndex((_, index) => matchAt(tokens, index));
-    return startIndex < 0 ? null : { startIndex, endIndex: matchAt(tokens, startIndex) };
-  };
+/**
+ * Completes a phrase set from its `firstWords` and these functions:
+ * - `has(token)` returns whether `token`, which may be undefined, is an entry by itself.
+ * - `matchAt(tokens, index)` returns the exclusive end index of the longest entry that starts at `index`, or 0.
+ * - `measureBefore(tokens, index)` returns the token count of the longest entry that ends directly before `index`, or 0.
+ */
+function createPhraseSet({ firstWords, has, matchAt, measureBefore }) {
+  function findIn(tokens) {
+    for (let startIndex = 0; startIndex < tokens.length; startIndex += 1) {
+      const endIndex = matchAt(tokens, startIndex);
+      if (endIndex) return { startIndex, endIndex };
+    }
+    return null;
+  }
   return {
-    /** Returns whether `token`, which may be undefined, is an entry by itself. */
+    firstWords,
     has,
-    /** Returns the exclusive end index of the longest entry that starts at `index`, or 0. */
     matchAt,
+    measureBefore,
     /** Returns the `{ startIndex, endIndex }` of the first entry in `tokens`, or null. */
     findIn,
     occursIn: (tokens) => findIn(tokens) !== null,
     matchesAll: (tokens) => tokens.length > 0 && matchAt(tokens, 0) === tokens.length,
-    /** Returns the token count of the longest entry that ends directly before `index`, or 0. */
-    measureBefore(tokens, index) {
-      const prefix = tokens.slice(Math.max(0, index - MAX_PHRASE_LENGTH), Math.max(0, index));
-      const startIndex = prefix.findIndex((_, offset) => matchAt(prefix, offset) === prefix.length);
-      return startIndex < 0 ? 0 : prefix.length - startIndex;
-    },
   };
 }
 
@@ -58,9 +69,18 @@ export function defineWords(text) {
   const words = new Set(entries);
   const suffixes = entries.filter((entry) => /^\*./.test(entry)).map((entry) => entry.slice(1));
   const suffixPattern = suffixes.length > 0 ? new RegExp(`(?:${suffixes.join('|')})$`) : null;
-  const has = (token) => Boolean(token && (words.has(token.value) || suffixPattern?.test(token.value)));
-  return { ...createPhraseSet((tokens, index) => (has(tokens[index]) ? index + 1 : 0), has), firstWords: entries };
+  const isEntry = (token) => Boolean(token && (words.has(token.value) || suffixPattern?.test(token.value)));
+  return createPhraseSet({
+    firstWords: entries,
+    has: isEntry,
+    matchAt: (tokens, index) => (isEntry(tokens[index]) ? index + 1 : 0),
+    measureBefore: (tokens, index) => Number(index > 0 && isEntry(tokens[index - 1])),
+  });
 }
+
+/** Returns the alternatives with which a match of `slots` can start: those up to the first required slot. */
+const listLeadingAlternatives = (slots) =>
+  slots.slice(0, slots.findIndex(({ isOptional }) => !isOptional) + 1).flatMap(({ alternatives }) => alternatives);
 
 /**
  * Compiles phrases separated by commas. Within a phrase `a|b` is a choice, `a_b` is one choice of two words,
@@ -68,22 +88,25 @@ export function defineWords(text) {
  */
 export function definePhrases(text) {
   const phrasesByFirstWord = new Map();
+  const phrasesByLastWord = new Map();
   for (const phrase of foldText(text).split(',')) {
     const slots = phrase.trim().replace(/\|\s+/g, '|').split(/\s+/).map(parseSlot);
-    const leadingSlots = slots.slice(0, slots.findIndex(({ isOptional }) => !isOptional) + 1);
-    for (const [word] of leadingSlots.flatMap(({ alternatives }) => alternatives)) {
-      phrasesByFirstWord.set(word, (phrasesByFirstWord.get(word) ?? new Set()).add(slots));
-    }
+    for (const words of listLeadingAlternatives(slots)) addToIndex(phrasesByFirstWord, words[0], slots);
+    for (const words of listLeadingAlternatives([...slots].reverse()))
+      addToIndex(phrasesByLastWord, words.at(-1), slots);
   }
   function matchAt(tokens, index) {
-    let endIndex = 0;
-    const { value, parts } = tokens[index] ?? {};
-    for (const slots of phrasesByFirstWord.get(value) ?? phrasesByFirstWord.get(parts?.[0].value) ?? []) {
-      endIndex = Math.max(endIndex, matchSlots(slots, 0, tokens, index));
-    }
-    return endIndex;
+    const phrases = getPhrases(phrasesByFirstWord, tokens[index]);
+    return phrases
+      ? phrases.reduce((endIndex, slots) => Math.max(endIndex, matchSlots(slots, 0, tokens, index)), 0)
+      : 0;
   }
-  const has = (token) =>
-    Boolean(token && (token.parts || phrasesByFirstWord.has(token.value))) && matchAt([token], 0) === 1;
-  return { ...createPhraseSet(matchAt, has), firstWords: [...phrasesByFirstWord.keys()] };
+  function measureBefore(tokens, index) {
+    if (index < 1 || !getPhrases(phrasesByLastWord, tokens[index - 1])) return 0;
+    const prefix = tokens.slice(Math.max(0, index - MAX_PHRASE_LENGTH), index);
+    const startIndex = prefix.findIndex((_, offset) => matchAt(prefix, offset) === prefix.length);
+    return startIndex < 0 ? 0 : prefix.length - startIndex;
+  }
+  const isEntry = (token) => Boolean(getPhrases(phrasesByFirstWord, token)) && matchAt([token], 0) === 1;
+  return createPhraseSet({ firstWords: [...phrasesByFirstWord.keys()], has: isEntry, matchAt, measureBefore });
 }

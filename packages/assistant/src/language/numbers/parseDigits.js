@@ -8,6 +8,7 @@ const NOTATION_PATTERNS = {
  * `lang` decides only where both readings are valid, as in `1.234`.
  */
 export function parseDigits(text, lang) {
+  if (/^\d{1,15}$/.test(text)) return Number(text);
   const { en, de } = NOTATION_PATTERNS;
   const match = lang === 'de' ? (de.exec(text) ?? en.exec(text)) : (en.exec(text) ?? de.exec(text));
   const value = match ? Number(`${match[1].replace(/\D/g, '')}.${match[2] ?? 0}`) : NaN;

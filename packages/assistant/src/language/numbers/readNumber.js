@@ -15,7 +15,8 @@ const getValue = (tokens, index) => tokens[index]?.value ?? '';
 const isAttached = (tokens, index) => tokens[index]?.start === tokens[index - 1].end;
 const findPhrase = (tokens, index, phrases) =>
   phrases.find((words) => words.every((word, offset) => getValue(tokens, index + offset) === word));
-const createCardinal = (value, endIndex) => ({ value: Number(value.toPrecision(15)), endIndex, isOrdinal: false });
+const removeRoundingError = (value) => (Number.isInteger(value) ? value : Number(value.toPrecision(15)));
+const createCardinal = (value, endIndex) => ({ value: removeRoundingError(value), endIndex, isOrdinal: false });
 
 function hasOrdinalSuffix(tokens, index) {
   if (!isAttached(tokens, index + 1)) return false;
@@ -100,6 +101,7 @@ function readRemainder(tokens, index, lang, scale) {
 function readScaledNumber(tokens, index, lang, scaleLimit) {
   const multiplier = readMultiplier(tokens, index, lang);
   if (!multiplier || multiplier.isOrdinal || multiplier.value >= scaleLimit) return multiplier;
+  if (tokens[multiplier.endIndex]?.type !== 'word') return multiplier;
   let number = appendFraction(tokens, multiplier);
   // A German compound such as "zweitausend" ends in its scale word; "und" after it starts another number.
   let scale = SCALE_WORDS.get(/(hundert|tausend)$/.exec(tokens[index].value)?.[0]) ?? 1;
