@@ -40,6 +40,7 @@ async function createResources({ web, phone }) {
     .expect(200);
   const offer = buildOffer({ customer: MARKER });
   const { remoteId } = (await phone.api.post('/records').send(offer).expect(200)).body;
+  await phone.api.delete(`/records/${MARKER}`).expect(204);
   await importTestLines(backend, workspace, [SALES_LINE]);
   const importPath = await uploadImportFile(web, formatSalesCsv([SALES_LINE]), `${MARKER}.csv`);
   const competitorId = await getCreatedId(web.post('/competitors').send({ name: MARKER }));
