@@ -7,15 +7,7 @@ import { createLocalTransport } from './localTransport';
 
 export const isFailedTurn = (events) => events.at(-1).type === 'error';
 
-function assertFrameSize(event) {
-  const byteCount = new TextEncoder().encode(JSON.stringify(event)).length;
-  if (byteCount > LIMITS.socketFrameBytes) {
-    throw new RoadlarkError(
-      'LIMIT_EXCEEDED',
-      `frame must have at most ${LIMITS.socketFrameBytes} bytes; has ${byteCount}`,
-    );
-  }
-}
+export const fitsInFrame = (event) => new TextEncoder().encode(JSON.stringify(event)).length <= LIMITS.socketFrameBytes;
 
 /** The only path to the assistant: one consent check in front of the socket and the on-phone engine. */
 export function createAssistantClient(runtime) {
@@ -33,7 +25,8 @@ export function createAssistantClient(runtime) {
     if (signal.aborted) throw new RoadlarkError('CANCELLED', `turn ${event.id} was cancelled`);
   }
 
-  async function collectEvents(transport, event, { signal, isDemo, onEvent }) {
+  async function collectEvents(transport, event, { onEvent, ...options }) {
+    const { signal } = options;
     const events = [];
     function handleEvent(serverEvent) {
       events.push(serverEvent);
@@ -41,7 +34,7 @@ export function createAssistantClient(runtime) {
     }
     assertPermitted(event, signal);
     const terminalEvent = await transport
-      .sendTurn(event, { signal, isDemo, onEvent: handleEvent })
+      .sendTurn(event, { ...options, onEvent: handleEvent })
       .finally(() => assertPermitted(event, signal));
     return [...events, terminalEvent];
   }
@@ -49,10 +42,9 @@ export function createAssistantClient(runtime) {
   async function sendToOwner(event, { ownerKey, isLocalOnly, ...options }) {
     if (isLocalOnly) throw new RoadlarkError('OFFLINE', `turn ${event.id} has isLocalOnly set`);
     const client = socket.getClient();
-    if (client) {
-      assertFrameSize(event);
-      await client.waitUntilSettled();
-    }
+    if (client && !fitsInFrame(event))
+      throw new RoadlarkError('LIMIT_EXCEEDED', `event ${event.id} must have at most ${LIMITS.socketFrameBytes} bytes`);
+    await client?.waitUntilSettled();
     assertOwner(ownerKey);
     return collectEvents(client ?? localTransport, event, { ...options, isDemo: ownerKey === null }).finally(() =>
       assertOwner(ownerKey),
@@ -71,9 +63,9 @@ export function createAssistantClient(runtime) {
   /**
    * Completes `fields` to a client event, sends it and resolves with the turn's server events. The last one is
    * `assistant_done` or `error`; the promise never rejects. `onEvent` receives the others as they arrive.
-   * `isLocalOnly` treats the workspace as unreachable.
+   * `isLocalOnly` treats the workspace as unreachable. `readNextChunk()` supplies the further chunks of an utterance.
    */
-  async function sendEvent(fields, { onEvent, signal, isLocalOnly, ownerKey = select(selectOwnerKey) } = {}) {
+  async function sendEvent(fields, { signal, ownerKey = select(selectOwnerKey), ...options } = {}) {
     const event = {
       id: services.createId(),
       lang: select(selectSettings).assistantLang,
@@ -88,7 +80,7 @@ export function createAssistantClient(runtime) {
     signal?.addEventListener('abort', abortTurn);
     if (signal?.aborted) abortTurn();
     try {
-      return await routeEvent(event, { ownerKey, onEvent, isLocalOnly, signal: abortController.signal });
+      return await routeEvent(event, { ...options, ownerKey, signal: abortController.signal });
     } finally {
       stopObserving();
       signal?.removeEventListener('abort', abortTurn);

@@ -1,52 +1,54 @@
-import { createErrorEvent } from '@roadlark/assistant';
-import { createSerialQueue } from '../domain/serialQueue';
-import { answerLocalQuestion } from './localAnswers';
-import { loadTurnInput, storeLocalTurn } from './messageDelivery';
+import { RoadlarkError } from '@roadlark/protocol';
+import { deleteRecordings, setDraftId, storeTranscript } from '../db/repositories/recordingRepository';
+import { fitsInFrame } from './assistantClient';
+import { isDelayedRecording, loadTurnInput, sendMessageEvent } from './turnInput';
 
-/** The server does not know the phone's tasks, so the phone's own answer replaces its reply. */
-async function storeTranscript(runtime, queue, message, options) {
-  const localReply = await answerLocalQuestion(runtime, message);
-  return localReply ? storeLocalTurn(runtime, message, localReply) : queue.enqueueMessage(message, options);
+const DISCARDING_ERROR_CODES = ['NO_SPEECH', 'CANCELLED'];
+
+async function requestTranscript(runtime, recording, options) {
+  const readChunk = runtime.recordings.createChunkReader(recording.id);
+  const firstChunk = await readChunk();
+  if (firstChunk.isFinal) throw new RoadlarkError('NO_SPEECH', `recording ${recording.id} has no audio`);
+  let sentContext;
+
+  async function readNextChunk() {
+    const chunk = await readChunk();
+    if (!chunk.isFinal) return chunk;
+    const { context } = await loadTurnInput(runtime, recording);
+    // An oversized final frame would make the server drop the audio instead of transcribing it.
+    if (fitsInFrame({ ...recording, context })) sentContext = context;
+    return { ...chunk, context: sentContext };
+  }
+
+  return new Promise((resolve, reject) => {
+    const onEvent = ({ type, text }) => type === 'transcript' && resolve({ text, sentContext, pendingEvents });
+    const fields = { ...firstChunk, type: 'audio_chunk' };
+    const pendingEvents = sendMessageEvent(runtime, recording, fields, { ...options, readNextChunk, onEvent });
+    pendingEvents.then((events) => reject(new RoadlarkError(events.at(-1).code, events.at(-1).message)));
+  });
+}
+
+/** A kept recording is bound to the open draft, so that its words never go into one that the user starts meanwhile. */
+async function handleFailedUpload({ database, draft }, recording, errorCode) {
+  if (DISCARDING_ERROR_CODES.includes(errorCode)) {
+    await deleteRecordings(database, { messageId: recording.id });
+  } else if (!isDelayedRecording(recording)) {
+    const currentDraft = await draft.findCurrentDraft(recording.ownerKey);
+    await setDraftId(database, recording.id, currentDraft?.record.id ?? '');
+  }
 }
 
 /**
- * Sends one utterance as `audio_chunk` events and returns `{ sendChunk, reply }`. The server's transcript becomes
- * the text of `message`; without a transcript nothing is stored. `reply` resolves with the terminal event.
+ * Sends `recording` as `audio_chunk` events, from its start and while it grows, and stores the transcript as its text.
+ * Resolves with the updated `message`, the `sentContext` and the turn's `pendingEvents`; rejects without a transcript.
  */
-export function createAudioTurn(runtime, queue, message, signal) {
-  const { ownerKey, text, inputMode, ...commonFields } = message;
-  const enqueueJob = createSerialQueue();
-  let resolveEvents;
-  let sentContext;
-  let storedReply = null;
-  let hasEnded = false;
-  const pendingEvents = new Promise((resolve) => (resolveEvents = resolve));
-  const toErrorEvent = (error) => createErrorEvent(error, message.id);
-
-  function endTurn(events) {
-    hasEnded = true;
-    resolveEvents(events);
-  }
-
-  function handleEvent(event) {
-    if (event.type !== 'transcript') return;
-    const options = { signal, audioTurn: { pendingEvents, sentContext } };
-    storedReply = storeTranscript(runtime, queue, { ...message, text: event.text }, options).catch(toErrorEvent);
-  }
-
-  async function sendChunkInOrder(chunk) {
-    const { context } = chunk.isFinal ? await loadTurnInput(runtime, message) : {};
-    sentContext = context;
-    // The first chunk opens the turn, so it alone receives the events and observes `signal`.
-    const isFirst = chunk.chunkIndex === 0;
-    if (hasEnded || (signal.aborted && !isFirst)) return;
-    const options = isFirst ? { ownerKey, signal, onEvent: handleEvent } : { ownerKey };
-    const result = runtime.assistant.sendEvent({ ...commonFields, ...chunk, type: 'audio_chunk', context }, options);
-    result.then((events) => (isFirst || events.at(-1).type === 'error') && endTurn(events));
-  }
-
-  return {
-    sendChunk: (chunk) => enqueueJob(() => sendChunkInOrder(chunk)).catch((error) => endTurn([toErrorEvent(error)])),
-    reply: pendingEvents.then((events) => storedReply ?? events.at(-1)),
-  };
+export async function transcribeRecording(runtime, recording, options) {
+  const { text, ...audioTurn } = await requestTranscript(runtime, recording, options).catch(async (error) => {
+    await handleFailedUpload(runtime, recording, error.code);
+    throw error;
+  });
+  const message = await storeTranscript(runtime.database, recording.id, text);
+  if (!message) throw new RoadlarkError('CANCELLED', `recording ${recording.id} was deleted`);
+  runtime.invalidateTags(['Message']);
+  return { ...audioTurn, message };
 }

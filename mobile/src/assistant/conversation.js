@@ -1,16 +1,16 @@
+import { createErrorEvent } from '@roadlark/assistant';
 import { LIMITS, RoadlarkError, getRequiredConsents } from '@roadlark/protocol';
 import * as repository from '../db/repositories/conversationRepository';
 import { selectScenario, selectSessionId, setSessionId } from '../redux/slices/conversationSlice';
 import { selectSettings } from '../redux/slices/settingsSlice';
 import { selectIsOnline, selectOwnerKey } from '../redux/slices/workspaceSlice';
-import { createAudioTurn } from './audioTurn';
 import { answerLocalQuestion } from './localAnswers';
 import { storeLocalTurn } from './messageDelivery';
 import { createMessageQueue } from './messageQueue';
 
 /** The Assistant tab's conversation. Every message is stored before it is sent. */
 export function createConversation(runtime) {
-  const { services, database, store, select, observe, consent, invalidateTags, reportError } = runtime;
+  const { services, database, store, select, observe, consent, recordings, invalidateTags, reportError } = runtime;
   const queue = createMessageQueue(runtime);
 
   const openConversation = (sessionId = services.createId()) => store.dispatch(setSessionId(sessionId));
@@ -26,8 +26,19 @@ export function createConversation(runtime) {
     ...fields,
   });
 
-  const startAudioTurn = ({ signal }) =>
-    createAudioTurn(runtime, queue, createMessage({ text: '', inputMode: 'voice' }), signal);
+  /**
+   * Starts a recording for the workspace to transcribe and returns `{ appendChunk, finishRecording, reply }`. `reply`
+   * resolves with the terminal event; before `finishRecording` only if the audio cannot be stored.
+   */
+  function startAudioTurn({ signal }) {
+    const message = createMessage({ text: '', inputMode: 'voice' });
+    const { completion, ...recording } = recordings.startRecording(message.id);
+    const reply = queue.enqueueMessage(message, { signal, completion }).catch((error) => {
+      reportError(error);
+      return createErrorEvent(error, message.id);
+    });
+    return { ...recording, reply };
+  }
 
   async function assertConsents(message) {
     const categories = getRequiredConsents(message);

@@ -58,7 +58,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
   }
 
   /** Applies `events` to `sentDraft`, the draft that the turn carried, even if the user has closed it meanwhile. */
-  async function applyTurn({ events, sessionId, ownerKey, sentDraft }) {
+  async function applyTurn({ events, sessionId, ownerKey, sentDraft, isDelayed }) {
     const { replyTo: turnId, context, clientAction, outcome } = events.at(-1);
     const record = events.filter(({ type }) => type === 'draft_record').at(-1)?.record;
     const tasks = events.filter(({ type }) => type === 'task_suggestion').map(({ task }) => task);
@@ -78,7 +78,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
     await updateState(async (previousState, transaction, change) => {
       // A turn is sent again when the app stopped before its reply was stored.
       if (previousState.lastTurnId === turnId) return previousState;
-      const state = draftState.mergeTurn(previousState, turn);
+      const state = (isDelayed ? draftState.mergeDelayedTurn : draftState.mergeTurn)(previousState, turn);
       const previousSuggestions = draftState.listSuggestions(previousState);
       const suggestions = [...draftState.listSuggestions(state), ...previousSuggestions];
       changedTasks.push(

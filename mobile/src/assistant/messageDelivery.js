@@ -1,18 +1,13 @@
 import { createErrorEvent, stripMarkdown } from '@roadlark/assistant';
-import {
-  findConversation,
-  insertAnsweredTurn,
-  insertReply,
-  updateMessageStatus,
-} from '../db/repositories/conversationRepository';
+import { insertAnsweredTurn, insertReply, updateMessageStatus } from '../db/repositories/conversationRepository';
+import { replaceDraftId } from '../db/repositories/recordingRepository';
 import { setActiveTurn, setIsDrafting, setScenario } from '../redux/slices/conversationSlice';
 import { selectHasSessionExpired, selectOwnerKey } from '../redux/slices/workspaceSlice';
 import { isFailedTurn } from './assistantClient';
-import { selectContactsForTurn } from './sharedContacts';
+import { transcribeRecording } from './audioTurn';
+import { answerLocalQuestion } from './localAnswers';
 import { addLocalSummarySpeech } from './summarySpeech';
-
-/** A deferred message is a question that the phone could not answer offline. It predates any draft that is open now. */
-export const isDeferred = (message) => message.errorCode === 'OFFLINE';
+import { isDeferred, isDelayedRecording, loadTurnInput, sendMessageEvent } from './turnInput';
 
 function createReplyRow({ services }, message, { text, attachments, interpretation }) {
   const { sessionId, scenario, lang, ownerKey } = message;
@@ -20,49 +15,37 @@ function createReplyRow({ services }, message, { text, attachments, interpretati
   return { ...identity, sessionId, scenario, lang, ownerKey, text, attachments, interpretation };
 }
 
-/**
- * Stores `message` with `reply`, which the phone computed from its own data, and returns an `assistant_done` event.
- * The message is never queued, so it neither waits for the workspace nor reaches it.
- */
-export async function storeLocalTurn(runtime, message, reply) {
+function createLocalDoneEvent(message, reply) {
   const defaults = {
     outcome: 'answered',
     attachments: [],
     interpretation: null,
     speechText: stripMarkdown(reply.text),
   };
-  const event = { ...defaults, ...reply, type: 'assistant_done', replyTo: message.id };
+  return { ...defaults, ...reply, type: 'assistant_done', replyTo: message.id };
+}
+
+/**
+ * Stores `message` with `reply`, which the phone computed from its own data, and returns an `assistant_done` event.
+ * The message is never queued, so it neither waits for the workspace nor reaches it.
+ */
+export async function storeLocalTurn(runtime, message, reply) {
+  const event = createLocalDoneEvent(message, reply);
   await insertAnsweredTurn(runtime.database, message, createReplyRow(runtime, message, event));
   runtime.invalidateTags(['Message']);
   return event;
 }
 
-/** Returns the `context` and `contacts` that travel with `message`, and the `draft` that the context holds. */
-export async function loadTurnInput(runtime, message) {
-  const { sessionId, text, scenario, ownerKey } = message;
-  const conversation = await findConversation(runtime.database, sessionId);
-  const draft = isDeferred(message) ? undefined : await runtime.draft.findCurrentDraft(ownerKey);
-  const context = { ...conversation?.context, draft: draft?.context ?? null };
-  return { ...(await selectContactsForTurn(runtime, { text, scenario, context })), draft };
-}
-
-function requestReply(runtime, message, { context, contacts }, { signal, isLocalOnly }) {
-  const { id, sessionId, scenario, lang, text, inputMode, createdAt, timeZone, ownerKey } = message;
+function requestReply(runtime, message, { context, contacts }, options) {
+  const { id, text, inputMode } = message;
   let streamedText = '';
-  return runtime.assistant.sendEvent(
-    { type: 'user_text', id, sessionId, scenario, lang, text, inputMode, createdAt, timeZone, context, contacts },
-    {
-      // Cancelling a dictated turn would drop its words from the draft.
-      signal: scenario === 'question' ? signal : undefined,
-      ownerKey,
-      isLocalOnly,
-      onEvent(event) {
-        if (event.type !== 'assistant_delta') return;
-        streamedText += event.text;
-        runtime.store.dispatch(setActiveTurn({ messageId: id, streamedText }));
-      },
-    },
-  );
+  function handleEvent(event) {
+    if (event.type !== 'assistant_delta') return;
+    streamedText += event.text;
+    runtime.store.dispatch(setActiveTurn({ messageId: id, streamedText }));
+  }
+  const fields = { type: 'user_text', text, inputMode, context, contacts };
+  return sendMessageEvent(runtime, message, fields, { ...options, onEvent: handleEvent });
 }
 
 /** Returns the reply to the audio, or null if it failed, lacked the contacts or was based on an outdated context. */
@@ -71,8 +54,17 @@ async function takeAudioReply({ pendingEvents, sentContext }, { context, contact
   return isFailedTurn(events) || contacts || JSON.stringify(context) !== JSON.stringify(sentContext) ? null : events;
 }
 
-async function answerMessage(runtime, message, { audioTurn, ...options }) {
+async function applyDraftEvents(runtime, message, events, sentDraft) {
   const { sessionId, ownerKey } = message;
+  const isDelayed = isDelayedRecording(message);
+  if (isDeferred(message) && !isDelayed) return;
+  await runtime.draft.applyTurn({ events, sessionId, ownerKey, sentDraft, isDelayed });
+  // The recordings that followed this one continue the draft that it has started.
+  const draftId = events.find(({ type }) => type === 'draft_record')?.record.id;
+  if (isDelayed && draftId) await replaceDraftId(runtime.database, message.draftId, draftId);
+}
+
+async function answerMessage(runtime, message, options, audioTurn) {
   const input = await loadTurnInput(runtime, message);
   const events =
     (audioTurn && (await takeAudioReply(audioTurn, input))) ?? (await requestReply(runtime, message, input, options));
@@ -81,8 +73,8 @@ async function answerMessage(runtime, message, { audioTurn, ...options }) {
   const doneEvent = await addLocalSummarySpeech(runtime, events.at(-1), message.lang);
   const { clientAction, interpretation, speechText } = doneEvent;
   const { draft, ...context } = doneEvent.context;
-  if (!isDeferred(message)) await runtime.draft.applyTurn({ events, sessionId, ownerKey, sentDraft: input.draft });
-  const isSameOwner = ownerKey === runtime.select(selectOwnerKey);
+  await applyDraftEvents(runtime, message, events, input.draft);
+  const isSameOwner = message.ownerKey === runtime.select(selectOwnerKey);
   await insertReply(runtime.database, createReplyRow(runtime, message, doneEvent), isSameOwner ? context : null);
   if (clientAction?.type === 'switchScenario') runtime.store.dispatch(setScenario(clientAction.scenario));
   if (!interpretation || !runtime.select(selectHasSessionExpired)) return doneEvent;
@@ -92,17 +84,23 @@ async function answerMessage(runtime, message, { audioTurn, ...options }) {
   };
 }
 
-/**
- * Sends the queued `message`, stores the outcome and returns the terminal event. `OFFLINE` defers the message.
- * `options.audioTurn` is `{ pendingEvents, sentContext }` for a message that was already sent as audio.
- */
+/** The server does not know the phone's tasks, so the phone's own answer replaces its reply to such a question. */
+async function answerRecording(runtime, recording, options) {
+  const { message, ...audioTurn } = await transcribeRecording(runtime, recording, options);
+  const localReply = await answerLocalQuestion(runtime, message);
+  if (!localReply) return answerMessage(runtime, message, options, audioTurn);
+  const event = createLocalDoneEvent(message, localReply);
+  await insertReply(runtime.database, createReplyRow(runtime, message, event), null);
+  return event;
+}
+
+/** Sends the queued `message`, stores the outcome and returns the terminal event. `OFFLINE` defers the message. */
 export async function deliverMessage(runtime, message, options) {
   const { store, database } = runtime;
   store.dispatch(setActiveTurn({ messageId: message.id, streamedText: '' }));
   store.dispatch(setIsDrafting(message.scenario !== 'question'));
-  const terminalEvent = await answerMessage(runtime, message, options).catch((error) =>
-    createErrorEvent(error, message.id),
-  );
+  const runTurn = message.text ? answerMessage : answerRecording;
+  const terminalEvent = await runTurn(runtime, message, options).catch((error) => createErrorEvent(error, message.id));
   store.dispatch(setIsDrafting(false));
   if (terminalEvent.type === 'error') {
     const { code } = terminalEvent;

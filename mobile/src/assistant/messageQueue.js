@@ -2,7 +2,8 @@ import { createErrorEvent } from '@roadlark/assistant';
 import { insertUserMessage, listQueuedMessages } from '../db/repositories/conversationRepository';
 import { createSerialQueue } from '../domain/serialQueue';
 import { selectIsOffline } from '../redux/slices/workspaceSlice';
-import { deliverMessage, isDeferred } from './messageDelivery';
+import { deliverMessage } from './messageDelivery';
+import { isDeferred } from './turnInput';
 
 /** Delivers the stored messages with status `queued` one at a time, in the order of asking. */
 export function createMessageQueue(runtime) {
@@ -21,7 +22,8 @@ export function createMessageQueue(runtime) {
       }
       const request = requestsByMessageId.get(message.id) ?? {};
       // The connection can also return while this message is being prepared.
-      request.terminalEvent = await deliverMessage(runtime, message, { ...request, isLocalOnly: hasDeferredMessage });
+      const options = { signal: request.signal, isLocalOnly: hasDeferredMessage };
+      request.terminalEvent = await deliverMessage(runtime, message, options);
       if (request.terminalEvent.code === 'OFFLINE') hasDeferredMessage = true;
       else invalidateTags(['Message']);
     }
@@ -30,13 +32,16 @@ export function createMessageQueue(runtime) {
 
   const flushMessages = () => enqueueJob(deliverQueuedMessages).catch(reportError);
 
-  async function enqueueMessage(message, { onStored, ...request }) {
+  /** Stores and delivers `message`. For a recording, it also awaits `completion` and the deliveries begun by then. */
+  async function enqueueMessage(message, { signal, onStored, completion }) {
+    const request = { signal };
     requestsByMessageId.set(message.id, request);
     try {
       await insertUserMessage(database, message);
       onStored?.(message);
       invalidateTags(['Message']);
       await flushMessages();
+      await completion?.then(flushMessages);
       return request.terminalEvent ?? createErrorEvent(null, message.id);
     } finally {
       requestsByMessageId.delete(message.id);

@@ -4,6 +4,8 @@ const DATABASE_NAME = 'roadlark.db';
 export function createSqlite(SQLite) {
   async function open() {
     const connection = await SQLite.openDatabaseAsync(DATABASE_NAME);
+    // Overwrites deleted rows, so that discarded audio does not stay in the file's free pages.
+    await connection.execAsync('PRAGMA secure_delete = ON');
     async function queryRows(sql, params) {
       const statement = await connection.prepareAsync(sql);
       try {

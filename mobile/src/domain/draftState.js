@@ -33,6 +33,17 @@ export function mergeTurn(state, { turnId, draftId, record, tasks, context, hasO
   };
 }
 
+/** As `mergeTurn`, for a turn that later actions have overtaken: their draft stays current and their follow-up stays. */
+export function mergeDelayedTurn(state, turn) {
+  const mergedState = mergeTurn(state, turn);
+  const laterDrafts = state.drafts.slice(-1).filter(({ record }) => record.id !== turn.draftId);
+  return {
+    ...mergedState,
+    drafts: [...omitDraft(mergedState, laterDrafts[0]?.record.id), ...laterDrafts],
+    followUp: mergedState.followUp ?? state.followUp,
+  };
+}
+
 /** Returns each suggested task of `state` as `{ task, source, sourceId }`. */
 export function listSuggestions({ drafts, followUp }) {
   const groups = [

@@ -2,6 +2,7 @@ import { createAssistantClient } from '../assistant/assistantClient';
 import { createConsentGate } from '../assistant/consentGate';
 import { createConversation } from '../assistant/conversation';
 import { createDraftSession } from '../assistant/draftSession';
+import { createRecordingStore } from '../assistant/recordingStore';
 import { createContactService } from '../contacts/contactService';
 import { applyMigrations, createDatabase } from '../db/createDatabase';
 import { createI18n } from '../i18n/createI18n';
@@ -29,6 +30,7 @@ const MODULE_FACTORIES = {
   recordSync: createRecordSync,
   draft: createDraftSession,
   contacts: createContactService,
+  recordings: createRecordingStore,
   conversation: createConversation,
   watch: createWatchFeed,
   voice: createVoiceService,

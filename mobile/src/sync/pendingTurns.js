@@ -1,6 +1,8 @@
-import { RoadlarkError, isTerminalEvent } from '@roadlark/protocol';
+import { LIMITS, RoadlarkError, isTerminalEvent } from '@roadlark/protocol';
 
 const TURN_TIMEOUT_MS = 180_000;
+// The server allows a transcription to take as long as its audio lasts.
+const AUDIO_TURN_TIMEOUT_MS = TURN_TIMEOUT_MS + LIMITS.utteranceSeconds * 1000;
 
 function createCancelEvent({ id, sessionId, scenario, lang, createdAt, timeZone }) {
   return {
@@ -30,26 +32,33 @@ export function createPendingTurns(sendEvent) {
 
   const rejectTurn = (id, code) => removeTurn(id).reject(new RoadlarkError(code, `turn ${id} ended without a reply`));
 
+  /** Returns `{ result, isPending, restartTimeout, cancelTurn }`; `result` resolves with the terminal event. */
   function addTurn(event, { onEvent, signal }) {
-    function handleAbort() {
+    const timeoutMs = event.type === 'audio_chunk' ? AUDIO_TURN_TIMEOUT_MS : TURN_TIMEOUT_MS;
+    const turn = { onEvent, signal, handleAbort: () => cancelTurn('CANCELLED') };
+    const result = new Promise((resolve, reject) => Object.assign(turn, { resolve, reject }));
+    // A turn that is sent again has the same id.
+    const isPending = () => turnsById.get(event.id) === turn;
+
+    function cancelTurn(code) {
+      if (!isPending()) return;
       sendEvent(createCancelEvent(event));
-      rejectTurn(event.id, 'CANCELLED');
+      rejectTurn(event.id, code);
     }
-    const turn = { onEvent, signal, handleAbort };
-    turn.result = new Promise((resolve, reject) => Object.assign(turn, { resolve, reject }));
-    signal?.addEventListener('abort', handleAbort);
+
+    function restartTimeout() {
+      clearTimeout(turn.timer);
+      turn.timer = setTimeout(() => cancelTurn('TIMEOUT'), timeoutMs);
+    }
+
+    signal?.addEventListener('abort', turn.handleAbort);
     turnsById.set(event.id, turn);
-    return turn;
+    restartTimeout();
+    return { result, isPending, restartTimeout, cancelTurn };
   }
 
   return {
-    /** The `audio_chunk` events of one utterance share an `id` and therefore one turn; each restarts its timeout. */
-    trackTurn(event, options) {
-      const turn = turnsById.get(event.id) ?? addTurn(event, options);
-      clearTimeout(turn.timer);
-      turn.timer = setTimeout(() => rejectTurn(event.id, 'TIMEOUT'), TURN_TIMEOUT_MS);
-      return turn.result;
-    },
+    addTurn,
     handleEvent(event) {
       if (!turnsById.has(event.replyTo)) return;
       if (isTerminalEvent(event)) removeTurn(event.replyTo).resolve(event);

@@ -4,6 +4,8 @@ import { openSocketConnection } from './socketConnection';
 
 const BASE_DELAY_MS = 1000;
 const MAX_DELAY_MS = 30_000;
+// A longer send queue would delay the heartbeat on a slow link, and Android closes a socket whose queue exceeds 16 MB.
+const MAX_UNCONFIRMED_CHUNK_COUNT = 10;
 
 /** Doubles from `BASE_DELAY_MS` to `MAX_DELAY_MS`, with jitter so that phones do not return to a server together. */
 function computeReconnectDelayMs(failureCount) {
@@ -15,7 +17,7 @@ function computeReconnectDelayMs(failureCount) {
  * attempt fails (`offline`). `onPush` receives the events that answer no turn.
  */
 export function createSocketClient({ createSocket, url, session, onStatusChange, onPush }) {
-  const pendingTurns = createPendingTurns((event) => connection?.send(event));
+  const pendingTurns = createPendingTurns((event) => connection?.sendEvent(event));
   let statusWaiters = [];
   let status;
   let connection = null;
@@ -69,17 +71,28 @@ export function createSocketClient({ createSocket, url, session, onStatusChange,
     }
   }
 
+  async function sendRemainingChunks(turn, firstEvent, readNextChunk) {
+    for (let event = firstEvent; !event.isFinal;) {
+      event = { ...firstEvent, ...(await readNextChunk()) };
+      if (!turn.isPending()) return;
+      turn.restartTimeout();
+      connection.sendEvent(event);
+      if (event.chunkIndex % MAX_UNCONFIRMED_CHUNK_COUNT === 0) await connection.sendPing();
+    }
+  }
+
   setStatus('connecting');
   connect();
   return {
     /** Sends `event` and resolves with its terminal event. Rejects with `OFFLINE`, `TIMEOUT` or `CANCELLED`. */
-    async sendTurn(event, options) {
+    async sendTurn(event, { readNextChunk, ...options }) {
       if (status !== 'online') throw new RoadlarkError('OFFLINE', `socket status is ${status}`);
-      const result = pendingTurns.trackTurn(event, options);
-      connection.send(event);
+      const turn = pendingTurns.addTurn(event, options);
+      connection.sendEvent(event);
       // Detects a half-open socket within the heartbeat's response timeout.
-      if (!event.chunkIndex) connection.sendPing();
-      return result;
+      connection.sendPing();
+      if (readNextChunk) sendRemainingChunks(turn, event, readNextChunk).catch(() => turn.cancelTurn('INTERNAL_ERROR'));
+      return turn.result;
     },
     waitUntilSettled: () => status === 'connecting' && new Promise((resolve) => statusWaiters.push(resolve)),
     /** Skips the backoff delay, or probes an open socket. */

@@ -60,3 +60,17 @@ it('backs off when a refreshed token is rejected too', async () => {
   expect(sockets).toHaveLength(2);
   expect(statuses.at(-1)).toBe('offline');
 });
+
+it('sends at most ten audio chunks ahead of the last pong', async () => {
+  acceptSocket();
+  let chunkIndex = 0;
+  const readNextChunk = async () => ({ chunkIndex: ++chunkIndex, isFinal: chunkIndex === 100 });
+  client.sendTurn({ type: 'audio_chunk', id: 'turn', chunkIndex }, { readNextChunk });
+  const sentIndexes = [];
+  for (let pongCount = 0; pongCount < 3; pongCount += 1) {
+    await vi.advanceTimersByTimeAsync(0);
+    sentIndexes.push(JSON.parse(sockets[0].send.mock.calls.at(-2)[0]).chunkIndex);
+    sockets[0].onmessage({ data: '{"type":"pong"}' });
+  }
+  expect(sentIndexes).toEqual([10, 10, 20]);
+});

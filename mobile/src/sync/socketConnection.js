@@ -17,17 +17,19 @@ function parseFrame(data) {
  */
 export function openSocketConnection({ createSocket, url, token, onReady, onEvent, onClose }) {
   const socket = createSocket(url, token);
+  const pongResolvers = [];
   let isOpen = false;
   let isReady = false;
   let heartbeatTimer;
   let responseTimer = setTimeout(handleClose, RESPONSE_TIMEOUT_MS);
 
-  const send = (event) => isOpen && socket.send(JSON.stringify(event));
+  const sendEvent = (event) => isOpen && socket.send(JSON.stringify(event));
 
   function close() {
     isOpen = false;
     clearTimeout(heartbeatTimer);
     clearTimeout(responseTimer);
+    for (const resolve of pongResolvers.splice(0)) resolve();
     socket.onmessage = null;
     socket.onclose = null;
     // Android ignores close() while connecting and opens the socket anyway.
@@ -40,10 +42,12 @@ export function openSocketConnection({ createSocket, url, token, onReady, onEven
     onClose(closeEvent?.code);
   }
 
-  function sendPing() {
+  /** Resolves when the server has received every earlier frame, or when the socket closes. */
+  async function sendPing() {
     if (!isOpen) return;
     responseTimer ??= setTimeout(handleClose, RESPONSE_TIMEOUT_MS);
-    send({ type: 'ping' });
+    sendEvent({ type: 'ping' });
+    await new Promise((resolve) => pongResolvers.push(resolve));
   }
 
   function handleMessage({ data }) {
@@ -52,6 +56,7 @@ export function openSocketConnection({ createSocket, url, token, onReady, onEven
     responseTimer = null;
     heartbeatTimer = setTimeout(sendPing, HEARTBEAT_INTERVAL_MS);
     const frame = parseFrame(data);
+    if (frame.type === 'pong') pongResolvers.shift()?.();
     const { data: serverEvent } = serverEventSchema.safeParse(frame);
     if (serverEvent) onEvent(serverEvent);
     else if (frame.replyTo && serverEventSchema.options.some(({ shape }) => shape.type.value === frame.type)) {
@@ -76,5 +81,5 @@ export function openSocketConnection({ createSocket, url, token, onReady, onEven
   socket.onclose = handleClose;
   // Every error is followed by a close event.
   socket.onerror = () => {};
-  return { send, sendPing, close };
+  return { sendEvent, sendPing, close };
 }

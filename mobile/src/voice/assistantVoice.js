@@ -1,5 +1,4 @@
 import { DEMO_CUSTOMERS, DEMO_PRODUCTS, isDraftCommand } from '@roadlark/assistant';
-import { RoadlarkError } from '@roadlark/protocol';
 import { translateError } from '../i18n/translateError';
 import { selectComposerText, selectScenario, setComposerText } from '../redux/slices/conversationSlice';
 import { selectSettings } from '../redux/slices/settingsSlice';
@@ -34,15 +33,9 @@ function createSpokenReply({ i18n, select }, terminalEvent) {
   return { speechText: translateError(t, terminalEvent) };
 }
 
-function startAudioTurn(runtime, { signal }) {
-  const { sendChunk, reply } = runtime.conversation.startAudioTurn({ signal });
-  const spokenReply = reply.then((terminalEvent) => {
-    const { code, message } = terminalEvent;
-    // The conversation has no message on which to show this failure, so it ends the session with a notice.
-    if (code?.startsWith('TRANSCRIPTION_')) throw new RoadlarkError(code, message);
-    return createSpokenReply(runtime, terminalEvent);
-  });
-  return { sendChunk, reply: spokenReply };
+function startAudioTurn(runtime, turnOptions) {
+  const { reply, ...recording } = runtime.conversation.startAudioTurn(turnOptions);
+  return { ...recording, reply: reply.then((terminalEvent) => createSpokenReply(runtime, terminalEvent)) };
 }
 
 /**
@@ -90,7 +83,10 @@ export function createAssistantVoiceOptions(runtime, mode) {
     contextualStrings: loadContextualStrings(runtime).catch(() => []),
     startAudioTurn: select(selectHasTranscriptionServer) ? (turnOptions) => startAudioTurn(runtime, turnOptions) : null,
     isCommand: (text) => text.length <= MAX_COMMAND_LENGTH && isDraftCommand(text, { lang }),
-    endAnnouncements: { offline: t('spoken.offline'), failed: t('ended.failed') },
+    endAnnouncements: {
+      offline: t(recognizesOnDevice ? 'spoken.offline' : 'spoken.recordingKept'),
+      failed: t('ended.failed'),
+    },
     onTranscript: storeUnsentText,
     onEnd: handleEnd,
   };

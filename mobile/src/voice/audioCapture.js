@@ -8,51 +8,45 @@ const isNearLimit = ({ sampleCount, sampleRate }) =>
   sampleCount >= LIMIT_SHARE * Math.min(LIMITS.utteranceSeconds * sampleRate, LIMITS.utteranceBytes / BYTES_PER_SAMPLE);
 
 /**
- * Streams the microphone to the workspace's transcription server, with the interface of `createRecognitionCapture`.
- * A turn begins with the first chunk, so a press that records nothing sends nothing. Chunks are buffered while an
- * earlier turn is still waiting for its reply.
+ * Records the microphone for the workspace's transcription server, with the interface of `createRecognitionCapture`.
+ * A turn begins with the first chunk, so a press that records nothing sends nothing. Recorded audio is never dropped
+ * here: `abort` finishes the utterance as `close` does.
  */
 export function createAudioCapture({ recorder, startAudioTurn, enqueueTurn, onLevel, onFailure, onChange }) {
   let status = 'closed';
   let recording = null;
-  let upload = null;
+  let utterance = null;
+
+  function finishUtterance() {
+    utterance?.finishRecording();
+    utterance = null;
+  }
 
   function stopRecording() {
     recording?.stop();
     recording = null;
-    upload = null;
     status = 'closed';
+    finishUtterance();
   }
 
-  function beginUpload(sampleRate) {
-    const bufferedChunks = [];
-    const newUpload = { sampleRate, sampleCount: 0, chunkCount: 0, sendChunk: (chunk) => bufferedChunks.push(chunk) };
-    upload = newUpload;
-    enqueueTurn(async (turnOptions) => {
-      const { sendChunk, reply } = startAudioTurn(turnOptions);
-      newUpload.sendChunk = sendChunk;
-      for (const chunk of bufferedChunks.splice(0)) sendChunk(chunk);
-      const result = await reply;
-      if (upload !== newUpload) return result;
-      // A reply before the final chunk is a refusal, so further audio would be discarded.
+  /** The turn starts at once, also while an earlier one awaits its reply, so that its audio is stored as it arrives. */
+  function beginUtterance(sampleRate) {
+    const abortController = new AbortController();
+    const newUtterance = { ...startAudioTurn({ signal: abortController.signal }), sampleRate, sampleCount: 0 };
+    utterance = newUtterance;
+    enqueueTurn(async ({ signal }) => {
+      signal.addEventListener('abort', () => abortController.abort());
+      const reply = await newUtterance.reply;
+      if (utterance !== newUtterance) return reply;
+      // A reply during the recording means that further audio would be discarded.
       stopRecording();
-      return { ...result, shouldEndSession: true };
+      return { ...reply, shouldEndSession: true };
     });
-  }
-
-  function sendChunk(audioBase64, isFinal) {
-    const { sampleRate, chunkCount } = upload;
-    upload.chunkCount += 1;
-    upload.sendChunk({ chunkIndex: chunkCount, sampleRate, audioBase64, isFinal });
-  }
-
-  function finishUpload() {
-    if (upload) sendChunk('', true);
-    upload = null;
   }
 
   return {
     abort: stopRecording,
+    close: stopRecording,
     getStatus: () => status,
 
     open() {
@@ -65,18 +59,14 @@ export function createAudioCapture({ recorder, startAudioTurn, enqueueTurn, onLe
           onChange();
         },
         onChunk({ audioBase64, sampleRate, sampleCount, level }) {
-          if (!upload) beginUpload(sampleRate);
-          sendChunk(audioBase64, false);
-          upload.sampleCount += sampleCount;
-          if (isNearLimit(upload)) finishUpload();
+          // An utterance has one sample rate, and a new audio route can change it.
+          if (utterance && (isNearLimit(utterance) || utterance.sampleRate !== sampleRate)) finishUtterance();
+          if (!utterance) beginUtterance(sampleRate);
+          utterance.appendChunk({ sampleRate, audioBase64 });
+          utterance.sampleCount += sampleCount;
           onLevel(level);
         },
       });
-    },
-
-    close() {
-      finishUpload();
-      stopRecording();
     },
   };
 }

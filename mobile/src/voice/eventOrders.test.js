@@ -66,7 +66,11 @@ async function runActions(platform, { replyDelayMs, ...settings }, actions) {
         recordSend(text);
         return submitUtterance(text, turnOptions);
       },
-      startAudioTurn: (turnOptions) => ({ sendChunk: () => recordSend(''), reply: submitUtterance('', turnOptions) }),
+      startAudioTurn: (turnOptions) => ({
+        appendChunk: () => recordSend(''),
+        finishRecording() {},
+        reply: submitUtterance('', turnOptions),
+      }),
     });
   }
 

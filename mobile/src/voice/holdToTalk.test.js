@@ -86,10 +86,11 @@ describe('hold-to-talk without on-device recognition', () => {
     const harness = createVoiceHarness({ platform: 'android12' });
     const uploads = [];
     function startAudioTurn({ signal }) {
-      const upload = { signal, chunks: [] };
+      const upload = { signal, chunks: [], isFinished: false };
       uploads.push(upload);
       return {
-        sendChunk: (chunk) => upload.chunks.push(chunk),
+        appendChunk: (chunk) => upload.chunks.push(chunk),
+        finishRecording: () => (upload.isFinished = true),
         reply: new Promise((resolve) => (upload.reply = resolve)),
       };
     }
@@ -98,17 +99,14 @@ describe('hold-to-talk without on-device recognition', () => {
     return { ...harness, uploads, options };
   }
 
-  it('streams numbered PCM chunks, ends them on release and speaks the reply', async () => {
+  it('records PCM chunks, ends them on release and speaks the reply', async () => {
     const { controller, audioInput, microphone, speech, wait, uploads } = await startRecording();
     audioInput.record(SAMPLES, 44_100);
     audioInput.record(SAMPLES, 44_100);
     controller.release();
     expect(audioInput.isOpen()).toBe(false);
-    expect(uploads[0].chunks).toEqual([
-      { chunkIndex: 0, sampleRate: 44_100, audioBase64: AUDIO_BASE64, isFinal: false },
-      { chunkIndex: 1, sampleRate: 44_100, audioBase64: AUDIO_BASE64, isFinal: false },
-      { chunkIndex: 2, sampleRate: 44_100, audioBase64: '', isFinal: true },
-    ]);
+    const expectedChunks = Array(2).fill({ sampleRate: 44_100, audioBase64: AUDIO_BASE64 });
+    expect(uploads).toMatchObject([{ chunks: expectedChunks, isFinished: true }]);
     uploads[0].reply({ speechText: 'North leads.' });
     await wait(10);
     expect([speech.getSentences(), microphone.startOptions]).toEqual([['North leads.'], []]);
@@ -124,7 +122,7 @@ describe('hold-to-talk without on-device recognition', () => {
     expect([audioInput.isOpen(), uploads, controller.getState().status]).toEqual([false, [], 'idle']);
   });
 
-  it('cancels the upload without a final chunk when consent is withdrawn', async () => {
+  it('cancels the upload when consent is withdrawn', async () => {
     const { controller, audioInput, uploads } = await startRecording();
     audioInput.record(SAMPLES);
     controller.setEnvironment({ grantedConsents: [] });
@@ -132,33 +130,44 @@ describe('hold-to-talk without on-device recognition', () => {
     expect([audioInput.isOpen(), uploads[0].chunks.length, uploads[0].signal.aborted]).toEqual([false, 1, true]);
   });
 
-  it('has the audio so far transcribed when the app moves to the background', async () => {
-    const { controller, audioInput, uploads } = await startRecording();
+  it.each([
+    ['the app moves to the background', (controller) => controller.setEnvironment({ isForeground: false })],
+    ['the user leaves the tab', (controller) => controller.stop()],
+  ])('has the audio of two presses transcribed when %s', async (_name, endSession) => {
+    const { controller, audioInput, uploads, start, options } = await startRecording();
     audioInput.record(SAMPLES);
-    controller.setEnvironment({ isForeground: false });
-    expect([audioInput.isOpen(), uploads[0].chunks.at(-1).isFinal, uploads[0].signal.aborted]).toEqual([
-      false,
-      true,
-      false,
-    ]);
+    controller.release();
+    await start(options);
+    audioInput.record(SAMPLES);
+    endSession(controller);
+    expect(audioInput.isOpen()).toBe(false);
+    expect(uploads).toMatchObject(Array(2).fill({ chunks: [{}], isFinished: true, signal: { aborted: false } }));
   });
 
-  it('stops recording and says why when the server refuses the utterance early', async () => {
+  it('stops recording and says why when the audio cannot be stored', async () => {
     const { audioInput, speech, wait, uploads } = await startRecording();
     audioInput.record(SAMPLES);
-    uploads[0].reply({ speechText: 'That was too long.' });
+    uploads[0].reply({ speechText: 'Something went wrong.' });
     await wait(200);
     expect([audioInput.isOpen(), uploads[0].chunks.length]).toEqual([false, 1]);
-    expect(speech.getSentences()).toEqual(['That was too long.']);
+    expect(speech.getSentences()).toEqual(['Something went wrong.']);
   });
 
   it('continues in a second utterance before the first reaches ten minutes', async () => {
     const { controller, audioInput, wait, uploads } = await startRecording();
     for (let second = 0; second < 700; second += 1) audioInput.record(new Int16Array(100), 100);
     controller.release();
-    uploads[0].reply(null);
     await wait(0);
-    expect(uploads.map(({ chunks }) => chunks.findIndex(({ isFinal }) => isFinal))).toEqual([570, 130]);
+    expect(uploads.map(({ chunks, isFinished }) => isFinished && chunks.length)).toEqual([570, 130]);
+  });
+
+  it('continues in a second utterance when the sample rate changes', async () => {
+    const { audioInput, uploads } = await startRecording();
+    for (const sampleRate of [16_000, 48_000]) audioInput.record(SAMPLES, sampleRate);
+    expect(uploads).toMatchObject([
+      { chunks: [{ sampleRate: 16_000 }], isFinished: true },
+      { chunks: [{ sampleRate: 48_000 }], isFinished: false },
+    ]);
   });
 
   it('reports a busy microphone', async () => {

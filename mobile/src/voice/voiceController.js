@@ -52,8 +52,10 @@ export function createVoiceController(services) {
     if (!active) return;
     const { session, options, phase, abilities } = active;
     const request = { scenario: session.getSnapshot().scenario, inputMode: 'voice' };
+    // A held recording is stored on the phone, so it need not stop in mid-sentence.
+    const needsConnection = !options.isOfflineAllowed && !session.isRecordingAudio();
     if (getMissingConsents(request, environment.grantedConsents).length > 0) session.end('consentWithdrawn');
-    else if (environment.isOffline && !options.isOfflineAllowed) session.end('offline');
+    else if (environment.isOffline && needsConnection) session.end('offline');
     // The permission dialog itself moves an Android app to the background.
     else if (!environment.isForeground && !active.hasShownDialog) session.end('background');
     else if (environment.isForeground && phase === 'prepared') {
@@ -112,7 +114,7 @@ export function createVoiceController(services) {
    * Starts a session in `options.mode` (`handsFree`, `holdToTalk` or `listenOnly`) for `options.scenario`.
    *
    * `submitUtterance(text, { signal, onSpeechText })` resolves to `{ speechText, shouldEndSession? }` or null.
-   * `startAudioTurn({ signal, onSpeechText })` returns `{ sendChunk, reply }` and allows hold-to-talk without
+   * `startAudioTurn({ signal })` returns `{ appendChunk, finishRecording, reply }` and allows hold-to-talk without
    * on-device recognition. `onTranscript(text)` follows the unsent words, starting from `initialText`, and
    * `onEnd({ reason, transcript })` receives those that were never submitted. `contextualStrings`, or a promise of
    * them, bias the recogniser. `openingText` is spoken first, and `endAnnouncements[reason]` after the end.
@@ -163,6 +165,7 @@ export function createVoiceController(services) {
       if (state.mode !== 'holdToTalk') return;
       active.session.release();
       feedback.signalRelease();
+      enforceEnvironment();
     },
 
     /** Submits the last words, and resolves once their replies have arrived. Speaks nothing more. */

@@ -168,16 +168,13 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
   function end(reason) {
     if (isEnded) return;
     isEnded = true;
-    // Recorded audio cannot be kept like a transcript, so the server transcribes what it has received.
-    if (usesServerTranscription && reason === 'background') capture.close();
-    const isUploadIncomplete = usesServerTranscription && capture.getStatus() === 'open';
     capture?.abort();
     speech.clear();
     turnTimer.clear();
     silenceTimer.clear();
     tracker.dispose();
     const transcript = joinTexts(replies.takeUnsentText(), tracker.getText());
-    if (reason === 'consentWithdrawn' || isUploadIncomplete) replies.cancel();
+    if (reason === 'consentWithdrawn') replies.cancel();
     onEnd({ reason, transcript });
   }
 
@@ -192,6 +189,7 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
   return {
     end,
     release,
+    isRecordingAudio: () => usesServerTranscription && capture.getStatus() === 'open',
     speak: (text) => speakSentences(splitSpeechSentences(text).sentences),
 
     getSnapshot: () => ({

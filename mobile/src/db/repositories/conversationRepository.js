@@ -1,6 +1,6 @@
-import { and, desc, eq } from 'drizzle-orm/sql';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm/sql';
 import { alias } from 'drizzle-orm/sqlite-core';
-import { conversations, messages } from '../tables/conversations';
+import { audioChunks, conversations, messages } from '../tables/conversations';
 
 const MAX_TITLE_LENGTH = 120;
 const replies = alias(messages, 'replies');
@@ -30,12 +30,21 @@ export async function findConversation(database, sessionId) {
   return conversation ?? null;
 }
 
-async function writeUserMessage(transaction, message, status) {
-  await transaction.insert(messages).values({ ...message, role: 'user', status });
+/** The first message that has text gives the conversation its title. */
+export async function upsertConversation(transaction, { sessionId, text, createdAt }) {
+  const set = {
+    title: sql`coalesce(nullif(${conversations.title}, ''), excluded.title)`,
+    updatedAt: sql`max(${conversations.updatedAt}, excluded.updated_at)`,
+  };
   await transaction
     .insert(conversations)
-    .values({ id: message.sessionId, title: message.text.slice(0, MAX_TITLE_LENGTH), updatedAt: message.createdAt })
-    .onConflictDoUpdate({ target: conversations.id, set: { updatedAt: message.createdAt } });
+    .values({ id: sessionId, title: text.slice(0, MAX_TITLE_LENGTH), updatedAt: createdAt })
+    .onConflictDoUpdate({ target: conversations.id, set });
+}
+
+async function writeUserMessage(transaction, message, status) {
+  await transaction.insert(messages).values({ ...message, role: 'user', status });
+  await upsertConversation(transaction, message);
 }
 
 export function insertUserMessage(database, message) {
@@ -72,9 +81,17 @@ export async function clearConversationContexts(database) {
   await database.update(conversations).set({ context: null });
 }
 
+/** Deletes the messages that match `condition` with their audio, and returns the `sessionId` of each. */
+export async function deleteMessages(transaction, condition) {
+  const messageIds = transaction.select({ id: messages.id }).from(messages).where(condition);
+  await transaction.delete(audioChunks).where(inArray(audioChunks.messageId, messageIds));
+  const rows = await transaction.delete(messages).where(condition).returning({ sessionId: messages.sessionId });
+  return rows.map(({ sessionId }) => sessionId);
+}
+
 export function deleteConversation(database, sessionId) {
   return database.transaction(async (transaction) => {
-    await transaction.delete(messages).where(eq(messages.sessionId, sessionId));
+    await deleteMessages(transaction, eq(messages.sessionId, sessionId));
     await transaction.delete(conversations).where(eq(conversations.id, sessionId));
   });
 }

@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const conversations = sqliteTable(
   'conversations',
@@ -13,6 +13,7 @@ export const messages = sqliteTable(
     id: text().notNull().unique('messages_id'),
     sessionId: text().notNull(),
     role: text({ enum: ['user', 'assistant'] }).notNull(),
+    // Empty while the message is a recording that awaits its transcript.
     text: text().notNull(),
     scenario: text().notNull(),
     lang: text().notNull(),
@@ -24,10 +25,24 @@ export const messages = sqliteTable(
     errorCode: text(),
     inputMode: text(),
     timeZone: text(),
+    // The draft that a delayed recording continues; empty if none was open. Null for any other message.
+    draftId: text(),
     // Columns of an assistant message.
     replyTo: text().unique('messages_reply_to'),
     attachments: text({ mode: 'json' }),
     interpretation: text({ mode: 'json' }),
   },
   (table) => [index('messages_session').on(table.sessionId, table.role), index('messages_status').on(table.status)],
+);
+
+/** The audio of a recording, deleted in the transaction that stores its transcript. */
+export const audioChunks = sqliteTable(
+  'audio_chunks',
+  {
+    messageId: text().notNull(),
+    chunkIndex: integer().notNull(),
+    sampleRate: integer().notNull(),
+    audioBase64: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.messageId, table.chunkIndex] })],
 );
