@@ -44,17 +44,28 @@ export const ROLLUP_GROUPS = [
 
 export const ROLLUPS = ROLLUP_GROUPS.flat();
 
-/** For each rollup column: its value for a single line, and the aggregate function that merges rows. */
+const defineMeasure = (aggregate, column) => ({
+  lineValue: column,
+  lineAggregate: `${aggregate}(${column})`,
+  aggregate,
+});
+const defineCount = (column) => ({
+  lineValue: `(${column} IS NOT NULL)::int`,
+  lineAggregate: `count(${column})::int`,
+  aggregate: 'sum',
+});
+
+/** For each rollup column: its value for one line and for a group of lines, and the function that merges rows. */
 export const MEASURE_COLUMNS = {
-  revenue: { lineValue: 'revenue', aggregate: 'sum' },
-  profit: { lineValue: 'profit', aggregate: 'sum' },
-  quantity: { lineValue: 'quantity', aggregate: 'sum' },
-  line_count: { lineValue: '1', aggregate: 'sum' },
-  profit_line_count: { lineValue: '(profit IS NOT NULL)::int', aggregate: 'sum' },
-  quantity_line_count: { lineValue: '(quantity IS NOT NULL)::int', aggregate: 'sum' },
-  first_date: { lineValue: 'date', aggregate: 'min' },
-  last_date: { lineValue: 'date', aggregate: 'max' },
-  order_line_count: { lineValue: '(order_id IS NOT NULL)::int', aggregate: 'sum', needsOrders: true },
+  revenue: defineMeasure('sum_bigint', 'revenue'),
+  profit: defineMeasure('sum_bigint', 'profit'),
+  quantity: defineMeasure('sum_bigint', 'quantity'),
+  line_count: { lineValue: '1', lineAggregate: 'count(*)::int', aggregate: 'sum' },
+  profit_line_count: defineCount('profit'),
+  quantity_line_count: defineCount('quantity'),
+  first_date: defineMeasure('min', 'date'),
+  last_date: defineMeasure('max', 'date'),
+  order_line_count: { ...defineCount('order_id'), needsOrders: true },
   whole_order_count: { lineValue: '0', aggregate: 'sum', needsOrders: true },
 };
 

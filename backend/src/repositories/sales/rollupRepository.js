@@ -8,11 +8,8 @@ const truncateDate = (grain) =>
   grain === 'allTime' ? `'-infinity'::date` : `date_trunc('${grain}', date::timestamp)::date`;
 const listKeyColumns = (candidates, fields) => candidates.filter((field) => fields.includes(field)).map(getKeyColumn);
 
-const LINE_MEASURES = Object.entries(MEASURE_COLUMNS).filter(([column]) => column !== 'whole_order_count');
-const LINE_AGGREGATES = LINE_MEASURES.map(
-  ([column, { lineValue, aggregate }]) =>
-    `${aggregate}(${lineValue})${aggregate === 'sum' ? '::bigint' : ''} AS ${column}`,
-);
+const LINE_MEASURES = Object.entries(MEASURE_COLUMNS).filter(([, { lineAggregate }]) => lineAggregate);
+const LINE_AGGREGATES = LINE_MEASURES.map(([column, { lineAggregate }]) => `${lineAggregate} AS ${column}`);
 
 const selectSplitOrders = (orderParts) =>
   `(SELECT order_id FROM ${orderParts} GROUP BY 1 HAVING count(*) > 1) AS split_orders`;
@@ -45,8 +42,8 @@ function buildInsertSql({ id, grain, fields, hasOrders, sourceId }) {
   const keys = [...fields.map(getKeyColumn), ...(hasOrders ? ['order_id'] : [])];
   const source = sourceId ? `rollup_${sourceId}` : hasOrders && 'order_facts';
   const measures = Object.entries(MEASURE_COLUMNS).filter(([, { needsOrders }]) => hasOrders || !needsOrders);
-  const aggregates = measures.map(
-    ([column, { lineValue, aggregate }]) => `${aggregate}(${source ? column : lineValue})`,
+  const aggregates = measures.map(([column, { lineAggregate, aggregate }]) =>
+    source ? `${aggregate}(${column})` : lineAggregate,
   );
   // OFFSET 0 makes PostgreSQL sort the groups instead of their lines.
   return `

@@ -36,7 +36,10 @@ export function memoizeCellParser(parseCell) {
   // V8 finds a new substring in a dictionary object about twice as fast as in a Map. Its keys have no type.
   const createCaches = () => ({ text: Object.create(null), other: Object.create(null), size: 0 });
   let caches = createCaches();
-  return (cell) => {
+  let previousCell = NaN;
+  let previousValue;
+
+  function getOrParse(cell) {
     const cache = typeof cell === 'string' ? caches.text : caches.other;
     const cachedValue = cache[cell];
     if (cachedValue !== undefined) return cachedValue;
@@ -46,5 +49,13 @@ export function memoizeCellParser(parseCell) {
     caches.size += 1;
     if (caches.size >= MAX_CACHE_SIZE) caches = createCaches();
     return value;
+  }
+
+  // Most cells repeat the row above, since the lines of an order are adjacent.
+  return (cell) => {
+    if (cell === previousCell) return previousValue;
+    previousValue = getOrParse(cell);
+    previousCell = cell;
+    return previousValue;
   };
 }

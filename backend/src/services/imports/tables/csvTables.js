@@ -15,7 +15,7 @@ async function* readTextChunks(file, encoding) {
     for await (const chunk of ReadableStream.from(Readable.from(file.readChunks())).pipeThrough(decoder)) {
       const text = endsWithReturn && chunk.startsWith('\n') ? chunk.slice(1) : chunk;
       endsWithReturn = chunk.endsWith('\r');
-      yield text.replace(/\r\n?/g, '\n').replaceAll('\uFEFF', '');
+      yield text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').replaceAll('\uFEFF', '');
     }
   } catch (error) {
     if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') throw createImportError('invalidEncoding', { encoding });
