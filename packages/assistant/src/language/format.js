@@ -16,6 +16,8 @@ const SPOKEN_CURRENCIES = {
   CHF: { en: 'francs', de: 'Franken' },
 };
 
+export const getCurrencyName = (currency, lang) => SPOKEN_CURRENCIES[currency]?.[lang] ?? currency;
+
 const formattersByKey = new Map();
 
 /** Constructing an `Intl` formatter costs far more than using it, so each is built once. */
@@ -102,5 +104,5 @@ export function formatSpokenValue(value, format, { lang, currency }) {
     return `${digits} ${lang === 'de' ? 'Prozent' : 'percent'}`;
   }
   const spokenNumber = formatSpokenNumber(value, { lang });
-  return format === 'currency' ? `${spokenNumber} ${SPOKEN_CURRENCIES[currency]?.[lang] ?? currency}` : spokenNumber;
+  return format === 'currency' ? `${spokenNumber} ${getCurrencyName(currency, lang)}` : spokenNumber;
 }

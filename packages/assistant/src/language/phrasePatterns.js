@@ -16,10 +16,10 @@ function expandPhrasePatterns(patterns) {
   return foldText(patterns).replace(/~/g, ADJECTIVE_ENDINGS).split(/[,\n]/).flatMap(expandAlternatives).filter(Boolean);
 }
 
-/** Builds a word trie from `{ value: patterns }`. A phrase that is listed twice keeps its first value. */
-export function createPhraseTrie(patternsByValue) {
+/** Builds a word trie from `tables` of `{ value: patterns }`. A phrase that is listed twice keeps its first value. */
+export function createPhraseTrie(...tables) {
   const root = {};
-  for (const [value, patterns] of Object.entries(patternsByValue)) {
+  for (const [value, patterns] of tables.flatMap(Object.entries)) {
     for (const phrase of expandPhrasePatterns(patterns)) {
       let node = root;
       for (const word of phrase.split(' ')) {

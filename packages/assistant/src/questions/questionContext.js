@@ -19,6 +19,7 @@ const textSchema = z.string().max(1000);
 
 const questionContextSchema = z.object({
   plan: queryPlanSchema.optional(),
+  earlierPlan: queryPlanSchema.pick({ measures: true, filters: true, periods: true }).optional(),
   result: z
     .object({ field: z.enum([...SALES_DIMENSIONS, ...TIME_GRAINS]), values: z.array(textSchema).min(1).max(50) })
     .optional(),
@@ -35,15 +36,16 @@ const questionContextSchema = z.object({
 });
 
 /**
- * Returns `{ plan, result, pending }` from the untrusted `context.question`. A context that is malformed, or that names
- * a value outside the member's `catalog`, counts as absent.
+ * Returns `{ plan, earlierPlan, result, pending }` from the untrusted `context.question`. A context that is malformed,
+ * or that names a value outside the member's `catalog`, counts as absent.
  */
 export function readQuestionContext(context, catalog) {
   const { data } = questionContextSchema.safeParse(context.question);
   if (!data || (data.plan && !isExecutablePlan(data.plan))) return {};
-  const { plan, result, pending } = data;
+  const { plan, earlierPlan, result, pending } = data;
   const namedValues = [
     ...(plan ? [...plan.filters, ...plan.conditions.flatMap(({ filters }) => filters)] : []),
+    ...(earlierPlan?.filters ?? []),
     ...(result ? [result] : []),
     ...(pending?.options.filter(({ field }) => field).map(({ field, value }) => ({ field, values: [value] })) ?? []),
   ];

@@ -48,7 +48,7 @@ export const readIdiomWords = createPhraseReader({
   'toDate week': 'wtd, (|this) week to date, the week so far',
   'calendar year 0': 'heuer, diesjährig~',
   'calendar year -1': 'letztjährig~',
-  'calendar day 0': 'heutig~',
+  'calendar day 0': 'heutig~, heute (Morgen|früh)',
   'calendar day -1': 'gestrig~',
   'trailing day 14': '(last|past) fortnight',
   'trailing month 12': 'ttm, ltm',
@@ -64,7 +64,9 @@ export const readIdiomWords = createPhraseReader({
   'offset any -1': `(previous|prior|preceding) (period|one), (period|one) before (|that|it), before that, Vorperiode
     (|Zeitraum) davor`,
   'shift year -1 year': `Vorjahres(zeitraum|zeitraums|periode), (this|that|same) (time|point|stage) last year
-    (last|prior|previous) (ytd|year to date|year ytd)`,
+    (last|prior|previous) (ytd|year to date|year ytd), last year at this (time|point|stage)
+    (letztes|voriges) Jahr um diese Zeit, um diese Zeit (letztes Jahr|im Vorjahr)`,
+  'shift year -1 day': 'a year ago today, (today|this day) (last year|a year ago), heute vor einem Jahr',
   'shift year -1 halfYear': 'Vorjahreshalbjahr',
   'shift year -1 quarter': 'Vorjahresquartal(|s)',
   'shift year -1 month': 'Vorjahresmonat(|s)',

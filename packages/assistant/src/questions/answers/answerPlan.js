@@ -34,6 +34,12 @@ function describeResult({ groupBy, ranking, thresholds, conditions }, rows = [])
   return isReferable ? { field: groupBy[0], values: rows.map(({ keys }) => keys[0]) } : undefined;
 }
 
+/** Returns what "both" or "the difference" in the next question needs of a previous `plan` with a single figure. */
+function selectEarlierPlan(plan) {
+  if (plan?.operation !== 'aggregate' || plan.groupBy.length > 0) return undefined;
+  return { measures: plan.measures, filters: plan.filters, periods: plan.periods };
+}
+
 /** "My revenue" is everything that the member may see, so the answer says when that is more than one rep's. */
 function describeCoverage({ messages }, { filters, groupBy }, { values }) {
   const namesSalesRep = groupBy.includes('salesRep') || filters.some(({ field }) => field === 'salesRep');
@@ -71,6 +77,12 @@ export async function answerPlan(plan, environment) {
     ]),
     interpretation: createInterpretation(plan, environment),
     attachments: answer.attachments.filter(Boolean),
-    context: { question: { plan, result: answer.result ?? describeResult(plan, answer.rows) } },
+    context: {
+      question: {
+        plan,
+        earlierPlan: selectEarlierPlan(environment.previous.plan),
+        result: answer.result ?? describeResult(plan, answer.rows),
+      },
+    },
   };
 }

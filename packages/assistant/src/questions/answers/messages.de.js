@@ -106,7 +106,8 @@ export const GERMAN_MESSAGES = {
   changeMeasure: { article: 'Die', noun: 'Veränderung' },
   groupedBy: (fields) => `je ${fields}`,
   ranking({ direction, count, offset }) {
-    if (offset > 0) return `Platz ${offset + 1}${direction === 'asc' ? ' von unten' : ''}`;
+    const positions = count > 1 ? `Plätze ${offset + 1} bis ${offset + count}` : `Platz ${offset + 1}`;
+    if (offset > 0) return `${positions}${direction === 'asc' ? ' von unten' : ''}`;
     if (!count) return direction === 'asc' ? 'Aufsteigend' : 'Absteigend';
     return `${direction === 'asc' ? 'Schwächste' : 'Top'} ${count}`;
   },

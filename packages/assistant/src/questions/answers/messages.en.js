@@ -98,7 +98,8 @@ export const ENGLISH_MESSAGES = {
   changeMeasure: { noun: 'a change' },
   groupedBy: (fields) => `by ${fields}`,
   ranking({ direction, count, offset }) {
-    if (offset > 0) return `Number ${offset + 1}${direction === 'asc' ? ' from the bottom' : ''}`;
+    const positions = count > 1 ? `Numbers ${offset + 1} to ${offset + count}` : `Number ${offset + 1}`;
+    if (offset > 0) return `${positions}${direction === 'asc' ? ' from the bottom' : ''}`;
     return count ? `${direction === 'asc' ? 'Bottom' : 'Top'} ${count}` : `${capitalize(EXTREMES[direction])} first`;
   },
 

@@ -12,7 +12,11 @@ export const REFUSAL_MESSAGES = {
       inventory: 'The sales data holds no stock levels.',
       forecast: 'I can report past sales, but I make no forecasts or recommendations.',
       target: 'The sales data holds no targets, salaries or commissions.',
-      payment: 'The sales data holds nothing about payments or taxes.',
+      payment: 'The sales data holds nothing about payments.',
+      tax: 'The sales data holds no taxes, so I can’t convert between gross and net.',
+      fiscalYear: 'I don’t know your fiscal year. Please name its first and last month, such as “April to March”.',
+      unit: 'The sales data counts units, and holds no weights, volumes or lengths.',
+      distance: 'The sales data holds no distances. Please name a city or a region.',
       delivery: 'The sales data holds nothing about deliveries, returns or order status.',
       price: 'The sales data holds no list prices, discounts or costs. I can give the average selling price.',
       company: 'The sales data holds nothing about a customer’s own business.',
@@ -25,6 +29,8 @@ export const REFUSAL_MESSAGES = {
     tooLong: ({ maxLength }) =>
       `That is too long for one question. Please ask one thing at a time, in at most ${maxLength} characters.`,
     unsupportedTopic: ({ phrase }) => `I can’t evaluate “${phrase}” from the sales data.`,
+    foreignCurrency: ({ phrase, currency }) =>
+      `The sales data is in ${currency}, and I can’t convert it to “${phrase}”. Please ask in ${currency}.`,
     unknownWords: ({ phrase }) =>
       `I can’t find “${phrase}” in the sales data. Please check the name or put it another way.`,
     unknownOrder: ({ phrase }) => `I can’t find an order “${phrase}” in the sales data. Please check the number.`,
@@ -68,7 +74,12 @@ export const REFUSAL_MESSAGES = {
       inventory: 'Die Verkaufsdaten enthalten keine Lagerbestände.',
       forecast: 'Ich kann bisherige Verkäufe auswerten, gebe aber keine Prognosen oder Empfehlungen ab.',
       target: 'Die Verkaufsdaten enthalten keine Ziele, Gehälter oder Provisionen.',
-      payment: 'Die Verkaufsdaten enthalten nichts zu Zahlungen oder Steuern.',
+      payment: 'Die Verkaufsdaten enthalten nichts zu Zahlungen.',
+      tax: 'Die Verkaufsdaten enthalten keine Steuern; zwischen brutto und netto kann ich deshalb nicht umrechnen.',
+      fiscalYear:
+        'Ihr Geschäftsjahr kenne ich nicht. Bitte nennen Sie den ersten und den letzten Monat, etwa „April bis März“.',
+      unit: 'Die Verkaufsdaten zählen Stück und enthalten keine Gewichte, Volumen oder Längen.',
+      distance: 'Die Verkaufsdaten enthalten keine Entfernungen. Bitte nennen Sie eine Stadt oder Region.',
       delivery: 'Die Verkaufsdaten enthalten nichts zu Lieferungen, Retouren oder zum Auftragsstatus.',
       price:
         'Die Verkaufsdaten enthalten keine Listenpreise, Rabatte oder Kosten. Ich kann den Durchschnittspreis nennen.',
@@ -83,6 +94,8 @@ export const REFUSAL_MESSAGES = {
     tooLong: ({ maxLength }) =>
       `Das ist zu lang für eine Frage. Bitte fragen Sie eins nach dem anderen, mit höchstens ${maxLength} Zeichen.`,
     unsupportedTopic: ({ phrase }) => `„${phrase}“ kann ich aus den Verkaufsdaten nicht auswerten.`,
+    foreignCurrency: ({ phrase, currency }) =>
+      `Die Verkaufsdaten sind in ${currency}; in „${phrase}“ kann ich nicht umrechnen. Bitte fragen Sie in ${currency}.`,
     unknownWords: ({ phrase }) =>
       `„${phrase}“ finde ich in den Verkaufsdaten nicht. Bitte prüfen Sie den Namen oder formulieren Sie es anders.`,
     unknownOrder: ({ phrase }) =>

@@ -1,3 +1,4 @@
+import { getCurrencyName } from '../../language/format.js';
 import { MAX_PENDING_OPTIONS } from '../questionContext.js';
 import { MAX_QUESTION_LENGTH } from '../spans/segmentQuestion.js';
 import { createChoices } from './attachments.js';
@@ -12,6 +13,7 @@ const UNSUPPORTED_REASONS = [
   'noData',
   'tooLong',
   'unsupportedTopic',
+  'foreignCurrency',
   'unknownWords',
   'unknownOrder',
   'missingField',
@@ -118,6 +120,7 @@ export function createRefusalReply({ reason, details }, environment) {
     messages.topics[details.topic] ??
     messages[reason]({
       maxLength: MAX_QUESTION_LENGTH,
+      currency: getCurrencyName(catalog.currency, lang),
       phrase: details.phrase && writer.escape(details.phrase.slice(0, MAX_PHRASE_LENGTH).replace(/\s+/g, ' ')),
       field: details.field && (messages.optionalFields[details.field] ?? writer.getFieldNoun(details.field, 2)),
       ...(details.period && {

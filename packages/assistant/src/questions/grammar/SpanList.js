@@ -79,6 +79,17 @@ export class SpanList {
     this.spans = this.spans.filter((span) => !spans.includes(span));
   }
 
+  /** Replaces `span` by one span for each of `tags`, over the same tokens. */
+  replaceSpan(span, tags) {
+    this.insertAfter(span, tags);
+    this.remove(span);
+  }
+
+  insertAfter(span, tags) {
+    const { startIndex, endIndex } = span;
+    this.spans.splice(this.indexOf(span) + 1, 0, ...tags.map((tag) => ({ ...tag, startIndex, endIndex })));
+  }
+
   indexOf(span) {
     return this.spans.indexOf(span);
   }

@@ -7,11 +7,6 @@ import { isSpan } from './SpanList.js';
 const OVERDUE_DAYS = 60;
 const RECENT_DAYS = 90;
 
-function replaceSpan(spans, span, replacements) {
-  const { startIndex, endIndex } = span;
-  spans.spans.splice(spans.indexOf(span), 1, ...replacements.map((tag) => ({ ...tag, startIndex, endIndex })));
-}
-
 function createTrailingSpan(today, count, unit) {
   return { type: 'period', expression: { resolve: () => createTrailingPeriod(today, count, unit) } };
 }
@@ -25,7 +20,7 @@ function rewriteVisitAdvice(spans, advice, today) {
     spans.filter('dimension').some(({ value }) => value !== 'customer')
   )
     throw new Refusal('unsupportedTopic', { topic: 'forecast' });
-  replaceSpan(spans, advice, [
+  spans.replaceSpan(advice, [
     ...parseTags(spans.has('wh:who dimension') ? 'verb:buy' : 'wh:who verb:buy'),
     createTrailingSpan(today, 1, 'year'),
     ...parseTags('but negation'),
@@ -42,7 +37,7 @@ function rewriteOfferAdvice(spans, advice) {
   )
     throw new Refusal('unsupportedTopic', { topic: 'forecast' });
   spans.remove(...spans.spans.filter((span) => isSpan(span, 'we verb')));
-  replaceSpan(spans, advice, parseTags('wh:what negation:never verb:buy'));
+  spans.replaceSpan(advice, parseTags('wh:what negation:never verb:buy'));
 }
 
 /** "How are we doing?" on its own is the revenue of this year. */
@@ -51,11 +46,11 @@ function rewriteOverview(spans, today) {
   if (!overview) return;
   const isAlone = spans.spans.every((span) => span === overview || isSpan(span, 'boundary smallTalk'));
   const yearSpan = { type: 'period', expression: { resolve: () => createPeriodToDate(today, 'year') } };
-  replaceSpan(spans, overview, [...parseTags('we performance'), ...(isAlone ? [yearSpan] : [])]);
+  spans.replaceSpan(overview, [...parseTags('we performance'), ...(isAlone ? [yearSpan] : [])]);
 }
 
 export function rewriteAdvice(spans, { today }) {
-  for (const span of spans.filter('recent')) replaceSpan(spans, span, [createTrailingSpan(today, RECENT_DAYS, 'day')]);
+  for (const span of spans.filter('recent')) spans.replaceSpan(span, [createTrailingSpan(today, RECENT_DAYS, 'day')]);
   rewriteOverview(spans, today);
   // The modal follows the question word; "can I see who …" is only polite.
   const modal = spans

@@ -3,6 +3,7 @@ import {
   alignBasePeriod,
   clipToToday,
   containsDate,
+  containsPeriod,
   createCalendarPeriod,
   createPeriodToDate,
   getPrecedingPeriod,
@@ -46,6 +47,7 @@ export function completeComparedPeriods(plan, wording, environment) {
   if (grain) return completeSeries(plan, grain, wording, today);
   if (plan.periods.length > 1) {
     const periods = sortPeriods(plan.periods);
+    if (plan.operation === 'change' && containsPeriod(periods[0], periods[1])) throw new Refusal('needsTwoPeriods');
     const isAligned =
       periods.length === 2 && !wording.isWholePeriod && (plan.operation === 'change' || plan.groupBy.length > 0);
     return { ...plan, periods: isAligned ? [alignBasePeriod(...periods), periods[1]] : periods };

@@ -166,6 +166,16 @@ export function completePlan({ wording, ...request }, environment) {
   if (plan.ranking && plan.operation === 'aggregate' && plan.conditions.length === 0 && namesOnlyRow(plan))
     Object.assign(plan, { ranking: null, summary: 'position' });
   if (plan.summary === 'position' && !(plan.operation === 'aggregate' && namesOnlyRow(plan))) plan.summary = null;
+  // "Was 2026 our best year?" ranks all years. For a month, the range to rank within is unknown.
+  if (
+    plan.ranking &&
+    plan.operation === 'aggregate' &&
+    plan.periods.length === 1 &&
+    plan.periods[0].unit === plan.groupBy.at(-1)
+  ) {
+    if (plan.periods[0].unit !== 'year') throw new Refusal('tooComplex');
+    plan.periods = [];
+  }
   assertFieldsExist(plan, environment.catalog);
   if (plan.ranking && plan.groupBy.length === 0) throw new Refusal('needsRows');
   const { data } = queryPlanSchema.safeParse(plan);

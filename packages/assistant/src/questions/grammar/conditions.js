@@ -108,7 +108,8 @@ function takeAffirmativeConditions(spans, items) {
           !span.value &&
           spans.indexOf(span) > 0 &&
           !isSpan(spans.getPrevious(span), 'boundary but') &&
-          spans.getNext(span, 'verb preposition') === item,
+          (spans.getNext(span, 'verb preposition') === item ||
+            (item.type === 'name' && item.endIndex === span.startIndex && isSpan(spans.getPrevious(item), 'verb:buy'))),
       );
   if (periods.length === 1 && names.length === 0 && isExclusive(periods[0]))
     return ['firstOrder', 'lastOrder'].map((type) => takeCondition(spans, type, periods));

@@ -18,7 +18,11 @@ function isAntecedent(spans, span, reference) {
 export function findOpenReference(spans) {
   return spans
     .filter('reference:entity')
-    .find((reference) => !spans.listBetween(null, reference).some((span) => isAntecedent(spans, span, reference)));
+    .find(
+      (reference) =>
+        reference.isExplicit ||
+        !spans.listBetween(null, reference).some((span) => isAntecedent(spans, span, reference)),
+    );
 }
 
 /** True for the words in "what did we make on that" and "who buys there", but not in "are there any". */
@@ -46,6 +50,7 @@ function hasFollowUpMarker(spans, previousPlan) {
     Boolean(findOpenReference(spans)) ||
     (!spans.has('name') && spans.filter('reference:weak').some((span) => pointsBack(spans, span))) ||
     (spans.has('versus') && spans.filter('name period').length === 1 && !spans.has('we measure hint dimension')) ||
+    periodSpans.some(({ expression }) => expression.isReference) ||
     (hasOnlyRelativePeriod && previousPlan.periods.length > 0 && !spans.has('we'))
   );
 }

@@ -1,73 +1,54 @@
-import { Refusal } from '../refusal.js';
-import { isTimeGrain } from '../queryPlan.js';
+// Fillers in a position where they would restrict the result. These rules run before `SpanList` removes the fillers.
+import { isProductField, isTimeGrain } from '../queryPlan.js';
 import { isSpan } from './SpanList.js';
 
-const SALES_WORDS = 'measure hint verb:buy verb:sell loss profitable orderNumber position performance';
-const OPERATIONS = 'lapsed change trend lose gain share';
-const FOLLOW_UP_PARTS =
-  'period dimension rank sort number ordinal edge percent absolute total average list reverse versus exclusion wh:who wh:which wh:when wh:howMany wh:howMuch';
+const getNameField = (span) => span?.matches?.[0].field;
 
-/** A harmless word counts as unknown where it would restrict the result: "big customers", "revenue for books". */
-export function markRestrictiveFillers({ tokens, spans }) {
-  spans.forEach((span, index) => {
-    // "The 50,000 mark" counts nothing.
-    if (
-      span.type !== 'filler' ||
-      (isSpan(spans[index - 1], 'number') && /^(marke?|grenze|schwelle|level)$/.test(tokens[span.startIndex].value))
-    )
-      return;
-    const { isInflected } = tokens[span.startIndex];
-    const modifiesNoun =
-      isSpan(spans[index + 1], isInflected ? 'dimension' : 'dimension hint') && !isTimeGrain(spans[index + 1].value);
-    const isObject =
-      isSpan(spans[index - 1], 'preposition by exclusion wh:which wh:howMany countOf number rank') &&
-      !/^(im|am|zum|zur|vom|ins|aufs|fuers|beim|to)$/.test(tokens[span.startIndex - 1].value);
-    const isAskedFor = isSpan(spans[index - 3], 'verb:be') && isSpan(spans[index - 4], 'wh:who');
-    const isRestrictive =
-      ((span.value === 'adjective' || isInflected) && modifiesNoun) ||
-      ((span.value === 'noun' || isInflected) && (isObject || isAskedFor));
-    if (isRestrictive) span.type = 'unknown';
-  });
-}
+/** By the `form` of a filler: true where it has a meaning that no plan can hold. */
+const RESTRICTION_CHECKS = {
+  // "Customers like Ashgrove" and "since the last order".
+  relation: ({ previous, next, hasTag }) =>
+    (isSpan(next, 'name') && isSpan(previous, 'dimension') && !isTimeGrain(previous.value)) ||
+    (isSpan(next, 'name edge reference') && hasTag('edge') && hasTag('measure hint wh:howMuch') && !hasTag('wh:when')),
+  // "Around Leeds".
+  vicinity: ({ next, hasTag }) => getNameField(next) === 'city' && !hasTag('situation'),
+  // "Who mainly buys tools".
+  majority: ({ next, hasTag }) =>
+    (isProductField(getNameField(next)) || isSpan(next, 'preposition:in')) && hasTag('dimension:customer wh:who'),
+  // "Revenue from everyone else".
+  complement: ({ hasTag }) => !hasTag('rank comparative versus exclusion'),
+  // "Revenue this morning".
+  timeOfDay: ({ hasTag }) => !hasTag('period situation edge'),
+  // "My customers here".
+  location: ({ previous, hasTag }) => isSpan(previous, 'dimension:customer') && !hasTag('name and'),
+};
 
-/** Without a sales word, a name or period counts only among plain words: not in "Find a lunch spot in Leeds". */
-function asksForUnnamedFigure(spans, fillers) {
-  const hasFiller = (selector) => fillers.some((span) => isSpan(span, selector));
-  const isAboutPerformance =
-    hasFiller('filler:performance') || (spans.hasWord(/^(how|wie)$/) && spans.hasWord(/^(was|war)$/));
-  const hasOperation =
-    spans.has(OPERATIONS) ||
-    (spans.has('comparative') && spans.filter('period').length > 1 && !hasFiller('filler:noun')) ||
-    (spans.has('new') && spans.has('wh:who'));
-  const asksForFigure =
-    isAboutPerformance || spans.has('we wh:howMuch wh:who wh:where versus dimension total verb:link');
-  if (!hasOperation && !spans.has('name') && !(asksForFigure && spans.has('period total rank by bound than')))
-    return false;
-  if (
-    hasOperation ||
-    spans.has('total versus percent') ||
-    (spans.hasWord(/^(we|our|wir)$/) && (isAboutPerformance || spans.has('wh:howMuch')))
-  )
-    return true;
-  if (spans.has('situation vague') || hasFiller('filler:noun filler:adjective')) return false;
-  const hasPastPeriod = spans.filter('period').some(({ expression }) => expression.resolve()?.unit !== 'day');
-  return !hasFiller('filler:other') || hasPastPeriod || (spans.has('rank number') && !spans.has('name'));
-}
-
-function continuesPreviousQuestion(spans, fillers) {
-  if (spans.has('name')) return spans.has('followUp only exclusion opener reference');
+/** True for the adjective in "big customers" and the noun in "revenue for books". */
+function isUnknownTerm({ tokens, spans }, index) {
+  const span = spans[index];
+  const { isInflected, value } = tokens[span.startIndex];
+  // "The 50,000 mark" counts nothing.
+  if (isSpan(spans[index - 1], 'number') && /^(marke?|grenze|schwelle|level)$/.test(value)) return false;
+  const modifiesNoun =
+    isSpan(spans[index + 1], isInflected ? 'dimension' : 'dimension hint') && !isTimeGrain(spans[index + 1].value);
+  const isObject =
+    isSpan(spans[index - 1], 'preposition by exclusion wh:which wh:howMany countOf number rank') &&
+    !/^(im|am|zum|zur|vom|ins|aufs|fuers|beim|to)$/.test(tokens[span.startIndex - 1].value);
+  const isAskedFor = isSpan(spans[index - 3], 'verb:be') && isSpan(spans[index - 4], 'wh:who');
   return (
-    spans.has(FOLLOW_UP_PARTS) ||
-    (spans.has('wh') && spans.has('reference') && fillers.every(({ value }) => value === 'plain'))
+    ((span.value === 'adjective' || isInflected) && modifiesNoun) ||
+    ((span.value === 'noun' || isInflected) && (isObject || isAskedFor))
   );
 }
 
-/** Refuses small talk and other topics. `allSpans` includes the fillers. */
-export function assertSalesQuestion(spans, allSpans, hasPreviousPlan) {
-  const fillers = allSpans.filter(({ type }) => type === 'filler');
-  const isSalesNoun = (noun) => !spans.getSibling(noun, 'vague') && !isTimeGrain(noun.value);
-  if (spans.has(SALES_WORDS) || spans.filter('dimension').some(isSalesNoun) || asksForUnnamedFigure(spans, fillers))
-    return;
-  if (hasPreviousPlan && continuesPreviousQuestion(spans, fillers)) return;
-  throw new Refusal('smallTalk', { topic: spans.find('smallTalk')?.value ?? 'offTopic' });
+/** Gives each restrictive filler of `segmentation` the type `unknown` or `unclear`, for which the question is refused. */
+export function markRestrictiveFillers(segmentation) {
+  const { spans } = segmentation;
+  const hasTag = (selector) => spans.some((span) => isSpan(span, selector));
+  spans.forEach((span, index) => {
+    if (span.type !== 'filler') return;
+    const next = spans.slice(index + 1).find((other) => !isSpan(other, 'filler:plain verb:buy'));
+    if (isUnknownTerm(segmentation, index)) span.type = 'unknown';
+    else if (RESTRICTION_CHECKS[span.form]?.({ previous: spans[index - 1], next, hasTag })) span.type = 'unclear';
+  });
 }

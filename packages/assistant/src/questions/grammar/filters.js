@@ -1,5 +1,6 @@
 import { isProductField } from '../queryPlan.js';
-import { isSpan } from './SpanList.js';
+import { parseTags } from '../vocabulary/lexicon.js';
+import { isSpan, retypeSpan } from './SpanList.js';
 
 const LIST_SEPARATOR = 'and or boundary:clause';
 
@@ -10,7 +11,10 @@ function listCoordinatedNames(spans, name, step) {
     const separator = spans[step](names.at(-1), step === 'getPrevious' ? 'preposition' : '');
     const other = isSpan(separator, LIST_SEPARATOR) && spans[step](separator, `${LIST_SEPARATOR} preposition`);
     const isParallel = other?.field === name.field || (isSpan(separator, 'and or') && spans[step](separator) === other);
-    if (!isSpan(other, 'name') || !isParallel) return names;
+    // "Without A and with B" excludes only A.
+    const isIncluded =
+      other && /^(with|mit)$/.test(spans.getWord(other, -1)) && spans.getWord(other, -1) !== spans.getWord(name, -1);
+    if (!isSpan(other, 'name') || !isParallel || isIncluded) return names;
     names.push(other);
   }
 }
@@ -44,14 +48,33 @@ function isContrast(spans, marker) {
 /** "Not in Spain" excludes; "did not buy coffee" and "nicht in Spanien verkauft" select rows instead. */
 function isExcludingNegation(spans, negation) {
   const name = spans.getNext(negation, 'preposition');
-  if (!isSpan(name, 'name') || negation.value === 'never' || isContrast(spans, negation)) return false;
+  const negatesVerb = negation.value === 'never' || /^(ha|d)\w+nt$/.test(spans.getWord(negation));
+  if (!isSpan(name, 'name') || negatesVerb || isContrast(spans, negation)) return false;
   const subject = spans.find('dimension wh:who');
   if (!subject || !spans.has('verb:buy verb:sell dimension:orderId')) return true;
   return isSpan(subject, 'dimension:orderId') || isProductField(subject.value) === isProductField(name.field);
 }
 
+/** "Beyond Spain" excludes, "tools minus furniture" subtracts, and "weder A noch B" lists two names. */
+function resolveExclusionWords(spans) {
+  for (const name of spans.filter('name')) {
+    const marker = spans.getPrevious(name);
+    const word = marker && spans.getWord(marker);
+    if (/^(beyond|jenseits)$/.test(word)) retypeSpan(marker, 'exclusion');
+    else if (word === 'minus' && spans.getPrevious(marker, 'measure hint')?.field === name.field)
+      spans.replaceSpan(marker, parseTags('versus difference'));
+    else if (
+      isSpan(spans.getPrevious(name, 'preposition'), 'name') &&
+      spans.hasWord(/^weder$/) &&
+      [-1, -2].some((offset) => spans.getWord(name, offset) === 'noch')
+    )
+      spans.insertAfter(spans.getPrevious(name, 'preposition'), parseTags('or'));
+  }
+}
+
 /** Sets `isExcluded` on the names that the question leaves out. */
 export function markExclusions(spans) {
+  resolveExclusionWords(spans);
   for (const marker of spans.filter('exclusion')) {
     const object = spans.getNext(marker);
     const followsSubject = isSpan(
@@ -69,7 +92,15 @@ export function markExclusions(spans) {
     }
   }
   const verb = spans.find('exclusionVerb');
-  spans.remove(...spans.filter('exclusionParticle').filter((particle) => !verb || spans.isBefore(particle, verb)));
+  // "Kaffee raus" is a clause of its own and needs no verb.
+  const isRemoval = (particle) => {
+    const name = spans.getPrevious(particle);
+    const isClause = name?.endIndex === particle.startIndex && /^(|,|und|and|jetzt|now)$/.test(spans.getWord(name, -1));
+    return verb
+      ? spans.isBefore(verb, particle)
+      : isSpan(name, 'name') && isClause && !spans.getSibling(particle, 'preposition');
+  };
+  spans.remove(...spans.filter('exclusionParticle').filter((particle) => !isRemoval(particle)));
   for (const marker of spans.filter('trailingExclusion exclusionParticle')) {
     marker.type = 'trailingExclusion';
     excludeNames(spans, marker, 'getPrevious', 'measure hint number times');
@@ -80,12 +111,12 @@ export function markExclusions(spans) {
 }
 
 /** "Revenue including furniture" is all revenue. */
-export function removeInclusions(spans) {
+export function removeInclusions(spans, previousPlan) {
   for (const marker of spans.filter('followUp:additive')) {
     const name = spans.getNext(marker);
     const isInclusion = /^(includ|inklusive|einschliesslich)/.test(spans.getWord(marker)) && isSpan(name, 'name');
     const isRestricted = (span) => span.field === name.field || isSpan(span, 'dimension:orderId measure:orderCount');
-    if (isInclusion && !spans.listBetween(null, marker).some(isRestricted))
+    if (isInclusion && ![...(previousPlan?.filters ?? []), ...spans.listBetween(null, marker)].some(isRestricted))
       spans.remove(...listCoordinatedNames(spans, name, 'getNext'));
   }
 }

@@ -1,9 +1,15 @@
 import { PLACE_FIELDS, isChildField } from '../queryPlan.js';
 import { isUnrestrictedNoun } from './grouping.js';
 
-/** True for a filter that "across all regions" or "worldwide" ends. */
-function isLiftedFilter(spans, { field }) {
+/** True for a follow-up that extends the previous question: "plus Spain", "add the margin", "2025 dazu". */
+export function isAddition(spans) {
+  return /^((and|now|und) )?(plus|add|includ\w+|inklusive) | dazu$/.test(spans.joinWords());
+}
+
+/** True for a filter that "across all regions", "worldwide" or "instead of Spain" removes. */
+function isRemovedFilter(spans, { field, values }) {
   return (
+    spans.spans.some(({ withdrawnValues }) => values.every((value) => withdrawnValues?.includes(value))) ||
     (spans.has('everywhere') && PLACE_FIELDS.includes(field)) ||
     spans.spans.some((span) => span.type === 'dimension' && span.value === field && isUnrestrictedNoun(spans, span))
   );
@@ -30,9 +36,7 @@ export function mergeFilters(planFilters, statedFilters, spans) {
   const [previousFilters, filters] = cancelOpposites(planFilters, statedFilters, spans);
   const isNarrowing = spans.has('only share percent') || spans.hasWord(/^(davon|dort|there)$/);
   const isAdding =
-    spans.has('followUp:additive versus than') ||
-    /^(plus|add)$/.test(spans.tokens[0].value) ||
-    /^(dazu|auch)$/.test(spans.tokens.findLast(({ type }) => type === 'word')?.value);
+    spans.has('followUp:additive versus than') || isAddition(spans) || spans.joinWords().endsWith(' auch');
   // A customer can buy in several places, so "and in the West?" stays with the customer.
   const keepsCustomer = spans.has('preposition:in reference');
   const replacesField = (field, previousField) =>
@@ -49,7 +53,7 @@ export function mergeFilters(planFilters, statedFilters, spans) {
         !isExcluded &&
         (field === previous.field || (!isNarrowing && !previous.isExcluded && replacesField(field, previous.field))),
     );
-    return !sameKind && !isReplaced && !isLiftedFilter(spans, previous);
+    return !sameKind && !isReplaced && !isRemovedFilter(spans, previous);
   });
   return [...keptFilters, ...filters];
 }

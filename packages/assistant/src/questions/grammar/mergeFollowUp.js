@@ -1,9 +1,9 @@
 import { getDateParts } from '../../language/dates/index.js';
-import { isClosedPeriod, parsePeriodKey, shiftPeriod } from '../../language/periods/index.js';
+import { isClosedPeriod, joinPeriods, parsePeriodKey, shiftPeriod } from '../../language/periods/index.js';
 import { isTimeGrain } from '../queryPlan.js';
 import { findOpenReference } from './detectFollowUp.js';
 import { completeConditions, updateConditions } from './mergeConditions.js';
-import { mergeFilters } from './mergeFilters.js';
+import { isAddition, mergeFilters } from './mergeFilters.js';
 
 const COUNTED_FIELDS = {
   customerCount: 'customer',
@@ -62,14 +62,21 @@ function selectBasePlan({ plan, result }, request, spans) {
   return { ...rowsPlan, ...NO_OPERATION, periods: keepsComparedPeriods ? plan.periods : plan.periods.slice(-1) };
 }
 
-function mergePeriods(plan, { periods, wording }) {
+function mergePeriods(plan, { periods, wording }, spans) {
   const current = plan.periods.at(-1);
+  if (current && periods?.length > 0 && isAddition(spans)) {
+    const allPeriods = [...plan.periods, ...periods];
+    const range = !plan.change && joinPeriods(allPeriods);
+    return range ? [range] : allPeriods;
+  }
   if (!periods?.length || !wording.isBaseOnly || !isClosedPeriod(current)) return periods ?? plan.periods;
   const [base] = periods;
   const yearOffset =
     base.unit === 'year' ? getDateParts(base.startDate).year - getDateParts(current.startDate).year : 0;
   return [
-    base.unit === 'year' && current.unit !== 'year' ? shiftPeriod(current, yearOffset || -1, 'year') : base,
+    base.unit === 'year' && (current.unit !== 'year' || yearOffset === 0)
+      ? shiftPeriod(current, yearOffset || -1, 'year')
+      : base,
     current,
   ];
 }
@@ -134,6 +141,7 @@ export function mergeFollowUp(statedRequest, previous, spans) {
       ({ field, values, isExcluded }) => field === plan.groupBy.at(-1) && values.length === 1 && !isExcluded,
     );
   const changesDirection = request.ranking && plan.ranking && request.ranking.direction !== plan.ranking.direction;
+  const addsMeasures = request.measures && plan.operation === 'aggregate' && isAddition(spans);
   const partFields = request.filters.map(({ field }) => field);
   return {
     ...plan,
@@ -152,8 +160,9 @@ export function mergeFollowUp(statedRequest, previous, spans) {
       !plan.shareFields.every((field) => filters.some((filter) => filter.field === field)) && {
         shareFields: partFields,
       }),
+    ...(addsMeasures && { measures: [...new Set([...plan.measures, ...request.measures])] }),
     filters,
-    periods: mergePeriods(plan, request),
+    periods: mergePeriods(plan, request, spans),
     wording: { ...request.wording, comparedField: request.wording.comparedField ?? comparedField },
   };
 }

@@ -52,13 +52,43 @@ const requestsAction = (spans, words) =>
     words,
   ) && !spans.has('rank by');
 
+/** "Wie hoch wird der Umsatz?" and "How much might we sell?" */
+const asksForForecast = (spans, words) =>
+  /\b(wird|werden?)\b.*\b(sein|bestellen|(ver)?kaufen|machen|umsetzen|ausgeben|erreichen|bringen|ausfallen|liegen|wachsen)$|\bwie (hoch|gross) (wird|werden)\b/.test(
+    words,
+  ) ||
+  (/\b(might|could|can) (we|i|they) (still )?(sell|make|reach|earn|spend)\b/.test(words) &&
+    spans.has('wh') &&
+    !spans.has('negation:never')) ||
+  (/^estimate\b/.test(words) && spans.has('period'));
+
+/** "How much do we need to sell?" */
+const asksForTarget = (_spans, words) =>
+  /\b(need|needs|have|has|want|wants) to (sell|reach|earn)\b|\b(muss|muessen)\b.*\b(verkaufen|umsetzen|erreichen)$/.test(
+    words,
+  );
+
+/** "How many deals did we lose?" */
+const asksForLostDeals = (spans, words) =>
+  /\blost (deals|orders)\b|\b(deals|orders|auftraege) (did|have|haben?) (we|i|wir|ich) (\w+ )?(lose|lost|verloren)\b/.test(
+    words,
+  ) && !spans.has('hint measure versus than');
+
+/** "2025/26" names a year that starts in the one and ends in the other. */
+function namesSplitYear(spans) {
+  const [, firstYear, secondYear] = /\b(?:19|20)(\d\d)\/(?:19|20)?(\d\d)\b(?!\/)/.exec(spans.text) ?? [];
+  return secondYear - firstYear === 1 && !spans.has('versus change orderNumber') && spans.filter('period').length < 3;
+}
+
 const CHECKS_BY_TOPIC = {
   inventory: asksForStock,
   price: asksForPurchasing,
-  target: asksForSalary,
+  target: (spans, words) => asksForSalary(spans, words) || asksForTarget(spans, words),
+  forecast: asksForForecast,
+  fiscalYear: namesSplitYear,
   company: asksForCompanyFacts,
   duration: asksForDuration,
-  delivery: asksForReturns,
+  delivery: (spans, words) => asksForReturns(spans, words) || asksForLostDeals(spans, words),
   action: requestsAction,
 };
 

@@ -14,12 +14,13 @@ import { takeShare } from './shares.js';
 import { assertExpressible, assertPeriodsAreListed } from './soundness.js';
 import { isSpan } from './SpanList.js';
 import { takeThresholds } from './thresholds.js';
+import { assertClearWords } from './unclearWords.js';
 import { resolveWordSenses } from './wordSenses.js';
 
 /** Span types that change the result, so that one which no rule has consumed stops the answer. */
 const QUALIFIERS = `name period number ordinal measure dimension rank reverse comparative trailingBound negation exclusion
   trailingExclusion replacement share percent change step trend average new lapsed edge longest unclear successor
-  orderNumber position`;
+  orderNumber position nextRows`;
 
 const isBreakdownGroup = ({ introduction }) => introduction === 'by';
 const omitEmpty = (items) => (items.length > 0 ? items : undefined);
@@ -27,9 +28,10 @@ const omitEmpty = (items) => (items.length > 0 ? items : undefined);
 /** Runs the rules in order; each sees only the spans that the earlier ones have left. */
 function applyRules(spans, environment) {
   const { catalog, today, previousPlan } = environment;
+  assertClearWords(spans);
   resolveWordSenses(spans);
   markExclusions(spans);
-  if (!previousPlan) removeInclusions(spans);
+  removeInclusions(spans, previousPlan);
   resolvePeriods(spans, {
     today,
     previousPeriod: previousPlan?.periods.at(-1) ?? previousPlan?.conditions.at(-1)?.period,

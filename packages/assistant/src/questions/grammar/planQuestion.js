@@ -2,12 +2,17 @@ import { Refusal } from '../refusal.js';
 import { segmentQuestion } from '../spans/segmentQuestion.js';
 import { rewriteAdvice } from './advice.js';
 import { completePlan } from './completePlan.js';
+import { assertDataCurrency } from './currencies.js';
 import { findOpenReference, isFollowUp } from './detectFollowUp.js';
-import { assertSalesQuestion, markRestrictiveFillers } from './fillers.js';
+import { markRestrictiveFillers } from './fillers.js';
 import { mergeFollowUp } from './mergeFollowUp.js';
 import { assertKnownWords, resolveNames } from './names.js';
+import { assertSalesQuestion } from './offTopic.js';
 import { assertRecordedTopic } from './otherTopics.js';
+import { resolvePairReference } from './pairReferences.js';
 import { parseRequest } from './parseRequest.js';
+import { resolvePeriodReferences } from './periodReferences.js';
+import { resolveRowReferences } from './rowReferences.js';
 import { removeSituation } from './situation.js';
 import { SpanList } from './SpanList.js';
 import { applySpeechRepairs } from './speechRepairs.js';
@@ -24,10 +29,9 @@ export function tryPlanQuestion(text, environment) {
 
 /**
  * Returns the `QueryPlan` for `text`, or throws a `Refusal`. `environment` is `{ catalog, today, lang, isSpoken,
- * previous }`, where `previous` is the `{ plan, result }` of the last answer, if any.
+ * previous }`, where `previous` is the `{ plan, result }` of the last answer, if any, with the `earlierPlan` before it.
  */
 export function planQuestion(text, environment) {
-  const { previous } = environment;
   const segmentation = segmentQuestion(text, environment);
   markRestrictiveFillers(segmentation);
   const spans = new SpanList(segmentation);
@@ -39,11 +43,15 @@ export function planQuestion(text, environment) {
   applySpeechRepairs(spans);
   rewriteAdvice(spans, environment);
   removeSituation(spans, environment);
+  resolvePeriodReferences(spans, environment);
   assertKnownWords(spans, segmentation.nameCandidates);
-  assertSalesQuestion(spans, segmentation.spans, Boolean(previous?.plan));
+  assertSalesQuestion(spans, segmentation.spans, Boolean(environment.previous?.plan));
   resolveNames(spans, environment);
   assertRecordedTopic(spans);
-  const previousPlan = previous?.plan && isFollowUp(spans, previous.plan) ? previous.plan : undefined;
+  assertDataCurrency(spans, environment.catalog.currency);
+  const previous = resolveRowReferences(spans, environment.previous ?? {});
+  resolvePairReference(spans, previous);
+  const previousPlan = previous.plan && isFollowUp(spans, previous.plan) ? previous.plan : undefined;
   const reference = !previousPlan && !spans.has('name') && findOpenReference(spans);
   if (reference) throw new Refusal('openReference', { phrase: spans.getText(reference) });
   const request = parseRequest(spans, { ...environment, previousPlan });

@@ -22,7 +22,20 @@ function resolveRelativeProfit(spans) {
   spans.remove(relation, ...spans.filter('measure:revenue hint:revenue money percent'));
 }
 
+/** A margin that is stated in a currency is the profit: "margin in euros", "a margin above 5,000 euros". */
+function resolveAbsoluteMargin(spans) {
+  if (!spans.has('money absolute') || spans.has('percent measure:revenue measure:profit')) return;
+  for (const margin of spans.filter('measure:margin')) {
+    const neighbours = [
+      spans.getNext(margin, 'hint:revenue bound comparative than number preposition:of'),
+      spans.getPrevious(margin, 'number preposition:in preposition:of preposition:whole'),
+    ];
+    if (!spans.has('bound than and') || neighbours.some((span) => isSpan(span, 'money'))) margin.value = 'profit';
+  }
+}
+
 export function resolveProfitability(spans) {
+  resolveAbsoluteMargin(spans);
   resolveRelativeProfit(spans);
   // "Wie viel Prozent Gewinn" and "what percent of revenue is profit" ask for the margin.
   const [profit, percent] = [spans.find('measure:profit'), spans.find('percent share')];

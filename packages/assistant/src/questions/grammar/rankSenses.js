@@ -36,7 +36,20 @@ function resolveHabits(spans) {
   }
 }
 
+/** "Die beiden besten" are two. */
+function resolveRankedPair(spans) {
+  const pair = spans.filter('both').find((span) => spans.getWord(span) === 'beiden');
+  if (
+    pair &&
+    [spans.getNext(pair), spans.getPrevious(pair)].some((span) => isSpan(span, 'rank edge')) &&
+    spans.getWord(pair, -2) !== 'von' &&
+    !spans.has('or')
+  )
+    retypeSpan(pair, 'number', 2);
+}
+
 export function resolveRankSenses(spans) {
+  resolveRankedPair(spans);
   resolveRunnerUp(spans);
   resolveWeakAdverbs(spans);
   resolveHabits(spans);

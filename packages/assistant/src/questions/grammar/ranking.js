@@ -68,12 +68,26 @@ function takeDirection(spans) {
   return direction;
 }
 
+/** Consumes "the next five", "five more" or "noch fünf", and returns the rows that follow those of `previousRanking`. */
+function takeNextRows(spans, previousRanking) {
+  const number = spans.find('number');
+  const marker =
+    spans.find('nextRows') ?? spans.filter('comparative:gt').find((span) => span.startIndex === number?.endIndex);
+  const isContinued = marker ?? (number && spans.getWord(number, -1) === 'noch' && !spans.has('only'));
+  if (!isContinued || !previousRanking?.count || spans.has('rank')) return undefined;
+  spans.consume(marker, number);
+  const { count, offset } = previousRanking;
+  return { ...previousRanking, count: number?.value ?? (spans.has('wh:who') ? 1 : count), offset: offset + count };
+}
+
 /**
  * Consumes "top five", "the worst" or "second biggest". `count` is undefined when a follow-up leaves it unchanged.
  * `impliedDirection` ranks without a ranking word.
  */
 export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
   const previousRanking = previousPlan?.ranking;
+  const nextRanking = takeNextRows(spans, previousRanking);
+  if (nextRanking) return nextRanking;
   if (spans.has('rank')) spans.take('reverse');
   if (spans.find('reverse') && previousPlan?.conditions.length === 0 && !spans.has('name') && !group) {
     spans.take('reverse sort');
@@ -91,6 +105,7 @@ export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
   const isRowCount = (span) =>
     Number.isInteger(span.value) &&
     span.value > 0 &&
+    !isSpan(spans.getNext(span), 'percent') &&
     (isSpan(spans.getPrevious(span), 'rank wh:which') ||
       isSpan(spans.getNext(span, 'name preposition'), 'rank dimension'));
   const setSize = isPartitiveNoun(spans, group?.noun) && spans.getPrevious(group.noun, 'name');

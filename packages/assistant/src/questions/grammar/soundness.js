@@ -1,6 +1,7 @@
 // Constructions whose words are all known, but whose meaning no `QueryPlan` can hold.
 import { isChildField, isProductField } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
+import { findComparedField } from './grouping.js';
 import { isSpan } from './SpanList.js';
 
 const listIncludedNames = (spans) => spans.filter('name').filter(({ isExcluded }) => !isExcluded);
@@ -23,7 +24,7 @@ function pairsValues(spans) {
   );
 }
 
-/** "Leeds or the West" is a union of two levels; filters would intersect them. */
+/** "Leeds or the West" is a union of two fields; filters would intersect them. */
 function joinsLevels(spans) {
   const selectsBuyers = spans.has('verb:buy') && spans.has('dimension:customer wh:who');
   return listIncludedNames(spans).some((name) => {
@@ -31,6 +32,7 @@ function joinsLevels(spans) {
     const other = isSpan(separator, 'and or') && spans.getNext(separator, 'preposition');
     if (!isSpan(other, 'name') || other.isExcluded) return false;
     if (selectsBuyers && isProductField(name.field) && isSpan(separator, 'and')) return false;
+    if (isSpan(separator, 'or') && name.field !== other.field) return true;
     return isChildField(name.field, other.field) || isChildField(other.field, name.field);
   });
 }
@@ -160,7 +162,53 @@ function asksAboutRankedRow(spans) {
   );
 }
 
+/** "Germany except for the retailers in Kiel" excludes a combination of two values. */
+function excludesCombination(spans) {
+  const names = spans.filter('name');
+  return names.some(
+    (name, index) =>
+      !name.isExcluded &&
+      spans.getPrevious(name, 'preposition')?.isExcluded &&
+      names.slice(0, index).some((other) => !other.isExcluded && isChildField(name.field, other.field)),
+  );
+}
+
+/** "The revenue of customers who buy tools" selects customers by one product and measures all of them. */
+function measuresOtherPurchases(spans) {
+  const noun = spans.find('dimension:customer');
+  if (!noun || !spans.has('verb:buy') || spans.has('negation lapsed only rank')) return false;
+  const clause = spans.listBetween(noun, null);
+  return (
+    isSpan(spans.getPrevious(noun), 'preposition') &&
+    isSpan(spans.getPrevious(noun, 'preposition'), 'measure:revenue measure:profit hint:revenue') &&
+    [1, 2].some((offset) => /^(who|that|die)$/.test(spans.getWord(noun, offset))) &&
+    clause.some(({ field }) => isProductField(field))
+  );
+}
+
+/** "Customers who buy more tools than furniture" compares two figures within each row. */
+function comparesWithinRows(spans) {
+  const [field, comparative, subject] = [
+    findComparedField(spans),
+    spans.find('comparative'),
+    spans.find('dimension wh:who'),
+  ];
+  if (!field || !comparative || !subject || !spans.isBefore(subject, comparative)) return false;
+  const isAskedFor = spans
+    .listBetween(null, subject)
+    .every((span) => isSpan(span, 'wh:which wh:howMany list preposition'));
+  const hasOtherRows = isSpan(subject, 'wh:who') ? isProductField(field) : subject.value !== field;
+  return (
+    isAskedFor &&
+    hasOtherRows &&
+    spans.filter('than').some((span) => spans.getNext(span, 'preposition')?.field === field)
+  );
+}
+
 const CHECKS = [
+  comparesWithinRows,
+  excludesCombination,
+  measuresOtherPurchases,
   asksAboutRankedRow,
   joinsLimitsByOr,
   selectsBeforeChange,

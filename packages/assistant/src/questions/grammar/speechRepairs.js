@@ -1,6 +1,6 @@
 import { isClosedPeriod, shiftPeriod } from '../../language/periods/index.js';
 import { isChildField } from '../queryPlan.js';
-import { isSpan } from './SpanList.js';
+import { isSpan, retypeSpan } from './SpanList.js';
 
 const CORRECTABLE = 'name period number measure hint dimension rank bound';
 const CONNECTIVE = 'preposition boundary hesitation correction by';
@@ -76,7 +76,7 @@ function applyCorrections(spans) {
     if (sharedMatches?.length > 0 && !replacement.matches[0].isComplete) replacement.matches = sharedMatches;
     if (replacement.expression) replacement.expression = correctPeriod(original.expression, replacement.expression);
     // The replacement takes over the words around the original, such as "without".
-    spans.remove(marker, ...spans.listBetween(marker, replacement), replacement);
+    spans.remove(marker, ...spans.listBetween(marker, replacement), replacement, spans.getSibling(original, 'money'));
     spans.spans[spans.indexOf(original)] = replacement;
     // "Top five, no wait, bottom three" also replaces the count.
     const [count, newCount] = spans.listBetween(replacement, null);
@@ -85,12 +85,50 @@ function applyCorrections(spans) {
   spans.remove(...spans.filter('hesitation'));
 }
 
+/** True in "not Spain, Italy". */
+function isBareContrast(spans, marker, withdrawn) {
+  const items = spans.listBetween(withdrawn, null).filter((span) => !isSpan(span, CONNECTIVE));
+  return (
+    /^(not|nicht)$/.test(spans.getWord(marker)) &&
+    items.length === 1 &&
+    haveSameKind(withdrawn, items[0]) &&
+    isSpan(withdrawn, 'name period')
+  );
+}
+
+/** "Not only A but also B" lists both, whereas "not just A" and "remove the A filter" withdraw A. */
+function resolveWithdrawals(spans) {
+  for (const marker of spans.filter('notOnly exclusion')) {
+    const object = spans.getNext(marker, 'preposition');
+    const conjunction = spans.listBetween(marker, null).find((span) => isSpan(span, 'but'));
+    if (isSpan(marker, 'exclusion')) {
+      if (isSpan(object, 'name') && spans.tokens[object.endIndex]?.value === 'filter')
+        retypeSpan(marker, 'replacement');
+    } else if (conjunction && haveSameKind(object, spans.getNext(conjunction, 'preposition'))) {
+      spans.remove(marker);
+      retypeSpan(conjunction, 'and');
+    } else retypeSpan(marker, isSpan(object, 'name') ? 'replacement' : 'unclear');
+  }
+}
+
+/** A leading "no" corrects the previous question, and "hasn't Ashgrove ordered" asks whether it has. */
+function resolveLeadingNegation(spans) {
+  const [negation] = spans.spans;
+  if (!isSpan(negation, 'negation') || negation.startIndex > 0 || negation.endIndex > 1) return;
+  const word = spans.getWord(negation);
+  const negatesOrders = isSpan(spans.getNext(negation), 'dimension:orderId measure hint verb');
+  if (word === 'no' && !negatesOrders) retypeSpan(negation, 'correction');
+  else if (word.endsWith('nt') && isSpan(spans.spans[1], 'name we reference') && spans.spans[1].startIndex === 1)
+    spans.remove(negation);
+}
+
 /** "Instead of X", "nicht X, sondern Y" and "profit, not revenue" all withdraw X. */
 function applyReplacements(spans) {
   for (const marker of spans.filter('replacement negation')) {
     const withdrawn = spans.getNext(marker, 'preposition by');
     if (!isSpan(withdrawn, `${CORRECTABLE} percent absolute`)) continue;
-    const isContrast = isSpan(spans.getNext(withdrawn, 'boundary money'), 'but:instead');
+    const isContrast =
+      isSpan(spans.getNext(withdrawn, 'boundary money'), 'but:instead') || isBareContrast(spans, marker, withdrawn);
     const previous = spans.getPrevious(marker, 'boundary money and');
     const isAfterthought =
       [withdrawn, previous].every((span) => isSpan(span, 'measure hint percent absolute')) &&
@@ -98,6 +136,7 @@ function applyReplacements(spans) {
     if (!isSpan(marker, 'replacement') && !isContrast && !isAfterthought) continue;
     spans.remove(withdrawn, spans.getSibling(withdrawn, 'money'));
     marker.type = isAfterthought ? 'opener' : 'followUp';
+    marker.withdrawnValues = withdrawn.matches?.map(({ value }) => value);
   }
 }
 
@@ -111,6 +150,8 @@ export function applySpeechRepairs(spans) {
         (span) => spans.getWord(span) === 'mal' && !isSpan(spans.getPrevious(span, 'trailingBound'), 'number ordinal'),
       ),
   );
+  resolveLeadingNegation(spans);
+  resolveWithdrawals(spans);
   applyCorrections(spans);
   applyReplacements(spans);
 }

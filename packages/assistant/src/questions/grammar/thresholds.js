@@ -97,6 +97,8 @@ function readNumericThresholds(spans, number) {
   if (hasOtherUnit) return [];
   const firstSpan = spans.isBefore(operatorSpans[0], number) ? operatorSpans[0] : number;
   const measure = readThresholdMeasure(spans, firstSpan, upperNumber);
+  // A margin of "0.3" can be 30% or 0.3%.
+  if (measure === 'margin' && !isSpan(unit, 'percent') && number.value > 0 && number.value < 1) return [];
   const subject = spans.getPrevious(firstSpan, 'preposition verb hint period name measure:revenue');
   if (measure !== 'orderCount' && isSpan(subject, 'dimension:orderId measure:orderCount')) limitOrders(subject);
   const signedOperator = applyNegation(spans, firstSpan, operator);

@@ -64,7 +64,12 @@ function resolveGainAndLoss(spans) {
   const isAboutCustomers =
     spans.has('dimension:customer wh:who') && !spans.has('measure hint') && !(spans.has('rank') && comparesPeriods);
   for (const span of spans.filter('lose')) {
-    if (isAboutCustomers && !spans.has('rank')) retypeSpan(span, 'lapsed');
+    const isAttribute =
+      spans.getWord(span) === 'lost' &&
+      isSpan(spans.getNext(span), 'dimension:customer') &&
+      spans.getNext(span).startIndex === span.endIndex &&
+      isSpan(spans.getPrevious(span), 'preposition rank number');
+    if (isAttribute || (isAboutCustomers && !spans.has('rank'))) retypeSpan(span, 'lapsed');
     else if (comparesPeriods || namesMeasure) retypeSpan(span, 'change', 'down');
     else retypeSpan(span, 'loss');
   }
@@ -186,7 +191,16 @@ function resolveShortComparison(spans) {
   if (preposition) retypeSpan(preposition, 'versus');
 }
 
+/** A customer takes goods, whereas "we take" money. */
+function resolveTakings(spans) {
+  for (const verb of spans.filter('verb:buy')) {
+    const isOwn = /^(we|i) (take|took|taken)$/.test(`${spans.getWord(verb, -1)} ${spans.getWord(verb)}`);
+    if (isOwn && !spans.has('dimension:orderId exclusionParticle')) retypeSpan(verb, 'hint', 'revenue');
+  }
+}
+
 export function resolveWordSenses(spans) {
+  resolveTakings(spans);
   resolveShortComparison(spans);
   resolveSeparableVerbs(spans);
   resolveFirstTime(spans);

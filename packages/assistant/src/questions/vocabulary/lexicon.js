@@ -1,6 +1,7 @@
 // The vocabulary maps tags to phrase patterns. A key lists one or more tags `type[:value[:form]]`, and each tag of a
 // matched phrase becomes one span: "umsatzstärkste" is `rank:desc` followed by `measure:revenue`.
 import { createPhraseTrie, listTriePhrases } from '../../language/phrasePatterns.js';
+import { CURRENCIES } from './currencies.js';
 import { FILLERS as GERMAN_FILLERS } from './de/fillers.js';
 import { NOUNS as GERMAN_NOUNS } from './de/nouns.js';
 import { OPERATORS as GERMAN_OPERATORS } from './de/operators.js';
@@ -9,29 +10,17 @@ import { FILLERS as ENGLISH_FILLERS } from './en/fillers.js';
 import { NOUNS as ENGLISH_NOUNS } from './en/nouns.js';
 import { OPERATORS as ENGLISH_OPERATORS } from './en/operators.js';
 import { UNSUPPORTED_TOPICS as ENGLISH_TOPICS } from './en/unsupportedTopics.js';
+import { SYMBOLS } from './symbols.js';
 
 const VOCABULARIES = {
-  en: { ...ENGLISH_NOUNS, ...ENGLISH_OPERATORS, ...ENGLISH_TOPICS, ...ENGLISH_FILLERS },
-  de: { ...GERMAN_NOUNS, ...GERMAN_OPERATORS, ...GERMAN_TOPICS, ...GERMAN_FILLERS },
+  en: [CURRENCIES, SYMBOLS, ENGLISH_NOUNS, ENGLISH_OPERATORS, ENGLISH_TOPICS, ENGLISH_FILLERS],
+  de: [CURRENCIES, SYMBOLS, GERMAN_NOUNS, GERMAN_OPERATORS, GERMAN_TOPICS, GERMAN_FILLERS],
 };
-
-const SYMBOL_TAGS = new Map([
-  ...[...'.?!;:'].map((symbol) => [symbol, 'boundary:sentence']),
-  ...[...',–—'].map((symbol) => [symbol, 'boundary:clause']),
-  ...[...'$€£'].map((symbol) => [symbol, 'hint:revenue money']),
-  ...[...'&+'].map((symbol) => [symbol, 'and']),
-  ['%', 'percent'],
-  ['>', 'bound:gt'],
-  ['<', 'bound:lt'],
-  ['≥', 'bound:gte'],
-  ['≤', 'bound:lte'],
-  ['=', 'bound:eq'],
-]);
 
 const triesByLanguage = {};
 
 function getTrie(lang) {
-  triesByLanguage[lang] ??= createPhraseTrie(VOCABULARIES[lang]);
+  triesByLanguage[lang] ??= createPhraseTrie(...VOCABULARIES[lang]);
   return triesByLanguage[lang];
 }
 
@@ -44,12 +33,11 @@ export function parseTags(tags) {
 
 /** Returns the phrases at `tokens[index]` as `{ value: tags, endIndex }`. Where both languages have one, `lang` wins. */
 export function listLexiconPhrases(tokens, index, lang) {
-  if (tokens[index]?.type === 'symbol') {
-    const isInclusive = /^[<>]$/.test(tokens[index].value) && tokens[index + 1]?.value === '=';
-    const tags = SYMBOL_TAGS.get(tokens[index].value) ?? 'filler:plain';
-    return [isInclusive ? { value: `${tags}e`, endIndex: index + 2 } : { value: tags, endIndex: index + 1 }];
-  }
+  // A comma separates patterns, so no pattern can contain one.
+  if (tokens[index].value === ',') return [{ value: 'boundary:clause', endIndex: index + 1 }];
   const ownPhrases = listTriePhrases(getTrie(lang), tokens, index);
+  if (ownPhrases.length === 0 && tokens[index].type === 'symbol')
+    return [{ value: 'filler:plain', endIndex: index + 1 }];
   const foreignPhrases = listTriePhrases(getTrie(lang === 'de' ? 'en' : 'de'), tokens, index);
   return [
     ...ownPhrases,
@@ -59,7 +47,7 @@ export function listLexiconPhrases(tokens, index, lang) {
 
 /** Returns the tags of a single folded word; an empty array for a word outside the vocabulary. */
 export function getWordTags(word, lang) {
-  const [phrase] = listLexiconPhrases([{ type: SYMBOL_TAGS.has(word) ? 'symbol' : 'word', value: word }], 0, lang);
+  const [phrase] = listLexiconPhrases([{ value: word }], 0, lang);
   return phrase ? parseTags(phrase.value) : [];
 }
 

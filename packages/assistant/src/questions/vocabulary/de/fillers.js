@@ -20,7 +20,7 @@ export const FILLERS = {
     oh, tja, eben, halt, bereits, wohl, etwa, ungefähr, circa, ca, rund, grob, schnell, einfach, gerade, grad, gleich
     nachher, vielleicht, eventuell, wirklich, tatsächlich, konkret, übrigens, quasi, sozusagen, irgendwie, ganz, sehr
     bisherig~, bis (jetzt|heute|dato), (stand) (heute|jetzt), derzeit, momentan, zurzeit, jemals, inzwischen
-    mittlerweile, seitdem, seither, danach, wieder, vorher, zuvor, immer, erst, zwar, her, hin, um, hier, ob, dass
+    mittlerweile, wieder, erst, zwar, her, hin, ob, dass
     wenn, falls, viel, hoch, weit, weitem, mit Abstand, hinweg, lang, sonst, soweit, so weit, hab(|e|en|t), hat(|s)
     hast, hatte(|n|st), hätt(|e|en), gehabt, ham, hamma, gewesen, wäre(|n), wird, werden, wurde(|n), worden, geworden
     würd(|e|en|est), kann(|st), können, könnt(|e|en|est), konnte(|n), möcht(|e|en), will, wollen, wollte, darf
@@ -40,7 +40,7 @@ export const FILLERS = {
     aufs Konto, auf das Konto, unterm Strich, unter dem Strich, am Ende, letztlich, netto, gemessen, bezogen auf
     betrachtet, hinsichtlich, bezüglich, in Sachen, angeht, betrifft, anhand, Basis, ausgedrückt, Zahl(|en)
     kurze Frage, Höhe, Geschäft(|e|s), Ware(|n), Sachen, Bereich, Zeitraum(|s), Laufe, Bringer(|n), Träger, Treiber
-    Vertrieb(|s), Raum, mäßig, technisch, weise, normalerweise, üblicherweise, typischerweise, hauptsächlich
+    Vertrieb(|s), Raum, mäßig, technisch, weise, normalerweise, üblicherweise, typischerweise
     vor allem, einzig~, super, prima, klasse, perfekt, alles klar, schön, interessant, verstehe, hör, pass auf
     beide (Tage|Monate|Daten|Jahre) (eingeschlossen|inklusive|einschließlich|mitgezählt|mitgerechnet), eingeschlossen
     draus, daraus, erweiter(|e|n), kürz(|e|en), wiederhol(|e|en), wechsel, wechsle, betrachte(|n), berücksichtig(e|en)
@@ -54,12 +54,12 @@ export const FILLERS = {
     erwirtschaftet~, getätigt(e|en), gemacht~, generiert~, gebucht~, erfasst~, vorhanden~, verfügen, zählt, gilt
     handelt, befinde(t|n), eh, sowieso, jedenfalls, immerhin, eigens, sofort, fix, flott, nämlich
     schließlich, letztendlich, endlich, natürlich, sicher, ehrlich, gesagt, ungefähr~, genaue(|n|r), exakte(|n|r)
-    konkret~, grob~, kurz~, rein(e|en|er), tatsächlich~, generell, allgemein~, grundsätzlich, überwiegend, vorwiegend
+    konkret~, grob~, kurz~, rein(e|en|er), tatsächlich~, generell, allgemein~, grundsätzlich
     meistens, gewöhnlich, deutlich, klar, gell, oder so, weißt du, übers, vorm, überm, seitens, hinein, mitsamt
     zeichne(|n), aufzeichnen, plotte(|n), visualisier(|e|en), skizzier(|e), präsentier(|e|en), analysier(|e|en)
     auswerten, werte aus, aufzeigen, ausspucken, spuck, (|ge)leiste(t|te|ten|n), beitragen, beisteuern, steuerte(|n)
     verantworte(t|n), verantwortlich, verdanken, zuzuordnen, verursacht, ausgelöst, Vorbereitung, vorbereiten, bereite
-    (Jahres|Quartals|Monats|Kunden)(gespräch|bericht|meeting), später, bald, (alle|allen) anderen, von allen, Platz
+    (Jahres|Quartals|Monats|Kunden)(gespräch|bericht|meeting), später, bald, von allen, Platz
     Rang, Stelle, Rolle, spielt(|e), Performance, selbst, selber, miteinander, zueinander, voneinander, Seite, seitig
     Hinsicht, Sicht, Bezug, bezogen, Maßstab, Kriterium, zugrunde, Thema, Stichwort, ordentlich, richtig gut, kräftig
     bisschen, paar, ein wenig, besonders, ziemlich, recht, eher, glaub(|e), denk(|e), Ahnung, keine Ahnung, vergessen
@@ -75,6 +75,12 @@ export const FILLERS = {
     verhalf, bewegt(|e), bewegen, erbracht, erbring(t|en), erbrachte(|n), einbrachte(|n), reinbring(t|en), spül(t|te), gespült, abwickeln, wickel(t|n|te|ten)
     zusammenkam(|en), zusammenkommt, herauskommt, rauskommt, rausgesprungen, springt, sprang, abgefallen, anfiel, fällt, fallen, ausfiel, ausfällt, fährt, fuhr(|en)
     zugeordnet, zugerechnet, zuzurechnen, zurückzuführen, angesehen, genannt, gemeint, bekannt, interessant(e|en), gewünscht~, entsprechend~, zugehörig~
-    anschließend, zunächst, vorab, vorhin, neulich, damals, diesmal, ebenfalls, ebenso, genauso, sogar, selbstverständlich, möglichst, am liebsten, bitteschön
-    hinterher, voraus, herrscht, an Bord, sprich, das heißt, und zwar, in (Tausend|Tausenden|Millionen)`,
+    anschließend, zunächst, vorab, diesmal, ebenfalls, ebenso, genauso, sogar, selbstverständlich, möglichst, am liebsten, bitteschön
+    hinterher, voraus, herrscht, an Bord, sprich, das heißt, und zwar, in (Tausend|Tausenden|Millionen)
+    (|ge)arbeitet, arbeite(n|te|ten), operier(t|en), wirtschafte(t|n), (nächste|weitere) Frage, als nächstes`,
+  'filler:other:vicinity': 'um',
+  'filler:other:majority': 'immer, hauptsächlich, überwiegend, vorwiegend',
+  'filler:other:complement': '(alle|allen) anderen',
+  'filler:other:timeOfDay': 'vorhin',
+  'filler:other:location': 'hier',
 };

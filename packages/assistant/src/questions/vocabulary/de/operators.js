@@ -6,7 +6,7 @@ export const OPERATORS = {
   'wh:what': 'was',
   'wh:which dimension:product:either': 'womit, wofür, wovon, woran',
   'wh:when': 'wann, Datum, wie lange',
-  'wh:when edge:first verb:buy': 'seit wann',
+  'wh:when edge:first verb:buy': 'seit wann, schon (|unser) Kunde',
   'wh:where': 'wo, woher, wohin',
   'wh:howMuch': 'wie (viel|hoch|groß|stark|sehr), wieviel',
   'wh:howMany': 'wie viele(|n), wieviele(|n), zähl(|e|en)',
@@ -61,7 +61,8 @@ export const OPERATORS = {
   'change:down': `Rückgang(|s), Rückgänge(|n), zurückgegangen, rückläufig~, gesunken, sink(t|en), sinkend~, sank(|en), (|ab)gefallen, fiel(|en), geschrumpft, schrumpf(t|en)
     eingebrochen, Einbruch, Einbrüche, Einbußen, eingebüßt, nachgelassen, abgebaut, verschlechtert, Absteiger, nach unten, runtergegangen, abgerutscht
     abgesackt, reduziert, verringert, weggebrochen, zurückgefahren, abgestürzt
-    eingeknickt, abgeflaut, nachgegeben, geschwächelt, schwächel(t|n), bergab, Delle, Abschwung, Verschlechterung, brach(|en), schrumpfte(|n), gekürzt`,
+    eingeknickt, abgeflaut, nachgegeben, geschwächelt, schwächel(t|n), bergab, Delle, Abschwung, Verschlechterung, brach(|en), schrumpfte(|n), gekürzt
+    negativ~ Wachstum, (Negativ|Minus)wachstum`,
   'change:up measure:revenue': 'Umsatz(plus|gewinner), Mehrumsatz',
   'change:down measure:revenue': 'Umsatz(minus|verlust|verluste|verlierer)',
   change: `Veränderung(|en), verändert(|e), Änderung, geändert, Abweichung, (gestiegen|gewachsen) oder (gesunken|gefallen|geschrumpft)
@@ -97,15 +98,15 @@ export const OPERATORS = {
   absolute: 'absolut~',
   average: 'Durchschnitt(|s), durchschnittlich~, Schnitt, im Mittel, mittler~, typisch~, Mittelwert',
   distinct: 'verschieden~, unterschiedlich~, eindeutig~',
-  total: `insgesamt, gesamt~, zusammen(|gerechnet|genommen|gezählt|rechnen), Summe, summier(e|t), addier(e|t), total, alles in allem, kumuliert~
-    über alle, gemeinsam, summa summarum, aufsummiert
+  total: `insgesamt, gesamt~, zusammen(|gerechnet|genommen|gezählt|rechnen), Summe, summier(e|t), addier(e|t), total, alles in allem
+    über alle, gemeinsam, summa summarum
     zusammenaddiert, aufaddiert, zusammengefasst, zusammenzählen, im Ganzen, Gesamtsumme, (landes|bundes)weit, in einer Zahl`,
   whole: 'ganz(e|en|er|es), komplett~, voll(e|en|es)',
   negation: 'nicht (|mehr), kein~, nichts (|mehr), nix (|mehr), null, weder, kein~ einzig~ (|Mal)',
   'negation:never': 'nie, niemals',
   anything: 'gar, überhaupt',
   exclusion: `ohne, außer, außerhalb (|von|der|des), exklusive, abzüglich, abgesehen (von|vom), mit Ausnahme (|von|der|des), bis auf, minus
-    streich(|e), entfern(|e), ignorier(|e)`,
+    streich(|e), entfern(|e), ignorier(|e), (raus|weg) mit`,
   'exclusion:either': 'ausgenommen',
   trailingExclusion: `(raus|heraus)(gerechnet|rechnen|rechnet|rechne|genommen|nehmen|nimmt|nehme|lassen|lässt|gelassen), weg(gelassen|lassen|lässt|lasse)
     außen vor, aus(geklammert|klammern|klammert|geschlossen|schließen|blenden), nicht (mitgerechnet|mitgezählt|mitzählen|mitrechnen|mitzählt|eingerechnet|berücksichtigt)
@@ -178,5 +179,12 @@ export const OPERATORS = {
   'action:offer': 'anbieten',
   position: 'welche(|m|n|r) (Platz|Rang|Stelle|Position), wievielte(|m|n|r) (Platz|Stelle)',
   overview: 'wie (läuft das Geschäft|laufen die Geschäfte)',
-  recent: 'in letzter Zeit, kürzlich',
+  recent: 'in letzter Zeit, kürzlich, neulich',
+  'periodReference:same': 'damals, (in|zu) (dieser|der) Zeit, in (diesem|dem) Zeitraum',
+  'periodReference:after': 'seitdem, seither, danach',
+  'periodReference:before': 'vorher, zuvor',
+  notOnly: 'nicht (nur|bloß)',
+  'total:cumulative': 'kumuliert~, aufsummiert',
+  nextRows: 'nächste(|n), weitere(|n)',
+  'number:250000': '(|eine|einer) Viertel(| )million',
 };

@@ -7,16 +7,21 @@ export const UNSUPPORTED_TOPICS = {
   'unsupported:target':
     'Ziel(|e|en), Zielerreichung, Vorgabe(|n), Budget(|s), Plan(|ung), Provision(|en), Bonus, Gehalt',
   'unsupported:payment': `bezahlt, unbezahlt~, zahlt, Zahlung(|en|s), überfällig~, Außenstände, schulde(t|n), Kreditkarte, bar, Vorkasse, Mahnung(|en)
-    (|Umsatz|Mehrwert)steuer(|n), brutto, Bonität, (auf|per) Rechnung`,
+    Bonität, (auf|per) Rechnung`,
   'unsupported:delivery': `Versand, versandt, versendet, verschickt, (|aus)geliefert, Liefer, Lieferung(|en), Fracht, Retoure(|n), retourniert, Rücksendung(|en)
     zurück(geschickt|gegeben), storniert~, Storno(|s), Stornierung(|en), Reklamation(|en), reklamiert, offen~, Status, verspätet~, Express, Auftragsbestand`,
-  'unsupported:price':
-    'Rabatt(|e|en), rabattiert~, Nachlass, Skonto, Preis(|e|en), Kosten, kostet, teuer, teuerst~, (billigst|günstigst)~, Aktion(|en|s)',
+  'unsupported:price': `Rabatt(|e|en), rabattiert~, Nachlass, Skonto, Preis(|e|en), Kosten, kostet, teuer, teuerst~, (billigst|günstigst)~, Aktion(|en|s)
+    Betriebs(gewinn|ergebnis), Aufschlag`,
   'unsupported:reason': 'warum, wieso, weshalb, Grund, Gründe, woran (liegt|lag), erklär(|e)',
   'unsupported:attribute': `(|Vertriebs)(kanal|kanäle|kanälen), online, Onlineshop, Webshop, telefonisch, Bundes(land|länder|ländern|staat|staaten), Staaten, Unterkategorie(|n)
     Marken, Lieferant(|en), Hersteller(|n), Alter, Jahre alt, Geschlecht, Frauen, Männer(|n), weiblich~, männlich~, Zufriedenheit, zufrieden~, Kampagne(|n), Messe
-    Wettbewerb(|er), Konkurrenz, Marktanteil(|e), Postleitzahl(|en), PLZ, Farbe(|n), Wochenende(|n), Wochentag(|e|en), Median, Geschäftsjahr(|es), Telefonnummer
+    Wettbewerb(|er), Konkurrenz, Marktanteil(|e), Postleitzahl(|en), PLZ, Farbe(|n), Wochenende(|n), Wochentag(|e|en), Median, Telefonnummer
     Adresse, Ansprechpartner, Ausland(|s), Inland(|s), Export, Wetter, Stau, Nachrichten, Filiale(|n), Stammkunde(|n), Bestandskunde(|n), Großkunde(|n)
     Rest, restlich~, übrig(e|en), ander~, sonstig~, Werbung, am (Morgen|Vormittag|Nachmittag|Abend), Uhrzeit
     (Auftrags|Bestell)(position|positionen|zeile|zeilen), Ostern, Weihnachten, Feiertag(|e|en), wie alt`,
+  'unsupported:tax': '(|Umsatz|Mehrwert)steuer(|n), MwSt, USt, brutto',
+  'unsupported:fiscalYear': '(Geschäfts|Wirtschafts|Fiskal|Finanz)jahr(|e|en|es|s), GJ, WJ',
+  'unsupported:unit':
+    'Kilogramm, Gramm, Tonne(|n), (nach|an) Gewicht, (|Hekto)liter(|n), (|Quadrat|Kubik)meter(|n), Palette(|n)',
+  'unsupported:distance': 'Nähe, Umkreis, Umgebung, Umland, Kilometer(|n)',
 };

@@ -7,7 +7,7 @@ export const FILLERS = {
     figure, number, tally, haul, (turn|turned|shape|shaped|shaping) (out|up), picture`,
   'filler:plain': `a, an, the, all, me, us, (with|from|for|to|give|show|tell) us, you, please, ok, okay, alright, well
     so, oh, how, hows, did, does, has, have, had, been, show, give, tell, can, could, about, so far, to date, yet
-    again, quickly, lets, see, check, try, pull up, need, want, id, like, roadlark`,
+    again, quickly, lets, see, check, try, pull up, need, want, id, roadlark`,
   'filler:adjective': `big, huge, solid, healthy, important, successful, strong, direct, short, final, real, raw
     simple, easy, plain, good, great, nice, fine, own, specific, particular, current, interesting, existing, regular
     special`,
@@ -22,9 +22,9 @@ export const FILLERS = {
   'filler:other': `any, some
     (with|from|for|to|by|of|give|show|tell|get|made|make|makes|bring|brings|brought) us, your, ill, youve
     let, pls, kindly, all right, right, you know, yo, mate, buddy, assistant, real quick, quick (one|question)
-    briefly, simply, basically, really, roughly, approximately, around, ballpark, exact, actual, currently, right now
+    briefly, simply, basically, really, roughly, approximately, ballpark, exact, actual, currently, right now
     at the moment, these days, nowadays, thus far, (up to|until|till|by|as of) now, ever, already, still, anymore
-    any more, since, since then, before, previously, anyway, maybe, perhaps, probably, honestly, kind of, sort of
+    any more, anyway, maybe, perhaps, probably, honestly, kind of, sort of
     kinda, a bit, a lot, very, quite, pretty, even, by far, far, much, either, be, being, am, having, would, may
     might, shall, must, get(|s|ting), got, gotten, give(|s|n), gave, gimme, show(|s|n|ed|ing), tell(|s), told
     say, said, seen, saw, look(|s|ed|ing) (|up|like), find (|out), pull(|s|ed|ing) (|up|in), fetch, display
@@ -32,16 +32,16 @@ export const FILLERS = {
     talk me through, take me through, calculate, compute, work(|s|ed) out (|to|at), figure out, tally, determine
     identify, provide, summari(s|z)e, plot, draw, visuali(s|z)e, (bar|line) (chart|graph), remind me, remember, know
     want(|s|ed), wanna, need(|s|ed), wonder(|ing), curious, interested, ask(|ing), think, guess, love, hear, mind
-    help me, happen(|s|ed), matter(|s), keep, kept, use, using, switch, bring(|s|ing) (|in|up), achiev(e|es|ed)
+    help me, happen(|s|ed), matter(|s), kept, use, using, switch, bring(|s|ing) (|in|up), achiev(e|es|ed)
     produc(e|es|ed|ing), yield(|s|ed), book(|s|ed), come(|s) (|in|to|out), came (|in|to|out), coming (|in)
     receiv(e|es|ed), record(ed), on record, log(|ged), register(|ed)
     (rack|racked|ring|rang|rung|end|ended|clock|clocked|chalk|chalked|line|notch|notched) up, rak(e|ed) in
     manag(e|ed), process(|ed), driv(e|es), drove, put, turn(|s|ed) (|out), stand(|s), stood, sit(|s), finish(|ed)
     serv(e|ed), suppl(y|ied), appear(|s), track(|ing), ship to, deliver to, based (|on|in), located, situated
     measured, according to, in terms of, terms, wise, regarding, concerning, when it comes to, as for, as, going by
-    judging by, figure(|s), number(|s), something, goods, here, howd, if, whether, theres, single
-    a single, in particular, general(|ly), usually, normally, typically, mainly, mostly, net, cool, perfect, called
-    named, back, off, away, along, such, inclusive, course, sec, (a|one) (second|moment), hang on, for a moment
+    judging by, figure(|s), number(|s), something, goods, howd, if, whether, theres, single
+    a single, in particular, general(|ly), usually, normally, typically, net, cool, perfect, called
+    named, back, off, along, inclusive, course, sec, (a|one) (second|moment), hang on, for a moment
     bottom line it, completely, entirely, totally, whatsoever, historically, in the past, respective, got it, guys
     folks, by the way, both (days|dates|ends|months|years) (included|inclusive), included, amounts to, amounted to
     extend, expand (that|it|the list), widen, shorten, trim, bump (|it|that) up, cut (it|that) (|down) to
@@ -58,9 +58,9 @@ export const FILLERS = {
     cope, seem, become, became, remain, stay, hold, held, carry, carried, deal with, dealt with, somewhere, anywhere
     nationwide, overall picture, collection of, (|board|slide|sales) (deck|slides|slide|presentation)
     (the|our|my) board, (quarterly|annual|monthly|weekly) (|business) (review|meeting|call)
-    (|sales|team|board) meeting, prep, (all|of) the others, (everyone|everybody|anyone|anything) else, any other
+    (|sales|team|board) meeting, prep
     of the (bunch|lot|pack), the (pack|field|way|pile|charts|podium), of all, (ten|five|a few) minutes, later, soon
-    shortly, this (morning|afternoon|evening), tonight, sketch, map (|out), trace, illustrate, outline, describe
+    shortly, sketch, map (|out), trace, illustrate, outline, describe
     spit out, lay, set, stack, pit, weigh, measure, assess, evaluate, analy(s|z)e, crunch, owing to, thanks to
     responsible for, attribut(e|ed), tied to, linked to, associated with, related to, belonging to, piece of
     overall level, onwards, altogether now, all the, each other, one another, itself, themselves, ourselves, myself
@@ -68,7 +68,7 @@ export const FILLERS = {
     dont (know|remember), cant (remember|recall), wondering, asked, wants to know, let me know, id say, be told, lemme
     gonna, gotta, ya, pal, man, dude, will (do|you|suffice), will be (fine|enough), enough, suffices, strongly
     specifically, exists, exist, posted, clear, deliver(|s), delivered (the|more|us|our), in (table|chart) form, a few
-    a little, over that time, of the time
+    a little, of the time
     form(|s|ed), constitute(|s|d), compris(e|es|ed), equal(|s|led|ed), translate(|s|d) (|into|to), boil(|s) down to, weigh(|s|ed) in at, clock(|s|ed) in at
     turn(|s|ed) in, chip(|s|ped) in, kick(|s|ed) in, roll(|s|ed) in, flow(|s|ed) (|in), drew (|in), drawn, fetched, scored, tallied, rung, wrap(|ped) up, round(|ed) (|up|off)
     occur(|s|red), (take|took|taken) place, feature(|s|d), emerge(|s|d), prove(|s|d), sat, lie(|s), contain(|s|ed), involv(e|es|ed|ing), concern(|s), relate(|s)
@@ -78,5 +78,12 @@ export const FILLERS = {
     quick
     left (|over), once (you|we), on file, tend(|s) to, tend(|s)
     as in, wide, broad, meaning, namely, in other words, that is to say, or so, or something, and so on
-    in (thousands|millions)`,
+    in (thousands|millions), work(|s|ed|ing), (next|another) (question|thing), next up`,
+  'filler:other:relation': 'since, such as',
+  'filler:plain:relation': 'like',
+  'filler:other:vicinity': 'around',
+  'filler:other:majority': 'mainly, mostly',
+  'filler:other:complement': '(all|of) the others, (everyone|everybody|anyone|anything) else, any other',
+  'filler:other:timeOfDay': 'this (morning|afternoon|evening), tonight',
+  'filler:other:location': 'here',
 };

@@ -1,9 +1,8 @@
 /** English words for measures and dimensions. lexicon.js explains the notation. */
 export const NOUNS = {
   'measure:revenue': '(|net|sales) revenue(|s), turnover, takings, top line, proceeds, billings, revs',
-  'measure:profit': `(|gross) profit(|s), bottom line, contribution margin, earnings, margin (dollars|euros)
-    margin in (dollars|euros)
-    net (profit|income), operating profit, surplus, profit made, (profit|margin) in absolute terms
+  'measure:profit': `(|gross) profit(|s), bottom line, contribution margin, earnings
+    net (profit|income), surplus, profit made
     (make|made|making) or (lose|lost|losing) money, profit (or|and) loss, p and l`,
   'measure:margin': `(|gross|profit|gross profit) margin(|s), profit (ratio|percentage|rate), return on sales, profitability
     profit as a (percentage|percent|share) of (sales|revenue)`,
@@ -14,10 +13,10 @@ export const NOUNS = {
   'measure:averageOrderValue': `aov, a o v, (average|avg|mean|typical) (order|basket|deal|ticket|sale|transaction|invoice|cart|purchase) (value|values|size|sizes|amount|total)
     (average|avg|typical) (basket|ticket|sale), (basket|ticket) size`,
   'measure:averagePrice': '(average|avg|mean) (|unit|selling|sales) price(|s) (|per unit)',
-  'hint:revenue': `sales, sale, spend(|s|ing), spent, worth, value, amount, income, (order|purchase|sales|dollar) (value|volume|total|amount)
+  'hint:revenue': `sales, sale, spend(|s|ing), spent, worth, value, amount, income, (order|purchase|sales) (value|volume|total|amount)
     order intake, invoiced, billed, turn(|s|ed) over, bookings, gross(ed)
     paid (|us), pay(|s) (|us), outlay, intake, take home, invest(|ed), shell(|ed) out, fork(|ed) out, dough, sales figures`,
-  'hint:revenue money': 'money, cash, dollar(|s), euro(|s), pounds, francs, bucks, usd, eur, gbp, chf, monetary',
+  'hint:revenue money': 'money, cash, monetary',
   'hint:profit': 'earn(|s|ed|ing)',
   'hint:quantity': 'volume(|s), shift(|s|ed), move(|s|d), copies, cases, bottles, packs',
   'hint:orderCount': 'often, frequent(|ly), frequency',

@@ -26,7 +26,8 @@ export const OPERATORS = {
     number (one|1), no 1, first place, main, major, key, maximum, max, peak(|ed), record, winner(|s), star, heaviest, fattest
     most (important|valuable|successful|popular), favo(|u)rite(|s), (come|comes|came) (first|out on top), sharpest, steepest
     hardest, dominant, dominates, healthiest, champion, hottest
-    outsold (everyone|everything|all) (|else), front(| )runner, standout, stood out, stands out, dominated, flagship, richest, widest, deepest`,
+    outsold (everyone|everything|all) (|else), front(| )runner, standout, stood out, stands out, dominated, flagship, richest, widest, deepest
+    f(u|a)rthest`,
   'rank:desc:quantifier': 'most',
   'rank:desc percent': 'fastest, quickest',
   'rank:desc hint:orderCount': 'busiest, most active',
@@ -56,7 +57,8 @@ export const OPERATORS = {
   'change:down': `declin(e|es|ed|ing|er|ers), decreas(e|es|ed|ing), drop(|s|ped|ping) (|off), (fall|falls|fallen|falling|fell) (|off)
     shrink(|s|ing), shrank, shrunk, (go|goes|going|gone|went) (down|backwards), slip(|s|ped|ping), slump(|ed), dip(|ped)
     cut (|back), reduc(e|ed|tion), slid(|e)
-    plung(e|ed), plummet(|ed), tank(|ed), sank, sunk, erod(e|ed), contract(ed|ion), collaps(e|ed), tumbl(e|ed), (scaled|pulled) back, downturn, dropoff, fallers`,
+    plung(e|ed), plummet(|ed), tank(|ed), sank, sunk, erod(e|ed), contract(ed|ion), collaps(e|ed), tumbl(e|ed), (scaled|pulled) back, downturn, dropoff, fallers
+    negative growth`,
   change:
     'change(|s|d), delta, variance, swing, (|go|gone|went) up or down, (grow|grew|grown) or (shrink|shrank|shrunk|decline|fall)',
   'change step:year': 'year (over|on) year, yoy',
@@ -93,9 +95,9 @@ export const OPERATORS = {
   average: 'averag(e|es|ed|ing), avg, mean, typical',
   distinct: 'different, distinct, unique, various, separate',
   total: `total(|s|ed|led), overall, altogether, all together, together, combined, sum(|med) (|up), (add|added|adds) (up|together)
-    all (in|told|up), in all, grand total, cumulative, aggregate, (across|over) all, as a whole, between them
+    all (in|told|up), in all, grand total, aggregate, (across|over) all, as a whole, between them
     across the board
-    in sum, sum total, in aggregate, lumped together, put together, rolled up, taken together, jointly, collectively, one (figure|number|total), running total`,
+    in sum, sum total, in aggregate, lumped together, put together, rolled up, taken together, jointly, collectively, one (figure|number|total)`,
   whole: 'whole, entire, full, all of',
   negation: `not, no, none, nothing, zero, (have|has|had|did|does|do|is|are|was|were)nt, no longer, yet to, neither, nor, non
     fail(|ed) to`,
@@ -107,10 +109,10 @@ export const OPERATORS = {
     (everything|everywhere|everyone|anything|anywhere|all) but
     (get|getting) rid of, ditch, forget (|about), subtract(|ing), save for, sans
     (everyone|everybody|everything) (apart from|aside from|except|except for|other than|besides)
-    after (excluding|removing|taking out|leaving out)`,
+    after (excluding|removing|taking out|leaving out), take away, away from`,
   trailingExclusion: 'excluded, (left|taken|stripped|filtered) out, aside, removed, omitted, not (included|counted)',
-  exclusionVerb: 'leav(e|ing), strip(|ping)',
-  exclusionParticle: 'out',
+  exclusionVerb: 'leav(e|ing), strip(|ping), keep',
+  exclusionParticle: 'out, away',
   only: 'only, exclusively, solely, nothing but, alone, purely, (limit|limited|restrict|restricted|narrow|narrowed|filter|filtered)',
   'only:weak': 'just',
   both: 'both',
@@ -168,7 +170,7 @@ export const OPERATORS = {
   weakly: 'badly, poorly, slowly, (very|too) little, hardly, barely, rarely',
   'habit:former': 'used to',
   'verb:buy habit:resumed': '(come|came|been) back, (ordered|bought) again',
-  'verb:buy habit:ongoing': 'still (active|buying|ordering)',
+  'verb:buy habit:ongoing': 'still (active|buy|buys|buying|ordering)',
   'total everywhere': 'everywhere, worldwide, globally, company wide, (whole|entire) (company|business)',
   'modal:should': 'should (i|we)',
   modal: '(|else) (could|can) (i|we), do (i|we) (need|have) to',
@@ -179,4 +181,11 @@ export const OPERATORS = {
   'sort:desc verb:sell': '(sell|sells|selling) well',
   overview: 'how (are we|am i) doing, how(s| is) business, how business',
   recent: 'recently, lately',
+  'periodReference:same': '(at|over|in|during|for) that (time|period|stretch), back then',
+  'periodReference:after': '(|ever) since (then|that time), afterwards',
+  'periodReference:before': 'before, previously',
+  notOnly: 'not (only|just)',
+  'total:cumulative': 'cumulative, running total',
+  nextRows: 'next, another',
+  'number:250000': '(|a) quarter (|of a) million',
 };
