@@ -1,6 +1,7 @@
 import { lookup } from 'node:dns/promises';
 import { connect, isIP } from 'node:net';
 import { LIMITS, RoadlarkError } from '@roadlark/protocol';
+import { isTlsError } from '../core/errors.js';
 import { parseOutboundUrl, resolvePermittedTarget } from './outbound/addressGuard.js';
 import { ACCEPTED_ENCODINGS, readResponseBody, sendOverSocket } from './outbound/httpExchange.js';
 
@@ -31,9 +32,8 @@ function getRedirectUrl({ statusCode, headers }, url, method) {
 
 function toOutboundError(error) {
   if (error instanceof RoadlarkError) return error;
-  const reason = error.code ?? error.name;
-  const code = /CERT|TLS|SSL|SIGNATURE|EPROTO/.test(reason) ? 'OUTBOUND_TLS_FAILED' : 'OUTBOUND_CONNECTION_FAILED';
-  return new RoadlarkError(code, `request failed with ${reason}`);
+  const code = isTlsError(error) ? 'OUTBOUND_TLS_FAILED' : 'OUTBOUND_CONNECTION_FAILED';
+  return new RoadlarkError(code, `request failed with ${error.code ?? error.name}`);
 }
 
 /** Runs `operation(signal)` and aborts it when it settles or after `timeoutMs`, whichever comes first. */

@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createServer as createHttpsServer } from 'node:https';
 import { text } from 'node:stream/consumers';
 import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { PUBLIC_ADDRESS, createLoopbackOutboundClient } from '../../../test/fakes/loopbackOutboundClient.js';
+import { createCertificate } from '../../../test/support/certificates.js';
+import { createOutboundClient } from './outboundClient.js';
 
 async function startClient(handleRequest, addressesByHost) {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
@@ -41,6 +44,17 @@ describe('requests', () => {
     const client = await startClient(echoRequest);
     await expectErrorCode(client.sendRequest('https://crm.test/'), 'OUTBOUND_TLS_FAILED');
     expect(client.connections[0].port).toBe(443);
+  });
+
+  it('verifies the certificate at the second address of a host whose first is unreachable', async () => {
+    const server = createHttpsServer(createCertificate('crm.test')).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    onTestFinished(() => server.close());
+    const client = createOutboundClient({ resolveHost: async () => ['::1', '127.0.0.1'] });
+    const response = client.sendRequest(`https://crm.test:${server.address().port}/`, {
+      allowedInternalHosts: ['crm.test'],
+    });
+    await expect(response).rejects.toThrow('DEPTH_ZERO_SELF_SIGNED_CERT');
   });
 
   it('rejects a response that ends before its declared length', async () => {

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request } from 'node:http';
 import { isIP } from 'node:net';
 import { pipeline } from 'node:stream';
@@ -14,8 +15,10 @@ const DECOMPRESSOR_FACTORIES = new Map([
 
 export const ACCEPTED_ENCODINGS = [...DECOMPRESSOR_FACTORIES.keys()].join(', ');
 
-/** Sends one request over `socket`, in TLS for an HTTPS `url`, and resolves with the unread response. */
-export function sendOverSocket(socket, { url, hostname, method, headers, body, signal }) {
+/** Sends one request over the connecting `socket`, in TLS for an HTTPS `url`, and resolves with the unread response. */
+export async function sendOverSocket(socket, { url, hostname, method, headers, body, signal }) {
+  // A socket replaces its handle for each address that it tries. TLS on a replaced handle crashes the process.
+  await once(socket, 'connect', { signal });
   const servername = isIP(hostname) ? undefined : hostname;
   const createConnection = () =>
     url.protocol === 'https:' ? connectTls({ socket, host: hostname, servername }) : socket;
