@@ -18,6 +18,8 @@ function isPublicOrigin(value) {
   return href === `${origin}/` && (protocol === 'https:' || (protocol === 'http:' && isLoopbackHost(hostname)));
 }
 
+// As pg does, this accepts credentials without a host, which the query string then names.
+const isDatabaseUrl = (value) => URL.canParse(value.replace('@/', '@localhost/'));
 const isHostName = (value) => /^([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?$/.test(value);
 const isProxyRange = (value) => PROXY_RANGE_NAMES.includes(value) || isIP(value) > 0 || ipaddr.isValidCIDR(value);
 
@@ -37,7 +39,10 @@ const serverUrlSchema = z.url({ protocol: /^https?$/, error: 'expected an HTTP o
 const countSchema = z.coerce.number().int().min(1);
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  DATABASE_URL: z
+    .string('is required')
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL')
+    .refine(isDatabaseUrl, 'expected a valid URL; percent-encode / ? and # in the password'),
   PUBLIC_URL: z
     .string('is required')
     .refine(isPublicOrigin, 'expected an HTTPS origin, or an HTTP origin on loopback, without a path'),

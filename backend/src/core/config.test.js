@@ -29,6 +29,13 @@ describe('loadConfig', () => {
     expect(loadConfig({ ...REQUIRED_VARIABLES, PUBLIC_URL: publicUrl }).publicUrl).toBe(publicUrl);
   });
 
+  it.each(['postgres://app:ab%2Fcd@db/roadlark', 'postgres://app@/roadlark?host=/run/postgresql'])(
+    'accepts %s',
+    (databaseUrl) => {
+      expect(loadConfig({ ...REQUIRED_VARIABLES, DATABASE_URL: databaseUrl }).databaseUrl).toBe(databaseUrl);
+    },
+  );
+
   it('names every missing variable', () => {
     expect(() => loadConfig({})).toThrow('DATABASE_URL: is required; PUBLIC_URL: is required');
   });
@@ -38,6 +45,8 @@ describe('loadConfig', () => {
     ['PUBLIC_URL', 'http://127.0.0.1.example'],
     ['PUBLIC_URL', 'https://sales.example/roadlark'],
     ['DATABASE_URL', 'mysql://db/roadlark'],
+    ['DATABASE_URL', 'postgres://app:ab/cd@db/roadlark'],
+    ['DATABASE_URL', 'postgres://app:ab#cd@db/roadlark'],
     ['PORT', '70000'],
     ['MESSAGE_RATE_LIMIT', '0'],
     ['TRUSTED_PROXIES', 'true'],
