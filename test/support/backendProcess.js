@@ -10,7 +10,7 @@ import { createTestDatabase } from './database.js';
 const SERVER_PATH = fileURLToPath(new URL('../../backend/src/server.js', import.meta.url));
 
 async function spawnServer(env, nodeArguments, handleLogLine) {
-  const child = spawn(process.execPath, [...nodeArguments, SERVER_PATH], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(process.execPath, nodeArguments, { env, stdio: ['ignore', 'pipe', 'pipe'] });
   const closed = once(child, 'close');
   child.stderr.pipe(process.stderr);
   createInterface({ input: child.stderr }).on('line', handleLogLine);
@@ -55,7 +55,7 @@ export async function createBackendCluster(variables) {
     env,
     logLines,
 
-    async startProcess({ port = publicPort, nodeArguments = [] } = {}) {
+    async startProcess({ port = publicPort, nodeArguments = [SERVER_PATH] } = {}) {
       const server = await spawnServer({ ...env, PORT: port }, nodeArguments, (line) => logLines.push(line));
       servers.push(server);
       return server;

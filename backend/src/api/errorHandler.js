@@ -18,9 +18,6 @@ const UNSTORABLE_TEXT_STATES = ['22021', '22P05'];
 /** Returns the error to report when the request caused `error`, else null. */
 function toClientError(error) {
   if (error instanceof RoadlarkError) return error;
-  if (error.type === 'entity.too.large') {
-    return new RoadlarkError('LIMIT_EXCEEDED', `request body must have at most ${error.limit} bytes`);
-  }
   if (error.type === 'entity.parse.failed') {
     return new RoadlarkError('VALIDATION_FAILED', 'request body must be a JSON object');
   }

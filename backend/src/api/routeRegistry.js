@@ -1,6 +1,7 @@
 import { LIMITS } from '@roadlark/protocol';
 import cookieParser from 'cookie-parser';
 import express from 'express';
+import { createJsonParser } from './bodyParsers.js';
 import { createPhoneGuard, createWebGuard, requireAdmin, requireCsrfHeader } from './guards.js';
 
 export const WEB_API_PREFIX = '/web';
@@ -14,7 +15,7 @@ const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 export function createRouteRegistry(dependencies) {
   const router = express.Router();
   const definitions = [];
-  const parseJsonBody = express.json({ limit: LIMITS.jsonBodyBytes });
+  const parseJsonBody = createJsonParser(LIMITS.jsonBodyBytes);
   const browserGuards = [cookieParser(), requireCsrfHeader];
   const memberGuards = [...browserGuards, createWebGuard(dependencies)];
   const accessLevels = {

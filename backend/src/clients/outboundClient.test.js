@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import { text } from 'node:stream/consumers';
 import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { PUBLIC_ADDRESS, createLoopbackOutboundClient } from '../../../test/fakes/loopbackOutboundClient.js';
 import { createCertificate } from '../../../test/support/certificates.js';
 import { createOutboundClient } from './outboundClient.js';
@@ -172,8 +172,15 @@ describe('limits', () => {
     expect(await client.sendRequest('http://site.test/', { shouldReadBody: false })).toMatchObject({ status: 200 });
   });
 
-  it('applies timeoutMs to DNS resolution', async () => {
+  it('gives up after 15 s by default, also during DNS resolution', async () => {
     const client = await startClient(echoRequest, { 'site.test': new Promise(() => {}) });
-    await expectErrorCode(client.sendRequest('http://site.test/', { timeoutMs: 20 }), 'OUTBOUND_TIMEOUT');
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => vi.useRealTimers());
+    const response = client.sendRequest('http://site.test/');
+    vi.advanceTimersByTime(15_000);
+    await expect(response).rejects.toMatchObject({
+      code: 'OUTBOUND_TIMEOUT',
+      message: expect.stringContaining('15000 ms'),
+    });
   });
 });

@@ -1,9 +1,9 @@
 import { LIMITS, brandingUpdateSchema, parseInput } from '@roadlark/protocol';
-import express from 'express';
 import { parseUuid } from '../../core/errors.js';
 import { getLogoByHash, removeLogo, saveLogo, updateBranding } from '../../services/brandingService.js';
+import { createBinaryParser } from '../bodyParsers.js';
 
-const readLogoBody = express.raw({ type: () => true, limit: LIMITS.logoBytes });
+const readLogoBody = createBinaryParser(LIMITS.logoBytes);
 
 export function registerBrandingRoutes(routes, dependencies) {
   routes.admin.put('/branding', async ({ auth, body }, response) => {
