@@ -16,6 +16,8 @@ const SPOKEN_CURRENCIES = {
   CHF: { en: 'francs', de: 'Franken' },
 };
 
+export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
 export const getCurrencyName = (currency, lang) => SPOKEN_CURRENCIES[currency]?.[lang] ?? currency;
 
 const formattersByKey = new Map();
@@ -85,7 +87,7 @@ export function formatValue(value, format, options) {
 }
 
 /** Rounds `value` to three significant digits for speech and says so: "about 1.23 million", "rund 45.700". */
-export function formatSpokenNumber(value, { lang }) {
+function formatSpokenNumber(value, { lang }) {
   const isShortInteger = Number.isInteger(value) && Math.abs(value) < 10_000;
   const roundedValue = isShortInteger ? value : Number(value.toPrecision(SPOKEN_DIGIT_COUNT));
   const prefix = roundedValue === value ? '' : { en: 'about ', de: 'rund ' }[lang];

@@ -92,6 +92,24 @@ export const EMPTY_PLAN = Object.freeze({
   summary: null,
 });
 
+/** Returns the parts that a request states. */
+export const omitUndefined = (request) =>
+  Object.fromEntries(Object.entries(request).filter(([, value]) => value !== undefined));
+
+export const hasCriteria = ({ thresholds, conditions }) => thresholds.length + conditions.length > 0;
+
+/** True when `plan` keeps only some of its rows. */
+export const isSelection = (plan) => Boolean(plan.ranking?.count) || hasCriteria(plan);
+
+export const findIncludingFilter = (filters, field) =>
+  filters.find((filter) => filter.field === field && !filter.isExcluded);
+
+/** Returns the value that `filters` restrict `field` to, if there is exactly one. */
+export function findSingleValue(filters, field) {
+  const values = findIncludingFilter(filters, field)?.values;
+  return values?.length === 1 ? values[0] : undefined;
+}
+
 export const isTimeGrain = (field) => TIME_GRAINS.includes(field);
 
 export const PERSON_FIELDS = ['customer', 'salesRep'];

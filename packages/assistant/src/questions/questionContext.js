@@ -2,7 +2,7 @@ import { SALES_DIMENSIONS } from '@roadlark/protocol';
 import { z } from 'zod';
 import { createDate } from '../language/dates/index.js';
 import { TIME_GRAINS } from '../language/periods/index.js';
-import { isExecutablePlan } from './grammar/completePlan.js';
+import { isExecutablePlan } from './planValidity.js';
 import { isTimeGrain, queryPlanSchema } from './queryPlan.js';
 
 export const MAX_PENDING_OPTIONS = 100;

@@ -1,6 +1,6 @@
 import { createRefusalReply } from '../questions/answers/refusalReply.js';
 import { completePendingQuestion } from '../questions/clarification.js';
-import { EMPTY_PLAN } from '../questions/queryPlan.js';
+import { EMPTY_PLAN, findIncludingFilter } from '../questions/queryPlan.js';
 import { readQuestionContext } from '../questions/questionContext.js';
 import { Refusal } from '../questions/refusal.js';
 import { computeCustomerSales } from './customerSales.js';
@@ -70,8 +70,7 @@ export async function answerCustomerSummary(turn) {
   const completedRequest = completeRequest(event.text, pending, environment);
   if (completedRequest) readings = listSummaryReadings(completedRequest);
   const isSpoken = event.inputMode === 'voice' && !completedRequest;
-  const previousCustomers =
-    previous.plan?.filters.find(({ field, isExcluded }) => field === 'customer' && !isExcluded)?.values ?? [];
+  const previousCustomers = findIncludingFilter(previous.plan?.filters ?? [], 'customer')?.values ?? [];
   const resolution = readings.length > 0 && resolveCustomer(readings, { ...environment, isSpoken, previousCustomers });
   if (!resolution || (isBareName && resolution.customers.length === 0)) return null;
   if (resolution.subject === '' && resolution.customers.length === 0) return offerTopCustomers(environment);

@@ -1,8 +1,7 @@
-import { addDays, addMonths, countDaysBetween, getDateParts, getPeriodStart } from '../language/dates/index.js';
+import { addMonths, countDaysBetween, getDateParts, getPeriodStart } from '../language/dates/index.js';
+import { coversPeriodStart, createTrailingPeriod } from '../language/periods/index.js';
 
 const MAX_PRODUCT_COUNT = 3;
-// Sales data that starts after the New Year holidays still covers that year.
-const START_TOLERANCE_DAYS = 7;
 const LAPSE_RULE = { historyMonths: 24, minPurchaseMonths: 3, minSilentDays: 90, intervalFactor: 3 };
 
 const rankProducts = (products) =>
@@ -30,14 +29,13 @@ function findLapsedProducts(monthRows, endDate) {
 /** Returns the revenue of `period` beside that of the same days a year earlier. */
 async function comparePeriod({ startDate, endDate }, { firstDate }, queryRows) {
   const previous = { startDate: addMonths(startDate, -12), endDate: addMonths(endDate, -12) };
-  const hasPreviousData =
-    firstDate <= previous.endDate && countDaysBetween(previous.startDate, firstDate) <= START_TOLERANCE_DAYS;
+  const hasPreviousData = firstDate <= previous.endDate && coversPeriodStart(firstDate, previous.startDate);
   const sumRevenue = async (period) => (await queryRows([], period))[0]?.revenue ?? 0;
   const [revenue, previousRevenue] = await Promise.all([
     sumRevenue({ startDate, endDate }),
     hasPreviousData ? sumRevenue(previous) : null,
   ]);
-  const startsLate = firstDate <= endDate && countDaysBetween(startDate, firstDate) > START_TOLERANCE_DAYS;
+  const startsLate = firstDate <= endDate && !coversPeriodStart(firstDate, startDate);
   const changePercent = previousRevenue > 0 ? (revenue / previousRevenue) * 100 - 100 : null;
   return { startDate: startsLate ? firstDate : startDate, endDate, revenue, previousRevenue, changePercent };
 }
@@ -48,10 +46,10 @@ async function comparePeriod({ startDate, endDate }, { firstDate }, queryRows) {
  */
 export async function computeCustomerSales(customer, { salesSource, catalog, today }) {
   const endDate = catalog.lastDate < today ? catalog.lastDate : today;
-  const getMonthsPeriod = (monthCount) => ({ startDate: addDays(addMonths(endDate, -monthCount), 1), endDate });
+  const getMonthsPeriod = (monthCount) => createTrailingPeriod(endDate, monthCount, 'month');
   const filters = [{ field: 'customer', values: [customer], isExcluded: false }];
-  const queryRows = (groupBy, period, metrics = ['revenue']) =>
-    salesSource.queryAggregates({ groupBy, metrics, filters, ...period });
+  const queryRows = (groupBy, { unit, ...dates }, metrics = ['revenue']) =>
+    salesSource.queryAggregates({ groupBy, metrics, filters, ...dates });
   const [yearToDate, recent, dayRows, productRows, monthRows] = await Promise.all([
     comparePeriod({ startDate: getPeriodStart(endDate, 'year'), endDate }, catalog, queryRows),
     comparePeriod(getMonthsPeriod(12), catalog, queryRows),

@@ -200,3 +200,7 @@ it.each([
   const reply = await askAssistant(['Brief me on a customer', ...texts]);
   expect([reply.outcome, findSummary(reply)?.customer]).toEqual(['answered', expectedCustomer]);
 });
+
+it('asks which customer a bare "Kundenüberblick" is about', async () => {
+  expect((await askAssistant(['Kundenüberblick'])).text).toBe('Which customer?');
+});

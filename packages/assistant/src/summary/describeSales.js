@@ -1,5 +1,7 @@
-import { addDays, addMonths, getPeriodStart } from '../language/dates/index.js';
-import { Writer, capitalize } from '../questions/answers/Writer.js';
+import { getPeriodStart } from '../language/dates/index.js';
+import { capitalizeText } from '../language/format.js';
+import { createTrailingPeriod } from '../language/periods/index.js';
+import { Writer } from '../questions/answers/Writer.js';
 import { SUMMARY_MESSAGES } from './messages.js';
 import { fitSpeech } from './speechBudget.js';
 
@@ -18,7 +20,8 @@ function describeRevenue(sales, periodName, writer, messages) {
     parts.push(messages.change({ percent: writer.formatValue(percent, 'percent'), isGrowth: changePercent > 0 }));
   else if (previousRevenue !== null && (previousRevenue !== 0 || revenue !== 0))
     parts.push(messages.previousRevenue(formatAmount(previousRevenue)));
-  const fullStartDate = periodName === 'recent' ? addDays(addMonths(endDate, -12), 1) : getPeriodStart(endDate, 'year');
+  const fullStartDate =
+    periodName === 'recent' ? createTrailingPeriod(endDate, 1, 'year').startDate : getPeriodStart(endDate, 'year');
   const note = startDate > fullStartDate ? ` ${writer.messages.dataStarts(writer.formatDate(startDate))}` : '';
   return `${parts.join(', ')}.${note}`;
 }
@@ -44,7 +47,7 @@ export function describeSales(customer, sales, environment) {
     [lastOrder && messages.lastOrder(speakDate(lastOrder.date))],
     listWordings('topProducts', sales.topProducts.filter(isStillBought)),
     listWordings('lapsedProducts', sales.lapsedProducts),
-    [mainPeriod === 'recent' && capitalize(describeRevenue(sales, 'yearToDate', speech, messages))],
+    [mainPeriod === 'recent' && capitalizeText(describeRevenue(sales, 'yearToDate', speech, messages))],
   ];
   return {
     text: writeOpening(markdown),

@@ -8,12 +8,12 @@ const readPhrase = createPhraseReader({
   explicit: `brief (me|us), briefing, fill me in, catch me up, prep(|are) me, (bring|get) me up to speed, should i know
     (do|anything) i (need|have) to know, anything i should know, (customer|account|client) (summary|profile|brief)
     lowdown, was (muss|soll|sollte) (ich|man), brief(e|en Sie|) mich, briefen
-    bereit(e|en Sie|) mich, vorbereiten, Steckbrief, Kunden(profil|steckbrief|zusammenfassung|akte|briefing)
+    bereit(e|en Sie|) mich, vorbereiten, Steckbrief, Kunden(profil|steckbrief|zusammenfassung|akte|briefing|überblick)
     Besuchsvorbereitung, auf den (neuesten|aktuellen) Stand`,
   // These also open sales questions, as in "overview of last year".
   implicit: `summary, summari(s|z)e, sum up, overview, rundown, profile, background, update, prep(|are), know about
     tell me (|everything |all |more |something )about, how (is|are), how's, the (latest|story|status), info(|rmation)
-    Zusammenfassung, zusammenfassen, fass(|e|en), Überblick, Übersicht, Kunden(übersicht|überblick), Profil, erzähl(|e|en)
+    Zusammenfassung, zusammenfassen, fass(|e|en), Überblick, Übersicht, Kundenübersicht, Profil, erzähl(|e|en)
     weißt du, wissen (wir|Sie), wie (läuft|steht|sieht)(| es|'s|s), Infos, Informationen, Stand
     (need|want|like) to know, what('s| is) new, wissen, gibt(| es|'s|s) Neues`,
   filler: `what, what's, is, there, do, can, could, would, you, i, i'm, am, we, me, my, our, a, an, the, on, about, of, for, with

@@ -1,15 +1,17 @@
+// translations.js explains the format. Names are transliterated as by `foldText`, because Hermes stores a string with
+// a non-ASCII character as UTF-16, which doubles its size in the bundle.
 export const CATEGORY_NAMES = `
-Furniture, Möbel, Mobiliar, Büromöbel
-Office Supplies, Bürobedarf, Büromaterial, Büromaterialien, Büroartikel, Bürozubehör
+Furniture, Moebel, Mobiliar, Bueromoebel
+Office Supplies, Buerobedarf, Bueromaterial, Bueromaterialien, Bueroartikel, Buerozubehoer
 Stationery, Schreibwaren
 Technology, tech, Technik, Technologie
-Electronics, Elektronik, Elektro, Elektrogeräte
-Appliances, Haushaltsgeräte
-Equipment, Ausrüstung, Geräte, Ausstattung
+Electronics, Elektronik, Elektro, Elektrogeraete
+Appliances, Haushaltsgeraete
+Equipment, Ausruestung, Geraete, Ausstattung
 Machines, machinery, Maschinen
 Tools, Werkzeuge
 Spare Parts, Ersatzteile
-Accessories, Zubehör
+Accessories, Zubehoer
 Consumables, Verbrauchsmaterial
 Services, Dienstleistungen
 Maintenance, Wartung
@@ -21,9 +23,9 @@ Building Materials, Baustoffe
 Chemicals, Chemikalien, Chemie
 Paper, Papier
 Phones, Telefone
-Chairs, Stühle, Stuhl
+Chairs, Stuehle, Stuhl
 Tables, Tische
-Books, Bücher
+Books, Buecher
 Toys, Spielzeug, Spielwaren
 Clothing, apparel, clothes, Kleidung, Bekleidung
 Shoes, footwear, Schuhe
@@ -33,48 +35,48 @@ Garden, Garten
 Sports, Sport, Sportartikel
 Home Goods, household, housewares, Haushaltswaren, Haushalt
 Food, groceries, Lebensmittel, Nahrungsmittel
-Beverages, drinks, Getränke
+Beverages, drinks, Getraenke
 Coffee, Kaffee
 Tea, Tee
 Wine, Wein
 Beer, Bier
 Spirits, Spirituosen
 Dairy, Dairy Products, Milchprodukte, Molkereiprodukte, Milcherzeugnisse, Molkerei, Milchwaren
-Cheese, Käse
-Confectionery, confections, sweets, candy, Süßwaren, Süßigkeiten, Süßes, Konfekt
+Cheese, Kaese
+Confectionery, confections, sweets, candy, Suesswaren, Suessigkeiten, Suesses, Konfekt
 Bakery, baked goods, Backwaren
-Condiments, seasonings, Würzmittel, Gewürze, Würzsoßen, Würzsaucen
-Spices, Gewürze
-Seafood, fish, Meeresfrüchte, Fisch, Fisch und Meeresfrüchte, Fischwaren
+Condiments, seasonings, Wuerzmittel, Gewuerze, Wuerzsossen, Wuerzsaucen
+Spices, Gewuerze
+Seafood, fish, Meeresfruechte, Fisch, Fisch und Meeresfruechte, Fischwaren
 Meat, Fleisch, Fleischwaren
-Poultry, Geflügel
-Meat and Poultry, (Meat Poultry), Fleisch und Geflügel, Fleisch, Fleischwaren, Geflügel
+Poultry, Gefluegel
+Meat and Poultry, (Meat Poultry), Fleisch und Gefluegel, Fleisch, Fleischwaren, Gefluegel
 Grains, cereals, Grains and Cereals, (Grains Cereals), Getreide, Getreideprodukte, Cerealien, Getreide und Cerealien
-Produce, fresh produce, fruit and vegetables, fruit and veg, Obst und Gemüse
-Frozen Food, Tiefkühlkost
+Produce, fresh produce, fruit and vegetables, fruit and veg, Obst und Gemuese
+Frozen Food, Tiefkuehlkost
 Cars, Autos, Pkw
 Classic Cars, Klassiker, klassische Autos, klassischen Autos
 Vintage Cars, Oldtimer
-Motorcycles, motorbikes, Motorräder, Motorrad
-Bicycles, bikes, Fahrräder, Fahrrad
+Motorcycles, motorbikes, Motorraeder, Motorrad
+Bicycles, bikes, Fahrraeder, Fahrrad
 Trucks, lorries, Lkw, Lastwagen
 Trucks and Buses, Lkw und Busse, Lkws und Busse, Lastwagen und Busse, Laster und Busse, Lkw, Lastwagen, Busse
 Planes, aircraft, airplanes, aeroplanes, Flugzeuge, Flieger
 Ships, boats, Schiffe, Schiff, Boote
-Trains, Züge, Zug, Eisenbahnen
+Trains, Zuege, Zug, Eisenbahnen
 `;
 
 export const SEGMENT_NAMES = `
 Consumer, Privatkunden, Endkunden, Verbraucher, Endverbraucher, Konsumenten, private customers, B2C
-Corporate, Firmenkunden, Geschäftskunden, Unternehmenskunden, B2B
-Home Office, Heimbüro
+Corporate, Firmenkunden, Geschaeftskunden, Unternehmenskunden, B2B
+Home Office, Heimbuero
 Small Business, Kleinunternehmen, Kleinbetriebe
 Midmarket, Mittelstand
-Enterprise, Großunternehmen, Konzerne
-Government, public sector, Behörden, Regierung, öffentliche Hand, öffentlicher Sektor
+Enterprise, Grossunternehmen, Konzerne
+Government, public sector, Behoerden, Regierung, oeffentliche Hand, oeffentlicher Sektor
 Channel Partners, Vertriebspartner
-Retail, retailers, Einzelhandel, Einzelhändler
-Wholesale, wholesalers, Großhandel, Großhändler
+Retail, retailers, Einzelhandel, Einzelhaendler
+Wholesale, wholesalers, Grosshandel, Grosshaendler
 Industry, Industrie
 Trades, Handwerk
 Hotels, Hotellerie

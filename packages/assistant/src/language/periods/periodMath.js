@@ -3,6 +3,7 @@
 import { addDays, addPeriods, countDaysBetween, getDateParts, getPeriodEnd, getPeriodStart } from '../dates/index.js';
 
 export const PERIOD_UNITS = ['day', 'week', 'month', 'quarter', 'halfYear', 'year'];
+const START_TOLERANCE_DAYS = 7;
 
 export const createRange = (startDate, endDate) => ({ startDate, endDate, unit: null });
 
@@ -29,6 +30,10 @@ export function containsDate({ startDate, endDate }, date) {
 export function containsPeriod(outer, inner) {
   return isClosedPeriod(inner) && containsDate(outer, inner.startDate) && containsDate(outer, inner.endDate);
 }
+
+/** True when data from `firstDate` covers a period from `startDate`, whose first days can be holidays without sales. */
+export const coversPeriodStart = (firstDate, startDate) =>
+  countDaysBetween(startDate, firstDate) <= START_TOLERANCE_DAYS;
 
 const isMonthEnd = (date) => date === getPeriodEnd(date, 'month');
 

@@ -46,7 +46,7 @@ export const readIdiomWords = createPhraseReader({
   'toDate quarter': 'qtd, (|this) quarter to date, the quarter so far',
   'toDate month': 'mtd, (|this) month to date, the month so far',
   'toDate week': 'wtd, (|this) week to date, the week so far',
-  'calendar year 0': 'heuer, diesjährig~',
+  'calendar year 0': 'heuer, heurig~, diesjährig~',
   'calendar year -1': 'letztjährig~',
   'calendar day 0': 'heutig~, heute (Morgen|früh)',
   'calendar day -1': 'gestrig~',

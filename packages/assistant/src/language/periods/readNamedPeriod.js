@@ -107,6 +107,9 @@ function readMonth(tokens, index, options) {
   const month = MONTH_NUMBERS.get(tokens[monthIndex]?.value);
   const isModalVerb = tokens[index].value === 'may' && /^(i|we|be|have)$/.test(tokens[index + 1]?.value);
   if (!month || isModalVerb) return null;
+  // "The March quarter" ends in March.
+  if (month % 3 === 0 && tokens[monthIndex + 1]?.value === 'quarter')
+    return readYearPart(tokens, monthIndex + 2, (year) => createIndexedPeriod(year, 'quarter', month / 3), options);
   return readYearPart(tokens, monthIndex + 1, (year) => createIndexedPeriod(year, 'month', month), options);
 }
 

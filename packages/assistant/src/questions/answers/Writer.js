@@ -1,5 +1,12 @@
 import { getDateParts } from '../../language/dates/index.js';
-import { formatCurrency, formatDate, formatPeriod, formatSpokenValue, formatValue } from '../../language/format.js';
+import {
+  capitalizeText,
+  formatCurrency,
+  formatDate,
+  formatPeriod,
+  formatSpokenValue,
+  formatValue,
+} from '../../language/format.js';
 import { escapeMarkdown } from '../../language/markdown.js';
 import { getPeriodKey, isPartialUnit } from '../../language/periods/index.js';
 import { MEASURES } from '../measures.js';
@@ -10,8 +17,6 @@ import { ENGLISH_MESSAGES } from './messages.en.js';
 const MESSAGES = { en: ENGLISH_MESSAGES, de: GERMAN_MESSAGES };
 // From this amount a sentence omits the cents; the attachment keeps them.
 const WHOLE_AMOUNT_MINIMUM = 10_000;
-
-export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
 
 export function getUnitKey({ startDate, unit }) {
   if (unit !== 'halfYear') return getPeriodKey(startDate, unit);
@@ -69,7 +74,7 @@ export class Writer {
   }
 
   getFieldLabel(field, count) {
-    return capitalize(this.getFieldNoun(field, count));
+    return capitalizeText(this.getFieldNoun(field, count));
   }
 
   nameUnit(period) {

@@ -1,4 +1,5 @@
-import { countDaysBetween } from '../../language/dates/index.js';
+import { coversPeriodStart } from '../../language/periods/index.js';
+import { isSelection } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 import { answerWithCount, answerWithTable, answerWithValues } from './aggregateAnswers.js';
 import { answerWithChangedRows, answerWithPeriods } from './changeAnswers.js';
@@ -9,8 +10,6 @@ import { answerWithShare } from './shareAnswer.js';
 import { Writer, writeReply } from './Writer.js';
 
 const MAX_RESULT_VALUES = 50;
-// Data that starts this few days into a period began with its first working days.
-const START_TOLERANCE_DAYS = 7;
 
 /** For each operation, the answer without groups and the one with groups. */
 const ANSWERS_BY_OPERATION = {
@@ -23,10 +22,10 @@ const ANSWERS_BY_OPERATION = {
 };
 
 /** Returns the values that a pronoun in the next question can refer to. */
-function describeResult({ groupBy, ranking, thresholds, conditions }, rows = []) {
-  const isSelection = Boolean(ranking?.count) || thresholds.length + conditions.length > 0;
+function describeResult(plan, rows = []) {
+  const { groupBy } = plan;
   const isReferable =
-    isSelection &&
+    isSelection(plan) &&
     groupBy.length === 1 &&
     groupBy[0] !== 'orderId' &&
     rows.length > 0 &&
@@ -65,9 +64,7 @@ export async function answerPlan(plan, environment) {
       : ANSWERS_BY_OPERATION[plan.operation][Math.min(plan.groupBy.length, 1)];
   const answer = await createAnswer(plan, environment, new Writer(environment, 'plain'));
   const endsEarly = periods.some(({ endDate }) => (endDate ?? today) > lastDate);
-  const startsLate = periods.some(
-    ({ startDate }) => startDate && countDaysBetween(startDate, firstDate) > START_TOLERANCE_DAYS,
-  );
+  const startsLate = periods.some(({ startDate }) => startDate && !coversPeriodStart(firstDate, startDate));
   return {
     ...writeReply(environment, (writer) => [
       ...answer.listSentences(writer),

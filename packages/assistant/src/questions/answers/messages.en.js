@@ -1,8 +1,9 @@
-const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
+import { capitalizeText } from '../../language/format.js';
+
 const defineMeasure = (label, noun, hasArticle = true) => ({
   label,
   noun,
-  subject: hasArticle ? `The ${noun}` : capitalize(noun),
+  subject: hasArticle ? `The ${noun}` : capitalizeText(noun),
 });
 const describeCount =
   (singular, plural) =>
@@ -100,7 +101,9 @@ export const ENGLISH_MESSAGES = {
   ranking({ direction, count, offset }) {
     const positions = count > 1 ? `Numbers ${offset + 1} to ${offset + count}` : `Number ${offset + 1}`;
     if (offset > 0) return `${positions}${direction === 'asc' ? ' from the bottom' : ''}`;
-    return count ? `${direction === 'asc' ? 'Bottom' : 'Top'} ${count}` : `${capitalize(EXTREMES[direction])} first`;
+    return count
+      ? `${direction === 'asc' ? 'Bottom' : 'Top'} ${count}`
+      : `${capitalizeText(EXTREMES[direction])} first`;
   },
 
   value: ({ measure, scope, value, isPast }) => `${measure.subject}${scope} ${isPast ? 'was' : 'is'} ${value}.`,

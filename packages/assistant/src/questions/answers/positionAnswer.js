@@ -1,4 +1,5 @@
 import { computeTable } from '../execution/computeTable.js';
+import { findIncludingFilter } from '../queryPlan.js';
 import { createKeyColumn, createMeasureColumn, createTable, createValue } from './attachments.js';
 
 /** States the rank of the one value that the plan's group is filtered by. Rows with equal figures share a rank. */
@@ -8,7 +9,7 @@ export async function answerWithPosition(plan, environment, labels) {
     measures: [measureName],
     averagePer,
   } = plan;
-  const ownFilter = plan.filters.find((filter) => filter.field === field && !filter.isExcluded);
+  const ownFilter = findIncludingFilter(plan.filters, field);
   const filters = plan.filters.filter((filter) => filter !== ownFilter);
   const rows = (await computeTable({ ...plan, filters }, environment)).rows.filter(({ keys }) => keys[0] !== null);
   const row = rows.find(({ keys }) => keys[0] === ownFilter.values[0]);

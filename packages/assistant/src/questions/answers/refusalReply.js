@@ -42,17 +42,22 @@ function listExampleQuestions(environment) {
   ].filter(Boolean);
 }
 
-function createSmallTalkReply(topic, environment) {
-  const messages = REFUSAL_MESSAGES[environment.lang];
-  const text = messages.smallTalk[topic];
-  if (topic === 'thanks') return { text };
+function appendExamples(reply, environment) {
   const questions = listExampleQuestions(environment);
   return {
-    outcome: topic === 'offTopic' ? 'unsupported' : 'clarify',
-    text,
-    speechText: `${text} ${messages.tryExample(questions[0])}`,
+    ...reply,
+    speechText: `${reply.speechText} ${REFUSAL_MESSAGES[environment.lang].tryExample(questions[0])}`,
     attachments: [createChoices(questions.map((question) => ({ label: question, text: question })))],
   };
+}
+
+function createSmallTalkReply(topic, environment) {
+  const text = REFUSAL_MESSAGES[environment.lang].smallTalk[topic];
+  if (topic === 'thanks') return { text };
+  return appendExamples(
+    { outcome: topic === 'offTopic' ? 'unsupported' : 'clarify', text, speechText: text },
+    environment,
+  );
 }
 
 /** Asks which of `matches` is meant. Each choice repeats the question with the full name. */
@@ -116,7 +121,7 @@ export function createRefusalReply({ reason, details }, environment) {
   if (reason === 'smallTalk') return createSmallTalkReply(details.topic, environment);
   if (reason === 'unknownWords' && !details.isSalesQuestion) return createSmallTalkReply('offTopic', environment);
   if (details.matches?.length > 0) return createNameQuestion(reason, details, environment);
-  const describe = (writer) =>
+  const describeReason = (writer) =>
     messages.topics[details.topic] ??
     messages[reason]({
       maxLength: MAX_QUESTION_LENGTH,
@@ -129,8 +134,10 @@ export function createRefusalReply({ reason, details }, environment) {
         lastDate: writer.formatDate(catalog.lastDate),
       }),
     });
-  return {
+  const reply = {
     outcome: UNSUPPORTED_REASONS.includes(reason) ? 'unsupported' : 'clarify',
-    ...writeReply(environment, (writer) => [describe(writer)]),
+    ...writeReply(environment, (writer) => [describeReason(writer)]),
   };
+  // The other topics say what the data lacks; this one only quotes a word.
+  return details.topic === 'attribute' ? appendExamples(reply, environment) : reply;
 }

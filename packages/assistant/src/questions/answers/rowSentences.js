@@ -1,6 +1,6 @@
 import { clipToToday, parsePeriodKey } from '../../language/periods/index.js';
-import { sortRows } from '../execution/rowSelection.js';
-import { isProductField, isTimeGrain } from '../queryPlan.js';
+import { findIncludingFilter, hasCriteria, isProductField, isTimeGrain } from '../queryPlan.js';
+import { sortRows } from '../source/rowOrder.js';
 
 const MAX_NAMED_ROWS = 5;
 const EXAMPLE_ROW_COUNT = 3;
@@ -104,10 +104,9 @@ function describeLeader(writer, plan, parts) {
   // A single row, such as a customer's town or rep, is not the highest of anything.
   if (isPlainRevenue && parts.isOnlyRow && !ranking && !isProductField(field))
     return messages.onlyRow({ ...parts, field: writer.getFieldLabel(field) });
-  const buyer = filters.find(
-    (filter) => filter.field === 'customer' && !filter.isExcluded && filter.values.length === 1,
-  );
-  if (!isPlainRevenue || !buyer || !isProductField(field) || parts.direction === 'asc') return messages.leader(parts);
+  const buyer = findIncludingFilter(filters, 'customer');
+  if (!isPlainRevenue || buyer?.values.length !== 1 || !isProductField(field) || parts.direction === 'asc')
+    return messages.leader(parts);
   const scope = writer.describePlanScope({ ...plan, filters: filters.filter((filter) => filter !== buyer) });
   return messages.topPurchase({ ...parts, scope, customer: writer.escape(buyer.values[0]) });
 }
@@ -115,12 +114,11 @@ function describeLeader(writer, plan, parts) {
 /** Returns the sentence that summarises the rows of a table. `formatValue(row)` replaces the first measure's value. */
 export function describeRows(writer, plan, rows, formatValue) {
   const { messages } = writer;
-  const { groupBy, ranking, thresholds, conditions, averagePer } = plan;
+  const { groupBy, ranking, conditions, averagePer } = plan;
   const [field] = groupBy;
   const measure = writer.getMeasure(plan.measures[0], averagePer);
   const formatRowValue = formatValue ?? ((row) => writer.formatValue(row[plan.measures[0]], measure.format));
-  const hasCriteria = thresholds.length + conditions.length > 0;
-  if (groupBy.length === 1 && hasCriteria && (!ranking?.count || rows.length === 0))
+  if (groupBy.length === 1 && hasCriteria(plan) && (!ranking?.count || rows.length === 0))
     return describeSelection(writer, plan, rows);
   if (rows.length === 0)
     return ranking?.offset ? messages.tooFewRows : messages.noSales(writer.describeScope(plan.filters, plan.periods));
@@ -145,7 +143,7 @@ export function describeRows(writer, plan, rows, formatValue) {
   if (isTimeGrain(field) && !ranking && rows.length > 1)
     return describeSeries(writer, plan, rows, { measure, formatRowValue });
   // Among named values the first is only ahead of the others, not the highest of all.
-  const isNamed = plan.filters.some((filter) => filter.field === field && !filter.isExcluded);
+  const isNamed = Boolean(findIncludingFilter(plan.filters, field));
   if (isNamed && rows.length <= MAX_NAMED_ROWS && !ranking?.count) {
     const entries = rows.map(
       (row) => `${writer.formatKey(row.keys[0], field)} ${writer.emphasize(formatRowValue(row))}`,

@@ -1,6 +1,6 @@
 import { computeRowShares, computeShare } from '../execution/computeShare.js';
-import { sortRows } from '../execution/rowSelection.js';
 import { COUNT_MEASURES, computePercent } from '../measures.js';
+import { sortRows } from '../source/rowOrder.js';
 import { createKeyColumn, createMeasureColumn, createTable, createValue } from './attachments.js';
 import { countRows, describeCriteria, describeFollowers, describeRows, listTableRemarks } from './rowSentences.js';
 

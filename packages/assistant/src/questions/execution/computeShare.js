@@ -1,5 +1,6 @@
 import { containsPeriod } from '../../language/periods/index.js';
 import { computePercent } from '../measures.js';
+import { hasCriteria, isSelection } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 import { computeRowTotal, computeTable } from './computeTable.js';
 import { assertComplete, fetchRows, fetchTotals } from './fetchRows.js';
@@ -16,8 +17,8 @@ const listWholeFilters = ({ filters, shareFields }) => filters.filter(({ field }
 
 /** Returns the table of the part's `percent` within each row, as in the share of coffee in each year. */
 export async function computeRowShares(plan, { salesSource }) {
-  const { measures, groupBy, periods, thresholds, conditions } = plan;
-  if (thresholds.length + conditions.length > 0) throw new Refusal('tooComplex');
+  const { measures, groupBy, periods } = plan;
+  if (hasCriteria(plan)) throw new Refusal('tooComplex');
   const [measure] = measures;
   const [partRows, wholeRows] = await Promise.all(
     [plan.filters, listWholeFilters(plan)].map((filters) =>
@@ -40,7 +41,7 @@ export async function computeRowShares(plan, { salesSource }) {
 /** Returns `{ whole, part, percent }`, and for a plan with a group its `table`. A full breakdown has no `part`. */
 export async function computeShare(plan, environment) {
   const { salesSource } = environment;
-  const { measures, groupBy, filters, ranking, thresholds, conditions } = plan;
+  const { measures, groupBy, filters } = plan;
   const { partPeriod, wholePeriod } = splitPeriods(plan.periods);
   const wholeFilters = listWholeFilters(plan);
   const [wholeRow, partResult] = await Promise.all([
@@ -52,9 +53,8 @@ export async function computeShare(plan, environment) {
   const whole = wholeRow[measures[0]];
   const describePart = (part) => ({ whole, part, partPeriod, wholePeriod, percent: computePercent(part, whole) });
   if (groupBy.length === 0) return describePart(partResult[measures[0]]);
-  const selectsRows = Boolean(ranking?.count) || thresholds.length + conditions.length > 0;
   return {
     table: partResult,
-    ...describePart(selectsRows ? await computeRowTotal(salesSource, plan, partResult.rows) : null),
+    ...describePart(isSelection(plan) ? await computeRowTotal(salesSource, plan, partResult.rows) : null),
   };
 }

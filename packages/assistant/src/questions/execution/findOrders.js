@@ -1,7 +1,6 @@
 import { createRange } from '../../language/periods/index.js';
-import { compareRowKeys } from '../source/compareKeys.js';
+import { compareRowKeys, sortRows } from '../source/rowOrder.js';
 import { fetchRows } from './fetchRows.js';
-import { sortRows } from './rowSelection.js';
 
 const MAX_ORDERS = 10_000;
 

@@ -1,6 +1,6 @@
 import { MAX_DEFAULT_TABLE_ROWS } from '@roadlark/protocol';
-import { MAX_TABLE_ROWS, isTimeGrain } from '../queryPlan.js';
-import { compareRowKeys } from '../source/compareKeys.js';
+import { MAX_TABLE_ROWS, isSelection, isTimeGrain } from '../queryPlan.js';
+import { compareRowKeys, sortRows } from '../source/rowOrder.js';
 import { groupRows } from './fetchRows.js';
 
 const OPERATORS = {
@@ -15,12 +15,6 @@ export function meetsThresholds(row, thresholds) {
   return thresholds.every(
     ({ measure, operator, value }) => row[measure] !== null && OPERATORS[operator](row[measure], value),
   );
-}
-
-export function sortRows(rows, property, direction) {
-  const sign = direction === 'asc' ? 1 : -1;
-  const compareValues = (left, right) => (left === null) - (right === null) || sign * ((left > right) - (left < right));
-  return [...rows].sort((left, right) => compareValues(left[property], right[property]) || compareRowKeys(left, right));
 }
 
 function rankRows(rows, property, { direction, count, offset }) {
@@ -52,9 +46,8 @@ function orderRows(rows, { groupBy, ranking }, property) {
  * `rows`, the `visibleRows` of the table, and the `tiedRow` that the ranking cut off, if any.
  */
 export function selectRows(candidateRows, plan, property) {
-  const { groupBy, ranking, thresholds, conditions, periods } = plan;
-  const isSelective =
-    Boolean(ranking?.count) || thresholds.length + conditions.length > 0 || plan.operation === 'count';
+  const { groupBy, ranking, thresholds, periods } = plan;
+  const isSelective = isSelection(plan) || plan.operation === 'count';
   const matchingRows = candidateRows.filter(
     (row) => !(isSelective && row.keys.at(-1) === null) && meetsThresholds(row, thresholds),
   );

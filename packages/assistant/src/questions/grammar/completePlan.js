@@ -1,7 +1,8 @@
 import { getPeriodEnd } from '../../language/dates/index.js';
 import { countPeriodDays, createRange, createTrailingPeriod, isClosedPeriod } from '../../language/periods/index.js';
-import { COUNT_MEASURES, MEASURES, isTotalMeasure } from '../measures.js';
-import { EMPTY_PLAN, isChildField, isTimeGrain, queryPlanSchema } from '../queryPlan.js';
+import { COUNT_MEASURES, MEASURES } from '../measures.js';
+import { isExecutablePlan, namesOnlyRow } from '../planValidity.js';
+import { EMPTY_PLAN, hasCriteria, isChildField, isTimeGrain, omitUndefined, queryPlanSchema } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 import { completeComparedPeriods } from './comparedPeriods.js';
 import { mirrorThreshold } from './thresholds.js';
@@ -51,9 +52,8 @@ function completeThresholds({ thresholds, operation, measures }, { changeSign })
 }
 
 function completeShare(plan, { countsShareOfRows }) {
-  const selectsRows = plan.thresholds.length + plan.conditions.length > 0;
   const countMeasure = countsShareOfRows && COUNT_MEASURES[plan.groupBy[0]];
-  const groupBy = countMeasure && !selectsRows ? [] : plan.groupBy;
+  const groupBy = countMeasure && !hasCriteria(plan) ? [] : plan.groupBy;
   const needsPart = groupBy.length === 0 && plan.shareFields.length === 0 && plan.periods.length < 2;
   const finest = plan.filters.reduce(
     (part, filter) => (part && isChildField(part.field, filter.field) ? part : filter),
@@ -67,10 +67,6 @@ function completeShare(plan, { countsShareOfRows }) {
   };
 }
 
-const namesOnlyRow = ({ groupBy, filters }) =>
-  groupBy.length === 1 &&
-  filters.some(({ field, values, isExcluded }) => field === groupBy[0] && values.length === 1 && !isExcluded);
-
 function assertFieldsExist(plan, { fields }) {
   const measures = [...plan.measures, ...plan.thresholds.map(({ measure }) => measure)];
   const requiredFields = [
@@ -83,67 +79,9 @@ function assertFieldsExist(plan, { fields }) {
   if (field) throw new Refusal('missingField', { field });
 }
 
-/** True when every part of `plan` has an effect in its operation. */
-export function isExecutablePlan({
-  operation,
-  measures,
-  groupBy,
-  periods,
-  ranking,
-  thresholds,
-  conditions,
-  averagePer,
-  change,
-  order,
-  filters,
-  summary,
-}) {
-  const selectsRows = Boolean(ranking) || thresholds.length + conditions.length > 0;
-  const isChangeLimit = ({ measure }) => !MEASURES[measure];
-  const comparesPeriods = operation === 'change' || operation === 'comparison';
-  const violations = [
-    selectsRows && groupBy.length === 0,
-    summary === 'position' && (selectsRows || operation !== 'aggregate' || !namesOnlyRow({ groupBy, filters })),
-    comparesPeriods !== Boolean(change),
-    (operation === 'order') !== Boolean(order),
-    groupBy.length > 1 && (operation !== 'aggregate' || conditions.length > 0 || groupBy.includes('orderId')),
-    groupBy.includes('orderId') &&
-      (comparesPeriods ||
-        operation === 'share' ||
-        !['revenue', 'profit', 'quantity', 'productCount'].includes(measures[0])),
-    conditions.length > 0 && (isTimeGrain(groupBy[0]) || groupBy[0] === 'orderId' || comparesPeriods),
-    !comparesPeriods && thresholds.some(isChangeLimit),
-    comparesPeriods &&
-      (measures.some((measure) => MEASURES[measure].format === 'date') ||
-        !periods.every((period) => period.startDate && period.endDate)),
-    comparesPeriods && groupBy.length > 0 && (measures.length > 1 || !thresholds.every(isChangeLimit)),
-    comparesPeriods &&
-      (isTimeGrain(groupBy[0])
-        ? periods.length > 1 || !change?.step
-        : periods.length < 2 || (groupBy.length > 0 && periods.length > 2)),
-    !comparesPeriods &&
-      periods.length > 1 &&
-      !(operation === 'share' ? periods.length === 2 && groupBy.length === 0 : groupBy.some(isTimeGrain)),
-    operation === 'count' && groupBy.length !== 1,
-    operation === 'share' && (measures.length > 1 || !isTotalMeasure(measures[0]) || averagePer),
-    operation === 'order' && (groupBy.length > 0 || averagePer || measures.includes('newCustomerCount')),
-    averagePer && (!measures.every(isTotalMeasure) || groupBy.includes(averagePer) || groupBy.includes('orderId')),
-    measures.includes('newCustomerCount') &&
-      (measures.length > 1 ||
-        averagePer ||
-        thresholds.length > 0 ||
-        groupBy.some((field) => field === 'orderId' || field === 'customer')),
-    new Set(groupBy).size < groupBy.length,
-  ];
-  return !violations.some(Boolean);
-}
-
 /** Applies the defaults to a request and returns a valid `QueryPlan`. Throws a `Refusal` when there is none. */
 export function completePlan({ wording, ...request }, environment) {
-  let plan = {
-    ...EMPTY_PLAN,
-    ...Object.fromEntries(Object.entries(request).filter(([, value]) => value !== undefined)),
-  };
+  let plan = { ...EMPTY_PLAN, ...omitUndefined(request) };
   Object.assign(plan, completeGroups(plan, wording, environment.catalog));
   if (plan.order && plan.groupBy.length > 0)
     Object.assign(plan, {

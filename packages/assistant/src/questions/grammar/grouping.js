@@ -12,7 +12,14 @@ const AUXILIARY_PATTERN = /^(did|do|does|have|has|had|haben|hat|hatten)$/;
 /** Returns how a noun is introduced: `by`, `rank`, `question` or null. */
 function getIntroduction(spans, noun) {
   const marker = spans.getPrevious(noun, 'name preposition:of number');
-  if (isSpan(marker, 'by')) return 'by';
+  // "Across the quarters of 2026" is a breakdown too.
+  const dividesPeriod =
+    isTimeGrain(noun.value) &&
+    noun.form === 'plural' &&
+    isSpan(marker, 'preposition') &&
+    !spans.has('rank wh:which wh:howMany') &&
+    isSpan(spans.getNext(noun, 'preposition'), 'period');
+  if (isSpan(marker, 'by') || dividesPeriod) return 'by';
   if (isSpan(marker, 'and') && isSpan(spans.getPrevious(marker), 'dimension'))
     return getIntroduction(spans, spans.getPrevious(marker));
   if (isSpan(spans.getPrevious(noun, ATTRIBUTE), 'rank')) return 'rank';

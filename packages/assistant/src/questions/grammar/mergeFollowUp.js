@@ -1,6 +1,6 @@
 import { getDateParts } from '../../language/dates/index.js';
 import { isClosedPeriod, joinPeriods, parsePeriodKey, shiftPeriod } from '../../language/periods/index.js';
-import { isTimeGrain } from '../queryPlan.js';
+import { findSingleValue, isTimeGrain, omitUndefined } from '../queryPlan.js';
 import { findOpenReference } from './detectFollowUp.js';
 import { completeConditions, updateConditions } from './mergeConditions.js';
 import { isAddition, mergeFilters } from './mergeFilters.js';
@@ -137,9 +137,7 @@ export function mergeFollowUp(statedRequest, previous, spans) {
     !request.groupBy &&
     !comparedField &&
     plan.summary !== 'position' &&
-    filters.some(
-      ({ field, values, isExcluded }) => field === plan.groupBy.at(-1) && values.length === 1 && !isExcluded,
-    );
+    Boolean(findSingleValue(filters, plan.groupBy.at(-1)));
   const changesDirection = request.ranking && plan.ranking && request.ranking.direction !== plan.ranking.direction;
   const addsMeasures = request.measures && plan.operation === 'aggregate' && isAddition(spans);
   const partFields = request.filters.map(({ field }) => field);
@@ -149,7 +147,7 @@ export function mergeFollowUp(statedRequest, previous, spans) {
     ...((changesDirection || request.wording.changeSign) && {
       thresholds: plan.thresholds.filter(({ value }) => value !== 0),
     }),
-    ...Object.fromEntries(Object.entries(request).filter(([, value]) => value !== undefined)),
+    ...omitUndefined(request),
     ...(request.ranking && {
       ranking: {
         ...request.ranking,

@@ -15,7 +15,7 @@ function asksForUnnamedFigure(spans, fillers) {
   const hasOperation =
     spans.has(OPERATIONS) ||
     (spans.has('comparative') && spans.filter('period').length > 1 && !hasFiller('filler:noun')) ||
-    (spans.has('new') && spans.has('wh:who'));
+    (spans.has('wh:who') && (spans.has('new') || (spans.has('rank') && spans.has('number'))));
   const asksForFigure =
     isAboutPerformance || spans.has('we wh:howMuch wh:who wh:where versus dimension total verb:link');
   if (!hasOperation && !spans.has('name') && !(asksForFigure && spans.has('period total rank by bound than')))

@@ -1,9 +1,10 @@
 import { joinPeriods } from '../../language/periods/index.js';
 import { Refusal } from '../refusal.js';
+import { takeAverage } from './averages.js';
 import { takeChange } from './comparisons.js';
 import { createFilters, markExclusions, removeInclusions } from './filters.js';
 import { findComparedField } from './grouping.js';
-import { takeAverage, takeMeasures } from './measures.js';
+import { takeMeasures } from './measures.js';
 import { takeOrderEdge } from './orders.js';
 import { resolvePeriods, takePeriods } from './periods.js';
 import { asksForOwnSales, asksHowItGoes } from './perspective.js';
@@ -20,7 +21,7 @@ import { resolveWordSenses } from './wordSenses.js';
 /** Span types that change the result, so that one which no rule has consumed stops the answer. */
 const QUALIFIERS = `name period number ordinal measure dimension rank reverse comparative trailingBound negation exclusion
   trailingExclusion replacement share percent change step trend average new lapsed edge longest unclear successor
-  orderNumber position nextRows`;
+  orderNumber position nextRows clockUnit`;
 
 const isBreakdownGroup = ({ introduction }) => introduction === 'by';
 const omitEmpty = (items) => (items.length > 0 ? items : undefined);

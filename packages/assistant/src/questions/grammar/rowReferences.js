@@ -1,5 +1,5 @@
 // References to a value of the previous answer: "that customer", "the second one".
-import { isTimeGrain } from '../queryPlan.js';
+import { findIncludingFilter, isTimeGrain } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 import { parseTags } from '../vocabulary/lexicon.js';
 import { isSpan } from './SpanList.js';
@@ -23,9 +23,7 @@ function resolveDemonstrative(spans, { plan, result }) {
   const field = noun.value;
   const determiner = { startIndex: noun.startIndex - 1 };
   const isStated = isTimeGrain(field) ? spans.has('period') : spans.filter('name').some((name) => name.field === field);
-  const isInPlan =
-    plan?.periods.at(-1)?.unit === field ||
-    plan?.filters.some((filter) => filter.field === field && !filter.isExcluded);
+  const isInPlan = plan?.periods.at(-1)?.unit === field || findIncludingFilter(plan?.filters ?? [], field);
   if (!isStated && !isInPlan && result?.field !== field)
     throw new Refusal('openReference', { phrase: spans.getText(determiner, noun) });
   spans.remove(spans.getSibling(determiner, 'reference'));

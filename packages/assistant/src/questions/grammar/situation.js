@@ -5,6 +5,7 @@ import { isSpan } from './SpanList.js';
 
 const ASIDE_PATTERN = /^(i|im|ill|before|when|after|bin|bevor|ehe|muss|fahre?|treffe?|stehe?|sitze?)$/;
 const REQUEST_VERB_PATTERN = /^(asked|asks|wants|wanted|needs|fragt|fragte|will|moechte|braucht)$/;
+const QUESTION_PARTS = 'wh measure hint dimension';
 
 const hasField = (span, fields) => isSpan(span, 'name') && fields.includes(span.matches[0].field);
 
@@ -32,6 +33,46 @@ function removeVisitDates(spans, today) {
       ...spans.listBetween(clauseStart, clauseEnd).filter((span) => isVisitDate(span) || isSpan(span, 'by')),
     );
   }
+}
+
+/** Returns the spans around `marker` up to the next punctuation or question word, or none if the question has begun. */
+function listLeadingClause(spans, marker) {
+  const endSpan = spans.listBetween(marker, null).find((span) => isSpan(span, 'boundary wh'));
+  const earlierSpans = spans.listBetween(null, marker);
+  if (!endSpan || earlierSpans.some((span) => isSpan(span, QUESTION_PARTS))) return [];
+  const hasQuestion = [endSpan, ...spans.listBetween(endSpan, null)].some((span) => isSpan(span, QUESTION_PARTS));
+  return hasQuestion
+    ? spans.listBetween(
+        earlierSpans.findLast((span) => isSpan(span, 'boundary')),
+        endSpan,
+      )
+    : [];
+}
+
+/** "I was at Ashgrove yesterday" and "I'm seeing them at ten": the time of a visit does not limit the figures. */
+function removeVisitTimes(spans) {
+  const isTime = (span) =>
+    isSpan(span, 'clockUnit') ||
+    (isSpan(span, 'number unknown') &&
+      /^(at|in|um|gegen) [\d:.]+$/.test(`${spans.getWord(span, -1)} ${span.value ?? spans.getWord(span)}`));
+  for (const marker of spans.filter('situation')) {
+    const clause = listLeadingClause(spans, marker);
+    if (clause.some((span) => isSpan(span, QUESTION_PARTS))) continue;
+    const isPastVisit = marker.value === 'past' && clause.some((span) => hasField(span, ['customer', ...PLACE_FIELDS]));
+    spans.remove(...clause.filter((span) => isTime(span) || (isPastVisit && isSpan(span, 'period'))));
+  }
+}
+
+/** In "I'm new here, who …" and "I've lost track, what …" the operator word is not about sales. */
+function removePreambleOperators(spans) {
+  const isPreamble = (clause) =>
+    clause.length > 0 &&
+    clause.every((span) => !isSpan(span, `${QUESTION_PARTS} name period number verb:buy verb:sell`));
+  spans.remove(
+    ...spans
+      .filter('edge new lose negation rank')
+      .filter((span) => (!isSpan(span, 'rank') || span.startIndex === 0) && isPreamble(listLeadingClause(spans, span))),
+  );
 }
 
 /** "I'm outside Ashgrove" says where the speaker is and excludes nothing. */
@@ -73,5 +114,7 @@ export function removeSituation(spans, { today }) {
   resolveLocatives(spans);
   removeDestination(spans);
   removeRequester(spans);
+  removeVisitTimes(spans);
   removeVisitDates(spans, today);
+  removePreambleOperators(spans);
 }

@@ -1,5 +1,5 @@
 import { TIME_GRAINS, getPeriodKey } from '../../language/periods/periodKeys.js';
-import { compareRowKeys } from './compareKeys.js';
+import { sortRows } from './rowOrder.js';
 
 const AMOUNT_SCALE = 10_000;
 
@@ -72,14 +72,6 @@ export function aggregateLines(lines, { groupBy = [], metrics = [], filters = []
 }
 
 function selectTopGroups(groups, { metric, direction, count }) {
-  const sign = direction === 'asc' ? 1 : -1;
-  return groups
-    .map(({ keys, lines }) => ({ keys, lines, value: METRICS[metric](lines) }))
-    .sort(
-      (left, right) =>
-        (left.value === null) - (right.value === null) ||
-        sign * ((left.value > right.value) - (left.value < right.value)) ||
-        compareRowKeys(left, right),
-    )
-    .slice(0, count);
+  const rows = groups.map(({ keys, lines }) => ({ keys, lines, value: METRICS[metric](lines) }));
+  return sortRows(rows, 'value', direction).slice(0, count);
 }

@@ -1,6 +1,6 @@
 import { SALES_DIMENSIONS, SALES_FIELDS } from '@roadlark/protocol';
 import { aggregateLines } from './aggregateLines.js';
-import { compareKeys } from './compareKeys.js';
+import { compareKeys } from './rowOrder.js';
 
 const OPTIONAL_FIELDS = SALES_FIELDS.filter((field) => field !== 'date' && field !== 'revenue');
 

@@ -50,7 +50,13 @@ function isCrediblePartOfName(match, context, tag) {
   const isHarmlessWord =
     (tag?.type === 'filler' && tag.value !== 'plain' && tag.value !== 'performance') ||
     hasWordType(context, startIndex, ['money']);
-  if (field === 'customer' && match.isPrefix && isHarmlessWord && isInCustomerPosition(context)) return true;
+  // In "hat Express bestellt" the capital letter marks the subject.
+  const isSubject =
+    tag?.type === 'unsupported' &&
+    isCapitalized(tokens, startIndex) &&
+    /^(did|does|has|hat)$/.test(tokens[startIndex - 1].value);
+  if (field === 'customer' && match.isPrefix && (isSubject || (isHarmlessWord && isInCustomerPosition(context))))
+    return true;
   const isSurname = PERSON_FIELDS.includes(field) && match.isSuffix;
   return (
     isSurname &&

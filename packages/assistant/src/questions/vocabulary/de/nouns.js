@@ -18,7 +18,8 @@ export const NOUNS = {
   'hint:revenue': `umgesetzt, umsetzen, umsetzt, setz(t|te|ten|en), ausgegeben, ausgeben, ausgibt, Ausgaben, eingenommen, erlöst, Verkäufe(|n)
     Verkauf(|s), Verkaufszahlen, Wert(|e), wertmäßig, Betrag, Volumen, fakturiert, abgerechnet, gelassen, investiert
     (Auftrags|Bestell|Einkaufs|Waren|Verkaufs)(wert|werts|werte|volumen|summe), Auftragseingang
-    Beträge(|n), Summen, gezahlt, dagelassen, hingeblättert, Knete, Moneten, Umsatzzahlen, Verkaufsergebnis`,
+    Beträge(|n), Summen, gezahlt, dagelassen, hingeblättert, Knete, Moneten, Umsatzzahlen, Verkaufsergebnis
+    springen (lassen|gelassen), auf den Tisch gelegt, betragsmäßig`,
   'hint:revenue money': 'Geld, Kohle',
   'measure:profit verb:earn': 'verdien(e|en|t|te|ten), Verdienst',
   'hint:quantity': 'abgesetzt, Flaschen, Packungen, Kisten',

@@ -23,7 +23,8 @@ export const OPERATORS = {
     führ(t|en|te), Spitze(|n), Spitzenreiter(|in), (|ganz) vorn(|e), ganz oben, (Nummer|Platz|Nr) (eins|1), Haupt, Lieblings, Rekord, Sieger, die Nase vorn
     Maximum
     (fleißigst|fettest|oberst|bedeutendst|heftigst|massivst)~, Primus, Champion, Favorit(|en), Höhepunkt, Bestwert, dominier(t|te), Platzhirsch, erste(n|r) (Platz|Stelle)
-    am (tiefsten|weitesten|härtesten), ober(e|en) Ende, Tabellenführer, Spitzenplatz, Spitzengruppe`,
+    am (tiefsten|weitesten|härtesten), ober(e|en) Ende, Tabellenführer, Spitzenplatz, Spitzengruppe
+    (ärgst|krassest|extremst|steilst|schärfst|drastischst|rasantest)~`,
   'rank:desc:quantifier': 'meist~',
   'rank:desc percent': 'schnellst~',
   'rank:desc measure:revenue': 'umsatz(stärkst|best|größt|trächtigst)~',
@@ -57,12 +58,12 @@ export const OPERATORS = {
     Steigerung(|en|s), Anstieg, Zuwachs, Zuwächse(|n), Zunahme, zugenommen, zugelegt, zulegen, legte(|n), erhöht, verbessert, Aufsteiger, nach oben
     (hoch|rauf)gegangen, ausgebaut, Sprung, steigend~, (das|größte|größten|stärkste|höchste|ein) Plus
     geklettert, kletterte, angezogen, aufgeholt, draufgepackt, Aufschwung, Verbesserung, Erhöhung, bergauf, hochgefahren, aufgestockt, legt
-    legen`,
+    legen, Boden gutgemacht`,
   'change:down': `Rückgang(|s), Rückgänge(|n), zurückgegangen, rückläufig~, gesunken, sink(t|en), sinkend~, sank(|en), (|ab)gefallen, fiel(|en), geschrumpft, schrumpf(t|en)
     eingebrochen, Einbruch, Einbrüche, Einbußen, eingebüßt, nachgelassen, abgebaut, verschlechtert, Absteiger, nach unten, runtergegangen, abgerutscht
     abgesackt, reduziert, verringert, weggebrochen, zurückgefahren, abgestürzt
     eingeknickt, abgeflaut, nachgegeben, geschwächelt, schwächel(t|n), bergab, Delle, Abschwung, Verschlechterung, brach(|en), schrumpfte(|n), gekürzt
-    negativ~ Wachstum, (Negativ|Minus)wachstum`,
+    negativ~ Wachstum, (Negativ|Minus)wachstum, Federn gelassen, Boden verloren`,
   'change:up measure:revenue': 'Umsatz(plus|gewinner), Mehrumsatz',
   'change:down measure:revenue': 'Umsatz(minus|verlust|verluste|verlierer)',
   change: `Veränderung(|en), verändert(|e), Änderung, geändert, Abweichung, (gestiegen|gewachsen) oder (gesunken|gefallen|geschrumpft)
@@ -124,7 +125,7 @@ export const OPERATORS = {
     abgenommen, abnehmen, abnimmt, aktiv~, gehört, gemeldet, probiert, aufgegeben, erteilt, platziert, getätigt, beauftragt
     zugeschlagen, geshoppt, angefordert, abgerufen, eingereicht, bestelle, nachgeordert, angerührt, ausprobiert, getestet, zugegriffen
     (|ge|rein|zu)schick(t|en|te|ten), gesendet, kaufend~, bestellend~, reingegeben, ausgelöst(e|en), vergeben, unterschrieben
-    aufgetaucht, blicken lassen`,
+    aufgetaucht, blicken lassen, eingedeckt`,
   'verb:buy exclusionVerb': 'nehmen, nimmt, nahm(|en), genommen',
   'verb:sell': `verkauf(e|en|t), verkauft~, abgeschlossen, geschrieben, vertrieben, betreut, bearbeitet, (rein|herein)geholt, losgeworden, beliefer(n|t)
     eingetütet, an Land gezogen, verkaufst, vertickt, bedien(t|en), vermittelt`,
@@ -144,14 +145,16 @@ export const OPERATORS = {
   followUp: `(was|wie) (ist|war|wars|wärs|steht|stehts) (|es) mit, dasselbe, das (gleiche|selbe|ganze), gleiche(|s) (Frage|Spiel), stattdessen`,
   'followUp:additive': 'zusätzlich, außerdem, inklusive, einschließlich',
   opener: 'jetzt, nun, dann, nochmal, noch (mal|einmal)',
-  correction: `nein, nee, ne, (|ach) (quatsch|nee|nein), sorry, ich mein(|e|te), mein(|e|te) ich, Entschuldigung, pardon, Korrektur, (|oder) besser gesagt, (|oder|doch) lieber
+  correction: `ne, (|ach) (quatsch|nee|nein), sorry, ich mein(|e|te), mein(|e|te) ich, Entschuldigung, pardon, Korrektur, (|oder) besser gesagt, (|oder|doch) lieber
     warte, Moment, falsch, stopp`,
   hesitation: 'äh, ähm, öh, öhm, hm, hmm, ehm, mhm, also',
   replacement: 'statt, anstatt, anstelle (|von)',
   situation: `bin, fahr(|e), besuch(|e), treff(|e), Termin, Kunden(termin|besuch), unterwegs, auf dem Weg, steh(|e), sitz(|e), flieg(|e), Gespräch, muss
     bevor, ehe, anruf(e|en), ruf(|e), telefonier(e|en), reingeh(e|en), vorbei(|schauen|fahre), Tour, Reise, Vorbereitung auf`,
-  'smallTalk:greeting': 'hallo, hi, hey, moin, servus, guten (Morgen|Tag|Abend), grüß (dich|Gott), grüezi',
-  'smallTalk:thanks': 'danke (|schön|dir|sehr), (vielen|besten) Dank, dankeschön, tschüss, abbrechen, vergiss es, egal',
+  'smallTalk:greeting': `hallo, hi, hey, moin, servus, guten (Morgen|Tag|Abend), grüß (dich|Gott), grüezi
+    servas, griaß di, sali, hoi, Mahlzeit`,
+  'smallTalk:thanks': `danke (|schön|dir|sehr), (vielen|besten) Dank, dankeschön, tschüss, abbrechen, vergiss es, egal
+    merci`,
   'smallTalk:help': `Hilfe, was kannst du, was (kann|soll) ich (|dich|hier) (|alles|so|noch) (fragen|sagen|tun|machen), (welche|was für) Fragen, Beispiel(|e)
     wie funktioniert das, wer bist du, was weißt du, welche Daten (hast du|gibt es)`,
   'confirmation:yes': 'ja, jawohl, jo, jep, richtig, stimmt, korrekt',
@@ -187,4 +190,7 @@ export const OPERATORS = {
   'total:cumulative': 'kumuliert~, aufsummiert',
   nextRows: 'nächste(|n), weitere(|n)',
   'number:250000': '(|eine|einer) Viertel(| )million',
+  clockUnit: '(|halben) Stunde(|n), Viertelstunde, Minuten, Uhr',
+  'situation:past': 'ich war, war (gerade|eben), komme (gerade|eben) (von|vom|aus), besucht, getroffen',
+  'negation verb:buy': 'net (|mehr) (bestellt|gekauft)',
 };

@@ -4,17 +4,19 @@ export const FILLERS = {
     business, go, going, went, look(|s|ed|ing) like, looking, make(|s), made, making, bring(|s|ing) (|in)
     brought (|in), (come|comes|came|coming) in, generat(e|es|ed|ing), pull(|s|ed|ing) in, (take|took|taken) in
     (made|make|makes|bring|brings|brought) us, book(ed), stand
-    figure, number, tally, haul, (turn|turned|shape|shaped|shaping) (out|up), picture`,
+    figure, number, tally, haul, (turn|turned|shape|shaped|shaping) (out|up), picture
+    (key|main|headline) (figures|numbers), the damage, rack(|ed) in`,
   'filler:plain': `a, an, the, all, me, us, (with|from|for|to|give|show|tell) us, you, please, ok, okay, alright, well
     so, oh, how, hows, did, does, has, have, had, been, show, give, tell, can, could, about, so far, to date, yet
-    again, quickly, lets, see, check, try, pull up, need, want, id, roadlark`,
+    again, quickly, lets, see, check, try, pull up, need, want, id, roadlark
+    (till|until|as on) date, (yeah|yes) nah, nah yeah`,
   'filler:adjective': `big, huge, solid, healthy, important, successful, strong, direct, short, final, real, raw
     simple, easy, plain, good, great, nice, fine, own, specific, particular, current, interesting, existing, regular
     special`,
   'filler:noun': `data, dataset, database, system, file, records, statistics, detail(|s), info, information, level(|s)
     basis, side, size, trade, thing, stuff, merchandise, range, time, period, mark, way, point, team, pie, chart
-    graph, table, view, summary, report, update, recap, picture, snapshot, sense, idea, story, score, tab, damage
-    haul, books, boss, manager, word, answer, portfolio, catalog(|ue), assortment, lineup, bunch, management, review
+    graph, table, view, summary, report, update, recap, snapshot, sense, idea, story, score, tab, damage
+    books, boss, manager, word, answer, portfolio, catalog(|ue), assortment, lineup, bunch, management, review
     qbr, director, supervisor, ceo, cfo, finance, head office, hq, pitch, briefing, notes, sheet, spreadsheet, car
     road, lunch, dinner, coffee break, minute, hurry, part, bit, weight, scale, extent, degree, magnitude, spot
     position, standing(|s), outcome, output, activity, effort, footprint, presence, hand, source, question, driver
@@ -29,7 +31,7 @@ export const FILLERS = {
     might, shall, must, get(|s|ting), got, gotten, give(|s|n), gave, gimme, show(|s|n|ed|ing), tell(|s), told
     say, said, seen, saw, look(|s|ed|ing) (|up|like), find (|out), pull(|s|ed|ing) (|up|in), fetch, display
     read (|out|off), run(|s|ning) (|through|down), ran, go(|es|ing) (|through|over), gone, walk me through
-    talk me through, take me through, calculate, compute, work(|s|ed) out (|to|at), figure out, tally, determine
+    talk me through, take me through, calculate, compute, work(|s|ed) out (|to|at), figure out, determine
     identify, provide, summari(s|z)e, plot, draw, visuali(s|z)e, (bar|line) (chart|graph), remind me, remember, know
     want(|s|ed), wanna, need(|s|ed), wonder(|ing), curious, interested, ask(|ing), think, guess, love, hear, mind
     help me, happen(|s|ed), matter(|s), kept, use, using, switch, bring(|s|ing) (|in|up), achiev(e|es|ed)
@@ -39,7 +41,7 @@ export const FILLERS = {
     manag(e|ed), process(|ed), driv(e|es), drove, put, turn(|s|ed) (|out), stand(|s), stood, sit(|s), finish(|ed)
     serv(e|ed), suppl(y|ied), appear(|s), track(|ing), ship to, deliver to, based (|on|in), located, situated
     measured, according to, in terms of, terms, wise, regarding, concerning, when it comes to, as for, as, going by
-    judging by, figure(|s), number(|s), something, goods, howd, if, whether, theres, single
+    judging by, something, goods, howd, if, whether, theres, single
     a single, in particular, general(|ly), usually, normally, typically, net, cool, perfect, called
     named, back, off, along, inclusive, course, sec, (a|one) (second|moment), hang on, for a moment
     bottom line it, completely, entirely, totally, whatsoever, historically, in the past, respective, got it, guys
@@ -52,33 +54,37 @@ export const FILLERS = {
     for once, first off, first of all, one more (thing|question), lastly, when you get a chance, if you dont mind
     if possible, out of (interest|curiosity), no (worries|problem), not sure, never mind that, hope, suppose, reckon
     recall, forgot, confirm, verify, double check, clarify, mention, speak, talk, estimate, nett(ed|ing), bag(ged)
-    snag(ged), secure, collect, accumulate, amass, gather, attain, realize, realise, stem, originate, arrive, handy
+    snag(ged), secure, collect, accumulate, amass, gather, attain, realize, realise, stem, originate, arrive
     rough, precise, complete, straight, brief, finally, eventually, ultimately, definitely, certainly, essentially
     literally, obviously, apparently, seriously, frankly, anyhow, anyways, meanwhile, presently, operate, belong, span
     cope, seem, become, became, remain, stay, hold, held, carry, carried, deal with, dealt with, somewhere, anywhere
     nationwide, overall picture, collection of, (|board|slide|sales) (deck|slides|slide|presentation)
     (the|our|my) board, (quarterly|annual|monthly|weekly) (|business) (review|meeting|call)
-    (|sales|team|board) meeting, prep
-    of the (bunch|lot|pack), the (pack|field|way|pile|charts|podium), of all, (ten|five|a few) minutes, later, soon
+    (|sales|team|board) meeting
+    of the (bunch|lot|pack), the (pack|field|way|pile|charts|podium), of all, later, soon
     shortly, sketch, map (|out), trace, illustrate, outline, describe
     spit out, lay, set, stack, pit, weigh, measure, assess, evaluate, analy(s|z)e, crunch, owing to, thanks to
     responsible for, attribut(e|ed), tied to, linked to, associated with, related to, belonging to, piece of
     overall level, onwards, altogether now, all the, each other, one another, itself, themselves, ourselves, myself
     personally, mine, yours, its own, lot, lots, nicely, well off, heavily, sharply, significantly, no idea
-    dont (know|remember), cant (remember|recall), wondering, asked, wants to know, let me know, id say, be told, lemme
+    dont (know|remember), cant (remember|recall), asked, wants to know, let me know, id say, be told, lemme
     gonna, gotta, ya, pal, man, dude, will (do|you|suffice), will be (fine|enough), enough, suffices, strongly
     specifically, exists, exist, posted, clear, deliver(|s), delivered (the|more|us|our), in (table|chart) form, a few
     a little, of the time
     form(|s|ed), constitute(|s|d), compris(e|es|ed), equal(|s|led|ed), translate(|s|d) (|into|to), boil(|s) down to, weigh(|s|ed) in at, clock(|s|ed) in at
     turn(|s|ed) in, chip(|s|ped) in, kick(|s|ed) in, roll(|s|ed) in, flow(|s|ed) (|in), drew (|in), drawn, fetched, scored, tallied, rung, wrap(|ped) up, round(|ed) (|up|off)
     occur(|s|red), (take|took|taken) place, feature(|s|d), emerge(|s|d), prove(|s|d), sat, lie(|s), contain(|s|ed), involv(e|es|ed|ing), concern(|s), relate(|s)
-    obtain, retrieve, compile, prepare, build, create, whip up, put together, draw up, quantify, gauge, establish, pinpoint, flag, highlight, single out, point out
+    obtain, retrieve, compile, prepare, build, create, whip up, draw up, quantify, gauge, establish, pinpoint, flag, highlight, single out, point out
     advise, inform, enlighten, refresh, memory, jog, learn, understand, care, appreciate, fancy, require, wish, prefer, be able to, able, happen to, possibly
     offhand, handy, at hand, at a glance, in a nutshell, for me, for context, for reference, for the record, as it stands, as things stand, at present, at this point
     quick
     left (|over), once (you|we), on file, tend(|s) to, tend(|s)
     as in, wide, broad, meaning, namely, in other words, that is to say, or so, or something, and so on
-    in (thousands|millions), work(|s|ed|ing), (next|another) (question|thing), next up`,
+    in (thousands|millions), work(|s|ed|ing), (next|another) (question|thing), next up
+    (last|first|new|final|different) (question|one for you), (one|and) last thing, change of (topic|subject), no rush
+    on (a different|another) note, (|off the) top of (your|my) head, any chance, grateful, (so|be) kind, furnish
+    first (tell|show|give) (me|us), tell me more, (you|please) (share|state), we record
+    righto, aye, wee, innit, revert (|with)`,
   'filler:other:relation': 'since, such as',
   'filler:plain:relation': 'like',
   'filler:other:vicinity': 'around',

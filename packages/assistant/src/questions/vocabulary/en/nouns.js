@@ -7,7 +7,7 @@ export const NOUNS = {
   'measure:margin': `(|gross|profit|gross profit) margin(|s), profit (ratio|percentage|rate), return on sales, profitability
     profit as a (percentage|percent|share) of (sales|revenue)`,
   'measure:quantity': `unit(|s) (|volume|sales|count), quantit(y|ies), qty, piece(|s) (|count), pcs, (sales|order) quantity`,
-  'measure:orderCount': `order (count|counts|frequency), how (often|frequently|many times)`,
+  'measure:orderCount': 'order (count|counts|frequency), how (often|frequently|many times), order numbers',
   'measure:customerCount': '(customer|client|account) count(|s), customer (numbers|base)',
   'measure:productCount': '(product|sku) count(|s)',
   'measure:averageOrderValue': `aov, a o v, (average|avg|mean|typical) (order|basket|deal|ticket|sale|transaction|invoice|cart|purchase) (value|values|size|sizes|amount|total)
@@ -70,11 +70,14 @@ export const NOUNS = {
   'dimension:week:plural': '(|calendar) weeks',
   'dimension:day:singular': 'day',
   'dimension:day:plural': 'days',
-  'by dimension:year:plural': 'yearly, annual(|ly), (|from) year (by|to|after|for) year, over the years, per annum',
-  'by dimension:quarter:plural': 'quarterly, (|from) quarter (by|to|for) quarter, over the quarters',
-  'by dimension:month:plural': 'monthly, (|from) month (by|to|for) month, over the months, (one|a) month at a time',
-  'by dimension:week:plural': 'weekly, (|from) week (by|to|for) week',
-  'by dimension:day:plural': 'daily, (|from) day (by|to) day, by date',
+  'by dimension:year:plural': `yearly, annual(|ly), (|from) year (by|to|after|for) year, over the years, per annum
+    year(| )wise, from one year to the next`,
+  'by dimension:quarter:plural': `quarterly, (|from) quarter (by|to|for) quarter, over the quarters
+    quarter(| )wise, from one quarter to the next`,
+  'by dimension:month:plural': `monthly, (|from) month (by|to|for) month, over the months, (one|a) month at a time
+    month(| )wise, from one month to the next`,
+  'by dimension:week:plural': 'weekly, (|from) week (by|to|for) week, week(| )wise',
+  'by dimension:day:plural': 'daily, (|from) day (by|to) day, by date, day(| )wise',
   'by dimension:region:plural': 'regional(|ly), region (by region|wise)',
   'by dimension:country:plural': 'country (by country|wise)',
   'by dimension:city:plural': 'city (by city|wise)',
@@ -82,7 +85,7 @@ export const NOUNS = {
   'by dimension:product:plural': 'product (by product|wise|mix), item by item',
   'by dimension:category:plural': 'category (by category|wise), line by line',
   'by dimension:segment:plural': 'segment (by segment|wise)',
-  'by dimension:salesRep:plural': 'rep by rep',
+  'by dimension:salesRep:plural': 'rep (by rep|wise), salesperson wise',
   'rank:desc dimension:product:singular': '(best|top|biggest|number one)(| )seller',
   'rank:desc dimension:product:plural': '(best|top|biggest)(| )sellers, fast movers',
   'rank:asc dimension:product:singular': '(worst|slowest|weakest|poorest) (seller|mover)',

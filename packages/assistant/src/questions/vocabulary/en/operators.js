@@ -27,7 +27,7 @@ export const OPERATORS = {
     most (important|valuable|successful|popular), favo(|u)rite(|s), (come|comes|came) (first|out on top), sharpest, steepest
     hardest, dominant, dominates, healthiest, champion, hottest
     outsold (everyone|everything|all) (|else), front(| )runner, standout, stood out, stands out, dominated, flagship, richest, widest, deepest
-    f(u|a)rthest`,
+    f(u|a)rthest, top dog`,
   'rank:desc:quantifier': 'most',
   'rank:desc percent': 'fastest, quickest',
   'rank:desc hint:orderCount': 'busiest, most active',
@@ -35,7 +35,7 @@ export const OPERATORS = {
     (come|comes|came|ranks|ranked) (|in) last, dead last, (bring|brings|bringing|brought) up the rear, thinnest, quietest
     least (important|valuable|successful|popular), trails, slimmest, tiniest, leanest
     trail(ed|ing), lag(|s|ged|ging) (|behind), at the bottom, underperform(|s|ed|ing|er|ers), struggl(e|es|ed|ing), softest, lightest, wooden spoon
-    (back|bottom|foot) of the (pack|field|table|pile|list|league)`,
+    (back|bottom|foot) of the (pack|field|table|pile|list|league), prop(s|ping|ped) up the table`,
   'rank:asc:quantifier': 'least, fewest',
   'edge:last': 'last (|time), latest, most recent(|ly), newest',
   'edge:first': '(|very) first, earliest, oldest',
@@ -45,7 +45,7 @@ export const OPERATORS = {
     joined, became customers, debut(|s|ed), fresh, new logos, never ordered before
     opened, sign(|ed) on, signed, started with us`,
   lapsed: `lapsed, inactive, dormant, churn(|ed), (gone|went|go|been|fallen|fell) (quiet|silent|cold|dark), silent, quiet
-    sleeping, dropped off the radar, idle
+    sleeping, idle
     drifted (away|off), (dropped|fallen|fell) off (the|our) (map|radar), disappeared, vanished, ghosted, (gone|went) (inactive|dormant|missing|awol), dried up, stale, stopped
     (|over)due for (an|a|another) (order|reorder)`,
   gain: 'gain(|s|ed|ing), add(|s|ed|ing), win, won, pick(|ed) up, put on, land(|ed), gainer(|s)',
@@ -124,7 +124,7 @@ export const OPERATORS = {
     picked, chosen, chose, opted for, go for, went for, (do|did|done|doing) business, (put|puts|sent|send|sends) in, submitted, stocked up on
     hear from, (showed|shown|turned) up, (purchase|order|buying) history, to order`,
   'verb:buy exclusionVerb': 'take(|s|n), took, taking',
-  'verb:sell': 'sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written, shipped to',
+  'verb:sell': 'sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written, shipped to, flog(|s|ged)',
   'verb:link': `(come|comes|came|coming) (from|out of|through), account(|s|ed|ing) for, (make|makes|made|making) up, represent(|s|ed)
     contribut(e|es|ed|ing), (go|goes|went) to, (generated|driven|made|brought in) by, (due|down|attributable) to, belongs to`,
   'verb:be grammaticalNumber:singular': 'is, was',
@@ -146,7 +146,8 @@ export const OPERATORS = {
   replacement: 'instead of, rather than',
   situation: `(im|i am|ill be|i will be), visit(|ing), meeting (|with), seeing, heading, driving, on (my|the) way, appointment
     about to, walk(|ing), call(|ing) (with|on), parked, standing, sitting, travel(|l)ing, flying, prep(|ping|aring)
-    (before|when|after) i (|go|see|get|meet|speak|talk|ring|phone|call|head|pop|drop|leave), call, meet, (pop|popping|drop|dropping|stop|stopping|swing|swinging) (by|in on), head(|ed) (|over|out), trip, next stop`,
+    (before|when|after) i (|go|see|get|meet|speak|talk|ring|phone|call|head|pop|drop|leave), call, meet, (pop|popping|drop|dropping|stop|stopping|swing|swinging) (by|in on), head(|ed) (|over|out), trip, next stop
+    off to, due (at|in), catching up with`,
   'smallTalk:greeting': 'hi, hello, hey, good (morning|afternoon|evening), morning, howdy',
   'smallTalk:thanks': 'thanks (|a lot), thank you (|very much), cheers, bye, goodbye, never mind, cancel, forget it',
   'smallTalk:help': `help, what (|else) (can|could|should) (i|you) (ask|do|say|answer), what (|kind of|sort of) questions, example(|s)
@@ -188,4 +189,7 @@ export const OPERATORS = {
   'total:cumulative': 'cumulative, running total',
   nextRows: 'next, another',
   'number:250000': '(|a) quarter (|of a) million',
+  clockUnit: '(|half an) hour, hours, (|a few) min(s|utes), oclock, pm',
+  'situation:past': 'i was (|just) (at|in|with), i (|just) (saw|met|visited|called|spoke|left)',
+  'rank:desc dimension:customer:plural': '(heavy|big) hitters, whales',
 };

@@ -18,7 +18,7 @@ export const UNSUPPORTED_TOPICS = {
     competitor(|s), market share, (zip|postal|post) code(|s), colo(|u)r(|s), deal size, weekend(|s), weekday(|s), day of the week, median
     phone number, address, email, contact, small, medium, large, wholesale, retail, export(|s), domestic, abroad
     international, overseas, foreign, weather, traffic, news, web, website, marketing, loyalty, rest, other(|s), else
-    in the (morning|afternoon|evening), at night, hour(|s), (order|invoice|sales) line(|s), line item(|s)
+    in the (morning|afternoon|evening), at night, (order|invoice|sales) line(|s), line item(|s)
     easter, christmas, black friday, holiday(|s), how old`,
   'unsupported:tax': 'tax(|es), vat, gst, gross, pretax',
   'unsupported:fiscalYear': 'fiscal, fy, fytd, (financial|trading|accounting|tax) (year|years|quarter), business year',

@@ -10,3 +10,10 @@ export function compareKeys(left, right) {
 export function compareRowKeys(left, right) {
   return left.keys.reduce((order, key, index) => order || compareKeys(key, right.keys[index]), 0);
 }
+
+/** Returns `rows` ordered by `property`, with null last and ties in key order. */
+export function sortRows(rows, property, direction) {
+  const sign = direction === 'asc' ? 1 : -1;
+  const compareValues = (left, right) => (left === null) - (right === null) || sign * ((left > right) - (left < right));
+  return [...rows].sort((left, right) => compareValues(left[property], right[property]) || compareRowKeys(left, right));
+}

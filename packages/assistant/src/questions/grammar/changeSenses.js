@@ -1,0 +1,88 @@
+// Words that mean a change over time only in some contexts.
+import { isSpan, retypeSpan } from './SpanList.js';
+
+/** True in "ahead of last year" and "down on March". */
+function precedesBasePeriod(spans, particle) {
+  const phrase = `${spans.getWord(particle)} ${spans.getWord(particle, 1)}`;
+  return (
+    /^(ahead of|behind|(up|down) on)/.test(phrase) &&
+    isSpan(spans.getNext(particle, 'preposition'), 'period') &&
+    !spans.has('situation')
+  );
+}
+
+/** "Who is buying less" compares with the time before. */
+export function resolveOpenComparatives(spans) {
+  const hasStandard =
+    spans.has('than or versus negation lapsed number rank') ||
+    spans.filter('name').length > 1 ||
+    spans.filter('period').length > 1;
+  if (
+    hasStandard ||
+    !spans.has('verb:buy verb:sell hint') ||
+    !spans.has('wh:who wh:what dimension') ||
+    spans.has('reference:entity')
+  )
+    return;
+  for (const span of spans.filter('comparative')) retypeSpan(span, 'change', span.value === 'gt' ? 'up' : 'down');
+}
+
+/** "We lost customers", "we lose money" and "Spain lost revenue"; likewise for "gain". */
+export function resolveGainAndLoss(spans) {
+  const namesMeasure = spans.has('measure') || spans.filter('hint').some((hint) => !spans.getSibling(hint, 'money'));
+  const comparesPeriods =
+    spans.filter('period').length > 1 ||
+    spans.has('versus step') ||
+    spans.filter('than').some((span) => isSpan(spans.getNext(span, 'preposition'), 'period')) ||
+    spans.filter('period').some(({ expression }) => expression.link);
+  const isAboutCustomers =
+    spans.has('dimension:customer wh:who') && !spans.has('measure hint') && !(spans.has('rank') && comparesPeriods);
+  for (const span of spans.filter('lose')) {
+    const isAttribute =
+      spans.getWord(span) === 'lost' &&
+      isSpan(spans.getNext(span), 'dimension:customer') &&
+      spans.getNext(span).startIndex === span.endIndex &&
+      isSpan(spans.getPrevious(span), 'preposition rank number');
+    if (isAttribute || (isAboutCustomers && !spans.has('rank'))) retypeSpan(span, 'lapsed');
+    else if (comparesPeriods || namesMeasure) retypeSpan(span, 'change', 'down');
+    else retypeSpan(span, 'loss');
+  }
+  for (const span of spans.filter('gain')) {
+    const isAddition = /^add/.test(spans.getWord(span)) && !comparesPeriods && !spans.has('rank dimension:customer');
+    if (isAddition) retypeSpan(span, 'total');
+    else if (spans.has('new') || (!comparesPeriods && spans.has('dimension:orderId'))) spans.remove(span);
+    else if (isAboutCustomers && !spans.has('rank')) retypeSpan(span, 'new');
+    else if (!comparesPeriods && /^(win|won|land)/.test(spans.getWord(span))) retypeSpan(span, 'verb', 'sell');
+    else retypeSpan(span, 'change', 'up');
+  }
+  for (const span of spans.filter('particle')) {
+    const verb = spans.getPrevious(span, 'name measure hint period dimension preposition percent');
+    const isChange =
+      (isSpan(verb, 'verb:be wh:who') || comparesPeriods || precedesBasePeriod(spans, span)) &&
+      !spans.has('split') &&
+      !isSpan(spans.spans[spans.indexOf(span) + 1], 'reference name') &&
+      !/^(add|sum|total)$/.test(spans.tokens[0].value);
+    if (isChange) retypeSpan(span, 'change', span.value);
+    else spans.remove(span);
+  }
+  // "Abgenommen" means both "bought" and "decreased".
+  const decrease = spans.filter('verb:buy').find((span) => spans.getWord(span) === 'abgenommen');
+  if (decrease && spans.has('measure:revenue measure:profit')) retypeSpan(decrease, 'change', 'down');
+}
+
+/** "Plus" and "minus" join or exclude names, and without a name are a rise and a fall: "wie viel Prozent Minus". */
+export function resolveSignWords(spans) {
+  for (const span of spans.filter('exclusion and')) {
+    const direction = { plus: 'up', minus: 'down' }[spans.getWord(span)];
+    if (direction && isSpan(spans.getPrevious(span), 'percent wh:howMuch')) retypeSpan(span, 'change', direction);
+  }
+}
+
+/** "Zum Vorjahr" is short for "im Vergleich zum Vorjahr". */
+export function resolveShortComparison(spans) {
+  if (spans.has('versus change comparative difference')) return;
+  const preposition = spans
+    .filter('preposition')
+    .find((span) => /^zu[mr] vor(jahr|quartal|monat|woche)/.test(`${spans.getWord(span)} ${spans.getWord(span, 1)}`));
+  if (preposition) retypeSpan(preposition, 'versus');
+}
