@@ -1,8 +1,9 @@
-import { LIMITS, isTerminalEvent, serverEventSchema } from '@roadlark/protocol';
+import { LIMITS, SCENARIOS, isTerminalEvent, serverEventSchema } from '@roadlark/protocol';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { withOwnerClient } from '../../backend/src/core/connections.js';
 import { createTestMember, createTestWorkspace, pairTestPhone } from '../support/accounts.js';
+import { createTone } from '../support/audio.js';
 import { createOffsetClock, startTestBackend } from '../support/backend.js';
 import { openSocketClient } from '../support/socketClient.js';
 import { createClientEvent } from '../support/turns.js';
@@ -140,6 +141,37 @@ describe('frames', () => {
     expect(client.events.filter(isTerminalEvent).map(({ code }) => code)).toEqual(
       frames.map(() => 'VALIDATION_FAILED'),
     );
+  });
+
+  it('survives any order of text, audio, cancellation and end frames', async () => {
+    const transcription = { transcribeAudio: async () => 'Hello' };
+    const audioBackend = await startTestBackend({
+      databaseUrl: backend.databaseUrl,
+      clock,
+      clients: { transcription },
+      env: { MESSAGE_RATE_LIMIT: '1000' },
+    });
+    onTestFinished(audioBackend.stop);
+    const id = fc.constantFrom('a', 'b', '__proto__');
+    const audio = fc.oneof(fc.uint8Array(), fc.constant(createTone({ durationMs: 500 }).buffer));
+    const event = fc.record({
+      type: fc.constantFrom('user_text', 'audio_chunk', 'audio_chunk', 'cancel', 'session_end'),
+      scenario: fc.constantFrom(...SCENARIOS),
+      id,
+      replyTo: id,
+      text: fc.string({ unit: 'binary' }),
+      chunkIndex: fc.nat(1),
+      sampleRate: fc.constantFrom(8000, 16_000, 44_101),
+      audioBase64: audio.map((bytes) => Buffer.from(bytes).toString('base64')),
+      isFinal: fc.boolean(),
+    });
+    const client = await openSocketClient(audioBackend, phone);
+    for (const events of fc.sample(fc.array(event, { minLength: 1 }), { seed: 7, numRuns: 100 })) {
+      events.forEach(client.sendEvent);
+      expect((await getReply(client)).type).toBe('assistant_done');
+    }
+    expect(client.events.filter(({ code }) => code === 'INTERNAL_ERROR')).toEqual([]);
+    expect(client.events).toContainEqual(expect.objectContaining({ type: 'transcript' }));
   });
 
   it('terminates a socket that misses a heartbeat', async () => {

@@ -72,18 +72,50 @@ it.each(CONVERSATIONS)(
   },
 );
 
+/** Returns an arbitrary of `text` with up to four ranges replaced by one of `fragments` or by any Unicode text. */
+function createEditedText(text, fragments) {
+  const fragment = fc.oneof(
+    fc.constantFrom('', '1e309', '__proto__', 'constructor', text, ...fragments),
+    fc.string({ unit: 'binary' }),
+  );
+  const applyEdit = (editedText, [index, removedCount, insertedText]) =>
+    editedText.slice(0, index) + insertedText + editedText.slice(index + removedCount);
+  return fc
+    .array(fc.tuple(fc.nat(text.length), fc.nat(12), fragment), { minLength: 1, maxLength: 4 })
+    .map((edits) => edits.reduce(applyEdit, text));
+}
+
+it.each(CONVERSATIONS)(
+  'answers in scenario %s to "%s" with any text inserted or removed',
+  async (scenario, text, nextTurns) => {
+    const fragments = [
+      ...'"\'(*\\.,-%€\n\0\u0301\uD83DİẞΩ½',
+      ' constructor ',
+      ' 99999999999999999999 ',
+      ' 31.02. ',
+      ' 0 ',
+    ];
+    const property = fc.asyncProperty(
+      createEditedText(text, fragments).filter((editedText) => editedText.trim() !== ''),
+      fc.constantFrom(...nextTurns),
+      fc.constantFrom('en', 'de'),
+      async (editedText, nextTurn, lang) => {
+        const reply = (await runConversation([editedText], sources, { scenario, lang })).at(-1);
+        const nextReply = (await runConversation([nextTurn], sources, { scenario, lang, context: reply.context })).at(
+          -1,
+        );
+        expect([reply.type, nextReply.type]).toEqual(['assistant_done', 'assistant_done']);
+      },
+    );
+    await fc.assert(property, RUN_OPTIONS);
+  },
+);
+
 it('reads or refuses a sales file with any text inserted or removed', async () => {
   const content =
     'Sales\nDate;Customer;Quantity;Revenue\n14.03.2026;"Alpen Bau";2;1.250,50\n15.03.2026;Fjord Tools;1;7,25-\nTotal;;3;1.243,25';
-  const fragment = fc.oneof(
-    fc.constantFrom(...'";,\t\r\n\0\uFEFF.-€', '', 'sep=', '1e309', '__proto__', content),
-    fc.string({ unit: 'binary' }),
-  );
-  const edits = fc.array(fc.tuple(fc.nat(content.length), fc.nat(12), fragment), { minLength: 1, maxLength: 4 });
-  const applyEdit = (text, [index, removedCount, insertedText]) =>
-    text.slice(0, index) + insertedText + text.slice(index + removedCount);
-  const property = fc.asyncProperty(edits, (editList) =>
-    readTestFile(editList.reduce(applyEdit, content)).then(
+  const property = fc.asyncProperty(createEditedText(content, [...'";,\t\r\n\0\uFEFF.-€', 'sep=']), (editedContent) =>
+    readTestFile(editedContent).then(
       ({ totalRevenue }) => Number.isFinite(totalRevenue),
       (error) => error.code === 'IMPORT_REJECTED' || Promise.reject(error),
     ),
