@@ -1,5 +1,6 @@
 import { liveHintPrompt } from '../../prompts/liveHint.js';
 import { hasUnsupportedNumber } from '../generatedText.js';
+import { isBrokenText } from '../isBrokenText.js';
 import { TEXTS } from '../texts/index.js';
 import { MAX_HINT_AGE_MS, isHintAllowed } from './hintLimiter.js';
 
@@ -32,7 +33,11 @@ export async function emitHint(turn, { signalType, topic, cue }, previousHints) 
 
   const input = { lang: event.lang, utterance: event.text, signalType, advice: builtInAdvice };
   const reply = await languageModel?.generateJson(liveHintPrompt, input, { signal, timeoutMs: MODEL_TIMEOUT_MS });
-  const isUsable = reply && isAllowed(reply.advice) && !hasUnsupportedNumber(reply.advice, event.text, event.lang);
+  const isUsable =
+    reply &&
+    isAllowed(reply.advice) &&
+    !isBrokenText(reply.advice, event.lang) &&
+    !hasUnsupportedNumber(reply.advice, event.text, event.lang);
   const text = formatHint(isUsable ? reply.advice : builtInAdvice);
   turn.emitEvent({ type: 'hint', text, signalType });
   return { text, shownAtMs: heardAtMs };

@@ -1,5 +1,6 @@
 import { escapeMarkdown } from '../../language/markdown.js';
 import { roleplayTipsPrompt } from '../../prompts/roleplayTips.js';
+import { isBrokenText } from '../isBrokenText.js';
 import { TEXTS } from '../texts/index.js';
 import { countTurns } from './moves.js';
 import { readRoleplayState } from './roleplayState.js';
@@ -15,7 +16,8 @@ async function writeTips({ event, languageModel, signal }, state, scoreParts) {
     { lang: event.lang, goal: state.goal, tips },
     { signal },
   );
-  return tips.map(({ quote, advice }, index) => `${formatQuote(quote)}\n${reply?.advice[index] ?? advice}`);
+  const isUsable = reply && !reply.advice.some((advice) => isBrokenText(advice, event.lang));
+  return tips.map(({ quote, advice }, index) => `${formatQuote(quote)}\n${isUsable ? reply.advice[index] : advice}`);
 }
 
 export async function endRoleplay(turn) {
