@@ -37,7 +37,8 @@ function addOffer(draft, dictation, { catalog, today }) {
       MESSAGES[dictation.vocabulary.lang],
     );
     // "We can do 9 euros a box" answers the question for the price of an earlier line.
-    const openIndex = line.isLoose && line.price.per ? lineItems.findIndex(({ unitPrice }) => unitPrice == null) : -1;
+    const openIndex =
+      line.isUnattached && line.price.per ? lineItems.findIndex(({ unitPrice }) => unitPrice == null) : -1;
     if (openIndex >= 0) lineItems[openIndex] = { ...lineItems[openIndex], unitPrice: lineItem.unitPrice };
     else lineItems.push(lineItem);
     if (line.priceOptions) priceChoices.push({ description: lineItem.description, amounts: line.priceOptions });

@@ -3,6 +3,7 @@ import { markCustomers } from './customers/markCustomers.js';
 import { findTasks } from './tasks/findTasks.js';
 import { applyCorrections } from './text/applyCorrections.js';
 import { markAmounts } from './text/markAmounts.js';
+import { normalizeDialect } from './text/normalizeDialect.js';
 import { restoreCapitals } from './text/restoreCapitals.js';
 import { tokenizeDictation } from './text/tokenizeDictation.js';
 import { markTimes } from './time/markTimes.js';
@@ -11,14 +12,16 @@ import { markTimes } from './time/markTimes.js';
 export function readValues(text, { lang, today, type, catalog, isSpoken }) {
   const { tokens: words, vocabulary } = tokenizeDictation(text, lang);
   const namedTokens = catalog ? markCustomers(words, { vocabulary, catalog, isSpoken }) : words;
-  return { tokens: markAmounts(markTimes(namedTokens, { vocabulary, today, type }), vocabulary), vocabulary };
+  const datedTokens = markTimes(normalizeDialect(namedTokens, vocabulary), { vocabulary, today, type });
+  return { tokens: markAmounts(datedTokens, vocabulary), vocabulary };
 }
 
-/** Returns the `{ tokens, clauses, tasks, vocabulary }` of `text` after its self-corrections. */
+/** Returns the `{ tokens, clauses, tasks, taskClauses, vocabulary }` of `text` after its self-corrections. */
 export function analyzeDictation(text, options) {
   const { tokens: spokenTokens, vocabulary } = readValues(text, options);
-  const tokens = applyCorrections(spokenTokens, vocabulary);
+  const tokens = applyCorrections(spokenTokens, vocabulary, options.type);
   const clauses = splitClauses(tokens, vocabulary);
   restoreCapitals(clauses, { vocabulary, catalog: options.catalog });
-  return { tokens, clauses, vocabulary, tasks: findTasks(clauses, { vocabulary, type: options.type }) };
+  const tasks = findTasks(clauses, { vocabulary, type: options.type });
+  return { tokens, clauses, tasks, taskClauses: new Set(tasks.flatMap((task) => task.clauses)), vocabulary };
 }

@@ -6,7 +6,7 @@ import { MESSAGES } from './replies/messages.js';
 import { MAX_TASK_COUNT } from './tasks/taskSuggestions.js';
 import { truncateText } from './text/tokenLists.js';
 
-export const MAX_CHOICE_COUNT = 5;
+const MAX_CHOICE_COUNT = 5;
 export const MAX_NAME_LENGTH = 300;
 
 const draftSchema = z.object({

@@ -1,5 +1,4 @@
 export { handleDraftCommand } from './commands/handleDraftCommand.js';
 export { isDraftCommand } from './commands/readCommand.js';
 export { handleDraftTurn } from './handleDraftTurn.js';
-export { computeLineTotal, computeOfferBreakdown, computeOfferTotal } from './offers/offerTotals.js';
-export { extractTaskSuggestions } from './tasks/taskSuggestions.js';
+export { computeLineTotal, computeOfferTotal } from './offers/offerTotals.js';

@@ -31,9 +31,8 @@ export async function handleReminder(turn, draft) {
   const messages = MESSAGES[event.lang];
   const catalog = await getDraftCatalog(turn);
   const dictation = analyzeDictation(event.text, createAnalysisOptions(turn, catalog, 'report'));
-  const taskClauses = new Set(dictation.tasks.flatMap((task) => task.clauses));
   const otherWords = dictation.clauses.flatMap((clause) =>
-    taskClauses.has(clause) ? [] : omitPunctuation(clause.tokens),
+    dictation.taskClauses.has(clause) ? [] : omitPunctuation(clause.tokens),
   );
   const isDictating = event.scenario !== 'question';
   if (isDictating && otherWords.length > MAX_OTHER_WORD_COUNT) return null;

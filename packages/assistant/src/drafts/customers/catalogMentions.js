@@ -15,7 +15,7 @@ const MAX_NAME_TOKEN_COUNT = 8;
 const MAX_FUZZY_TOKEN_COUNT = 3;
 const MAX_QUALIFIER_DISTANCE = 8;
 const STEM_LENGTH = 4;
-const MIN_EVERYDAY_SIMILARITY = 0.88;
+const MIN_COMMON_WORD_SIMILARITY = 0.88;
 
 export const isTradeWord = (token) =>
   Object.values(VOCABULARIES).some(
@@ -38,9 +38,10 @@ function findBestSpan(tokens, index, { catalog, vocabulary }) {
   const nameTokens = takeNeighbors(tokens, index - 1, { step: 1, maxCount: MAX_NAME_TOKEN_COUNT, isBoundary });
   const isCommon = (offset) => offset >= MAX_FUZZY_TOKEN_COUNT || isCommonWord(nameTokens[offset], vocabulary);
   const endsInOtherWord = ({ endIndex, matches: [{ similarity }] }) => {
-    const isEveryday = isCommonWord(nameTokens[endIndex - 1], vocabulary) || readNumber(nameTokens, endIndex - 1);
+    const isCommonOrNumber = isCommonWord(nameTokens[endIndex - 1], vocabulary) || readNumber(nameTokens, endIndex - 1);
     return (
-      conjunctions.has(nameTokens[endIndex - 1]) || (endIndex > 1 && isEveryday && similarity < MIN_EVERYDAY_SIMILARITY)
+      conjunctions.has(nameTokens[endIndex - 1]) ||
+      (endIndex > 1 && isCommonOrNumber && similarity < MIN_COMMON_WORD_SIMILARITY)
     );
   };
   const getScore = ({ matches: [match] }) => match.similarity + 0.2 * match.matchedWordCount;
@@ -103,8 +104,8 @@ export function readCatalogMention(tokens, index, options) {
     vocabulary.namePrepositions.has(tokens[index - 1]) &&
     !vocabulary.commonNouns.has(words[0]) &&
     !vocabulary.idiomNouns.has(words[0]);
-  const isOrdinaryWord = words.length === 1 && isCommonWord(words[0], vocabulary) && !isUsedAsName;
-  if (words.every(({ value }) => isLegalForm(value)) || (isOrdinaryWord && !bestMatch.isComplete)) return null;
+  const isSingleCommonWord = words.length === 1 && isCommonWord(words[0], vocabulary) && !isUsedAsName;
+  if (words.every(({ value }) => isLegalForm(value)) || (isSingleCommonWord && !bestMatch.isComplete)) return null;
 
   const nameWords = listWords(candidates[0]);
   const hasOtherTrade = [tokens[index - 1], tokens[endIndex]].some(

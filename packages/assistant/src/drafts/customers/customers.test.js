@@ -26,6 +26,10 @@ describe('the customer of a dictation', () => {
     ['Bericht, Adressat noch offen.', null],
     ['Bei Frost klemmt das Tor.', null],
     ['she was pleased with the green aprons', null],
+    ['marquee hire for kettleby went well', 'Kettleby Hotels plc'],
+    ['Vorläufige Kalkulation, der Kunde ist noch offen.', null],
+    ['bin spontan ins hotel seerose die haben umgebaut', 'Hotel Seerose'],
+    ['Heute den Chef der Brauerei Lindner getroffen.', 'Brauerei Lindner'],
   ])('of "%s" is %s', async (text, customer) => {
     expect((await dictate(text)).record.customer).toBe(customer);
   });

@@ -1,7 +1,7 @@
 import { CONFIDENT_NAME_SIMILARITY, getCatalogNameIndex } from '../../language/names/index.js';
 import { readNumber } from '../../language/numbers/index.js';
 import { isFirstPersonForm } from '../clauses/de/verbForms.js';
-import { isCapitalized, isPunctuation, mergeSpans } from '../text/tokenLists.js';
+import { isCapitalizedWord, isPunctuation, mergeSpans } from '../text/tokenLists.js';
 import { isCommonWord, isFunctionWord } from '../vocabulary/index.js';
 import { isCompanyWord, readCatalogMention } from './catalogMentions.js';
 import { readNewName } from './newNames.js';
@@ -30,7 +30,7 @@ function readMention(tokens, index, lead, options) {
   const known = readCatalogMention(tokens, index, options);
   const newName = readNewName(tokens, index, options);
   const newRank = newName && rankNewName(newName, lead, tokens, index, options);
-  const isLoneTrade =
+  const isBareTradeWord =
     known?.isGeneric && (newName || hasNewCustomerCue || !['strong', 'opening', 'declaration'].includes(lead));
   const isOtherCompany =
     newRank &&
@@ -38,7 +38,9 @@ function readMention(tokens, index, lead, options) {
     newName.endIndex > known?.endIndex &&
     known.similarity < CONFIDENT_NAME_SIMILARITY;
   const knownRank =
-    known && !isLoneTrade && !isOtherCompany ? rankCatalogMention(known, lead, tokens[index - 1], vocabulary) : null;
+    known && !isBareTradeWord && !isOtherCompany
+      ? rankCatalogMention(known, lead, tokens[index - 1], vocabulary)
+      : null;
   if (
     knownRank !== null &&
     (known.isCertain || known.similarity >= EXACT_SIMILARITY || newRank || lead === 'opening')
@@ -52,7 +54,7 @@ function readMention(tokens, index, lead, options) {
     return {
       endIndex,
       isMisheard,
-      isRemote: known.similarity < CONFIDENT_NAME_SIMILARITY && !newName?.isCompanyName && lead === 'opening',
+      isWeakMatch: known.similarity < CONFIDENT_NAME_SIMILARITY && !newName?.isCompanyName && lead === 'opening',
       rank: vocabulary.absenceCues.matchAt(tokens, endIndex) ? Math.min(knownRank, RANKS.unintroduced) : knownRank,
       name: isCertain ? known.candidates[0] : null,
       candidates: known.candidates,
@@ -82,9 +84,9 @@ function readMention(tokens, index, lead, options) {
   }
   // One unknown word after "offer" can as well be its subject.
   const heading = tokens[index - (isPunctuation(tokens[index - 1]) ? 2 : 1)];
-  const isDoubtful =
+  const isUncertain =
     newName.endIndex === index + 1 && newRank < RANKS.introduced && vocabulary.recordNouns.has(heading);
-  return isDoubtful && options.catalog.values.customer.length > 0
+  return isUncertain && options.catalog.values.customer.length > 0
     ? proposeName(newName)
     : { endIndex: newName.endIndex, rank: newRank, name: newName.spokenName, candidates: [], isNew: true };
 }
@@ -102,7 +104,7 @@ function startsReplacementCue(tokens, index, vocabulary) {
  * to choose among `candidates` and the `spokenName`.
  */
 export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
-  const isCased = tokens.some((token, index) => index > 0 && isCapitalized(token) && !/^i('|$)/.test(token.value));
+  const isCased = tokens.some((token, index) => index > 0 && isCapitalizedWord(token));
   const options = {
     vocabulary,
     catalog,
@@ -112,12 +114,12 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
   };
   const { entriesByTerm } = getCatalogNameIndex(catalog, 'customer');
   let lookupCount = 0;
-  let isSettled = false;
+  let isResolved = false;
   let cueIndex = -Infinity;
   return mergeSpans(tokens, (index) => {
     const token = tokens[index];
     if (startsReplacementCue(tokens, index - 1, vocabulary)) cueIndex = index - 1;
-    if (lookupCount >= 2 * MAX_LOOKUP_COUNT || (isSettled && index - cueIndex > OPENING_TOKEN_COUNT)) return null;
+    if (lookupCount >= 2 * MAX_LOOKUP_COUNT || (isResolved && index - cueIndex > OPENING_TOKEN_COUNT)) return null;
     if (token.type === 'symbol' || isFunctionWord(token, vocabulary)) return null;
     if (tokens[index + 1]?.value === 'ich' && isFirstPersonForm(token)) return null;
     const isIndexed = entriesByTerm.has(token.value) || entriesByTerm.has(token.value + tokens[index + 1]?.value);
@@ -133,7 +135,7 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
     if (!isLikely || lookupCount >= MAX_LOOKUP_COUNT * (lead === 'declaration' || isIndexed ? 2 : 1)) return null;
     lookupCount += 1;
     const mention = readMention(tokens, index, lead, options);
-    isSettled ||= Boolean(mention?.name) && mention.rank >= RANKS.introduced;
+    isResolved ||= Boolean(mention?.name) && mention.rank >= RANKS.introduced;
     return mention && { type: 'customer', ...mention };
   });
 }
@@ -144,6 +146,6 @@ export function selectCustomerToken(tokens) {
   const best = mentions.reduce((leader, mention) => (mention.rank > leader.rank ? mention : leader), mentions[0]);
   if (!best || best.name) return best ?? null;
   return (
-    mentions.find(({ name, isNew }) => best.candidates.includes(name) || (best.isRemote && name && !isNew)) ?? best
+    mentions.find(({ name, isNew }) => best.candidates.includes(name) || (best.isWeakMatch && name && !isNew)) ?? best
   );
 }

@@ -45,7 +45,7 @@ function endsName(tokens, index, vocabulary) {
 }
 
 /** Without capitals, a name is a few unknown words before a line of business, or one unknown word after it or alone. */
-function findLowercaseEnd(tokens, index, vocabulary, namesGoods) {
+function findLowercaseEnd(tokens, index, vocabulary, isProductWord) {
   const isProperWord = (tokenIndex) =>
     tokens[tokenIndex]?.type === 'word' &&
     !resemblesCommonWord(tokens[tokenIndex], vocabulary) &&
@@ -79,16 +79,16 @@ function findLowercaseEnd(tokens, index, vocabulary, namesGoods) {
   const wordCount = [0, 1, 2, 3].findIndex((offset) => !isProperWord(index + offset));
   const isNamed =
     vocabulary.namingParticiples.has(tokens[index - 1]) ||
-    (endsName(tokens, index + wordCount, vocabulary) && !tokens.slice(index, index + wordCount).some(namesGoods)) ||
+    (endsName(tokens, index + wordCount, vocabulary) && !tokens.slice(index, index + wordCount).some(isProductWord)) ||
     (wordCount === 2 && vocabulary.newCustomerCues.measureBefore(tokens, index));
   return index + (isNamed && wordCount > 0 ? wordCount : Number(wordCount !== 0));
 }
 
 /** Reads a name that need not be in the catalog. Returns `{ endIndex, spokenName, isCompanyName }` or null. */
 export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
-  const namesGoods = (word) =>
+  const isProductWord = (word) =>
     vocabulary.serviceWords.has(word) || getCatalogNameIndex(catalog, 'product').entriesByTerm.has(word.value);
-  const endIndex = (isCased ? findCapitalizedEnd : findLowercaseEnd)(tokens, index, vocabulary, namesGoods);
+  const endIndex = (isCased ? findCapitalizedEnd : findLowercaseEnd)(tokens, index, vocabulary, isProductWord);
   const words = tokens.slice(index, endIndex);
   const isCompanyName = words.length > 1 && words.some(isCompanyWord);
   const isProperWord = (word) =>
@@ -109,12 +109,12 @@ export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
   if ((isOpeningWord || vocabulary.commonNouns.has(words[0])) && !isTradeWord(words[0])) return null;
   const spokenName = formatName(words);
   const isProduct = () => matchName(getCatalogNameIndex(catalog, 'product'), spokenName)[0]?.similarity > 0.95;
-  const isGoods =
+  const isProductName =
     (!isCased || !isCompanyName) &&
     !followsTrade &&
-    words.filter(isProperWord).every(namesGoods) &&
+    words.filter(isProperWord).every(isProductWord) &&
     !words.some(({ value }) => isLegalForm(value));
-  return isGoods || (!isCompanyName && (words.some(vocabulary.topicNouns.has) || isProduct()))
+  return isProductName || (!isCompanyName && (words.some(vocabulary.topicNouns.has) || isProduct()))
     ? null
     : { endIndex, spokenName, isCompanyName };
 }

@@ -45,6 +45,17 @@ export function rankCatalogMention({ isFullName, isKeyWord, similarity }, lead, 
   return isExact && !(vocabulary.lang === 'en' && vocabulary.determiners.has(previous)) ? RANKS.unintroduced : null;
 }
 
+/** Returns whether the words before `endIndex` name the record, as "Rough Estimate" or "…, customer to follow" do. */
+function isRecordHeading(tokens, endIndex, { recordNouns, headingNouns, headingWords, openCustomerCues }) {
+  const followingTokens = tokens.slice(endIndex, endIndex + OPENING_TOKEN_COUNT);
+  return (
+    [recordNouns, headingNouns].some((nouns) => nouns.has(tokens[endIndex - 1])) ||
+    followingTokens.some(
+      (token, offset) => headingWords.has(token) && openCustomerCues.matchAt(followingTokens, offset + 1),
+    )
+  );
+}
+
 export function rankNewName(
   { isCompanyName, endIndex },
   lead,
@@ -56,9 +67,12 @@ export function rankNewName(
   if (!isCompanyName && vocabulary.openCustomerCues.matchAt(tokens, endIndex)) return null;
   if (lead === 'declaration') return RANKS.introduced;
   if (lead === 'thirdParty' || lead === 'person') return null;
+  // "Crane hire for Hallam" opens with its subject, so a customer after "for" ranks higher.
+  if (isCompanyName && lead === 'opening' && vocabulary.purposePrepositions.has(tokens[endIndex])) return RANKS.person;
   if (isCompanyName && lead === 'none') return hasNewCustomerCue && isEarly ? RANKS.person : null;
   if (isCompanyName)
     return lead === 'strong' || isEarly ? RANKS.introduced : isCased || hasNewCustomerCue ? RANKS.person : null;
+  if (lead === 'opening' && isRecordHeading(tokens, endIndex, vocabulary)) return null;
   const isHeading =
     lead === 'opening' && isCased && isPunctuation(tokens[endIndex]) && (hasNewCustomerCue || endIndex > index + 1);
   const isVisitedLocation =

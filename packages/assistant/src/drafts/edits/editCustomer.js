@@ -58,13 +58,13 @@ function findSpokenCustomer(draft, edit, catalog) {
   if (knownToken || (draft.record.customer && leadEndIndex - startIndex < 2)) return knownToken;
   const token = readUnlistedName(tokens.slice(leadEndIndex), edit, catalog);
   // "The customer is sceptical": one unknown word in lower case replaces a customer only after the speaker confirms it.
-  const isDoubtful =
+  const isUncertain =
     draft.record.customer &&
     token?.name &&
     !/\s/.test(token.name) &&
     !edit.text.includes(token.name) &&
     startIndex === 0;
-  return isDoubtful ? { name: null, candidates: [draft.record.customer], spokenName: token.name } : token;
+  return isUncertain ? { name: null, candidates: [draft.record.customer], spokenName: token.name } : token;
 }
 
 /** Applies "the customer was …" and answers to the question for the customer. Returns null for any other turn. */

@@ -1,5 +1,5 @@
 import { findIncompleteLine, findPriceChoice, updateRecord } from '../draftState.js';
-import { priceAsTotal } from '../offers/createLine.js';
+import { priceAsTotal } from '../offers/priceFields.js';
 import { findNamedCurrency, findValidity } from '../offers/offerTerms.js';
 import { UNCLEAR_EDIT, filterTargets, listTargetWords } from './readEdit.js';
 

@@ -19,10 +19,11 @@ function findDiscountedLines(discount, lines, vocabulary) {
     const isException = nearTokens.some(vocabulary.exceptionWords.has);
     return isException ? lines.filter((line) => !namedLines.includes(line)) : namedLines;
   }
-  const isPointed = nearTokens.some(vocabulary.linePronouns.has) && nearTokens.some(vocabulary.restrictionWords.has);
+  const hasLineReference =
+    nearTokens.some(vocabulary.linePronouns.has) && nearTokens.some(vocabulary.restrictionWords.has);
   const isBetweenLines = precedingLine && precedingLine !== lines.at(-1);
   if (vocabulary.wholeOfferCues.occursIn(nearTokens) || !precedingLine) return [];
-  return isBetweenLines || (isPointed && lines.length > 1) ? [precedingLine] : [];
+  return isBetweenLines || (hasLineReference && lines.length > 1) ? [precedingLine] : [];
 }
 
 export function applyDiscount(offer, discount, vocabulary) {
@@ -36,7 +37,11 @@ export function applyDiscount(offer, discount, vocabulary) {
   }
   for (const line of discountedLines) line.discountPercent = amount;
   if (discountedLines.length > 0) return;
-  const isStacked = [...discount.before, ...discount.after].some(vocabulary.stackingWords.has);
+  const isSecondDiscount =
+    offer.discountPercent !== amount &&
+    discount.before.length <= 3 &&
+    vocabulary.plainConjunctions.has(discount.before.at(-1));
+  const isStacked = isSecondDiscount || [...discount.before, ...discount.after].some(vocabulary.stackingWords.has);
   if (isStacked) for (const line of offer.lineItems) line.discountPercent ??= offer.discountPercent;
   offer.discountPercent = amount;
 }

@@ -1,5 +1,5 @@
 import { takeNeighbors } from '../text/tokenLists.js';
-import { findCatalogProduct } from './findItems.js';
+import { findCatalogProduct } from './findCatalogProduct.js';
 import { formatDescription, isSameNoun } from './itemWords.js';
 import { createLine, createPricedLine } from './createLine.js';
 
@@ -20,9 +20,15 @@ function isOffered(tokens, item, hasPrices, { vocabulary, catalog, clausesByToke
   const clause = clausesByToken.get(tokens[item.index]);
   if (vocabulary.restatementLeads.measureBefore(tokens, item.index)) return false;
   const isAdded = vocabulary.additionCues.has(tokens[item.index - 1]);
-  const isInList = isAdded || !clause.verb || clause.tokens.some(({ type }) => type === 'money');
+  const endIndex = tokens.indexOf(item.descriptionTokens.at(-1), item.index) + 1;
+  const opensList =
+    endIndex > 0 && vocabulary.plainConjunctions.has(tokens[endIndex]) && tokens[endIndex + 1]?.type === 'number';
+  const hasPrice = clause.tokens.some(({ type }) => type === 'money');
+  const isInList = isAdded || !clause.verb || hasPrice;
   return (
-    !item.isAttribute && isInList && (item.isCounted ? item.unit || isAdded || isProduct() : isAdded && isProduct())
+    !item.isAttribute &&
+    isInList &&
+    (item.isCounted ? item.unit || isAdded || (opensList && hasPrice) || isProduct() : isAdded && isProduct())
   );
 }
 
@@ -93,7 +99,7 @@ export function buildLines(tokens, prices, items, options) {
     line.coveredItems.forEach((item) => coveredItems.add(item));
     lines.push(line);
   });
-  const isLumpSum = lines.length === 1 && (lines[0].isLoose || prices[0].mode === 'total') && !lines[0].isCounted;
+  const isLumpSum = lines.length === 1 && (lines[0].isUnattached || prices[0].mode === 'total') && !lines[0].isCounted;
   for (const item of items) {
     const isDescribed = lines.some(({ sourceTokens }) => sourceTokens.includes(tokens[item.index]));
     if (coveredItems.has(item) || isDescribed || (isLumpSum && item.index > prices[0].index)) continue;

@@ -1,10 +1,10 @@
 import { isPunctuation, isSentenceEnd, skipPhrases, takeNeighbors } from '../text/tokenLists.js';
+import { classifyPercent } from './classifyPercent.js';
+import { FIGURE_PLACEHOLDER, findExclusion, isFigure } from './findExclusion.js';
 import { isContentWord } from './itemWords.js';
 import { readPerPhrase, readPrice } from './readPrice.js';
 
 const MAX_COUNTER_OFFER_DISTANCE = 12;
-
-const isFigure = ({ type, value }) => type === 'money' || type === 'percent' || value === '<retracted>';
 
 function describeSurroundings(tokens, index, { vocabulary, clausesByToken }, previousEndIndex) {
   const clause = clausesByToken.get(tokens[index]);
@@ -28,51 +28,6 @@ function describeSurroundings(tokens, index, { vocabulary, clausesByToken }, pre
   };
 }
 
-/** Returns whether the figure is a list price, an earlier price, a competitor's or a demand. */
-function isReference({ before, after, clause }, vocabulary) {
-  if (vocabulary.referenceSuffixes.has(after[0]) && after.length === 1) return true;
-  const findLastEnd = (phraseSet) => Math.max(0, ...before.map((_, offset) => phraseSet.matchAt(before, offset)));
-  const cueEndIndex = findLastEnd(vocabulary.referenceCues);
-  const isCompetitorClause =
-    clause.subject === 'other' &&
-    vocabulary.competitorCues.occursIn(clause.tokens) &&
-    !vocabulary.ownCompanyCues.occursIn(clause.tokens);
-  const startsNewItem = before.slice(cueEndIndex).some(({ type }) => type === 'number');
-  const offerEndIndex = Math.max(findLastEnd(vocabulary.offerCues), findLastEnd(vocabulary.discountPrefixes));
-  const isHistory =
-    clause.isPast &&
-    clause.subject === 'other' &&
-    !clause.isCoordinated &&
-    !vocabulary.priceSuffixes.has(clause.verb) &&
-    ![vocabulary.grantCues, vocabulary.requestVerbs].some((cues) => cues.occursIn(before)) &&
-    !startsNewItem &&
-    before.slice(-4).includes(clause.verb);
-  return isCompetitorClause || isHistory ? offerEndIndex === 0 : cueEndIndex > offerEndIndex && !startsNewItem;
-}
-
-function classifyPercent(surroundings, vocabulary) {
-  const { before, after, clause } = surroundings;
-  const nearTokens = [...before.slice(-4), ...after.slice(0, 4)];
-  const isNamedDiscount = vocabulary.discountSuffixes.matchAt(after, 0) > 0;
-  const qualifiers = isNamedDiscount
-    ? after.filter((token) => !vocabulary.unrelatedPercentWords.has(token))
-    : [...before.slice(-2), ...after.slice(0, 3)];
-  if (vocabulary.otherPercentCues.occursIn(qualifiers)) return null;
-  if (vocabulary.surchargeCues.occursIn([...before.slice(-2), ...after.slice(0, 2)])) return 'surcharge';
-  const isRefused = vocabulary.negations.occursIn(
-    [...before.slice(-3), ...after.slice(0, 4)].filter(
-      (token) => clause.tokens.includes(token) && !vocabulary.negativeArticles.has(token),
-    ),
-  );
-  const isGranted =
-    vocabulary.discountCues.occursIn(nearTokens) ||
-    vocabulary.grantCues.occursIn(nearTokens) ||
-    vocabulary.discountPrepositions.has(after[0]) ||
-    (before.slice(-4).some(vocabulary.discountPrepositions.has) &&
-      vocabulary.wholeOfferCues.occursIn(before.slice(-3)));
-  return isGranted && !isRefused ? 'discountPercent' : null;
-}
-
 function readFigure(tokens, index, surroundings, vocabulary) {
   const token = tokens[index];
   if (token.type === 'percent') return { kind: token.amount <= 100 ? classifyPercent(surroundings, vocabulary) : null };
@@ -83,7 +38,11 @@ function readFigure(tokens, index, surroundings, vocabulary) {
       ([...surroundings.before, surroundings.after[0]].some(
         (word) => word && word === surroundings.clause.verb && /^(zieh|lass|erlass)/.test(word.value),
       ) ||
-        vocabulary.deductionCues.occursIn([...surroundings.before.slice(-4), token, ...surroundings.after])));
+        vocabulary.deductionCues.occursIn([
+          ...surroundings.before.slice(-4),
+          FIGURE_PLACEHOLDER,
+          ...surroundings.after,
+        ])));
   const isCount =
     token.type === 'number' &&
     (tokens[index + 1]?.value === 'off'
@@ -111,7 +70,7 @@ function readFigure(tokens, index, surroundings, vocabulary) {
 function readCounterOffer(tokens, index, figure, previousFigure, vocabulary) {
   const token = tokens[index];
   const ratio = token.amount / previousFigure?.token.amount;
-  if (!previousFigure?.isReference || index - previousFigure.index > MAX_COUNTER_OFFER_DISTANCE || !(ratio <= 1.5))
+  if (!previousFigure?.isExcluded || index - previousFigure.index > MAX_COUNTER_OFFER_DISTANCE || !(ratio <= 1.5))
     return null;
   if (previousFigure.token.type !== 'percent')
     return figure?.mode === 'ambiguous' && previousFigure.mode !== 'total' ? { mode: 'unit' } : null;
@@ -130,32 +89,29 @@ function readCounterOffer(tokens, index, figure, previousFigure, vocabulary) {
 
 /**
  * Returns each amount of money and each percentage with its `kind`: `price`, `discountAmount`, `discountPercent`,
- * `surcharge`, or null if it is not a term of the offer. A price has a `mode`: `unit`, `total`, `ambiguous` or `unmarked`.
+ * `surcharge`, or null if it is not a term of the offer. A price has the `mode` of `readPriceMode`.
  */
 export function findFigures(tokens, options) {
+  const { vocabulary } = options;
   const figures = [];
+  let hasPrice = false;
   tokens.forEach((token, index) => {
     const previousEndIndex = figures.at(-1)?.endIndex ?? 0;
     if (token.amount === undefined || index < previousEndIndex) return;
     const surroundings = describeSurroundings(tokens, index, options, previousEndIndex);
-    const figure = readFigure(tokens, index, surroundings, options.vocabulary);
-    const counterOffer = readCounterOffer(tokens, index, figure, figures.at(-1), options.vocabulary);
+    const figure = readFigure(tokens, index, surroundings, vocabulary);
+    const counterOffer = readCounterOffer(tokens, index, figure, figures.at(-1), vocabulary);
     if (!figure && !counterOffer) return;
     const { before, after, clause } = surroundings;
-    const isConditional = options.vocabulary.conditionWords.occursIn([...before, ...after]);
-    const isIgnored = isReference(surroundings, options.vocabulary) || (isConditional && figure.kind !== 'price');
-    figures.push({
-      token,
-      index,
-      endIndex: index + 1,
-      before,
-      after,
-      clause,
-      isConditional,
-      ...figure,
-      ...(isIgnored && { kind: null, isReference: true }),
-      ...counterOffer,
-    });
+    const isConditional = vocabulary.conditionWords.occursIn([...before, ...after]);
+    const fields = { token, index, endIndex: index + 1, before, after, clause, isConditional, ...figure };
+    const exclusion = findExclusion(fields, { tokens, hasPrice, vocabulary });
+    figures.push({ ...fields, ...(exclusion && { kind: null, isExcluded: true, ...exclusion }), ...counterOffer });
+    hasPrice ||= figures.at(-1).kind === 'price';
   });
-  return figures;
+  // In "they list at 200, less 10%" the list price is the only price.
+  const listPrice =
+    !hasPrice &&
+    figures.find(({ isListPrice }, index) => isListPrice && figures[index + 1]?.kind?.startsWith('discount'));
+  return figures.map((figure) => (figure === listPrice ? { ...figure, kind: 'price', isExcluded: false } : figure));
 }

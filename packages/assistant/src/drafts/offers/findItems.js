@@ -1,52 +1,8 @@
-import { getCatalogNameIndex, matchName } from '../../language/names/index.js';
-import { readDuration } from '../time/readDayParts.js';
-import { isPunctuation, takeNeighbors } from '../text/tokenLists.js';
-import { MAX_DESCRIPTION_WORD_COUNT, isContentWord, isSizeWord, readDescriptionTokens } from './itemWords.js';
-
-// The letters of a spoken product code such as "IP 65" or "S three".
-const CODE_PATTERN = /^([b-df-hj-np-tv-wz]{1,4}|ip)$/;
-
-/** Returns whether no other number can be the quantity for the next unit price, as in "for the hall 30 lamps at …". */
-function isOnlyCount(tokens, index, vocabulary) {
-  const isBoundary = (token) => token.amount !== undefined || isPunctuation(token);
-  const [before, after] = [-1, 1].map((step) =>
-    takeNeighbors(tokens, index, { step, maxCount: MAX_DESCRIPTION_WORD_COUNT, isBoundary }),
-  );
-  return (
-    isContentWord(after[0], vocabulary) &&
-    !after.some(vocabulary.itemArticles.has) &&
-    vocabulary.unitPricePrefixes.measureBefore(after, after.length) > 0 &&
-    tokens[index - before.length - 1]?.type !== 'number'
-  );
-}
-
-export function isLabel(tokens, index, vocabulary) {
-  const isDimension = (offset) =>
-    vocabulary.dimensionSigns.has(tokens[index + offset]) && tokens[index + 2 * offset]?.type === 'number';
-  const isPackSize = isDimension(1) && vocabulary.units.has(tokens[index + 3]) && !/^met/.test(tokens[index + 3].value);
-  if (!isPackSize && (isDimension(-1) || (isDimension(1) && Number.isInteger(tokens[index + 2].amount)))) return true;
-  const isRangeEnd = vocabulary.numberJoiners.has(tokens[index - 1]) && tokens[index - 2]?.type === 'number';
-  const isListed = isRangeEnd && vocabulary.listJoiners.has(tokens[index - 1]);
-  if (isListed) return !isContentWord(tokens[index + 1], vocabulary) && !vocabulary.units.has(tokens[index + 1]);
-  const followsCode =
-    CODE_PATTERN.test(tokens[index - 1]?.value ?? '') &&
-    ![tokens[index - 1], tokens[index + 1]].some(
-      (token) => vocabulary.units.has(token) || vocabulary.measureWords.has(token),
-    );
-  const isRangeStart = vocabulary.rangeJoiners.has(tokens[index + 1]) && tokens[index + 2]?.type === 'number';
-  // In "room two forty lamps" the second number is the quantity; in "two 40 litre cans" it is a size.
-  const precedesCount =
-    tokens[index + 1]?.type === 'number' &&
-    [-1, 2].every((offset) => isContentWord(tokens[index + offset], vocabulary)) &&
-    !isSizeWord(tokens[index + 2], vocabulary);
-  return (
-    precedesCount ||
-    isRangeEnd ||
-    isRangeStart ||
-    ((vocabulary.labelWords.has(tokens[index - 1]) || followsCode) && !isOnlyCount(tokens, index, vocabulary)) ||
-    (tokens[index].isLineStart && /^[.)]$/.test(tokens[index + 1]?.value ?? ''))
-  );
-}
+import { readNumber } from '../../language/numbers/index.js';
+import { readDuration } from '../time/durations.js';
+import { isPunctuation } from '../text/tokenLists.js';
+import { isLabel } from './isLabel.js';
+import { isContentWord, isSizeWord, readDescriptionTokens } from './itemWords.js';
 
 function readCountedItem(tokens, index, options) {
   const { vocabulary, figureTokens } = options;
@@ -154,6 +110,7 @@ function readSingleItem(tokens, index, options) {
   return {
     index,
     quantity: isCouple ? 2 : 1,
+    isHalf: hasArticle && vocabulary.halfWords.has(vocabulary.lang === 'de' ? tokens[nounIndex] : previous),
     unit: null,
     descriptionTokens: readDescriptionTokens(
       tokens,
@@ -164,6 +121,18 @@ function readSingleItem(tokens, index, options) {
   };
 }
 
+/** Reads "dreimal Wartung", but not the frequency "dreimal die Woche". */
+function readRepeatedItem(tokens, index, options) {
+  const { vocabulary } = options;
+  const [, numberWord] = /^(.{4,8})mal$/.exec(tokens[index].value) ?? [];
+  const number = numberWord && readNumber([{ type: 'word', value: numberWord }], 0);
+  const noun = tokens[index + 1 + Number(vocabulary.definiteArticles.has(tokens[index + 1]))];
+  if (!number || !isContentWord(noun, vocabulary) || vocabulary.measureWords.has(noun) || /lich$/.test(noun.value))
+    return null;
+  const descriptionTokens = readDescriptionTokens(tokens, index + 1, options);
+  return { index, quantity: number.value, unit: null, descriptionTokens, isCounted: true };
+}
+
 /**
  * Returns everything in `tokens` that a price could belong to. An item that `isAttribute` more likely describes
  * an earlier one, as in "boxes of 100" or "for 14 lockers".
@@ -171,12 +140,7 @@ function readSingleItem(tokens, index, options) {
 export function findItems(tokens, options) {
   return tokens.flatMap((token, index) => {
     if (options.figureTokens.has(token)) return [];
-    return (token.type === 'number' ? readCountedItem : readSingleItem)(tokens, index, options) ?? [];
+    if (token.type === 'number') return readCountedItem(tokens, index, options) ?? [];
+    return readRepeatedItem(tokens, index, options) ?? readSingleItem(tokens, index, options) ?? [];
   });
-}
-
-/** Returns the one catalog product that `description` names, or null. */
-export function findCatalogProduct(description, catalog) {
-  const matches = matchName(getCatalogNameIndex(catalog, 'product'), description, { isSpoken: true });
-  return matches.length === 1 && matches[0].similarity > 0.9 ? matches[0].value : null;
 }

@@ -1,14 +1,14 @@
 // Each check recognises a token that probably changes the total although no line or discount expresses it.
 import { isPunctuation, isSentenceEnd, joinTokens, takeNeighbors, trimPhrases } from '../text/tokenLists.js';
-import { isLabel } from './findItems.js';
-import { isContentWord, isSameNoun, isSizeWord } from './itemWords.js';
+import { isLabel } from './isLabel.js';
+import { isImplausibleLine } from './isImplausibleLine.js';
+import { isContentWord, isSameNoun } from './itemWords.js';
 import { readTerm } from './offerTerms.js';
 
 const MAX_CUE_DISTANCE = 4;
 // A smaller number without a noun is usually a pronoun or a position in a list.
 const MIN_BARE_AMOUNT = 10;
-const MAX_SERVICE_COUNT = 50;
-const MAX_PRICE_RATIO = 20;
+const MAX_LIKELY_DISCOUNT_PERCENT = 25;
 const MAX_CHECKED_TOKEN_COUNT = 600;
 
 const namesLine = (words, { lines, vocabulary }) =>
@@ -20,15 +20,20 @@ const namesLine = (words, { lines, vocabulary }) =>
       ),
   );
 
-/** "With the five percent": neither a discount nor a share of something. */
-function isUnassignedPercent({ token, figure, before, after, clause }, { vocabulary }) {
-  return (
-    token.type === 'percent' &&
-    !figure?.isReference &&
+/** "With the five percent", "5% spring promotion": no known kind of percentage, and no attribute of an item. */
+function isUnassignedPercent({ token, index, figure, before, after, clause }, { lines, vocabulary }) {
+  if (token.type !== 'percent' || figure?.isExcluded) return false;
+  if (
+    [vocabulary.otherPercentCues, vocabulary.statisticCues, vocabulary.negations].some((cues) =>
+      cues.occursIn([...before, ...after]),
+    )
+  )
+    return false;
+  const followsLine = index > lines.findLast((line) => line.index < index)?.price?.index;
+  const isBare =
     clause.subject !== 'other' &&
-    !after.slice(0, 3).some((word) => isContentWord(word, vocabulary) && clause.tokens.includes(word)) &&
-    ![vocabulary.otherPercentCues, vocabulary.negations].some((cues) => cues.occursIn([...before, ...after]))
-  );
+    !after.slice(0, 3).some((word) => isContentWord(word, vocabulary) && clause.tokens.includes(word));
+  return isBare || (followsLine && token.amount <= MAX_LIKELY_DISCOUNT_PERCENT);
 }
 
 /** "And a trolley, 150": a number that counts nothing. */
@@ -52,7 +57,7 @@ function isUnassignedNumber({ token, index, figure, before, after, clause }, { t
 /** "Actually he said 120 boxes": another figure for a line that is complete. */
 function isRevisedFigure({ token, index, figure, before, after }, options) {
   const { tokens, vocabulary } = options;
-  if (token.amount === undefined || figure?.isReference || figure?.isConditional) return false;
+  if (token.amount === undefined || figure?.isExcluded || figure?.isConditional) return false;
   const precedingTokens = tokens.slice(Math.max(0, index - 2 * MAX_CUE_DISTANCE), index);
   const isRevision = token.type === 'money' || vocabulary.revisionCues.occursIn(precedingTokens);
   return isRevision && namesLine(token.type === 'money' ? before.slice(-2) : after.slice(0, 2), options);
@@ -65,6 +70,10 @@ function isRemovedLine({ index, before, after }, options) {
 
 /** "One of them free", "the second at half price". */
 const isPartialDiscount = ({ index }, { tokens, vocabulary }) => vocabulary.partialDiscountCues.matchAt(tokens, index);
+
+/** "And the same again for the depot". */
+const isRepeatedOrder = ({ index }, { tokens, lines, vocabulary }) =>
+  index > lines[0].index && vocabulary.repetitionCues.matchAt(tokens, index);
 
 /** "Four branches, one printer each": a count that multiplies a later line. */
 function isMultiplier({ token, index, after }, { tokens, lines, vocabulary }) {
@@ -82,36 +91,46 @@ function isUnappliedTerm({ index }, { tokens, lines, vocabulary }) {
   return lines.some(({ price, periodCount }) => price?.period && !periodCount) && readTerm(tokens, index, vocabulary);
 }
 
+/** "Or 50 lamps at 36", "that includes 5% discount". A counter-offer resolves the doubt about a demand. */
+function isUncertainExclusion({ figure }, { figures, vocabulary }) {
+  if (!figure?.isUncertain) return false;
+  const next = figures[figures.indexOf(figure) + 1];
+  const isAnswered =
+    next?.kind &&
+    next.token.type === figure.token.type &&
+    vocabulary.offerCues.occursIn(next.before) &&
+    !next.before.some(({ type }) => type === 'number');
+  return figure.isConditional || !isAnswered;
+}
+
+/** "Engraving adds 50 euros": a price that is in no line, although it is not said of a person. */
+function isUnassignedPrice({ figure, clause }, { vocabulary }) {
+  if (figure?.kind !== 'price' || figure.isConditional) return false;
+  return (
+    !vocabulary.grossPriceWords.occursIn([...figure.before, ...figure.after]) &&
+    !vocabulary.personPronouns.occursIn(clause.tokens)
+  );
+}
+
 const CHECKS = [
+  isUncertainExclusion,
+  isUnassignedPrice,
   isUnassignedPercent,
   isUnassignedNumber,
   isRevisedFigure,
   isRemovedLine,
   isPartialDiscount,
+  isRepeatedOrder,
   isMultiplier,
   isUnappliedTerm,
 ];
 
-/** Two numbers can be the quantity, a price was read as the quantity of a service, or it lacks its scale: "he wanted 4000, I said four and a half". */
-function isImplausibleLine({ index, quantity, unit, price }, figures, { tokens, vocabulary }) {
-  const reference = figures[figures.indexOf(price) - 1];
-  const isBareTotal = quantity === 1 && price?.token.type === 'number';
-  if (isBareTotal && reference?.isReference && reference.token.amount > price.token.amount * MAX_PRICE_RATIO)
-    return true;
-  const hasTwoCounts =
-    quantity > 1 && tokens[index + 1]?.type === 'number' && !isSizeWord(tokens[index + 2], vocabulary);
-  return (
-    hasTwoCounts ||
-    (quantity > MAX_SERVICE_COUNT && !unit && price?.mode !== 'unit' && vocabulary.serviceWords.has(tokens[index + 1]))
-  );
-}
-
 /** Returns the words that put the total of `lines` in doubt, or null. `sourceTokens` are those that it expresses. */
 export function findUnclearPhrase(tokens, { lines, figures, sourceTokens }, { vocabulary, clausesByToken }) {
   if (lines.length === 0) return null;
-  const options = { tokens, lines, vocabulary };
+  const options = { tokens, lines, figures, sourceTokens, vocabulary };
   const figuresByToken = new Map(figures.map((figure) => [figure.token, figure]));
-  const implausibleIndex = lines.find((line) => isImplausibleLine(line, figures, options))?.index;
+  const implausibleIndex = lines.find((line) => isImplausibleLine(line, options))?.index;
   for (const [index, token] of tokens.slice(0, MAX_CHECKED_TOKEN_COUNT).entries()) {
     if (sourceTokens.has(token) && index !== implausibleIndex) continue;
     const [before, after] = [-1, 1].map((step) =>

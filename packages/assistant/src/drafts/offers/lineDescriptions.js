@@ -14,7 +14,7 @@ function findIndexBetween(tokens, startIndex, endIndex, predicate) {
 }
 
 /** Finds words for a price that follows no item: those before it, after it, or after the customer's name. */
-export function findLooseDescription(tokens, price, startIndex, options) {
+export function findFallbackDescription(tokens, price, startIndex, options) {
   const { vocabulary } = options;
   const followsPrice =
     vocabulary.pricePurposeWords.has(price.after[0]) ||

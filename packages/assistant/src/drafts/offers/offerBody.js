@@ -35,8 +35,7 @@ function extractRemark(clause, { sourceTokens, discountTokens, referenceTokens, 
  * holds only details of the lines and terms of sale, or with `keepsAll` any sentence but tasks and competitors.
  * The rest stays in the dictated text.
  */
-export function extendOfferBody(body, { clauses, tasks, vocabulary }, options) {
-  const taskClauses = new Set(tasks.flatMap((task) => task.clauses));
+export function extendOfferBody(body, { clauses, taskClauses, vocabulary }, options) {
   const sentences = groupSentences(clauses, vocabulary).flatMap((sentence) => {
     const remarks = [];
     let isDropping = false;

@@ -1,6 +1,6 @@
 import { isDueDay } from '../tasks/dueTimes.js';
 import { isPunctuation, takeNeighbors } from '../text/tokenLists.js';
-import { addDuration, readDuration } from '../time/readDayParts.js';
+import { addDuration, readDuration } from '../time/durations.js';
 import { matchKey } from '../vocabulary/index.js';
 
 const MONTHS_PER_UNIT = { month: 1, quarter: 3, year: 12 };
@@ -9,8 +9,9 @@ const YEAR_COUNTS_BY_PREFIX = { ein: 1, zwei: 2, drei: 3, vier: 4, fuenf: 5 };
 const MAX_TERM_DISTANCE = 30;
 
 export function readTerm(tokens, index, vocabulary) {
-  const compound = /^(ein|zwei|drei|vier|fuenf)?jahres.*vertrag$/.exec(tokens[index].value);
-  if (compound) return { count: YEAR_COUNTS_BY_PREFIX[compound[1] ?? 'ein'], unit: 'year' };
+  const compound = /^(ein|zwei|drei|vier|fuenf)?jahres.*(vertrag|abo|abonnement)$/.exec(tokens[index].value);
+  const isAnnual = /^(annual|yearly)$/.test(tokens[index].value) && vocabulary.termNouns.has(tokens[index + 1]);
+  if (compound || isAnnual) return { count: YEAR_COUNTS_BY_PREFIX[compound?.[1] ?? 'ein'], unit: 'year' };
   const isIntroduced = vocabulary.termPrefixes.has(tokens[index - 1]);
   const duration = tokens[index].duration ?? (isIntroduced && readDuration(tokens, index, { vocabulary }));
   if (!duration) return null;
@@ -23,9 +24,10 @@ export function readTerm(tokens, index, vocabulary) {
 
 /** Returns how many of `period` fit into a duration, or NaN if the units do not convert. */
 function countPeriods({ count, unit }, period) {
+  if (unit === period) return count;
   const monthCount = count * MONTHS_PER_UNIT[unit];
   if (period !== 'week') return monthCount / MONTHS_PER_UNIT[period];
-  const weekCount = unit === 'week' ? count : (monthCount * WEEKS_PER_YEAR) / MONTHS_PER_UNIT.year;
+  const weekCount = (monthCount * WEEKS_PER_YEAR) / MONTHS_PER_UNIT.year;
   return Number.isInteger(weekCount) ? weekCount : NaN;
 }
 
@@ -39,7 +41,7 @@ function countFreePeriods(tokens, index, { period }, vocabulary) {
 }
 
 /** Returns the `{ periodCount, index }` of the term that belongs to the recurring `price`, or null. */
-export function findTerm(tokens, price, vocabulary) {
+function findTerm(tokens, price, vocabulary) {
   for (let distance = 1; distance <= MAX_TERM_DISTANCE; distance += 1) {
     for (const index of [price.index + distance, price.index - distance]) {
       const duration = tokens[index] && readTerm(tokens, index, vocabulary);
@@ -49,6 +51,15 @@ export function findTerm(tokens, price, vocabulary) {
     }
   }
   return null;
+}
+
+/** Returns the `{ periodCount, index }` of the term that multiplies the line of `item` and `price`, or null. */
+export function findLineTerm(tokens, item, price, vocabulary) {
+  // In "three heaters at 30 a day for five days" the unit of the price is its period.
+  const isRental = item?.isCounted && !tokens[item.index].duration && price.per?.noun;
+  const period = price.period ?? (isRental && matchKey(vocabulary.timeUnits, [price.per.noun], 0)?.key);
+  const term = period ? findTerm(tokens, { index: price.index, period }, vocabulary) : null;
+  return term?.index === item?.index ? null : term;
 }
 
 /** Returns the `{ validUntil, tokens }` of "valid for 30 days" or "gilt bis Ende Mai", or null. */

@@ -4,19 +4,27 @@ import { findFigures } from './findFigures.js';
 import { findItems } from './findItems.js';
 import { formatDescription } from './itemWords.js';
 import { findUnclearPhrase } from './findUnclearPhrase.js';
-import { isOwnLine, settleLoosePrice } from './loosePrices.js';
+import { isOwnLine, resolveUnattachedPrice } from './unattachedPrices.js';
 import { findNamedCurrency, findValidity } from './offerTerms.js';
 import { computeLineTotal, computeOfferBreakdown } from './offerTotals.js';
 
 export const MAX_LINE_COUNT = 200;
 const MAX_ITEM_COUNT = 3 * MAX_LINE_COUNT;
 
+/** Removes the item of each optional or alternative price, which would otherwise become a line without a price. */
+function omitExcludedItems(items, figures) {
+  const excludedItems = figures
+    .filter(({ coversItem }) => coversItem)
+    .slice(0, MAX_LINE_COUNT)
+    .map(({ index, before }) => items.findLast((item) => item.index < index && item.index >= index - before.length));
+  return items.filter((item) => !excludedItems.includes(item));
+}
+
 /**
  * Reads the lines, discounts, currency and validity of an analysed dictation. Besides the protocol's fields, a line
  * can have `priceOptions`. `tokenSets.sourceTokens` are the tokens that the result expresses.
  */
-export function parseOffer({ clauses, tasks, vocabulary }, { catalog, today }) {
-  const taskClauses = new Set(tasks.flatMap((task) => task.clauses));
+export function parseOffer({ clauses, taskClauses, vocabulary }, { catalog, today }) {
   const hasType = (clause, type) => clause.tokens.some((token) => token.type === type);
   const hasOtherPrices = clauses.some((clause) => !taskClauses.has(clause) && hasType(clause, 'money'));
   const isOfferClause = (clause) =>
@@ -29,17 +37,18 @@ export function parseOffer({ clauses, tasks, vocabulary }, { catalog, today }) {
   const figureTokens = new Set(figures.flatMap(({ index, endIndex }) => tokens.slice(index, endIndex)));
   const options = { vocabulary, catalog, clausesByToken, figureTokens };
   const prices = figures.filter(({ kind }) => kind === 'price').slice(0, MAX_LINE_COUNT + 1);
-  const lines = buildLines(tokens, prices, findItems(tokens, options).slice(0, MAX_ITEM_COUNT), options);
+  const items = omitExcludedItems(findItems(tokens, options).slice(0, MAX_ITEM_COUNT), figures);
+  const lines = buildLines(tokens, prices, items, options);
 
   const currency =
     figures.find(({ kind, token }) => kind && token.currency)?.token.currency ??
     findNamedCurrency(tokens, vocabulary) ??
     figures.find(({ token }) => token.currency)?.token.currency;
   const offer = { lineItems: lines.filter((line) => isOwnLine(line, lines, vocabulary)), currency };
-  const looseLines = lines.filter((line) => !offer.lineItems.includes(line));
+  const unattachedLines = lines.filter((line) => !offer.lineItems.includes(line));
   const discounts = figures.filter(({ kind }) => kind?.startsWith('discount')).slice(0, MAX_LINE_COUNT);
   for (const discount of discounts) applyDiscount(offer, discount, vocabulary);
-  const settledLines = looseLines.filter((line) => settleLoosePrice(offer, line, vocabulary));
+  const resolvedLines = unattachedLines.filter((line) => resolveUnattachedPrice(offer, line, vocabulary));
   // Prices in two currencies have no sum.
   for (const line of offer.lineItems)
     if (line.price?.token.currency && line.price.token.currency !== currency) line.unitPrice = null;
@@ -59,7 +68,7 @@ export function parseOffer({ clauses, tasks, vocabulary }, { catalog, today }) {
   }
 
   const validity = findValidity(tokens, { vocabulary, today });
-  const lineTokens = [...offer.lineItems, ...settledLines].flatMap((line) => line.sourceTokens);
+  const lineTokens = [...offer.lineItems, ...resolvedLines].flatMap((line) => line.sourceTokens);
   const discountTokens = new Set(
     discounts.flatMap(({ token, after, clause }) => [
       token,
@@ -69,7 +78,7 @@ export function parseOffer({ clauses, tasks, vocabulary }, { catalog, today }) {
   const sourceTokens = new Set([...lineTokens, ...discountTokens, ...(validity?.tokens ?? [])]);
   const unclearPhrase = findUnclearPhrase(tokens, { lines: offer.lineItems, figures, sourceTokens }, options);
   const referenceTokens = new Set(
-    figures.filter(({ isReference, isConditional }) => isReference && !isConditional).map(({ token }) => token),
+    figures.filter(({ isExcluded, isConditional }) => isExcluded && !isConditional).map(({ token }) => token),
   );
   return {
     ...offer,

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { findIncompleteLine, findPriceChoice } from '../draftState.js';
-import { findCatalogProduct } from './findItems.js';
+import { findCatalogProduct } from './findCatalogProduct.js';
 
 async function queryLastPrice(salesSource, customer, product) {
   const filters = Object.entries({ customer, product }).map(([field, value]) => ({

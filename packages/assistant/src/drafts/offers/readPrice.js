@@ -1,5 +1,6 @@
 import { matchKey } from '../vocabulary/index.js';
 import { isContentWord, isSameNoun } from './itemWords.js';
+import { readPriceMode } from './readPriceMode.js';
 
 /** Reads the "a box", "per hundred" or "das Stück" after a price. */
 export function readPerPhrase(tokens, index, vocabulary) {
@@ -7,6 +8,14 @@ export function readPerPhrase(tokens, index, vocabulary) {
     vocabulary.netMarkers.has(tokens[index]) && !vocabulary.determiners.has(tokens[index + 1]) ? index + 1 : index;
   const eachEndIndex = vocabulary.unitPriceSuffixes.matchAt(tokens, startIndex);
   if (eachEndIndex) return { endIndex: eachEndIndex };
+  const scaleIndex = startIndex + Number(vocabulary.perWords.has(tokens[startIndex]));
+  const isPerScale =
+    tokens[scaleIndex]?.amount >= 12 &&
+    vocabulary.priceScales.matchesAll(
+      tokens.slice(startIndex, scaleIndex + 1).flatMap((token) => token.parts ?? token),
+    ) &&
+    !isContentWord(tokens[scaleIndex + 1], vocabulary);
+  if (isPerScale) return { divisor: tokens[scaleIndex].amount, endIndex: scaleIndex + 1 };
   const noun = tokens[startIndex + 1];
   if (
     !vocabulary.perWords.has(tokens[startIndex]) ||
@@ -18,7 +27,13 @@ export function readPerPhrase(tokens, index, vocabulary) {
   if (noun.type === 'number')
     return isArticle || !noun.amount ? null : { divisor: noun.amount, endIndex: startIndex + 2 };
   const isMentioned = () =>
-    tokens.slice(Math.max(0, index - 12), index).some((token) => token.type === 'word' && isSameNoun(token, noun));
+    tokens.slice(Math.max(0, index - 12), index).some((token) => token.type === 'word' && isSameNoun(token, noun)) ||
+    [2, 3].some(
+      (offset) =>
+        tokens[startIndex + offset]?.type === 'number' &&
+        tokens[startIndex + offset + 1] &&
+        isSameNoun(tokens[startIndex + offset + 1], noun),
+    );
   return noun.type === 'word' && (!isArticle || vocabulary.units.has(noun) || isMentioned())
     ? { noun, endIndex: startIndex + 2 }
     : null;
@@ -38,6 +53,14 @@ function readPerPrefix(before, index, vocabulary) {
   return isPerUnit ? { noun, endIndex: index + 1 } : null;
 }
 
+/** Reads the unit that follows the purpose of a price: "8 euros fitting per chair". */
+function readPerAfterService(tokens, index, { hasPrefix }, vocabulary) {
+  const isForService = vocabulary.serviceWords.has(tokens[index + 1]) && hasPrefix(vocabulary.additionCues);
+  const per =
+    isForService && !vocabulary.determiners.has(tokens[index + 2]) && readPerPhrase(tokens, index + 2, vocabulary);
+  return per ? { ...per, endIndex: index + 1 } : null;
+}
+
 /** Returns whether a number without a currency is a price. */
 function isBarePrice(tokens, index, surroundings, per, vocabulary) {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
@@ -54,6 +77,8 @@ function isBarePrice(tokens, index, surroundings, per, vocabulary) {
     .slice(Math.max(0, index - 3), index)
     .some(({ retractedToken }) => retractedToken?.type === 'money');
   if (replacesPrice || hasPrefix(vocabulary.unitPricePrefixes)) return true;
+  const precedesUnitPrice = tokens[vocabulary.unitPricePrefixes.matchAt(tokens, index + 1) || -1]?.type === 'money';
+  if (precedesUnitPrice && token.type === 'number') return false;
   const followsService =
     vocabulary.serviceWords.has(previous) ||
     (token.amount > 9 &&
@@ -83,8 +108,11 @@ function isBarePrice(tokens, index, surroundings, per, vocabulary) {
 }
 
 export function readPrice(tokens, index, surroundings, vocabulary) {
-  const { before, after, hasPrefix } = surroundings;
-  const per = readPerPhrase(tokens, index + 1, vocabulary) ?? readPerPrefix(before, index, vocabulary);
+  const { before } = surroundings;
+  const per =
+    readPerPhrase(tokens, index + 1, vocabulary) ??
+    readPerPrefix(before, index, vocabulary) ??
+    readPerAfterService(tokens, index, surroundings, vocabulary);
   const hasCurrency = tokens[index].type === 'money' && tokens[index].currency !== undefined;
   if (!hasCurrency && !isBarePrice(tokens, index, surroundings, per, vocabulary)) return null;
   const suffixIndex = per?.endIndex ?? index + 1;
@@ -98,22 +126,6 @@ export function readPrice(tokens, index, surroundings, vocabulary) {
     before
       .map((_, offset) => offset >= before.length - 5 && matchKey(vocabulary.recurringPeriods, before, offset))
       .find(Boolean);
-  const cueTokens = before.slice(before.findLastIndex(({ type, duration }) => type === 'number' && !duration) + 1);
-  const isTotal =
-    vocabulary.totalCues.occursIn(cueTokens.slice(-5)) ||
-    [0, 1].some(
-      (offset) =>
-        vocabulary.totalCues.matchAt(after, offset) &&
-        !isContentWord(after[offset - 1], vocabulary) &&
-        !/^(vom|aufs|off)$/.test(after[offset - 1]?.value ?? ''),
-    );
-  const isPerUnit = per || (hasPrefix(vocabulary.unitPricePrefixes) && !isTotal);
-  const mode = isPerUnit
-    ? 'unit'
-    : isTotal
-      ? 'total'
-      : [before.at(-1), after[0]].some((token) => vocabulary.purposePrepositions.has(token))
-        ? 'ambiguous'
-        : 'unmarked';
+  const mode = per ? 'unit' : readPriceMode(tokens, index, surroundings, vocabulary);
   return { kind: 'price', mode, per, period: period?.key, endIndex: periodAfter?.endIndex ?? suffixIndex };
 }

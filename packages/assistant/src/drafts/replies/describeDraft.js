@@ -70,7 +70,7 @@ export function describeDraft({ record, tasks }, turn, { includesBody = false } 
 }
 
 /** Returns the `{ text, attachments? }` of the question for the first thing that `draft` lacks, or null. */
-export function findOpenQuestion(draft, lang) {
+function findOpenQuestion(draft, lang) {
   const { record, customerChoices } = draft;
   const messages = MESSAGES[lang];
   const joinChoices = (labels) => labels.map(formatBold).join(` ${messages.or} `);

@@ -1,8 +1,9 @@
 import { getInfinitiveKind } from '../clauses/de/verbForms.js';
-import { filterByType, isPunctuation, skipPhrases } from '../text/tokenLists.js';
-import { isDueDay, selectDueTokens } from './dueTimes.js';
+import { isPunctuation, skipPhrases } from '../text/tokenLists.js';
+import { selectDueTokens } from './dueTimes.js';
 import { readEnglishAction } from './readEnglishAction.js';
 import { readGermanAction } from './readGermanAction.js';
+import { readImpliedAction } from './readImpliedAction.js';
 import { hasObject } from './taskTitle.js';
 
 const ACTION_READERS = { en: readEnglishAction, de: readGermanAction };
@@ -23,7 +24,7 @@ function isOfferTerm(action, clause, dueTokens, vocabulary) {
 }
 
 /** A bare verb without a subject or a date is often a noun, or the verb of a statement that was split wrongly. */
-function isDoubtfulInstruction(action, clause, previousClause, vocabulary) {
+function isUncertainInstruction(action, clause, previousClause, vocabulary) {
   const { form, tokens, infinitive, verb, opensSentence } = clause;
   if (form !== 'imperative') return false;
   const isSetOff =
@@ -47,84 +48,13 @@ function isDoubtfulInstruction(action, clause, previousClause, vocabulary) {
   return (!isSetOff && !isComplete) || (continuesAfterVerb && getInfinitiveKind(infinitive) !== 'separable');
 }
 
-function isAppointment(clause, isFirstClause, vocabulary) {
-  // In "they will call" the cue word is the customer's action.
-  const tokens = clause.tokens.filter(
-    (token) => token !== clause.verb || clause.subject !== 'other' || !vocabulary.appointmentCues.has(token),
+/** Returns whether `clause` makes a task of the statement before it: "that's on me", or "due Friday" after "I haven't … yet". */
+function claimsPreviousClause({ tokens }, previousClause, vocabulary) {
+  const isPending = previousClause.subject === 'speaker' && vocabulary.pendingCues.occursIn(previousClause.tokens);
+  return (
+    (isPending && vocabulary.dueDateLeads.occursIn(tokens)) ||
+    (!previousClause.isPast && vocabulary.ownershipCues.occursIn(tokens))
   );
-  const day = tokens.find(isDueDay);
-  const isTimedNote = clause.form === 'fragment' && day?.time.clock && tokens.some((token) => token.type === 'word');
-  if (!day || day.time.isVague || !(isTimedNote || vocabulary.appointmentCues.occursIn(tokens)) || clause.isSubordinate)
-    return false;
-  const isFollowUp = vocabulary.followUpCues.occursIn(tokens);
-  const isAgreed = vocabulary.agreementCues.occursIn(tokens);
-  const isAttended =
-    vocabulary.participationCues.occursIn(tokens) ||
-    (!/^(their|his|her|he|she|they)/.test(tokens[0].value) &&
-      tokens.some(({ value }, index) => value === 'with' && vocabulary.thirdPersonPossessives.has(tokens[index + 1])) &&
-      clause.subject !== 'other');
-  const canBeThisVisit =
-    day.time.pastDate &&
-    (isFirstClause || filterByType(tokens, 'customer').length > 0 || day.time.pastDate === day.time.futureDate);
-  if (vocabulary.foreignEventCues.occursIn(tokens) && !isAttended && !isFollowUp) return false;
-  return isAgreed || (!clause.isPast && !canBeThisVisit);
-}
-
-/** Reads a task that no first-person verb expresses: an obligation, a promise, an appointment or a customer's request. */
-function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, followsTask }) {
-  if (vocabulary.negations.occursIn(tokens)) return null;
-  const action = { titleTokens: tokens, isImplied: true };
-  const hasPrice = filterByType(tokens, 'money').length > 0;
-  const isOwedToSpeaker = tokens.some(
-    ({ value }, index) => vocabulary.teamObjects.has({ value }) && !vocabulary.agentPrepositions.has(tokens[index - 1]),
-  );
-  const isPast = clause.isPast && !vocabulary.passiveAuxiliaries.has(clause.verb);
-  if ([tokens, clause.tokens].some(vocabulary.obligationCues.occursIn) && !isPast && !hasPrice && !isOwedToSpeaker)
-    return action;
-  if (vocabulary.promiseCues.occursIn(tokens)) return { ...action, isTentative: true, needsObject: true };
-  const isOfferItem = type === 'offer' && (hasPrice || vocabulary.serviceWords.occursIn(tokens));
-  if (!isOfferItem && isAppointment(clause, isFirstClause, vocabulary)) return { ...action, isAppointment: true };
-  const isListEntry =
-    followsTask && clause.form === 'fragment' && !clause.isPast && clause.tokens.some(isDueDay) && clause.opensSentence;
-  if (
-    isListEntry &&
-    type !== 'offer' &&
-    !vocabulary.foreignEventCues.occursIn(tokens) &&
-    !vocabulary.serviceWords.occursIn(tokens)
-  )
-    return action;
-  const deliverable =
-    isOwedToSpeaker || tokens.some(vocabulary.speakerRecipients.has) ? null : vocabulary.deliverables.findIn(tokens);
-  const hasDeadline =
-    vocabulary.earlierDateCues.occursIn(tokens) ||
-    clause.tokens.some(
-      (token) => isDueDay(token) && (token.time.role === 'deadline' || vocabulary.dispatchParticles.occursIn(tokens)),
-    );
-  if (clause.form === 'fragment')
-    return hasDeadline &&
-      !clause.isPast &&
-      !hasPrice &&
-      !vocabulary.validityCues.occursIn(clause.tokens) &&
-      (deliverable || vocabulary.urgencyCues.occursIn(tokens))
-      ? action
-      : null;
-  if (!deliverable) return null;
-  const necessity = vocabulary.necessityCues.findIn(tokens);
-  if (
-    hasDeadline &&
-    (necessity?.startIndex > deliverable.startIndex ||
-      (necessity && /^(unser|mein)e?$/.test(tokens[deliverable.startIndex - 1]?.value ?? ''))) &&
-    !hasPrice &&
-    !vocabulary.validityCues.occursIn(clause.tokens)
-  )
-    return action;
-  if (type === 'offer') return null;
-  const hasOwnAction =
-    (clause.infinitive && !vocabulary.receivingVerbs.has(clause.infinitive)) ||
-    (clause.hasInfinitive && !vocabulary.receivingVerbs.has(clause.verb) && !vocabulary.requestVerbs.has(clause.verb));
-  const isRequest =
-    clause.subject === 'other' && vocabulary.requestVerbs.occursIn(tokens.slice(0, deliverable.startIndex));
-  return isRequest && !hasOwnAction ? { ...action, isTentative: true, needsDueDate: true } : null;
 }
 
 /**
@@ -144,16 +74,14 @@ export function detectAction(clause, previousClause, { vocabulary, type, follows
     explicitAction &&
     dueTokens.length === 0 &&
     !followsTask &&
-    isDoubtfulInstruction(explicitAction, clause, previousClause, vocabulary)
+    isUncertainInstruction(explicitAction, clause, previousClause, vocabulary)
   )
     return null;
-  const isOverdueAction =
-    !explicitAction &&
-    !followsTask &&
-    previousClause?.subject === 'speaker' &&
-    vocabulary.pendingCues.occursIn(previousClause.tokens) &&
-    vocabulary.dueDateLeads.occursIn(clause.tokens);
-  if (isOverdueAction) return { titleTokens: previousClause.tokens, isImplied: true, dueTokens };
+  if (!explicitAction && !followsTask && previousClause && claimsPreviousClause(clause, previousClause, vocabulary)) {
+    const claimedDueTokens = dueTokens.length > 0 ? dueTokens : selectDueTokens(previousClause.tokens);
+    const titleTokens = previousClause.tokens.filter((token) => !claimedDueTokens.includes(token));
+    return { titleTokens, isImplied: true, dueTokens: claimedDueTokens };
+  }
   const action =
     explicitAction ??
     readImpliedAction(clause, tokens, { vocabulary, type, followsTask, isFirstClause: !previousClause });

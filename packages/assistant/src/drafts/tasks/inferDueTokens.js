@@ -20,7 +20,7 @@ function sharesDueDate(task, clause, vocabulary) {
 }
 
 /** Without punctuation, the date of "she liked it tomorrow I'll call" ends up in the first clause. */
-function findStrandedDueTokens(clause, previousClause, vocabulary) {
+function findMisattachedDueTokens(clause, previousClause, vocabulary) {
   const token = previousClause?.tokens.at(-1);
   if (
     !token ||
@@ -32,8 +32,8 @@ function findStrandedDueTokens(clause, previousClause, vocabulary) {
     return [];
   const hasOwnDate = previousClause.tokens.filter(({ time }) => time?.hasDay).length > 1;
   const cannotBeOwn = !token.time.pastDate && (previousClause.isPast || previousClause.form === 'fragment');
-  const isTimer = token.time.minuteCount && !previousClause.hasInfinitive;
-  return hasOwnDate || cannotBeOwn || isTimer ? [token] : [];
+  const isMinuteOffset = token.time.minuteCount && !previousClause.hasInfinitive;
+  return hasOwnDate || cannotBeOwn || isMinuteOffset ? [token] : [];
 }
 
 /** Resolves "by then" and "the day before" against the day that was named last. */
@@ -50,7 +50,7 @@ export function inferDueTokens(clauses, index, adjacentTask, vocabulary) {
   if (relativeTokens) return relativeTokens;
   if (adjacentTask && sharesDueDate(adjacentTask, clauses[index], vocabulary))
     return adjacentTask.dueTokens.filter(isDueDay);
-  return findStrandedDueTokens(clauses[index], clauses[index - 1], vocabulary).filter(
+  return findMisattachedDueTokens(clauses[index], clauses[index - 1], vocabulary).filter(
     (token) => !adjacentTask?.dueTokens.includes(token),
   );
 }

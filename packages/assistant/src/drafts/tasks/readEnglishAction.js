@@ -1,5 +1,5 @@
 import { isBaseVerb, isNominal } from '../clauses/en/wordClasses.js';
-import { skipPhrases } from '../text/tokenLists.js';
+import { createToken, skipPhrases } from '../text/tokenLists.js';
 import * as vocabulary from '../vocabulary/en/index.js';
 
 const LEAD_WORDS = [vocabulary.conjunctions, vocabulary.discourseMarkers, vocabulary.subordinators];
@@ -9,6 +9,12 @@ function findBaseForm({ value }) {
   const stem = value.replace(/ing$/, '');
   return stem === value ? null : [stem, `${stem}e`, stem.slice(0, -1)].find((word) => isBaseVerb({ value: word }));
 }
+
+/** Returns the tokens from `verbIndex` on, with `verb` as the first word. */
+const replaceVerb = (tokens, verbIndex, verb) => [
+  createToken(tokens[verbIndex], { raw: verb, value: verb }),
+  ...tokens.slice(verbIndex + 1),
+];
 
 /** Returns the index after the words that express the speaker's intent, or -1. */
 function findIntentEnd(clause, tokens) {
@@ -32,7 +38,7 @@ function findIntentEnd(clause, tokens) {
 
 /** Reads "I'm seeing her" as "see her". */
 function readArrangement(clause, tokens) {
-  const isTimetabled =
+  const isPresentAsFuture =
     isBaseVerb(clause.verb) &&
     /^(i|we)$/.test(tokens[tokens.indexOf(clause.verb) - 1]?.value ?? '') &&
     !clause.isSubordinate &&
@@ -41,33 +47,49 @@ function readArrangement(clause, tokens) {
     clause.subject !== 'other' &&
     !clause.isPast &&
     clause.verb &&
-    (isTimetabled ? clause.verb.value : findBaseForm(clause.verb));
+    (isPresentAsFuture ? clause.verb.value : findBaseForm(clause.verb));
   if (
     !verb ||
+    !tokens.includes(clause.verb) ||
     vocabulary.negations.occursIn(tokens) ||
     tokens.slice(0, tokens.indexOf(clause.verb)).some(({ value }) => /^(was|were|been)$/.test(value))
   )
     return null;
-  const objectTokens = tokens.slice(tokens.indexOf(clause.verb) + 1);
-  return { verb, titleTokens: [{ ...clause.verb, raw: verb, value: verb }, ...objectTokens], needsDueDate: true };
+  return { verb, titleTokens: replaceVerb(tokens, tokens.indexOf(clause.verb), verb), needsDueDate: true };
+}
+
+/** Reads "my part is sending it" as "send it". */
+function readOwnGerund(tokens) {
+  const gerundIndex = vocabulary.ownPartLeads.findIn(tokens)?.endIndex;
+  const verb = tokens[gerundIndex] && findBaseForm(tokens[gerundIndex]);
+  return verb && { verb, titleTokens: replaceVerb(tokens, gerundIndex, verb) };
 }
 
 /** Reads any first-person "… to send it" whose date can only lie ahead, whatever the verb before "to" is. */
 function readDatedInfinitive(clause, tokens) {
   const verbIndex = tokens.findIndex((token, index) => tokens[index - 1]?.value === 'to' && isBaseVerb(token));
-  const isAhead = clause.tokens.some(({ time }) => time?.futureDate && (!time.pastDate || time.role === 'deadline'));
-  const isAbandoned =
+  const isFuture = clause.tokens.some(({ time }) => time?.futureDate && (!time.pastDate || time.role === 'deadline'));
+  const isNegatedOrDelegated =
     vocabulary.negations.occursIn(tokens) ||
     tokens
       .slice(0, verbIndex)
       .some(({ value }) => /^(was|were|had|meant|him|her|them|for|asked|told|want|need|expect)$/.test(value));
-  if (clause.subject !== 'speaker' || clause.isSubordinate || verbIndex < 0 || verbIndex > 5 || !isAhead || isAbandoned)
+  if (
+    clause.subject !== 'speaker' ||
+    clause.isSubordinate ||
+    verbIndex < 0 ||
+    verbIndex > 5 ||
+    !isFuture ||
+    isNegatedOrDelegated
+  )
     return null;
   return { verb: tokens[verbIndex].value, titleTokens: tokens.slice(verbIndex) };
 }
 
 /** Returns the open action of the speaker in `clause`, whose `tokens` lack the due date, as `{ verb, titleTokens }`. */
 export function readEnglishAction(clause, tokens) {
+  const gerundAction = readOwnGerund(tokens);
+  if (gerundAction) return gerundAction;
   const intentEndIndex = findIntentEnd(clause, tokens);
   if (intentEndIndex < 0) return readArrangement(clause, tokens) ?? readDatedInfinitive(clause, tokens);
   const verbIndex = skipPhrases(tokens, intentEndIndex, [vocabulary.adverbs, vocabulary.actionPrefixes]);
@@ -83,7 +105,7 @@ export function readEnglishAction(clause, tokens) {
   const isUncertain =
     verb.value === 'be' ||
     tokens.slice(0, intentEndIndex).some(({ value }) => value === 'can' || value === 'offered') ||
-    (!isBaseVerb(verb) && (clause.subject === 'team' || clause.isElided));
+    (!isBaseVerb(verb) && (clause.subject === 'team' || clause.isElided || tokens[intentEndIndex - 2]?.value === 'us'));
   const isForecast =
     isUncertain &&
     verb.value === 'be' &&

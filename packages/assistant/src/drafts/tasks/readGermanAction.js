@@ -83,10 +83,13 @@ function readInfinitiveAction(clause, tokens) {
     .map((token) =>
       token === clause.infinitive ? { ...token, raw: removeZu(token.raw), value: removeZu(token.value) } : token,
     );
+  const canBeParticiple =
+    vocabulary.invariantVerbs.has(clause.infinitive) &&
+    !tokens.some(({ value }) => /^(noch|bitte|unbedingt|dringend)$/.test(value));
   const needsDueDate =
     clause.form === 'imperative' &&
     !clause.isCoordinated &&
-    (getInfinitiveKind(clause.infinitive) ?? 'other') === 'other' &&
+    (canBeParticiple || (getInfinitiveKind(clause.infinitive) ?? 'other') === 'other') &&
     clause.infinitive.value !== 'vergessen' &&
     !vocabulary.lightVerbs.has(clause.infinitive);
   if (

@@ -90,6 +90,13 @@ describe('open actions of the speaker', () => {
         ['Angebot', '03-19'],
       ],
     ],
+    ['My part is updating the price list by Friday.', [['Update the price list', '03-19']]],
+    ['All fine. Contract over to her tomorrow.', [['Contract over to her', '03-18']]],
+    ["The swatches go to the mill on Monday, that's on me.", [['The swatches go to the mill', '03-22']]],
+    ['They have asked me back to measure the hall on Friday.', [['Measure the hall', '03-19']]],
+    ['die sind zufrieden i muss morgen no den katalog schicken', [['Den Katalog schicken', '03-18']]],
+    ['alles ruhig in zwei wochen die dichtung wechseln', [['Die Dichtung wechseln', '03-31']]],
+    ['er ist sauer weil der kran die halle zustellt also morgen den fahrer anrufen', [['Den Fahrer anrufen', '03-18']]],
   ])('finds those of "%s"', async (text, expectedTasks) => {
     expect(await listTasks(text)).toEqual(expectedTasks);
   });
@@ -111,6 +118,10 @@ describe('open actions of the speaker', () => {
     'Kleiner Betrieb, liefern seit Januar auch Torten aus.',
     'They will see what they need and call on Friday.',
     'saw kettleby today moira in accounts is happy and will send the order on monday',
+    'they have two kitchens and get through a lot of soap',
+    'I have checked the pump and put a label on it.',
+    'Den Ersatzschlüssel persönlich übergeben.',
+    'den katalog muss i net schicken',
   ])('finds none in "%s"', async (text) => {
     expect(await listTasks(text)).toEqual([]);
   });

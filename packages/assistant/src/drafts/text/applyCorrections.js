@@ -1,3 +1,4 @@
+import { isContentWord, isSizeWord } from '../offers/itemWords.js';
 import { mergeValues } from './mergeValues.js';
 import { isPunctuation, isSentenceEnd } from './tokenLists.js';
 
@@ -5,7 +6,7 @@ const MAX_REPARANDUM_DISTANCE = 16;
 const MAX_WEAK_REPARANDUM_DISTANCE = 5;
 const MAX_EXPLANATION_LENGTH = 10;
 const MAX_MARKER_COUNT = 8;
-const MAX_SLIP_RATIO = 3;
+const MAX_CORRECTION_RATIO = 3;
 const VALUE_TYPES = ['customer', 'time', 'money', 'percent', 'number'];
 
 const isValue = (token) => VALUE_TYPES.includes(token?.type);
@@ -84,8 +85,21 @@ function replacesPreviousValue(tokens, index, previous, { measureWords, labelWor
   if (!tokens[index].followsFiller) return false;
   const { type, amount } = tokens[index];
   const isSameKind = amount !== undefined && previous?.type === type;
-  const isNear = isSameKind && Math.max(amount / previous.amount, previous.amount / amount) <= MAX_SLIP_RATIO;
+  const isNear = isSameKind && Math.max(amount / previous.amount, previous.amount / amount) <= MAX_CORRECTION_RATIO;
   return isNear && !measureWords.has(tokens[index + 1]) && !labelWords.has(tokens[index - 2]);
+}
+
+/** Recognises the second number of "six six stools", but not of "at six six stools" or "six six litre cans". */
+function repeatsPreviousCount(tokens, index, vocabulary) {
+  const { type, amount } = tokens[index];
+  if (type !== 'number' || tokens[index - 1]?.type !== type || tokens[index - 1].amount !== amount) return false;
+  const { unitPricePrefixes, purposePrepositions, labelWords } = vocabulary;
+  return (
+    isContentWord(tokens[index + 1], vocabulary) &&
+    !isSizeWord(tokens[index + 1], vocabulary) &&
+    tokens[index - 2]?.type !== type &&
+    ![unitPricePrefixes, purposePrepositions, labelWords].some((words) => words.has(tokens[index - 2]))
+  );
 }
 
 /** Applies the correction whose markers start at `index` to `outputTokens`. Returns the next input index, or 0. */
@@ -148,7 +162,11 @@ function applyCorrection(tokens, index, outputTokens, vocabulary) {
  * Resolves self-corrections: "300, no wait, 350" becomes "350". An explanation between the markers and the new value
  * stays in the text, marked `isAside`. A value after "not" or "instead of" keeps its text and loses its meaning.
  */
-export function applyCorrections(tokens, vocabulary) {
+export function applyCorrections(spokenTokens, vocabulary, type) {
+  // A report keeps a repeated number, which can be part of a code or of "fifty fifty".
+  const tokens = spokenTokens.filter(
+    (_, index) => type !== 'offer' || !repeatsPreviousCount(spokenTokens, index, vocabulary),
+  );
   const outputTokens = [];
   for (let index = 0; index < tokens.length;) {
     const token = tokens[index];

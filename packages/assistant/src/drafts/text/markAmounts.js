@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { formatCurrency, formatNumber, formatPercent } from '../../language/format.js';
 import { readNumber } from '../../language/numbers/index.js';
-import { readDuration } from '../time/readDayParts.js';
+import { readDuration } from '../time/durations.js';
 import { isFunctionWord, matchKey } from '../vocabulary/index.js';
 import { createToken, isPunctuation, mergeSpans, takeNeighbors } from './tokenLists.js';
 
@@ -40,14 +40,18 @@ function startsItem(tokens, index, vocabulary) {
   const numberIndex = words.findIndex(
     (_, offset) => readNumber(words, offset) || matchKey(vocabulary.currencies, words, offset),
   );
-  return numberIndex > 1 && [unitPricePrefixes, pricePrefixes].some((prefixes) => prefixes.has(words[numberIndex - 1]));
+  return (
+    numberIndex > 1 &&
+    [unitPricePrefixes, pricePrefixes].some((prefixes) => prefixes.measureBefore(words.slice(1), numberIndex - 1))
+  );
 }
 
 /** Reads the "fifty" of "eleven pounds fifty" or of "eleven pounds and fifty pence". */
 function readCents(tokens, index, majorAmount, vocabulary) {
   const hasConjunction = vocabulary.conjunctions.has(tokens[index]);
   const cents = readCardinal(tokens, hasConjunction ? index + 1 : index, vocabulary);
-  if (!cents || !Number.isInteger(cents.value) || cents.value > 99) return null;
+  if (!cents || !Number.isInteger(cents.value) || cents.value > 99 || vocabulary.perWords.has(tokens[index]))
+    return null;
   const minorUnit = matchKey(vocabulary.minorUnits, tokens, cents.endIndex);
   if (minorUnit) return { ...cents, endIndex: minorUnit.endIndex };
   // A single digit after a larger amount is the next quantity.

@@ -5,7 +5,7 @@ import { isCompanyWord } from '../customers/catalogMentions.js';
 import { formatName } from '../customers/newNames.js';
 import { isFunctionWord, resemblesCommonWord } from '../vocabulary/index.js';
 import { isGermanNoun } from './isGermanNoun.js';
-import { capitalizeText, isCapitalized } from './tokenLists.js';
+import { capitalizeText, isCapitalizedWord } from './tokenLists.js';
 
 const MAX_NAME_TOKEN_COUNT = 16;
 const GERMAN_TIME_NOUN_PATTERN =
@@ -66,8 +66,6 @@ function collectNameWords(clauses, vocabulary, catalog) {
   const isProperWord = (word) => !isCompanyWord(word) && !resemblesCommonWord(word, vocabulary);
   return new Set(words.filter(isProperWord).map(({ value }) => value));
 }
-
-const isCapitalizedWord = (token) => isCapitalized(token) && !/^i('|$)/.test(token.value);
 
 /** Sets the capitals that a speech recogniser omits on the tokens of `clauses`: names, "I" and German nouns. */
 export function restoreCapitals(clauses, { vocabulary, catalog }) {

@@ -10,6 +10,8 @@ export const COMMA = { type: 'symbol', value: ',', raw: ',', hasSpaceBefore: fal
 export const isSentenceEnd = (token) => SENTENCE_END_PATTERN.test(token?.value ?? '');
 export const isPunctuation = (token) => PUNCTUATION_PATTERN.test(token?.value ?? '');
 export const isCapitalized = (token) => token?.type === 'word' && token.raw[0] !== token.raw[0].toLowerCase();
+/** Like `isCapitalized`, but false for "I", which even an uncased transcript capitalises. */
+export const isCapitalizedWord = (token) => isCapitalized(token) && !/^i('|$)/.test(token.value);
 export const capitalizeText = (text) => text.replace(/^[a-zà-öø-þ]/, (letter) => letter.toUpperCase());
 export const omitPunctuation = (tokens) => tokens.filter((token) => !isPunctuation(token));
 export const filterByType = (tokens, type) => tokens.filter((token) => token.type === type);

@@ -16,6 +16,8 @@ describe('due dates, said on Wednesday 2027-03-17 at 11:00', () => {
     ['in three working days', '2027-03-22 09:00'],
     ['on the 4th', '2027-04-04 09:00'],
     ['Tuesday at ten, no, Thursday', '2027-03-18 10:00'],
+    ['friday seven in the morning', '2027-03-19 07:00'],
+    ['friday ten thirty', '2027-03-19 10:30'],
   ])('reads "%s"', async (phrase, due) => {
     expect((await dictate(`Remind me ${phrase} to water the ferns`)).tasks).toMatchObject([
       { title: 'Water the ferns', due },
@@ -70,6 +72,11 @@ describe('the visit date', () => {
     ["kettleby yesterday's delivery was late", '2027-03-17'],
     ['Visited Kettleby. Their boiler failed last Friday.', '2027-03-17'],
     ['Quellhorst hat seit dem 2. März einen neuen Einkäufer.', '2027-03-17'],
+    ['Visit on 9 March to Kettleby.', '2027-03-09'],
+    ['Yesterday I measured the lobby at Kettleby.', '2027-03-16'],
+    ['It was two days ago that I visited Kettleby.', '2027-03-15'],
+    ['monday just gone i was at kettleby', '2027-03-15'],
+    ['Yesterday I emailed the buyer at Kettleby.', '2027-03-17'],
   ])('of "%s" is %s', async (text, date) => {
     expect((await dictate(text)).record.date).toBe(date);
   });

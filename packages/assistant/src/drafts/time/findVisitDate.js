@@ -43,8 +43,16 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
     !clause.verb &&
     !datesOtherEvent &&
     (isOpening ? dayIndex < 3 || (hasCustomer && customerDistance <= 3) : hasCustomer && customerDistance <= 2);
+  const isOwnActivity =
+    isOpening &&
+    clause.isPast &&
+    clause.subject === 'speaker' &&
+    hasCustomer &&
+    vocabulary.namePrepositions.has(tokens[tokens.indexOf(customerToken) - 1]) &&
+    !vocabulary.remoteContactVerbs.occursIn(tokens);
   return (
     isHeading ||
+    isOwnActivity ||
     ((isOpening || hasCustomer) &&
       vocabulary.visitCues.occursIn(
         tokens.slice(Math.max(0, dayIndex - MAX_CUE_DISTANCE), dayIndex + MAX_CUE_DISTANCE),
@@ -55,14 +63,20 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
 }
 
 /** Returns the day on which the reported visit took place, or null if the dictation does not say. */
-export function findVisitDate({ clauses, tasks, vocabulary }, { today, customerToken }) {
-  const taskClauses = new Set(tasks.flatMap((task) => task.clauses));
+export function findVisitDate({ clauses, taskClauses, vocabulary }, { today, customerToken }) {
   const customerIndex = clauses.findIndex(({ tokens }) => tokens.includes(customerToken));
   for (const [index, clause] of clauses.entries()) {
     const isOpening =
       index < OPENING_CLAUSE_COUNT || (customerIndex <= OPENING_CLAUSE_COUNT && index <= customerIndex + 1);
     const days = taskClauses.has(clause) ? [] : clause.tokens.filter((token) => isVisitDay(token, today));
-    const day = days.find((token) => datesVisit(token, clause, isOpening, { vocabulary, customerToken }));
+    // In "it was on Monday that I saw Hallam" the first clause holds only the date of the second.
+    const isCleft =
+      index === 0 &&
+      clauses[1]?.isPast &&
+      !clause.tokens.some((token) => token.type === 'word' && !isFunctionWord(token, vocabulary));
+    const datedClause =
+      isCleft && clause.verb ? { ...clauses[1], tokens: [...clause.tokens, ...clauses[1].tokens] } : clause;
+    const day = days.find((token) => datesVisit(token, datedClause, isOpening, { vocabulary, customerToken }));
     if (day) return day.time.pastDate;
   }
   // "I forgot to log this on Friday" dates the visit if nothing else does.

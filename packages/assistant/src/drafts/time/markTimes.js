@@ -9,8 +9,9 @@ import {
 import { readNumber } from '../../language/numbers/index.js';
 import { mergeSpans } from '../text/tokenLists.js';
 import { isDateWord, matchKey } from '../vocabulary/index.js';
+import { addDuration } from './durations.js';
 import { readClock, readPartOfDay } from './readClockParts.js';
-import { DAY_READERS, addDuration } from './readDayParts.js';
+import { DAY_READERS } from './readDayParts.js';
 
 const MAX_CONNECTOR_COUNT = 3;
 const MAX_DAY_DISTANCE = 6;
@@ -154,8 +155,8 @@ function readTimeExpression(tokens, index, precedingTokens, { vocabulary, today,
   const modifiesNoun =
     !role && parts.weekday && vocabulary.weekdayDeterminers.has(previous) && tokens[endIndex]?.type === 'word';
   if (modifiesNoun) return null;
-  const isLoneNoun = !hasDay(parts) && !clock && endIndex === index + 1 && !/s$|^eod$|^cob$/.test(tokens[index].value);
-  if (isAttribute || isLoneNoun || (dayPart && /^shifts?$/.test(tokens[endIndex]?.value ?? ''))) return null;
+  const isBareNoun = !hasDay(parts) && !clock && endIndex === index + 1 && !/s$|^eod$|^cob$/.test(tokens[index].value);
+  if (isAttribute || isBareNoun || (dayPart && /^shifts?$/.test(tokens[endIndex]?.value ?? ''))) return null;
   const { past = null, future = null, isVague = false } = combineTimeParts(parts, today, role);
   const minuteCount = offset?.count * MINUTES_PER_UNIT[offset?.unit] || null;
   const time = {

@@ -1,5 +1,7 @@
+import { MONTH_NUMBERS } from '../../language/dates/index.js';
 import { readNumber } from '../../language/numbers/index.js';
-import { matchKey } from '../vocabulary/index.js';
+import { skipPhrases } from '../text/tokenLists.js';
+import { isDateWord, matchKey } from '../vocabulary/index.js';
 
 const CLOCK_DIGITS_PATTERN = /^([01]?\d|2[0-3])([:.])([0-5]\d)$/;
 
@@ -51,7 +53,18 @@ function readHourAndMinutes(tokens, index, vocabulary) {
   };
 }
 
-/** Reads a time of day. A bare number needs a preposition and `allowsBareHour`, since "at nine" can be a price. */
+/** Recognises the hour of "Friday seven in the morning" and "Friday ten thirty". */
+function completesDay(tokens, index, { minutes, endIndex }, vocabulary) {
+  const previous = tokens[index - 1];
+  if (!previous || !isDateWord(previous) || MONTH_NUMBERS.has(previous.value)) return false;
+  const dayPartIndex = skipPhrases(tokens, endIndex, [vocabulary.timePrepositions.point, vocabulary.timeConnectors]);
+  return (
+    (minutes > 0 && minutes % 15 === 0) ||
+    Boolean(matchKey(vocabulary.dayParts, tokens, dayPartIndex) && tokens[dayPartIndex].value !== 'morgen')
+  );
+}
+
+/** Reads a time of day. A bare number needs a preposition or a day, and `allowsBareHour`, since "at nine" can be a price. */
 export function readClock(tokens, index, { vocabulary, allowsBareHour }) {
   const time = readHourAndMinutes(tokens, index, vocabulary);
   if (!time) return null;
@@ -62,7 +75,9 @@ export function readClock(tokens, index, { vocabulary, allowsBareHour }) {
     : matchKey(vocabulary.meridiems, tokens, endIndex);
   if (meridiem) return { clock: { ...clock, meridiem: meridiem.key }, endIndex: meridiem.endIndex };
   const isBareHour =
-    allowsBareHour && vocabulary.clockPrefixes.has(tokens[index - 1]) && !isCounting(tokens, endIndex, vocabulary);
+    allowsBareHour &&
+    (vocabulary.clockPrefixes.has(tokens[index - 1]) || completesDay(tokens, index, time, vocabulary)) &&
+    !isCounting(tokens, endIndex, vocabulary);
   return isExplicit || isBareHour ? { clock, endIndex } : null;
 }
 

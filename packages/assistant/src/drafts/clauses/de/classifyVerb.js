@@ -78,6 +78,7 @@ function classifyPluralForm(tokens, index, clause, kind) {
     return endsPhrase(next) &&
       (vocabulary.lightVerbs.has(tokens[index]) ||
         previous?.type === 'time' ||
+        (isNoun(previous) && (tokens[index - 2]?.time?.futureDate || followsDatedObject(tokens, index, clause))) ||
         vocabulary.adverbs.has(previous) ||
         (clause.infinitive && vocabulary.taskJoiners.has(tokens[clause.floorIndex])))
       ? 'infinitive'
@@ -205,7 +206,7 @@ export function classifyVerb(tokens, index, clause) {
   if (isFirstPersonVerb(tokens, index, clause)) return 'finite';
   const kind = forms.getInfinitiveKind(token);
   const awaitsParticiple = vocabulary.auxiliaries.has(clause.verb) && !clause.isClosed;
-  if (kind && !(awaitsParticiple && /^(uebergeben|bekommen|erhalten|lassen)$/.test(token.value)))
+  if (kind && !(awaitsParticiple && (vocabulary.invariantVerbs.has(token) || token.value === 'lassen')))
     return classifyPluralForm(tokens, index, clause, kind);
   if (kind || forms.isParticiple(token)) return 'participle';
   if (isUnlistedInfinitive(tokens, index, clause)) return 'infinitive';
@@ -219,7 +220,11 @@ export function classifyVerb(tokens, index, clause) {
   )
     return 'participle';
   const isUnknownVerb =
-    (hasSubject ? /t$/.test(token.value) : isOpenSubordinate(clause) && forms.hasVerbEnding(token)) &&
+    (hasSubject
+      ? /t$/.test(token.value)
+      : isOpenSubordinate(clause) &&
+        (forms.hasVerbEnding(token) ||
+          (forms.isJoinedThirdPersonForm(token) && !vocabulary.determiners.has(previous)))) &&
     !isFunctionWord(token, vocabulary) &&
     !vocabulary.verbLookalikes.has(token);
   return forms.isThirdPersonForm(token) || isUnknownVerb ? 'finite' : null;

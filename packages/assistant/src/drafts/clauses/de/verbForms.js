@@ -46,6 +46,7 @@ export const isModal = (token) => vocabulary.intentModals.has(token) || vocabula
 export const isFirstPersonForm = (token) => matchesRules(token, FIRST_PERSON_RULES);
 /** The form of a separable verb at the end of a subordinate clause, as in "dass ich anrufe". */
 export const isJoinedFirstPersonForm = (token) => matchesRules(token, FIRST_PERSON_RULES, isSeparableVerb);
+export const isJoinedThirdPersonForm = (token) => matchesRules(token, THIRD_PERSON_RULES, isSeparableVerb);
 export const isPastForm = (token) =>
   vocabulary.pastVerbs.has(token) ||
   (matchesRules(token, PAST_RULES) && !isFirstPersonForm(token) && !isBaseVerb(token.value));

@@ -48,6 +48,8 @@ function takesObject(tokens, index, opensPhrase) {
       tokens[index].value,
     );
   const namesCustomer = followingTokens.slice(0, 4).some(({ type }) => type === 'customer');
+  const datesVisit = tokens[index].isLineStart && next.time?.pastDate && next.time.role !== 'deadline';
+  if (datesVisit && namesCustomer && vocabulary.visitCues.has(tokens[index])) return false;
   if (
     isHeading &&
     (index < 3 && namesCustomer

@@ -2,6 +2,17 @@ import { definePhrases, defineWords } from '../phraseSets.js';
 
 export const fillers = defineWords('äh ähm ähh ähem öh öhm ehm hm hmm mh mhm');
 
+const COLLOQUIAL_FORMS = `ich=i|ick nicht=net|ned|nit|nich|nimmer ist=is|isch das=dit|dat was=wat|wos schon=scho noch=no
+  haben=hend habe=han|hob muss=muas|muass wollte=wollt sollte=sollt muesste=muesst koennte=koennt wuerde=wuerd
+  bisschen=bissl|bissle|bisserl mal=amal|amoi ein=n`;
+/** Maps a colloquial or regional word to its standard form. */
+export const standardForms = new Map(
+  COLLOQUIAL_FORMS.split(/\s+/).flatMap((entry) => {
+    const [standardForm, ...forms] = entry.split(/[=|]/);
+    return forms.map((form) => [form, standardForm]);
+  }),
+);
+
 export const speakerPronouns = defineWords('ich');
 export const teamPronouns = defineWords('wir');
 export const otherPronouns = defineWords('er sie es man keiner niemand jemand');

@@ -34,25 +34,18 @@ export const pricePrefixes = definePhrases(`für|kostet|kosten|preis|macht,
 export const priceHedges = defineWords('nur etwa rund ca circa genau glatt glatte netto dann noch nochmal : ,');
 export const unitPriceSuffixes = definePhrases('jeweils|stückpreis|einzelpreis');
 export const perWords = defineWords('pro je per / das die der den');
+export const priceScales = definePhrases('das dutzend|hundert|tausend');
 export const totalCues = definePhrases(`zusammen|insgesamt|gesamt|pauschal|pauschale|festpreis|pauschalpreis|paketpreis|
   gesamtpreis|komplettpreis|komplett|einmalig|summe|gesamtsumme|fixpreis|komplettpaket|gesamtpaket|endpreis,
   alles in allem, für alle|alles|beide, das|im|als paket, total|gesamthaft|gesamtbetrag|rundum`);
+/** Those of `totalCues` that can as well qualify the next word. */
+export const weakTotalCues = definePhrases('komplett|zusammen|einmalig|total|rundum');
 /** Introduces a price that replaces the sum of the lines. */
 export const finalPriceCues = definePhrases(`glatt|glatte|abgerundet|runden|paketpreis|sonderpreis|endpreis|hauspreis,
   sagen wir, das|im|als paket, für alles, alles zusammen für`);
 export const sumCues = definePhrases(
   'macht|ergibt|sind|wären|also|summe|gesamt|insgesamt|zusammen|gesamtsumme|gesamtwert',
 );
-
-/** A price or percentage after one of these is not a term of the offer. */
-export const referenceCues =
-  definePhrases(`liste|listenpreis|katalogpreis|normalerweise|normal|normalpreis|regulär|sonst|
-  eigentlich|uvp|budget|bisher|früher|zuletzt|aktuell|zahlen|zahlt|gezahlt|bezahlt|statt|anstatt|wettbewerb|wettbewerber|
-  konkurrenz|verlangt|bietet|nimmt|anzahlung|mindestbestellwert|spart|sparen|ersparnis|umsatz|wollte|wollten|gefordert|waren,
-  letztes|letzten mal|jahr, alter|alte preis, mehr|weniger als, liegt bei, frei haus? ab, einkaufspreis|schmerzgrenze|limit|obergrenze|preisvorstellung|zielpreis|vorjahrespreis|üblicherweise|offen, letzte bestellung`);
-/** Cancels a preceding reference cue. */
-export const offerCues = definePhrases(`aber|jetzt|diesmal|wir|ich|unser|angebot|anbieten|sonderpreis|kriegt|kriegen|
-  bekommt|bekommen|geeinigt|also, zum listenpreis, für ihn|sie|die`);
 
 const DISCOUNT_NOUNS = '*rabatt *nachlass abzug *gutschrift *bonus abschlag inzahlungnahme kulanz';
 export const discountCues = defineWords(`${DISCOUNT_NOUNS} abzüglich abzgl minus weniger runter abziehen ab`);
@@ -63,7 +56,11 @@ export const grantCues = definePhrases(
   `geben|geb|gebe|gibt|kriegt|kriegen|bekommt|bekommen|gewähren|geeinigt|machen|entgegen|entgegenkommen|üblichen|gewohnten|einräumen|eingeräumt`,
 );
 export const otherPercentCues = definePhrases(`mehrwertsteuer|mwst|umsatzsteuer|ust|steuer|skonto|anzahlung|vorkasse|
-  luftfeuchtigkeit|marge|baumwolle|recycling|billiger|teurer|mehr|zinsen|provision, bei auftrag|lieferung|abnahme|zahlung`);
+  luftfeuchtigkeit|marge|baumwolle|recycling|teurer|mehr|zinsen|provision, billiger|günstiger als, bei auftrag|lieferung|abnahme|zahlung`);
+/** A percentage of no known kind needs no question next to one of these. */
+export const statisticCues = defineWords(
+  'umsatz wachstum gestiegen gewachsen gesunken sicher chance fett alkohol ausschuss zahlung zahlbar',
+);
 export const surchargeCues = defineWords('*zuschlag *aufschlag aufpreis');
 export const wholeOfferCues =
   definePhrases(`alles|ganze|gesamt|gesamte|gesamten|gesamtsumme|summe|beides|beide|komplett|
@@ -106,19 +103,19 @@ export const termVerbs = defineWords(`anbieten bieten geben machen rechnen berec
 export const deliveryVerbs = defineWords(
   'liefern ausliefern anliefern montieren aufbauen einbauen halten anbieten bieten',
 );
-/** Phrases around an amount that make it a deduction. */
+/** Phrases around an amount or a percentage that make it a deduction. */
 export const deductionCues =
-  definePhrases(`<money> weg|günstiger|billiger|gutgeschrieben|gutschreiben|angerechnet|anrechnen|
-  verrechnen|verrechnet|entgegen|zurück|erlassen, gehen|geht|kommen|kommt ~ <money> ~ ab|runter|weg,
-  <money> gehen|geht|kommen|ziehen|zieh|ziehe|lassen|lass|lasse ~ ab|runter|weg|nach, <money> ~ abziehen|abgezogen|runter|in_zahlung,
-  <money> für das|den|die|ihr|ihren|sein|seinen altgerät|alte|alten|altes|altmaschine, <money> aus|als kulanz|rabatt|nachlass|gutschrift`);
+  definePhrases(`<figure> weg|günstiger|billiger|gutgeschrieben|gutschreiben|angerechnet|anrechnen|
+  verrechnen|verrechnet|entgegen|zurück|erlassen, gehen|geht|kommen|kommt ~ <figure> ~ ab|runter|weg,
+  <figure> gehen|geht|fallen|kommen|ziehen|zieh|ziehe|lassen|lass|lasse ~ ab|runter|weg|nach, <figure> ~ abziehen|abgezogen|runter|in_zahlung,
+  <figure> für das|den|die|ihr|ihren|sein|seinen altgerät|alte|alten|altes|altmaschine, <figure> aus|als kulanz|rabatt|nachlass|gutschrift`);
 export const priceSuffixes = defineWords('inklusive inkl montiert geliefert komplett frei angeboten genannt gesagt');
 /** A sentence with one of these is meant for the customer who reads the offer. */
 export const remarkCues =
   defineWords(`*lieferung liefertermin lieferzeit lieferbar liefern geliefert versand *kosten fracht
   zahlung zahlbar zahlungsziel *konditionen *bedingungen skonto *garantie gewährleistung *steuer mwst inklusive
   enthalten inbegriffen exklusive zuzüglich vorbehalt vorbehaltlich freibleibend *montage ausführung anzahlung
-  optional farbe größe größen rabatt`);
+  optional alternativ wahlweise raten farbe größe größen rabatt`);
 export const samePriceCues = definePhrases('gleichen|gleicher|selben|selber|derselbe preis|stückpreis|kurs, dito');
 export const ownPriceCues = definePhrases('unser|mein angebot|preis, wir|ich bieten|biete, bieten|biete wir|ich');
 export const feeCues = defineWords('*pauschale *zuschlag aufpreis extra zusätzlich obendrauf dazu hinzu einmalig');
@@ -127,14 +124,25 @@ export const freePeriodCues = definePhrases(
   '<number>? monat|monate|woche|wochen ist|sind? frei|gratis|kostenlos|umsonst',
 );
 export const revisionCues = definePhrases('nee|nein|halt|sorry|moment|korrektur|lieber|doch|stattdessen|erhöhen');
+/** A count after one of these replaces the one before. */
+export const recountLeads = definePhrases(
+  'nee|nein|halt|sorry|moment er|sie|die|es will|wollen|wollte|wollten|sagte|braucht|brauchen|waren doch?',
+);
 export const lineRemovalCues = definePhrases(
   'weglassen|streichen|streich|vergiss|rausnehmen|entfallen, lass|nimm ~ weg|raus, doch nicht|keine',
 );
 export const partialDiscountCues = definePhrases(`halben|halber preis,
-  <number>|einer|eine|einen davon gibt's|ist|sind? gratis|kostenlos|umsonst|geschenkt`);
+  <number>|einer|eine|einen davon gibt's|ist|sind? gratis|kostenlos|umsonst|geschenkt,
+  <number> sind gratis|kostenlos|umsonst, berechnet werden nur`);
+export const repetitionCues = definePhrases(
+  'dasselbe|das_gleiche|das_ganze|alles nochmal|noch_mal|noch_einmal|zweimal|dreimal|doppelt, das_ganze|alles mal <number>',
+);
 export const distributionCues =
   definePhrases(`je|jeweils|jeder|jede|jedem kriegt|bekommt|braucht? <number>|ein|eine|einen,
   pro ~ <number>|ein|eine|einen`);
+/** Within a line, one of these makes its quantity or its price uncertain. */
+export const uncertainLineCues = definePhrases(`für|in|an jede|jeden|jeder|jedes|jedem, zwischen <number>|<money> und,
+  <number> oder <number>, inklusive|inkl mehrwertsteuer|mwst, pro|je mann|person|monteur und tag|stunde`);
 export const countPartitives = definePhrases('davon gratis|kostenlos|umsonst|geschenkt|in');
 /** Words that are an amount of money by themselves. */
 export const banknotes = { 100: definePhrases('einen|nen hunderter'), 1000: definePhrases('einen|nen tausender') };

@@ -33,6 +33,10 @@ export const obligationCues = definePhrases(`ich schulde|schuld, schulde ich|ihm
   liegt bei mir, ist meine aufgabe|sache|baustelle, meinerseits|unsererseits, von meiner|unserer seite,
   wird|werden|erfolgt|folgt ~ von|durch mir|mich, wird|werden ~ nachgereicht|zugesandt|zugeschickt|nachgeliefert, steht ~ bei mir an,
   steht auf meiner liste, sollen|soll ~ von mir, will|wollen|möchte ~ angerufen|zurückgerufen werden`);
+/** Makes the preceding statement a task of the speaker. */
+export const ownershipCues = definePhrases(
+  'das liegt bei mir, das ist meine aufgabe|sache|baustelle, das ist mein job|part',
+);
 export const promiseCues = definePhrases('hab|habe ~ versprochen|zugesagt|zugesichert');
 
 /** A customer's wish that is a task when it has a deadline and no explicit action follows. */

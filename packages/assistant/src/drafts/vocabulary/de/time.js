@@ -46,6 +46,7 @@ export const periodOffsets = {
   2: definePhrases('der|des? übernächste|übernächsten|übernächster|übernächstes'),
 };
 export const periodOffsetSuffixes = { 1: definePhrases('darauf|drauf') };
+export const pastWeekdaySuffixes = definePhrases('neulich');
 export const periodPositions = {
   start: definePhrases('anfang|beginn|zu_beginn'),
   middle: definePhrases('mitte'),

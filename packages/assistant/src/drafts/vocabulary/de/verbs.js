@@ -23,11 +23,12 @@ export const otherVerbs =
   öffnen eröffnen schließen starten beginnen fehlen kriegen bekommen erhalten erwarten benötigen wünschen verkaufen
   produzieren funktionieren interessieren überweisen zählen teilen weisen werfen stoßen heben fertigen tun hängen
   verlieren drücken reißen scheinen verstehen vermuten fürchten freuen empfehlen schulden klingeln mahnen spielen
-  werten lesen sitzen wachsen erweitern investieren expandieren schieben klappen dauern lauten betragen stecken enden steigen sinken gehören gefallen meckern fluchen loben streiken feiern ärgern beschweren bevorzugen besitzen beschäftigen versuchen runden`);
+  werten lesen sitzen wachsen erweitern investieren expandieren schieben klappen dauern lauten betragen stecken enden steigen sinken gehören gefallen meckern fluchen loben streiken feiern ärgern beschweren bevorzugen besitzen beschäftigen versuchen runden
+  treiben räumen schneiden schalten binden greifen drehen wickeln gleichen heften`);
 
 export const SEPARABLE_PREFIXES = `vorbei zusammen zurueck weiter heraus herum hinaus rueber runter fertig bereit
-  durch nach raus rein frei fest klar teil hoch gut hin her auf aus ein mit vor weg los ab an um zu`.split(/\s+/);
-export const particles = defineWords(`${SEPARABLE_PREFIXES.join(' ')} rum drin drauf bescheid`);
+  durch nach raus rein rum frei fest klar teil hoch gut hin her auf aus ein mit vor weg los ab an um zu`.split(/\s+/);
+export const particles = defineWords(`${SEPARABLE_PREFIXES.join(' ')} drin drauf bescheid`);
 
 /** Modal verbs that express an obligation or an intention. */
 export const intentModals = defineWords(`muss müssen müsste müssten soll sollen sollte sollten will wollen werde werd
@@ -46,6 +47,8 @@ export const pastVerbs = defineWords(`war waren hatte hatten wurde wurden kam ka
   mussten konnte konnten`);
 export const irregularParticiples = defineWords(`besprochen versprochen übernommen entschieden verloren verschoben
   unterschrieben empfohlen überwiesen verstanden begonnen getan hinterlassen vergessen gebeten`);
+/** Verbs whose past participle equals the infinitive. */
+export const invariantVerbs = defineWords('übergeben vergeben übertragen vermessen beraten bekommen erhalten');
 
 /** Words that have the form of a participle, an infinitive or a finite verb, but are something else. */
 export const verbLookalikes = defineWords(`angebot gerät geschäft gebiet gewicht gegen gestern gesamt gehalt gerüst

@@ -10,7 +10,7 @@ export const customerLeads = definePhrases(`firma|fa,
   komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heißen|heißt, bericht|besuchsbericht über ${ARTICLE}?, gesprächsnotiz|aktennotiz|protokoll|preisangebot|kurzbericht für|an|zu|zur|zum? ${ARTICLE}?, angebot|offerte geht an ${ARTICLE}?, kaltbesuch|kaltakquise|erstbesuch|erstkontakt|neukontakt, neuer|neue kontakt|anfrage|adresse`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases(`bei|für|mit|von|an|in|zu|war|ist|besuch|termin|auf ${ARTICLE}?,
-  beim|im|vom|zur|zum|fürs|ans`);
+  beim|im|ins|vom|zur|zum|fürs|ans, inhaber|inhaberin|chef|chefin|geschäftsführer|geschäftsführerin|einkäufer der|des`);
 /** Near the start of a dictation these count as `customerLeads`. */
 export const openingCustomerLeads = definePhrases('bei|für');
 export const newCustomerCues = definePhrases(`neukunde|neukunden|neukundin|interessent|interessenten|kaltbesuch|
@@ -51,6 +51,7 @@ export const visitCues =
   defineWords(`*besuch besucht *termin *gespräch *bericht gesprochen getroffen treffen gewesen war
   waren vorbeigeschaut reingeschaut vorbeigefahren nachtrag nachgetragen notiz stopp vorführung meeting bei beim
   geredet zusammengesessen vorgestellt`);
+export const remoteContactVerbs = defineWords('gemailt geschrieben geschickt angerufen versucht versprochen');
 export const otherVisitCues = definePhrases(`letzter|letzten|letztes|letzte|vorigen|nächster|nächsten|nächstes
   besuch|termin|mal|gespräch|treffen, folgetermin|zuletzt|abgesagt|verschoben`);
 /** A date after one of these is when the report should have been made. */
@@ -64,6 +65,10 @@ export const leadingTradeWords = tradeWords;
 export const possibleCustomerLeads = definePhrases('gespräch|termin|treffen|telefonat mit');
 export const recordNouns = defineWords(
   '*bericht *notiz nachtrag *angebot angebotsentwurf offerte kostenvoranschlag protokoll',
+);
+/** Besides `recordNouns`, these end a heading that names no customer. */
+export const headingNouns = defineWords(
+  '*kalkulation *indikation *vorschlag *übersicht *preis *preise *entwurf *info fazit',
 );
 /** The word before one of these stands for a customer who is not named. */
 export const openCustomerCues = definePhrases(

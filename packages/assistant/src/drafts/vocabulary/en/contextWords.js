@@ -61,6 +61,9 @@ export const restrictionWords = defineWords('only just those these');
 export const stackingWords = defineWords('another extra further additional');
 export const grossPriceWords = defineWords('gross vat');
 export const dimensionWords = defineWords('high tall long wide deep');
+export const comparatives = defineWords('less back');
+export const halfWords = defineWords('half');
+export const personPronouns = defineWords("he she they he's she's they're they've he'd she'd they'd his her their");
 export const pairWords = defineWords('pair');
 export const setWords = defineWords('set');
 export const spokenZeros = defineWords('oh o');
@@ -93,4 +96,6 @@ export const itemArticles = defineWords('a an');
 /** A quantity after one of these is the content of each unit of the item before. */
 export const nestingWords = defineWords('of with x');
 /** A quantity after one of these describes something and is not on offer. */
-export const attributeWords = defineWords('the their his her all in on over about including incl without free');
+export const attributeWords = defineWords(
+  'the their his her all in on over from above about including incl without free',
+);

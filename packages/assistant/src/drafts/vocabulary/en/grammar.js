@@ -2,6 +2,11 @@ import { definePhrases, defineWords } from '../phraseSets.js';
 
 export const fillers = defineWords('um umm uh uhh uhm er erm err hmm hm mm mhm ah eh');
 
+/** Maps a colloquial word to its standard form. */
+export const standardForms = new Map(
+  Object.entries({ em: 'them', til: 'till', coz: 'because', im: "i'm", ive: "i've" }),
+);
+
 export const speakerPronouns = defineWords("i i'll i've i'd i'm");
 export const teamPronouns = defineWords("we we'll we've we'd we're let's");
 export const otherPronouns = defineWords(`he she they he'll she'll they'll he's she's they're they've he'd she'd they'd

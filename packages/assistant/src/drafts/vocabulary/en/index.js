@@ -1,5 +1,6 @@
 export * from './commands.js';
 export * from './contextWords.js';
+export * from './exclusions.js';
 export * from './grammar.js';
 export * from './offers.js';
 export * from './tasks.js';

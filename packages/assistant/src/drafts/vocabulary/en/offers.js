@@ -34,24 +34,17 @@ export const pricePrefixes = definePhrases(`for|costs|cost|costing|price|priced|
 export const priceHedges = defineWords('just only about around roughly exactly a an the special net even round : ,');
 export const unitPriceSuffixes = definePhrases('each|apiece|ea, a pop|go|piece|throw|head|time');
 export const perWords = defineWords('per a an / the every each');
+export const priceScales = definePhrases('a|the dozen|hundred|thousand');
 export const totalCues = definePhrases(`altogether|total|flat|lump|lumpsum|package|bundle|together|overall|complete|
   allin|oneoff|fixedprice|combined, all in, fixed price|fee|at|sum, one off, the lot|pair|set, for all|both|everything,
   whole job|thing|lot|project, job lot`);
+/** Those of `totalCues` that can as well qualify the next word. */
+export const weakTotalCues = definePhrases('complete|together|overall|flat|package|bundle|oneoff, all in, one off');
 /** Introduces a price that replaces the sum of the lines. */
 export const finalPriceCues = definePhrases(`call it, round|rounded it|that? down|off|to, package|bundle|special|final
   price|deal, do|have|offer ~ the lot|whole|package, for the lot, for everything, bring|take|come|knock|get it|that? down to`);
 export const sumCues = definePhrases(`that's|thats|makes|total|totals|totalling|altogether|so|is|be|equals|subtotal,
   comes|come to, works out`);
-
-/** A price or percentage after one of these is not a term of the offer. */
-export const referenceCues =
-  definePhrases(`list|normally|usually|rrp|budget|budget's|previously|currently|were|was|paid|paying|pay|
-  pays|quoted|charges|charging|competitor|competition|worth|deposit|minimum|saves|saving|save|spend|spent|turnover|
-  limit|owe|owes|outstanding|wanted|asked|asking|pushing|catalogue, instead of, rather than, down|reduced from,
-  last time|year|order, orders? over|above, more|less than, normal|usual|regular|old|their price, are|is at|offering|doing, budgeted|allowed|earmarked|hoping|expecting|expected|ceiling|retail|retails|cost_price|target, set aside, up to`);
-/** Cancels a preceding reference cue. */
-export const offerCues = definePhrases(`but|now|so|we|we'll|we're|i'll|i'm|i|our|ours|offer|quote|give|make|special,
-  we are offering|doing|at, this time, for them|him|her, they get, they can have, agreed|settled, at the? list, same as last time|year`);
 
 export const discountCues = definePhrases(`discount|discounted|rebate|reduction|off|less|minus|knock|deduct|reduce|
   reduced|goodwill|credit|tradein|trade_in|allowance|voucher`);
@@ -64,9 +57,14 @@ export const grantCues = definePhrases(
   `give|giving|gave|get|gets|do|allow|grant|agreed|settled|offer|apply|go, the|his|her|their usual|standard|customary`,
 );
 export const otherPercentCues = definePhrases(`vat|tax|deposit|upfront|up_front|advance|humidity|margin|cotton|
-  recycled|cheaper|dearer|more|interest|settlement|commission, down payment, on order|delivery|signing|completion,
+  recycled|dearer|more|interest|settlement|commission,
+  cheaper than, down payment, on order|delivery|signing|completion,
   if they pay, if paid, for early|prompt payment, early|prompt payment`);
-export const surchargeCues = definePhrases('surcharge|uplift|markup|premium|supplement');
+/** A percentage of no known kind needs no question next to one of these. */
+export const statisticCues = definePhrases(
+  'sales|turnover|growth|grown|sure|chance|fat|alcohol|abv|payment, with the? order',
+);
+export const surchargeCues = definePhrases('surcharge|uplift|markup|premium|supplement, service|handling charge|fee');
 export const wholeOfferCues = definePhrases(`everything|total|overall|whole|lot|all|both|entire|order,
   across the board, on top`);
 
@@ -101,11 +99,12 @@ export const termVerbs = defineWords(`offer quote price give knock take add incl
   mention set start stick waive match honour fit collect remove have come work line order cost be use attach`);
 /** Verbs that name a term of an offer even with a date. */
 export const deliveryVerbs = defineWords('deliver ship install supply invoice fit hold start dispatch offer keep make');
-/** Phrases around an amount that make it a deduction. */
-export const deductionCues = definePhrases(`<money> back|cashback|less, <money> comes|coming|knocked|taken|to_come off,
-  <money> is|to_be? deducted|credited, <money> as a? goodwill|credit|discount, <money> for the|their old, <money> part exchange,
-  down|drop|dropping|shave|shaving|discount|discounted|lop|cut|lower it|that|the_price|the_total? by? <money>,
-  tradein|trade_in|voucher|credit|goodwill ~ of|worth <money>`);
+/** Phrases around an amount or a percentage that make it a deduction. */
+export const deductionCues =
+  definePhrases(`<figure> back|cashback|less, <figure> comes|coming|knocked|taken|to_come off,
+  <figure> is|to_be? deducted|credited, <figure> as a? goodwill|credit|discount, <figure> for the|their old, <figure> part exchange,
+  down|drop|dropping|shave|shaving|discount|discounted|lop|cut|lower it|that|the_price|the_total? by? <figure>,
+  tradein|trade_in|voucher|credit|goodwill ~ of|worth <figure>`);
 export const priceSuffixes = defineWords(
   'installed delivered fitted including inc excluding ex net flat inclusive complete',
 );
@@ -113,7 +112,7 @@ export const priceSuffixes = defineWords(
 export const remarkCues =
   defineWords(`delivery delivered deliver shipping carriage freight terms payment payable warranty
   guarantee vat included includes including inclusive excluded excluding subject availability installation assembly
-  fitted deposit lead optional colour color size sizes discount`);
+  fitted deposit lead optional optionally alternatively instalments colour color size sizes discount`);
 export const samePriceCues = definePhrases('same price|rate|money, ditto');
 export const ownPriceCues = definePhrases("our|my offer|price|quote|quotation, we|i|we'll|i'll can? offer|quote");
 export const feeCues = definePhrases('fee|charge|surcharge|extra|additional|another, on top');
@@ -122,14 +121,24 @@ export const freePeriodCues = definePhrases('<number>? month|months|week|weeks i
 export const revisionCues = definePhrases(
   'actually|sorry|instead|correction|wait, make it|that, change|changed|bump|increase',
 );
+/** A count after one of these replaces the one before. */
+export const recountLeads = definePhrases(
+  'no|actually|sorry|wait he|she|they|it said|says|wants|want|wanted|needs|need|was|asked_for',
+);
 export const lineRemovalCues = definePhrases(
   'forget|scrap|scratch|strike|cancel|skip, leave|take out, leave|take the ~ out',
 );
 export const partialDiscountCues = definePhrases(`half price|off, <number> of them|those|these is|are|for? free,
+  <number> is|are free, get <number> free,
   first|second|third|last one is|for? free, a third|quarter off, for the price of <number>`);
+export const repetitionCues = definePhrases('same again, twice over, double that|it, that|everything times <number>');
 export const distributionCues =
   definePhrases(`<number> ~ each|apiece at|for, each get|gets|need|needs|with? a|an|<number>,
   per ~ at <money>`);
+/** Within a line, one of these makes its quantity or its price uncertain. */
+export const uncertainLineCues =
+  definePhrases(`for|at|in|to each|every of the|their, for every, between <number>|<money> and,
+  <number> or <number>, and a half, including|inc|incl vat, <money> a|an|per day|hour|shift each|per`);
 export const countPartitives = definePhrases('of them|those|these');
 /** Words that are an amount of money by themselves. */
 export const banknotes = { 5: definePhrases('a fiver'), 10: definePhrases('a tenner') };

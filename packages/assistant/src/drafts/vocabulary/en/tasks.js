@@ -17,10 +17,12 @@ export const reminderLeads = definePhrases(`${REMINDER_REQUESTS},
     for_me|on_me|on_my_side? is|are?,
   my|the? next step|steps for_me? is|are?, to do list|for_me, my job|homework is,
   what|all|thing i ~ do is, the? only thing left|for_me|outstanding to_do? is, that leaves me to, for me :, on my side|list|plate :, to do :|<time>, outstanding|mine :, diarise|diarize, my|our bit|part|end|side|plan is to, the plan is to, can|could|would you please? note|diarise|schedule|block_out|pencil_in|put_down|book, need reminding, got to remember, first|one|main job, job for me, all|what that's|that_is|is left to_do? is, all that remains is, my only action|task|job is, can|could|would you please? put|pop|stick|set|add|pencil|block|log in|up|down|out?,
-  my job|jobs|todos|to_dos|actions|followups|follow_ups|priorities is|are|:, <number> actions|jobs|things|tasks|points for_me|to_do, for me it's|that_means|that_leaves, put|add|pop|stick <number>|a_couple_of|a_few things|items|dates|entries|tasks|reminders in|on|to my|the diary|calendar|list`);
+  my job|jobs|todos|to_dos|actions|followups|follow_ups|priorities is|are|:, <number> actions|jobs|things|tasks|points for_me|to_do,
+  <number> actions|jobs|tasks out_of|from it|that|this, for me it's|that_means|that_leaves, put|add|pop|stick <number>|a_couple_of|a_few things|items|dates|entries|tasks|reminders in|on|to my|the diary|calendar|list`);
 
 /** Another person's request; the speaker's action follows. */
 export const requestLeads = definePhrases(`asked|asks|wants|want|needs|need|like|expects|expect|told|wanted me|us to,
+  asked|invited|wants|want me|us in|back|over|round to,
   asked if|whether i|we could|can|would, waiting for|on me to, up|down to me to, on me to, said|says to, suggested|suggests that? i, asked for me to, falls|left|over to|with me to, remains for me to, relying|counting on me to, is for me to`);
 
 /** Phrases that make a clause an obligation of the speaker whatever its subject is. */
@@ -29,9 +31,11 @@ export const obligationCues = definePhrases(`i|we still|also? owe, owe him|her|t
     sorting|checking|ordering|writing|renewing|arranging|changing|logging|fixing_by,
   needs|need|has|have|must to? be sent|submitted|raised|booked|updated|chased|prepared|emailed|with_them|in_by,
   wants|want|needs|need|expects|expect|expecting|gets|get|have|hear ~ from me, is|that's|it's on me, down to me, is|are? to be sent|submitted|raised|prepared|issued|arranged|drafted,
-  will be ~ by me, quote|quotation|proposal|samples|prices|pricing to follow, is mine to, my job to, is|that's on my list, needs|need posting|emailing|calling|ringing|phoning|quoting|pricing|confirming|
+  over|across|out|off to him|her|them <time>, will be ~ by me, quote|quotation|proposal|samples|prices|pricing to follow, is mine to, my job to, is|that's on my list, needs|need posting|emailing|calling|ringing|phoning|quoting|pricing|confirming|
   submitting|preparing|amending|correcting|crediting|collecting|following_up|setting_up|picking_up|dropping,
   wants|want|needs|need|expects|expect|expecting ~ from us <time>`);
+/** Makes the preceding statement a task of the speaker. */
+export const ownershipCues = definePhrases("that's|that_is|which_is|that_one's on_me|mine|my_job|down_to_me");
 export const promiseCues = definePhrases("i|i've|we|we've have? also? promised");
 
 /** A customer's wish that is a task when it has a deadline and no explicit action follows. */
@@ -40,7 +44,7 @@ export const requestVerbs = definePhrases(`wants|want|needs|need|expects|expect|
 /** Things that a salesperson sends or does for a customer. */
 export const deliverables = defineWords(`quote quotation offer proposal sample samples callback call answer price prices
   pricing figures drawings datasheet datasheets sheet sheets certificate certificates catalogue brochure reply response
-  replacement replacements paperwork estimate costings`);
+  replacement replacements paperwork estimate costings specs specification specifications`);
 
 export const appointmentCues = definePhrases(`meeting|appointment|visit|demo|demonstration|survey|presentation|
   followup|follow_up|callback|call|walkthrough|training|lunch|review|catchup|catch_up|session|fitting,

@@ -44,6 +44,7 @@ export const periodOffsets = {
   1: definePhrases('the? next|coming|following, this coming'),
 };
 export const periodOffsetSuffixes = { '-2': definePhrases('before last'), 2: definePhrases('after next') };
+export const pastWeekdaySuffixes = definePhrases('just gone|past');
 export const periodPositions = {
   start: definePhrases('beginning|start of, early in?, first thing'),
   middle: definePhrases('middle of, mid'),

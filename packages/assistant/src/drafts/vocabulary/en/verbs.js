@@ -21,6 +21,13 @@ export const ambiguousVerbs = defineWords(`call ring phone email mail text messa
   block feed query read research study compare count refund dispatch courier deal lend leave stop cc nip train touch stick bung whizz lodge register tackle quiz sound nail firm tee rustle cancel swap exchange chat hold host benchmark claim design estimate figure map pitch prep
   recover release reset secure sketch transfer turn suggest track`);
 
+/** Those of `ambiguousVerbs` that describe what a business regularly does. */
+export const habitVerbs = defineWords(
+  'go get run order work do make take keep hold supply ship source build print turn deal',
+);
+/** Those of `ambiguousVerbs` whose past participle equals the base form. */
+export const invariantVerbs = defineWords('put set reset let read cost come run');
+
 export const auxiliaries = defineWords(`is are was were am has have had does did will would can could shall should
   must may might isn't aren't wasn't weren't hasn't haven't hadn't doesn't don't didn't won't wouldn't can't cannot
   couldn't shouldn't mustn't needn't gotta`);
@@ -62,6 +69,8 @@ export const intentLeads = definePhrases(`
   i|we|i've|we've|i_have? ${ADVERBS}? promised|agreed|offered|arranged|committed him|her|them? to,
   i have yet to, i've yet to, i can, i|we|i've|we've|i_have? also? undertook|undertaken|volunteered|pledged|decided to,
   i|we hope|propose|mean to, i was|am asked|told|tasked to, i've|i_have been asked|told|tasked to, i'd|we'd best`);
+/** A gerund after one of these is the speaker's action. */
+export const ownPartLeads = definePhrases('my|our bit|part|end|side|job|task|homework is|will_be');
 /** An intent in reported speech, as in "I told her I'd call". */
 export const reportedIntentLeads = definePhrases("i'd|we'd, i|we would");
 

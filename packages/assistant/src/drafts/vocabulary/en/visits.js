@@ -57,6 +57,9 @@ export const presenceCues = definePhrases(`was|were there|in_there|on_site|round
 export const visitCues = definePhrases(`visit|visited|visiting|saw|met|meeting|appointment|popped|called|call|dropped|
   stopped|swung|went|spoke|talked|chat|conversation|review|demo|report|notes|note|entry|lunch|seen|spent|looked_in|
   caught_up|catchup|sat_down|writeup|logging, was|were|been at|in|with|to|over|out|round|down|up, bumped|ran into, had ~ with, walked|toured|presented|attended|dropin|sitdown`);
+export const remoteContactVerbs = defineWords(
+  'emailed mailed texted messaged wrote sent posted rang phoned tried promised',
+);
 export const otherVisitCues = definePhrases(`last|previous|next|earlier visit|meeting|time|call, last saw|visited|met,
   supposed|meant to, cancelled|postponed`);
 /** A date after one of these is when the report should have been made. */
@@ -69,6 +72,10 @@ export const leadingTradeWords = defineWords('hotel cafe restaurant studio');
 /** A capitalised name after one of these may be the customer or a person, so it is only proposed. */
 export const possibleCustomerLeads = definePhrases('meeting|call|met|lunch|review with, from|at|offer|quote');
 export const recordNouns = defineWords('report note notes offer quotation proposal estimate pricing one this');
+/** Besides `recordNouns`, these end a heading that names no customer. */
+export const headingNouns = defineWords(
+  'quote figures numbers prices costing costings calculation summary recap draft',
+);
 /** The word before one of these stands for a customer who is not named. */
 export const openCustomerCues = definePhrases(
   'is? still? unknown|open|blank|tbc|tbd|missing|to_follow|to_be_confirmed|not_known|not_yet',

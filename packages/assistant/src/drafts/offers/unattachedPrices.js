@@ -2,9 +2,10 @@ import Big from 'big.js';
 import { isContentWord, isSameNoun } from './itemWords.js';
 import { computeLineTotal, computeOfferBreakdown } from './offerTotals.js';
 
-/** Returns the earlier line whose price the loose `line` corrects, as in "sorry, the stools are 27 euros". */
+/** Returns the earlier line whose price the unattached `line` corrects, as in "sorry, the stools are 27 euros". */
 function findRepricedLine(line, lines, vocabulary) {
-  if (!line.isLoose || line.price.mode === 'total' || !vocabulary.revisionCues.occursIn(line.price.before)) return null;
+  if (!line.isUnattached || line.price.mode === 'total' || !vocabulary.revisionCues.occursIn(line.price.before))
+    return null;
   const nouns = line.price.before.filter((token) => isContentWord(token, vocabulary));
   const namedLines = lines.filter(
     ({ index, sourceTokens }) =>
@@ -14,10 +15,10 @@ function findRepricedLine(line, lines, vocabulary) {
 }
 
 /**
- * Settles a price that follows the lines and names no item. A restated sum is dropped, a package price becomes a
+ * Resolves a price that follows the lines and names no item. A restated sum is dropped, a package price becomes a
  * discount, and anything else leaves the amount open, so that the assistant asks.
  */
-export function settleLoosePrice(offer, line, vocabulary) {
+export function resolveUnattachedPrice(offer, line, vocabulary) {
   const { token, before, after, clause, per, mode, isConditional } = line.price;
   const precedingLine = offer.lineItems.findLast(({ index }) => index < line.index);
   const repricedLine = findRepricedLine(line, offer.lineItems, vocabulary);
@@ -33,7 +34,7 @@ export function settleLoosePrice(offer, line, vocabulary) {
     ].includes(token.amount)
   )
     return true;
-  const isStatedOffer = vocabulary.ownPriceCues.occursIn(clause.tokens) && precedingLine.isLoose;
+  const isStatedOffer = vocabulary.ownPriceCues.occursIn(clause.tokens) && precedingLine.isUnattached;
   if (isStatedOffer) return Boolean(Object.assign(precedingLine, line));
   const isFinal = vocabulary.finalPriceCues.occursIn([...before, ...after]);
   if (isFinal && !per && token.amount < breakdown?.total && token.amount > breakdown.total / 2) {
@@ -61,7 +62,7 @@ export function settleLoosePrice(offer, line, vocabulary) {
 
 /** Returns whether `line` adds to the offer, unlike a sum or a new price for one of the other `lines`. */
 export function isOwnLine(line, lines, vocabulary) {
-  if (!line.isLoose || line === lines[0]) return true;
+  if (!line.isUnattached || line === lines[0]) return true;
   if (findRepricedLine(line, lines, vocabulary)) return false;
   const { before, after, mode } = line.price;
   const isAdded =
