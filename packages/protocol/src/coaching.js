@@ -39,6 +39,7 @@ const modelServerStatusSchema = z.object({
     'modelMissing',
     'invalidReply',
     'unreachable',
+    'tlsFailed',
   ]),
   host: z.string().nullable(),
   model: z.string().nullable(),
