@@ -47,8 +47,8 @@ export function isStreet(text) {
 export function isAddressDetail(text) {
   const words = listWords(text);
   const isCountry = Object.values(COUNTRY_PATTERNS).some((pattern) => words.join(' ').replace(pattern, '') === '');
-  const isPlaceWord = (word) => BUILDING_WORDS.has(word) || /shire$/.test(word);
-  return isCountry || hasHouseNumber(text) || ENGLISH_STREET_WORDS.has(words.at(-1)) || words.some(isPlaceWord);
+  const isLocationWord = (word) => BUILDING_WORDS.has(word) || /shire$/.test(word);
+  return isCountry || hasHouseNumber(text) || ENGLISH_STREET_WORDS.has(words.at(-1)) || words.some(isLocationWord);
 }
 
 function readBritishCode(text) {

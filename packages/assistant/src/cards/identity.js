@@ -17,9 +17,9 @@ function listRuns(segments) {
   });
 }
 
-function listCandidates(runs, readCandidate, clues) {
+function listCandidates(runs, readCandidate, context) {
   const candidates = runs
-    .map((segments) => ({ ...readCandidate(segments, clues), segments }))
+    .map((segments) => ({ ...readCandidate(segments, context), segments }))
     .filter(({ value }) => value)
     .sort((left, right) => right.score - left.score);
   return [NO_CANDIDATE, ...candidates.slice(0, MAX_CANDIDATE_COUNT)];
@@ -47,10 +47,10 @@ function findListedLineIndexes(segments) {
  * them goes to the field that has no better candidate.
  */
 export function assignIdentity(segments, { mailbox, domainNames }) {
-  const clues = { mailbox, domainNames, listedLineIndexes: findListedLineIndexes(segments) };
+  const context = { mailbox, domainNames, listedLineIndexes: findListedLineIndexes(segments) };
   const runs = listRuns(segments);
   const [names, companies, roles] = [readNameCandidate, readCompanyCandidate, readRoleCandidate].map((readCandidate) =>
-    listCandidates(runs, readCandidate, clues),
+    listCandidates(runs, readCandidate, context),
   );
   let best = { score: -Infinity };
   for (const name of names) {

@@ -70,8 +70,8 @@ function scoreVocabulary(words) {
   const startsWithFirstName = FIRST_NAMES.has(words[0]);
   const penalties = words.map((word, index) => {
     if (NAME_PARTICLES.has(word) || FIRST_NAMES.has(word)) return 0;
-    const isOrdinary = [isRoleWord, isRoleQualifier, isOrganisationWord, isConnector].some((test) => test(word));
-    if (!isOrdinary && !SLOGAN_WORDS.has(word))
+    const isCommonWord = [isRoleWord, isRoleQualifier, isOrganisationWord, isConnector].some((test) => test(word));
+    if (!isCommonWord && !SLOGAN_WORDS.has(word))
       return /...(ing|ions?|ment|ity|[ckprt]s|ly|al|ung|ungen|keit|ware)$/.test(word) ? 1 : 0;
     const canBeSurname = (startsWithFirstName && words.length === 2) || OCCUPATIONAL_SURNAME_PATTERN.test(word);
     return canBeSurname && index > 0 && index === words.length - 1 ? 1 : 4;

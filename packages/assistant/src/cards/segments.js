@@ -67,10 +67,10 @@ function isConfidentName(text, { mailbox, cardWords }) {
 }
 
 /** Splits a name from a role that shares its line without a separator. */
-function splitNameAndRole(part, clues) {
+function splitNameAndRole(part, context) {
   const tokens = part.text.split(' ');
   const isRoleToken = (token) => listWords(token).some((word) => isRoleWord(word) || isRoleQualifier(word));
-  const isName = (text) => isConfidentName(text, clues);
+  const isName = (text) => isConfidentName(text, context);
   if (hasLegalForm(part.text) || !hasRoleWord(part.text)) return [part];
   for (let index = 1; index < tokens.length; index += 1) {
     const [left, right] = [tokens.slice(0, index).join(' '), tokens.slice(index).join(' ')];
@@ -89,8 +89,8 @@ function splitNameAndRole(part, clues) {
 }
 
 /** Keeps `parts` together, except where a name, a role and a company meet. */
-function groupIdentityParts(parts, clues) {
-  const isName = (text) => readPersonName(text, clues.mailbox)?.score >= 0;
+function groupIdentityParts(parts, context) {
+  const isName = (text) => readPersonName(text, context.mailbox)?.score >= 0;
   const groups = [];
   for (const [index, part] of parts.entries()) {
     const left = groups.length > 0 ? joinParts(groups.at(-1)) : '';
@@ -102,15 +102,15 @@ function groupIdentityParts(parts, clues) {
       (hasRoleWord(left) &&
         (hasLegalForm(part.text) ||
           /at|bei|@|:/.test(part.separator) ||
-          isConfidentName(part.text, clues) ||
-          clues.domainNames.some((name) => name.length > 3 && listWords(part.text).join('').startsWith(name))));
+          isConfidentName(part.text, context) ||
+          context.domainNames.some((name) => name.length > 3 && listWords(part.text).join('').startsWith(name))));
     if (!left || (startsField && !isAttached && !/^law$/i.test(part.text))) groups.push([part]);
     else groups.at(-1).push(part);
   }
-  return groups.flatMap((group) => splitNameAndRole({ ...group[0], text: joinParts(group) }, clues));
+  return groups.flatMap((group) => splitNameAndRole({ ...group[0], text: joinParts(group) }, context));
 }
 
-function splitFields({ text, separator }, clues) {
+function splitFields({ text, separator }, context) {
   const separatedText = text.replace(/\b(GmbH|AG|KG|Ltd\.?|LLC|Inc\.) (?![&+]|und|u\.)(?=.*\d)/, '$1, ');
   const parts = splitParts(separatedText, SOFT_SEPARATOR_PATTERN, separator).map((part) => {
     const bareText = part.text.replace(/[,.]$/, '');
@@ -118,14 +118,14 @@ function splitFields({ text, separator }, clues) {
     return { ...part, postalCode, isStreet: !postalCode && isStreet(bareText) };
   });
   const addressIndex = parts.findIndex((part) => part.postalCode || part.isStreet);
-  if (addressIndex < 0) return groupIdentityParts(parts, clues);
+  if (addressIndex < 0) return groupIdentityParts(parts, context);
   const isIdentity = ({ text: partText }, index) =>
     hasLegalForm(partText) ||
     isLegalFormOnly(partText) ||
     (index === 0 && !isAddressDetail(partText) && (isSlogan(partText) || addressIndex > 1 || parts[1].isStreet));
   const identityCount = parts.slice(0, addressIndex).map(isIdentity).lastIndexOf(true) + 1;
   return [
-    ...groupIdentityParts(parts.slice(0, identityCount), clues),
+    ...groupIdentityParts(parts.slice(0, identityCount), context),
     ...parts.slice(identityCount).map((part) => ({ ...part, text: part.text.replace(/,$/, ''), isAddress: true })),
   ];
 }
@@ -135,13 +135,13 @@ function splitFields({ text, separator }, clues) {
  * `{ text, separator, index, lineIndex, isAddress, isStreet, postalCode }`.
  */
 export function splitSegments(lines, { mailbox, domainNames }) {
-  const clues = { mailbox, domainNames, cardWords: lines.flatMap(listWords) };
+  const context = { mailbox, domainNames, cardWords: lines.flatMap(listWords) };
   return lines
     .flatMap((line, lineIndex) =>
       splitParts(line, HARD_SEPARATOR_PATTERN, ' ')
         .map((part) => ({ ...part, text: cleanText(part.text) }))
         .filter(({ text }) => listWords(text).join('').length > 1)
-        .flatMap((part) => splitFields(part, clues))
+        .flatMap((part) => splitFields(part, context))
         .map((segment) => ({ ...segment, lineIndex })),
     )
     .filter(({ text }) => listWords(text).length > 0)

@@ -26,9 +26,9 @@ const MESSAGES = {
 // A speech synthesiser would read a group of digits as one large number.
 const spellDigits = (phone) => phone.replace(/ /g, ',').replace(/[+\d,](?=\d)/g, '$& ');
 
-function describeContact(contact, fields, { labels, missing }, hasNamesakes) {
+function describeContact(contact, fields, { labels, missing }, hasDuplicateName) {
   const heading =
-    hasNamesakes && contact.company && !fields.includes('company')
+    hasDuplicateName && contact.company && !fields.includes('company')
       ? `${contact.name}, ${contact.company}`
       : contact.name;
   const savedFields = fields.filter((field) => contact[field]);

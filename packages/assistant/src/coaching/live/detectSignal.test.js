@@ -32,15 +32,26 @@ const UTTERANCES_BY_SIGNAL = {
     ],
   },
   authority: {
-    en: ['I can recommend it but someone else signs.', "I'll pass it up the chain.", 'My wife decides on investments.'],
+    en: [
+      'Our owner would need to agree first.',
+      'I can recommend it but someone else signs.',
+      "I'll pass it up the chain.",
+      'My wife decides on investments.',
+    ],
     de: [
+      'Das müsste noch durch den Beirat.',
       'Das muss erst durch den Betriebsrat.',
       'Über fünfhundert darf ich nichts bestellen.',
       'ich kann es nur empfehlen',
     ],
   },
   need: {
-    en: ["We've got a cupboard full of them.", 'a spreadsheet does us', "We don't do any welding."],
+    en: [
+      "I don't see what that would solve.",
+      "We've got a cupboard full of them.",
+      'a spreadsheet does us',
+      "We don't do any welding.",
+    ],
     de: ['Excel reicht uns.', 'Das ist eher was für größere Betriebe.', 'danach hat noch nie ein kunde gefragt'],
   },
   trust: {
@@ -57,6 +68,7 @@ const UTTERANCES_BY_SIGNAL = {
   },
   buyingSignal: {
     en: [
+      "Let's get a start date agreed.",
       "Go on then, we'll try a pallet.",
       'would you train the night shift too',
       "It isn't too expensive, so let's do it.",
@@ -65,6 +77,7 @@ const UTTERANCES_BY_SIGNAL = {
   },
   none: {
     en: [
+      "I've got your slide with the map open.",
       'The hotel was so expensive.',
       'The boss is in a good mood today.',
       "That's not too expensive.",

@@ -50,13 +50,13 @@ function readSentences(text, words, vocabulary) {
 }
 
 function classifyStep({ concepts, questionType }, { hasTime, isTimeExpected }) {
-  if (concepts.has('opener') && !hasTime && !concepts.has('roughTime')) return null;
+  if (concepts.has('opener') && !hasTime && !concepts.has('approximateTime')) return null;
   if (concepts.has('vagueness') && !hasTime) return questionType === 'open' ? null : 'vagueStep';
   const hasSubject = concepts.has('meeting') || concepts.has('closing');
   const isProposal = concepts.has('proposal');
   if (concepts.has('time') && (isProposal || (questionType !== 'open' && (isTimeExpected || hasSubject))))
     return 'datedStep';
-  if (!isProposal || !(hasSubject || concepts.has('roughTime'))) return null;
+  if (!isProposal || !(hasSubject || concepts.has('approximateTime'))) return null;
   return hasTime || (concepts.has('closing') && questionType) ? 'datedStep' : 'undatedStep';
 }
 
@@ -121,9 +121,9 @@ export function analyzeTurn(utterance, { lang, previousTurns, customerLine }) {
   const customerUtterance = readUtterance(customerLine, lang);
   const customerStems = extractStems(customerUtterance.words, customerUtterance.vocabulary.grammar);
   if (stems.filter((stem) => customerStems.includes(stem)).length >= 2) moves.reflection ??= quote;
-  const hasSubstance = moves.openQuestion || moves.figure || moves.trial || moves.datedStep || moves.reflection;
-  if (!hasSubstance && findQuote('stockPhrase')) moves.stockPhrase = findQuote('stockPhrase');
-  if (!hasSubstance && findQuote('smallTalk') && previousTurns.length > 0) moves.offTopic = findQuote('smallTalk');
+  const hasSpecificMove = moves.openQuestion || moves.figure || moves.trial || moves.datedStep || moves.reflection;
+  if (!hasSpecificMove && findQuote('stockPhrase')) moves.stockPhrase = findQuote('stockPhrase');
+  if (!hasSpecificMove && findQuote('smallTalk') && previousTurns.length > 0) moves.offTopic = findQuote('smallTalk');
   if (words.length > MONOLOGUE_WORD_COUNT) moves.monologue = quote;
   if (isInterrogation(sentences, moves, previousTurns)) moves.interrogation = quote;
   return createTurn(moves);

@@ -13,19 +13,19 @@ const RAPPORT_SKILLS = ['openQuestion', 'reflection', 'ownership', 'honesty', ..
 const EMPATHY_SKILLS = ['acknowledgement', 'reflection', 'ownership', 'honesty'];
 const INSULT_RAPPORT_COST = 3;
 
-const listCleanTurns = (turns) => turns.filter(({ moves }) => !findFault(moves));
+const listFaultFreeTurns = (turns) => turns.filter(({ moves }) => !findFault(moves));
 
 function computeRapport(turns) {
-  const cleanTurns = listCleanTurns(turns);
+  const cleanTurns = listFaultFreeTurns(turns);
   const faultCost = turns.length - cleanTurns.length + INSULT_RAPPORT_COST * countTurns(turns, ['insult']);
   return countTurns(cleanTurns, RAPPORT_SKILLS) - faultCost;
 }
 
-/** Returns what the learner still owes before the customer agrees, or null. */
+/** Returns the first unmet condition for agreement, or null. */
 function findRefusalReason(state, turns) {
   if (state.concernIndexes.length < (state.goal === 'discoverNeeds' ? 2 : 1)) return 'notUnderstood';
   if (state.isObjectionOpen) return 'objectionOpen';
-  if (state.goal !== 'discoverNeeds' && countTurns(listCleanTurns(turns), VALUE_SKILLS) === 0) return 'noValue';
+  if (state.goal !== 'discoverNeeds' && countTurns(listFaultFreeTurns(turns), VALUE_SKILLS) === 0) return 'noValue';
   return computeRapport(turns) < REQUIRED_RAPPORT[state.persona] ? 'noRapport' : null;
 }
 
@@ -45,9 +45,9 @@ function findConcern({ stems }, state, script) {
   const hiddenIndexes = script.concerns
     .map((_concern, index) => index)
     .filter((index) => !state.concernIndexes.includes(index));
-  const isAskedFor = (index) =>
+  const matchesQuestion = (index) =>
     script.concerns[index].cues.split(' ').some((cue) => stems.includes(cue.slice(0, STEM_LENGTH)));
-  const askedIndex = hiddenIndexes.find(isAskedFor);
+  const askedIndex = hiddenIndexes.find(matchesQuestion);
   return { concernIndex: askedIndex ?? hiddenIndexes[0], isDigression: askedIndex === undefined };
 }
 
@@ -116,10 +116,10 @@ export function decideReaction(turn, previousState, script, isUnused) {
     !(isHandled && reaction.isFiller) && reaction.lines,
   ].filter(Boolean);
 
-  // A pitch provokes the next objection; otherwise the first one comes up by the second turn.
+  // A pitch triggers the next objection; otherwise the first one is raised by the second turn.
   const isPitch = hasAnyMove(turn.moves, VALUE_SKILLS) && !turn.moves.reflection;
-  const isProvoked = isPitch || (state.handledObjectionCount === 0 && turns.length >= 2);
-  if (objection && !previousState.isObjectionOpen && !reaction.isVerbatim && isProvoked) {
+  const isObjectionTriggered = isPitch || (state.handledObjectionCount === 0 && turns.length >= 2);
+  if (objection && !previousState.isObjectionOpen && !reaction.isVerbatim && isObjectionTriggered) {
     state.isObjectionOpen = true;
     lineGroups.push([objection.statement]);
   }

@@ -4,7 +4,7 @@ import { MAX_QUOTE_LENGTH, MAX_TURN_TEXT_LENGTH } from './analyzeTurn.js';
 import { FAULTS, SKILLS } from './moves.js';
 import { MAX_STEM_COUNT, STEM_LENGTH } from './turnForm.js';
 
-export const MAX_REPLY_LENGTH = 900;
+const MAX_REPLY_LENGTH = 900;
 
 const DEFAULT_SETUP = { persona: 'scepticalBuyer', goal: 'bookMeeting' };
 const listIndexSchema = z.int().min(0).max(2);

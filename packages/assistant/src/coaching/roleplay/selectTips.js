@@ -5,7 +5,15 @@ import { FAULTS } from './moves.js';
 
 const TIP_COUNT = 3;
 const STRONG_PART_SCORE = 70;
-const PRAISED_SKILLS = ['impactQuestion', 'reflection', 'reference', 'trial', 'ownership', 'datedStep', 'openQuestion'];
+const STRENGTH_SKILLS = [
+  'impactQuestion',
+  'reflection',
+  'reference',
+  'trial',
+  'ownership',
+  'datedStep',
+  'openQuestion',
+];
 
 /** Per part, `[tip, skill that makes the tip unnecessary, moves whose sentence the tip quotes]`, basic tips first. */
 const GAPS_BY_PART = {
@@ -47,7 +55,7 @@ export function selectTips(turns, scoreParts) {
     });
 
   const parts = [...SCORE_PARTS].sort((left, right) => scoreParts[left] - scoreParts[right]);
-  const strengths = listMoveTips(PRAISED_SKILLS);
+  const strengths = listMoveTips(STRENGTH_SKILLS);
   const candidates = [
     ...listMoveTips(FAULTS).slice(0, TIP_COUNT - 1),
     ...listGapTips(parts.filter((part) => scoreParts[part] < STRONG_PART_SCORE)),

@@ -15,7 +15,7 @@ export const authorityConcepts = {
   consulting: `ruecksprache, absprechen/abstimmen/abklaeren/besprechen/bereden/durchsprechen,
     muss/muesste/muessen/muessten ~ fragen/reden/sprechen/klaeren/ueberzeugen,
     erst ~ fragen/reden/sprechen/klaeren/zeigen, vorlegen/weitergeben/weiterleiten/vortragen,
-    laeuft/laufen/geht/gehen/muss ~ ueber/durch, wenden sie, wenden, ist sache, sache der/des/vom/von,
+    laeuft/laufen/geht/gehen/muss/muesste/muessten ~ ueber/durch, wenden sie, wenden, ist sache, sache der/des/vom/von,
     gebe/leite ~ weiter, drueberschauen/draufschauen, kommt ~ von/aus, muss ~ zum/zur/in, reden/sprechen sie ~ mit,
     gefragt werden, ins boot, einbeziehen/einbinden, ohne den/die/meinen/unseren, gehoert`,
   deciding: `entscheid*/entschieden, genehmig*, freigabe*/freigeben/freigegeben, gibt ~ frei/vor,

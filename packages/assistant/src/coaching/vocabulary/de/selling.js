@@ -61,7 +61,7 @@ export const sellingConcepts = {
     ich koennte/kann, gehen/setzen/sehen/treffen/sagen/machen wir, koennen/koennten sie am/um`,
   time: `montag*/dienstag*/mittwoch*/donnerstag*/freitag*/samstag*, morgen/uebermorgen, um/am #, # uhr, um halb,
     heute nachmittag`,
-  roughTime: `naechste*/kommende*/diese* woche/monat, ende der woche, in # tagen/wochen`,
+  approximateTime: `naechste*/kommende*/diese* woche/monat, ende der woche, in # tagen/wochen`,
   vagueness: `irgendwann/irgendwie/gelegentlich/demnaechst, bei gelegenheit/bedarf/interesse, ergibt sich,
     melden sie sich, sich ~ melden, in kontakt/verbindung, ueberlegen sie, hoeren voneinander, man sieht/hoert,
     schicke/lasse/sende/maile ~ prospekt*/unterlagen/katalog/broschuere/info*/karte/flyer, unsere* webseite/homepage,

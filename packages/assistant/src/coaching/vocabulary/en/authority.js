@@ -18,7 +18,7 @@ export const authorityConcepts = {
     is/are centralised/centralized`,
   deciding: `decide/decides/decided/deciding, decision/decisions, approv*, sign/signs/signed/signing ~ off, signoff,
     authoris*/authoriz*, signs, signature, final/last say/word, say so, green light, the nod/okay,
-    his/her/their call/okay/say, has/have/needs/must ~ agree/okay/sign, calls the shots, in charge,
+    his/her/their call/okay/say, has/have/needs/must ~ agree/okay/sign, would/will need to agree/okay/sign, calls the shots, in charge,
     handle/handles/handled, deals/dealt with, vote*/veto*, holds/controls/sets/owns ~ budget/purse,
     does ~ buying/ordering/purchasing/books, chooses/picks/chosen, on board, blessing, gets/has/have/get/wants a say,
     weigh in, overrule*, rubber stamp*, countersign*, make/makes the/that/those/these call/calls`,

@@ -2,7 +2,7 @@
 export const conversationConcepts = {
   commitment: `put me/us down, sign me/us up, count me/us in, where do i/we sign,
     ready/happy to sign/order/go/proceed/commit, let us do it/this/that, let us go/proceed/try/start/order,
-    let us get ~ going/started/done/ordered/moving/booked/sorted, we/i will/can/to go ahead, go ahead and/with,
+    let us get ~ going/started/done/ordered/moving/booked/sorted/date, we/i will/can/to go ahead, go ahead and/with,
     like/want to ~ order/proceed/buy/trial, we/i will take/order/have/try #/it/them/the/a/those/both,
     we/i will go with/for, you have ~ a deal, is a deal, done deal, i/we am/are sold/convinced,
     convinced/sold/persuaded me, won me over, give it/them/you a go/try/shot/whirl, place/raise/put ~ order/po,
@@ -63,7 +63,7 @@ export const conversationConcepts = {
     coffee/tea/cuppa/milk/sugar/biscuit*/sandwich*/lunch/dinner/breakfast/pizza/curry/cake/pint/beer/pub/restaurant/canteen/kettle/takeaway/chips,
     traffic/motorway/roadworks/satnav/bypass/commute/petrol/diesel/parking/junction/taxi, car park, sat nav,
     the/my train, house/houses/mortgage/garden/kitchen, dentist/doctor/knee/flu/physio/haircut, hear me/you,
-    breaking up, mute/muted/headset/webcam/camera/wifi/signal/battery/charger/echo/microphone, my/your/the screen,
+    breaking up, mute/muted/headset/webcam/camera/wifi/signal/battery/charger/echo/microphone, my/your/the screen/slide/slides,
     glasses, toilet/loo, take/have a seat, stairs/hill, a pen, grandchildren/weekends/granny/grandad/teenager*/toddler,
     flower show, allotment/barbecue/bbq/lottery/raffle/bowls/snooker/parkrun/choir, to park, holiday let/cottage,
     supermarket`,

@@ -16,7 +16,7 @@ export const needConcepts = {
     nothing to wrap/clean/store/lift/ship/pack/protect/track/print/cut/heat/cool/monitor/secure, what would ~ be for,
     what is it for, what problem, nothing ~ broken/broke/gone/happened/failed/stolen, not know what ~ do/use,
     where ~ would ~ use, no real need/use, solution to a problem, for bigger/larger,
-    not see what ~ add/gain/do/change/bring, more capacity/space/room than, nobody/never ~ asked ~ for,
+    not see what ~ add/gain/do/change/bring/fix/solve/save/improve, more capacity/space/room than, nobody/never ~ asked ~ for,
     does/do everything/all we, do/does their/our own, we ~ replaced/renewed/upgraded/refitted ~ last/recently/ago/year,
     not ~ our line/thing/field, not apply to us, not ~ enough ~ justify/warrant, not ~ volume/volumes, stock ~ last,
     sledgehammer, would be wasted, get no use, got/moved/pulled out of that/the, happy with the ~ got/have,

@@ -57,7 +57,7 @@ export const sellingConcepts = {
     when would/can/could/is/are, are you in/there, is ~ any good`,
   time: `monday/tuesday/wednesday/thursday/friday/saturday, tomorrow, at #, # am/pm/o'clock, on the #, half past,
     this afternoon, noon, # january/february/march/april/june/july/august/september/october/november/december`,
-  roughTime: `next/this week/month, end of the week/month, in # days/weeks, fortnight`,
+  approximateTime: `next/this week/month, end of the week/month, in # days/weeks, fortnight`,
   vagueness: `sometime/someday/whenever, some time/point/stage/day, one day, if you ever, let me know, get back to me,
     have a think, think about it, you know where,
     send/leave/email/pop ~ brochure*/information/info/catalogue/leaflet/card/literature/stuff, our website,
