@@ -30,6 +30,9 @@ describe('the customer of a dictation', () => {
     ['Vorläufige Kalkulation, der Kunde ist noch offen.', null],
     ['bin spontan ins hotel seerose die haben umgebaut', 'Hotel Seerose'],
     ['Heute den Chef der Brauerei Lindner getroffen.', 'Brauerei Lindner'],
+    ['Nobody there at Green Otter so I visited Kettleby.', 'Kettleby Hotels plc'],
+    ['Nobody there at Kettleby.', 'Kettleby Hotels plc'],
+    ['Breakfast at Riverside Cafe with the owner of Green Otter.', 'Green Otter Roasters Ltd'],
   ])('of "%s" is %s', async (text, customer) => {
     expect((await dictate(text)).record.customer).toBe(customer);
   });

@@ -51,11 +51,14 @@ function readMention(tokens, index, lead, options) {
     const endIndex = isCertain || !newRank ? known.endIndex : Math.max(known.endIndex, newName.endIndex);
     const isMisheard =
       isCertain && known.similarity < 1 && knownRank >= RANKS.introduced && !/'s$/.test(tokens[endIndex - 1].value);
+    const isAbsent =
+      vocabulary.absenceCues.matchAt(tokens, endIndex) || vocabulary.absenceLeads.measureBefore(tokens, index);
     return {
       endIndex,
       isMisheard,
       isWeakMatch: known.similarity < CONFIDENT_NAME_SIMILARITY && !newName?.isCompanyName && lead === 'opening',
-      rank: vocabulary.absenceCues.matchAt(tokens, endIndex) ? Math.min(knownRank, RANKS.unintroduced) : knownRank,
+      isAffiliation: vocabulary.affiliationLeads.measureBefore(tokens, index) > 0,
+      rank: isAbsent ? Math.min(knownRank, RANKS.unintroduced) : knownRank,
       name: isCertain ? known.candidates[0] : null,
       candidates: known.candidates,
       spokenName: newName?.spokenName,
@@ -91,11 +94,12 @@ function readMention(tokens, index, lead, options) {
     : { endIndex: newName.endIndex, rank: newRank, name: newName.spokenName, candidates: [], isNew: true };
 }
 
-/** Once the customer is known, only a correction or "the customer is" can name another. */
+/** Once the customer is known, only a correction, "the customer is" or "with the buyer of" can name another. */
 function startsReplacementCue(tokens, index, vocabulary) {
-  const { correctionMarkers, weakCorrectionMarkers, retractionPrefixes, customerEditLeads } = vocabulary;
-  return [correctionMarkers, weakCorrectionMarkers, retractionPrefixes, customerEditLeads].some((cues) =>
-    cues.matchAt(tokens, index),
+  const { correctionMarkers, weakCorrectionMarkers, retractionPrefixes, customerEditLeads, affiliationLeads } =
+    vocabulary;
+  return [correctionMarkers, weakCorrectionMarkers, retractionPrefixes, customerEditLeads, affiliationLeads].some(
+    (cues) => cues.matchAt(tokens, index),
   );
 }
 
@@ -144,6 +148,8 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
 export function selectCustomerToken(tokens) {
   const mentions = tokens.filter(({ type, rank }) => type === 'customer' && rank > RANKS.thirdParty);
   const best = mentions.reduce((leader, mention) => (mention.rank > leader.rank ? mention : leader), mentions[0]);
+  const affiliation = best?.isNew && mentions.find(({ isAffiliation }) => isAffiliation);
+  if (affiliation) return affiliation;
   if (!best || best.name) return best ?? null;
   return (
     mentions.find(({ name, isNew }) => best.candidates.includes(name) || (best.isWeakMatch && name && !isNew)) ?? best

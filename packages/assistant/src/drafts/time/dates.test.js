@@ -77,6 +77,10 @@ describe('the visit date', () => {
     ['It was two days ago that I visited Kettleby.', '2027-03-15'],
     ['monday just gone i was at kettleby', '2027-03-15'],
     ['Yesterday I emailed the buyer at Kettleby.', '2027-03-17'],
+    ['Our fitter was at Kettleby on Monday and left a mess.', '2027-03-17'],
+    ['I called at Kettleby on Monday but only saw Moira today.', '2027-03-17'],
+    ['Kettleby. They like the towels. Nothing else. Backdate it to Monday.', '2027-03-15'],
+    ['Gestern habe ich die Azubis von Brückmann eingewiesen.', '2027-03-16'],
   ])('of "%s" is %s', async (text, date) => {
     expect((await dictate(text)).record.date).toBe(date);
   });

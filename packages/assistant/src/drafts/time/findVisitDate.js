@@ -12,10 +12,24 @@ function isVisitDay({ time }, today) {
   return !time.futureDate || countDaysBetween(time.pastDate, today) <= MAX_AMBIGUOUS_AGE_DAYS;
 }
 
+/** Recognises "our driver was there on Monday", but not "the meeting was on Monday". */
+function hasOtherVisitor({ tokens, verb }, { visitorNouns, participationCues }) {
+  const verbIndex = tokens.indexOf(verb);
+  return visitorNouns.has(tokens[verbIndex - 1]) && !tokens.slice(verbIndex).some(participationCues.has);
+}
+
+/** Recognises "I missed her on Monday but saw her today". */
+const reportsVisitToday = ({ tokens, subject, isPast }, today, vocabulary) =>
+  subject === 'speaker' &&
+  isPast &&
+  tokens.some(({ time }) => time?.pastDate === today) &&
+  vocabulary.revisitCues.occursIn(tokens);
+
 function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
   const tokens = omitPunctuation(clause.tokens);
   const dayIndex = tokens.indexOf(day);
   if (vocabulary.sinceWords.has(day.parts[0]) || vocabulary.otherVisitCues.occursIn(tokens)) return false;
+  if (dayIndex > tokens.indexOf(clause.verb) && hasOtherVisitor(clause, vocabulary)) return false;
   if (/['’]s$/.test(day.raw)) return vocabulary.visitCues.occursIn(tokens.slice(dayIndex + 1, dayIndex + 3));
   const owner = tokens.slice(Math.max(0, dayIndex - 2), dayIndex);
   if (day.time.role === 'origin')
@@ -48,7 +62,8 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
     clause.isPast &&
     clause.subject === 'speaker' &&
     hasCustomer &&
-    vocabulary.namePrepositions.has(tokens[tokens.indexOf(customerToken) - 1]) &&
+    !/^(to|from|for|about|an|fuer|wegen|ueber)$/.test(tokens[tokens.indexOf(customerToken) - 1]?.value ?? '') &&
+    tokens.indexOf(customerToken) > tokens.indexOf(clause.verb) &&
     !vocabulary.remoteContactVerbs.occursIn(tokens);
   return (
     isHeading ||
@@ -77,7 +92,8 @@ export function findVisitDate({ clauses, taskClauses, vocabulary }, { today, cus
     const datedClause =
       isCleft && clause.verb ? { ...clauses[1], tokens: [...clause.tokens, ...clauses[1].tokens] } : clause;
     const day = days.find((token) => datesVisit(token, datedClause, isOpening, { vocabulary, customerToken }));
-    if (day) return day.time.pastDate;
+    if (day)
+      return clauses[index + 1] && reportsVisitToday(clauses[index + 1], today, vocabulary) ? today : day.time.pastDate;
   }
   // "I forgot to log this on Friday" dates the visit if nothing else does.
   const tokens = clauses

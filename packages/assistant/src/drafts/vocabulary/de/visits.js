@@ -45,13 +45,16 @@ export const tradeWords =
 
 /** Phrases that date the visit wherever they stand. */
 export const presenceCues = definePhrases(`ich war ~ dort|da|vor_ort|bei_denen, war ich ~ dort|da|vor_ort|bei_denen,
-  war <time> dort|da|vor_ort, besuch|termin|gespräch|treffen|das selbst? war|fand|ist_von|ist_noch_von, besuchsdatum|besuchstag, bin ich|dann|deshalb? dann? <time> hin|hingefahren|vorbeigefahren`);
+  war <time> dort|da|vor_ort, besuch|termin|gespräch|treffen|das selbst? war|fand|ist_von|ist_noch_von, besuchsdatum|besuchstag,
+  mir <time> ~ gezeigt, bin ich|dann|deshalb? dann? <time> hin|hingefahren|vorbeigefahren`);
 /** Phrases that date the visit at the start of a report or beside the customer's name. */
 export const visitCues =
   defineWords(`*besuch besucht *termin *gespräch *bericht gesprochen getroffen treffen gewesen war
   waren vorbeigeschaut reingeschaut vorbeigefahren nachtrag nachgetragen notiz stopp vorführung meeting bei beim
   geredet zusammengesessen vorgestellt`);
-export const remoteContactVerbs = defineWords('gemailt geschrieben geschickt angerufen versucht versprochen');
+export const remoteContactVerbs = defineWords(
+  'gemailt geschrieben geschickt angerufen versucht versprochen angemahnt gehört bekommen erhalten verpasst verloren gewonnen',
+);
 export const otherVisitCues = definePhrases(`letzter|letzten|letztes|letzte|vorigen|nächster|nächsten|nächstes
   besuch|termin|mal|gespräch|treffen, folgetermin|zuletzt|abgesagt|verschoben`);
 /** A date after one of these is when the report should have been made. */
@@ -82,5 +85,17 @@ export const topicNouns =
   *vertrag *anlage *halle *wetter regen frost hitze kälte nässe`);
 /** A customer before one of these was probably not the one visited. */
 export const absenceCues = definePhrases(
-  'hat|hatte|haben|hatten kurzfristig? abgesagt|geschlossen, ist|war ausgefallen',
+  'hat|hatte|haben|hatten kurzfristig? abgesagt|geschlossen, ist|war ausgefallen, war keiner|niemand da',
+);
+/** A customer after one of these was probably not the one visited. */
+export const absenceLeads = definePhrases('wollte|sollte ich? eigentlich|erst|zuerst? zu|zum|zur');
+/** Names the company of the person met, which outranks the new name of a venue. */
+export const affiliationLeads = definePhrases(
+  'mit dem|der chef|chefin|inhaber|inhaberin|einkäufer|einkäuferin|team von|vom',
+);
+/** With the speaker as subject and today's date, these show that an earlier day is not that of the visit. */
+export const revisitCues = definePhrases('erwischt|angetroffen|getroffen|besucht, war ~ da|dort|vor_ort');
+/** People whose visit is not the speaker's. */
+export const visitorNouns = defineWords(
+  '*techniker monteur fahrer prüfer kundendienst kollege kollegin wettbewerb wettbewerber konkurrenz',
 );

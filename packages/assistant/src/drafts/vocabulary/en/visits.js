@@ -52,13 +52,14 @@ export const tradeWords = defineWords(`engineering engineers electrical electric
 /** Phrases that date the visit wherever they stand. */
 export const presenceCues = definePhrases(`was|were there|in_there|on_site|round_there|with_them|over_there,
   visit|meeting|call|appointment|this|that|one|report itself|actually? was|took_place|happened|is_from|is_for,
-  this|one|one's is? from, visit date, date of the? visit, saw|visited|met them, went there|in|round`);
+  this|one|one's is? from, visit date, date of the? visit, saw|visited|met them, went there|in|round, date|backdate it|this,
+  this all happened, i saw|met ~ there <time>, showed me, had me in|over|round`);
 /** Phrases that date the visit at the start of a report or beside the customer's name. */
 export const visitCues = definePhrases(`visit|visited|visiting|saw|met|meeting|appointment|popped|called|call|dropped|
   stopped|swung|went|spoke|talked|chat|conversation|review|demo|report|notes|note|entry|lunch|seen|spent|looked_in|
   caught_up|catchup|sat_down|writeup|logging, was|were|been at|in|with|to|over|out|round|down|up, bumped|ran into, had ~ with, walked|toured|presented|attended|dropin|sitdown`);
 export const remoteContactVerbs = defineWords(
-  'emailed mailed texted messaged wrote sent posted rang phoned tried promised',
+  'emailed mailed texted messaged wrote sent posted rang phoned tried promised quoted invoiced chased heard received missed lost won',
 );
 export const otherVisitCues = definePhrases(`last|previous|next|earlier visit|meeting|time|call, last saw|visited|met,
   supposed|meant to, cancelled|postponed`);
@@ -87,4 +88,18 @@ export const topicNouns = defineWords(
   'parts spares consumables lighting shelving safety ppe refit refurbishment upgrade project renewal',
 );
 /** A customer before one of these was probably not the one visited. */
-export const absenceCues = definePhrases('have|has|had? cancelled|canceled|postponed, was|were closed|shut');
+export const absenceCues = definePhrases(
+  'have|has|had? cancelled|canceled|postponed, was|were closed|shut, sent|referred|pointed me over|round|on? to',
+);
+/** A customer after one of these was probably not the one visited. */
+export const absenceLeads =
+  definePhrases(`nobody|no_one|noone was? in|there|home|around at, meant|supposed|wanted to see|visit,
+  before i go|head|drive in|on|over? to|into`);
+/** Names the company of the person met, which outranks the new name of a venue. */
+export const affiliationLeads = definePhrases('with|met|saw the buyer|boss|owner|manager|director|team of|from');
+/** With the speaker as subject and today's date, these show that an earlier day is not that of the visit. */
+export const revisitCues = definePhrases('but|so ~ saw|met|visited, went|came back|round|over, was there');
+/** People whose visit is not the speaker's. */
+export const visitorNouns = defineWords(
+  'engineer technician fitter driver courier inspector auditor colleague competitor competition rival',
+);
