@@ -1,4 +1,8 @@
+import { countDaysBetween } from '@roadlark/assistant/language/dates';
 import { MEASURE_COLUMNS, getKeyColumn } from './rollupDefinitions.js';
+
+const INDEXED_FIELDS = ['customer', 'product'];
+const MAX_INDEX_LOOKUP_COUNT = 25_000;
 
 const PERIOD_FORMATS = new Map([
   ['year', 'YYYY'],
@@ -47,15 +51,25 @@ function buildFilterSql({ field, values, isExcluded }, bindParameter) {
   return isExcluded ? `(${condition}) IS NOT TRUE` : condition;
 }
 
-function buildSegmentSql({ rollupId, startDate, endDate }, { keyColumns, conditions }, bindParameter) {
+/** The line indexes start with `date`, so PostgreSQL looks up a customer or product only in a list of single days. */
+function buildDateSql({ rollupId, startDate, endDate }, filters, bindParameter) {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  const isIndexLookup = ({ field, values, isExcluded }) =>
+    INDEXED_FIELDS.includes(field) && !isExcluded && values.length * dayCount <= MAX_INDEX_LOOKUP_COUNT;
+  return !rollupId && filters.some(isIndexLookup)
+    ? `date = ANY(ARRAY(SELECT ${bindParameter(startDate)}::date + generate_series(0, ${dayCount - 1})))`
+    : `date BETWEEN ${bindParameter(startDate)} AND ${bindParameter(endDate)}`;
+}
+
+function buildSegmentSql(segment, { keyColumns, conditions, filters }, bindParameter) {
+  const { rollupId, startDate } = segment;
   const measures = Object.entries(MEASURE_COLUMNS).map(([column, { lineValue }]) =>
     rollupId ? column : `${lineValue} AS ${column}`,
   );
   const segmentConditions = [
     ...conditions,
     rollupId && `rollup_id = ${rollupId}`,
-    startDate && `date >= ${bindParameter(startDate)}`,
-    endDate && `date <= ${bindParameter(endDate)}`,
+    startDate && buildDateSql(segment, filters, bindParameter),
   ];
   return `SELECT ${keyColumns}, ${measures} FROM ${rollupId ? 'sales_rollups' : 'sales_lines'}
     WHERE ${segmentConditions.filter(Boolean).join(' AND ')}`;
@@ -72,7 +86,9 @@ export async function selectAggregates({ $client: client, workspaceId }, { segme
   const conditions = ['workspace_id = $1', ...filters.map((filter) => buildFilterSql(filter, bindParameter))];
   const keyFields = new Set(['orderId', 'customer', 'product', ...groupBy.filter((field) => !isTimeGrain(field))]);
   const keyColumns = ['date', ...[...keyFields].map(getColumn)];
-  const segmentQueries = segments.map((segment) => buildSegmentSql(segment, { keyColumns, conditions }, bindParameter));
+  const segmentQueries = segments.map((segment) =>
+    buildSegmentSql(segment, { keyColumns, conditions, filters }, bindParameter),
+  );
   const topClause = top
     ? `ORDER BY ${getMetricExpression(top.metric)} ${top.direction === 'asc' ? 'ASC' : 'DESC'} NULLS LAST
        FETCH FIRST ${bindParameter(top.count)} ROWS WITH TIES`

@@ -1,4 +1,4 @@
-import { BinaryArrayEncoder } from './binaryArrays.js';
+import { encodeBinaryArray, toDayNumber } from './binaryArrays.js';
 import { KEY_FIELDS, getKeyColumn } from './rollupDefinitions.js';
 
 const LINE_COLUMNS = ['workspace_id', 'data_version', 'date', 'order_id', 'revenue', 'profit', 'quantity'];
@@ -7,31 +7,36 @@ const ALL_COLUMNS = listColumns(KEY_FIELDS);
 const IDENTITY_COLUMNS = 'date, revenue, order_id, customer_key, product_key, region_key, sales_rep_key';
 
 /**
- * Collects lines as one array per column, since row-level security rules out `COPY`. `prepareInsert()` empties the
- * batch and returns a function that inserts its lines.
+ * Collects lines as one array per column, since row-level security rules out `COPY`. `resolveKey(name, fieldIndex)`
+ * returns the key of a name. `prepareInsert()` empties the batch and returns a function that inserts its lines in date
+ * order, which speeds up both the index updates and later reads of a date range.
  */
-export function createLineBatch({ $client: client, workspaceId }, { dataVersion, nameFields }) {
-  const lineEncoders = ['date', 'text', 'int8', 'int8', 'int8'].map((type) => new BinaryArrayEncoder(type));
-  const [dates, orderIds, revenues, profits, quantities] = lineEncoders;
-  const keyEncoders = nameFields.map(() => new BinaryArrayEncoder('int4'));
-  const encoders = [...lineEncoders, ...keyEncoders];
+export function createLineBatch({ $client: client, workspaceId }, { dataVersion, nameFields, resolveKey }) {
+  const columnTypes = ['date', 'text', 'int8', 'int8', 'int8', ...nameFields.map(() => 'int4')];
+  const columns = columnTypes.map(() => []);
+  const [dayNumbers, orderIds, revenues, profits, quantities, ...keyColumns] = columns;
   const statement = `
     INSERT INTO sales_lines (${listColumns(nameFields)})
-    SELECT $1, $2, ${encoders.map(({ elementType }, index) => `unnest($${index + 3}::${elementType}[])`)}`;
+    SELECT $1, $2, ${columnTypes.map((type, index) => `unnest($${index + 3}::${type}[])`)}`;
+  const dayNumbersByDate = {};
+  let lineCount = 0;
   return {
-    getLineCount: () => dates.length,
-    /** `keys` follows `nameFields`. */
-    appendLine({ date, orderId, revenue, profit, quantity }, keys) {
-      dates.appendValue(date);
-      orderIds.appendValue(orderId);
-      revenues.appendValue(revenue);
-      profits.appendValue(profit);
-      quantities.appendValue(quantity);
-      keys.forEach((key, index) => keyEncoders[index].appendValue(key));
+    getLineCount: () => lineCount,
+    appendLine({ date, orderId, revenue, profit, quantity, names }) {
+      dayNumbers[lineCount] = dayNumbersByDate[date] ??= toDayNumber(date);
+      orderIds[lineCount] = orderId;
+      revenues[lineCount] = revenue;
+      profits[lineCount] = profit;
+      quantities[lineCount] = quantity;
+      names.forEach((name, index) => (keyColumns[index][lineCount] = resolveKey(name, index)));
+      lineCount += 1;
     },
     prepareInsert() {
-      const parameters = [workspaceId, dataVersion, ...encoders.map((encoder) => encoder.flushArray())];
-      return () => client.query(statement, parameters);
+      const indexes = Array.from({ length: lineCount }, (_, index) => index);
+      indexes.sort((left, right) => dayNumbers[left] - dayNumbers[right]);
+      const arrays = columns.map((values, index) => encodeBinaryArray(columnTypes[index], values, indexes));
+      lineCount = 0;
+      return () => client.query(statement, [workspaceId, dataVersion, ...arrays]);
     },
   };
 }

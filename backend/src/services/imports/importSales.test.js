@@ -10,6 +10,7 @@ import { createMemoryFile } from './importFiles.js';
 import { getImportHistory, revertImport } from './importHistory.js';
 import { recoverImports } from './importJobs.js';
 import { importSales } from './importSales.js';
+import { BATCH_LINE_COUNT } from './lineWriter.js';
 
 const FIRST_LINES = [
   { date: '2026-01-15', customer: 'January', revenue: 1 },
@@ -41,13 +42,14 @@ const revertItem = ({ id }) => revertImport(backend.dependencies, workspace.work
 const expectCause = (promise, cause) => expect(promise).rejects.toMatchObject({ details: { cause } });
 
 it('stores long order ids, dates before 2000 and large amounts exactly across batches', async () => {
+  const rowCount = BATCH_LINE_COUNT + 2000;
   // The running total leaves the range of safe integers before the credit notes cancel it.
-  const lines = Array.from({ length: 6000 }, (_, index) => ({
+  const lines = Array.from({ length: rowCount }, (_, index) => ({
     date: `${1970 + (index % 50)}-12-31`,
     orderId: `${'€😀'.repeat(index % 40)}A${index}`,
-    revenue: index <= 3000 ? 9_000_000_000.0001 : -9_000_000_000.0001,
+    revenue: index <= rowCount / 2 ? 9_000_000_000.0001 : -9_000_000_000.0001,
   }));
-  expect(await importLines(lines)).toMatchObject({ rowCount: 6000, totalRevenue: 18_000_000_000.0002 });
+  expect(await importLines(lines)).toMatchObject({ rowCount, totalRevenue: 18_000_000_000.0002 });
   const salesSource = createSalesSource(backend.dependencies, { ...workspace, salesScope: { type: 'all' } });
   const query = { groupBy: ['day', 'orderId'], metrics: ['revenue'], endDate: '2025-12-31' };
   const rows = await salesSource.queryAggregates(query);

@@ -6,14 +6,13 @@ import { createImportError } from './importErrors.js';
 // Every process holds all names of a workspace in memory.
 export const MAX_NAME_COUNT = 500_000;
 
-const BATCH_LINE_COUNT = 5000;
+export const BATCH_LINE_COUNT = 20_000;
 
 /** Returns `{ writeLines, flush }`, which store lines whose `names` follow `nameFields` under integer keys. */
 export async function createLineWriter(transaction, { dataVersion, nameFields }) {
   const storedValues = await listValues(transaction);
   const newValues = [];
   let lastKey = storedValues.reduce((maximum, { key }) => Math.max(maximum, key), 0);
-  const batch = createLineBatch(transaction, { dataVersion, nameFields });
   let runningInsert;
 
   /** Spellings of one name share a key, and the first one is shown. */
@@ -34,6 +33,7 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
   }
   const keyResolvers = nameFields.map(createKeyResolver);
   const resolveKey = (name, index) => (name === null ? null : keyResolvers[index](name));
+  const batch = createLineBatch(transaction, { dataVersion, nameFields, resolveKey });
 
   /** Starts the insert without awaiting it, so that PostgreSQL works while the next batch is parsed. */
   async function startInsert() {
@@ -46,7 +46,7 @@ export async function createLineWriter(transaction, { dataVersion, nameFields })
 
   return {
     async writeLines(lines) {
-      for (const line of lines) batch.appendLine(line, line.names.map(resolveKey));
+      for (const line of lines) batch.appendLine(line);
       if (batch.getLineCount() >= BATCH_LINE_COUNT) await startInsert();
     },
     async flush() {

@@ -36,7 +36,8 @@ function parseText(text, delimiter) {
   const options = { delimiter, newline: '\n' };
   let result = text.includes(' "') ? null : Papa.parse(text, options);
   if (result?.errors.length !== 0) result = Papa.parse(normalizeQuotes(text, delimiter), options);
-  return { records: text === '' ? [['']] : result.data, errors: result.errors };
+  // The parser outlives minor garbage collections, and so would every cell that stays in its `data`.
+  return { records: text === '' ? [['']] : result.data.splice(0), errors: result.errors };
 }
 
 function countLines(cells) {
