@@ -7,8 +7,8 @@ import { readQuestionContext } from './questionContext.js';
 import { Refusal } from './refusal.js';
 
 /** Proposes the question without its one unknown word, which saves the user from repeating all of it. */
-function planWithoutStrayWord({ details: { isStrayWord, matches, phrase, prefix, suffix } }, environment) {
-  if (!isStrayWord || matches.some(({ isComplete }) => isComplete)) return null;
+function planWithoutUnknownWord({ details: { isOmittableWord, matches, phrase, prefix, suffix } }, environment) {
+  if (!isOmittableWord || matches.some(({ isComplete }) => isComplete)) return null;
   const question = `${prefix.trimEnd()}${suffix}`.trim();
   const plan = tryPlanQuestion(question, environment);
   return plan && { plan, question, omittedWord: phrase };
@@ -39,7 +39,7 @@ export async function answerSalesQuestion({ event, context, today, signal, sales
     const modelProposal = languageModel
       ? await planWithModel(question, error, { ...environment, languageModel, signal })
       : null;
-    const proposal = modelProposal ?? planWithoutStrayWord(error, environment);
+    const proposal = modelProposal ?? planWithoutUnknownWord(error, environment);
     const { pending: nextPending, ...reply } = proposal
       ? createPlanConfirmation(proposal, environment)
       : createRefusalReply(error, environment);

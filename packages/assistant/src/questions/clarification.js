@@ -28,13 +28,13 @@ function selectByDescription(options, words, { catalog, lang }) {
       .filter(({ similarity }) => similarity >= CONFIDENT_NAME_SIMILARITY)
       .map(({ value }) => value);
   const names = listValues(createNameIndex(options.flatMap(({ value }) => value ?? [])));
-  const towns = listValues(getCatalogNameIndex(catalog, 'city'));
+  const cities = listValues(getCatalogNameIndex(catalog, 'city'));
   const fields = words.length === 1 ? getWordTags(words[0].value, lang).map(({ value }) => value) : [];
   const selections = [
     options.filter(({ value }) => names.includes(value)),
     options.filter(
       ({ field, value }) =>
-        field === 'customer' && catalog.customerCities.get(value)?.some((city) => towns.includes(city)),
+        field === 'customer' && catalog.customerCities.get(value)?.some((city) => cities.includes(city)),
     ),
     options.filter(({ field }) => field && fields.includes(field)),
   ];

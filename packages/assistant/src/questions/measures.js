@@ -1,4 +1,4 @@
-const divide = (dividend, divisor) => (dividend === null || !divisor ? null : dividend / divisor);
+export const computeRatio = (dividend, divisor) => (dividend === null || !divisor ? null : dividend / divisor);
 
 const defineMetric = (metric, format, fields) => ({ metrics: [metric], format, fields, compute: (row) => row[metric] });
 
@@ -23,13 +23,13 @@ export const MEASURES = {
     metrics: ['revenue', 'orderCount'],
     format: 'currency',
     fields: ['orderId'],
-    compute: ({ revenue, orderCount }) => divide(revenue, orderCount),
+    compute: ({ revenue, orderCount }) => computeRatio(revenue, orderCount),
   },
   averagePrice: {
     metrics: ['revenue', 'quantity'],
     format: 'currency',
     fields: ['quantity'],
-    compute: ({ revenue, quantity }) => divide(revenue, quantity),
+    compute: ({ revenue, quantity }) => computeRatio(revenue, quantity),
   },
 };
 
@@ -44,7 +44,5 @@ export const isTotalMeasure = (measure) =>
 export const isAdditiveMeasure = (measure) => ['revenue', 'profit', 'quantity'].includes(measure);
 
 export function computePercent(part, whole) {
-  return divide(part === null ? null : part * 100, whole);
+  return computeRatio(part === null ? null : part * 100, whole);
 }
-
-export const computeAverage = divide;

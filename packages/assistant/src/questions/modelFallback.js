@@ -11,7 +11,7 @@ function listQualifiers(text, environment) {
   const concepts = new Set();
   for (const { type, value, matches, expression } of spans) {
     if (type === 'name') facts.add(`name ${matches[0].value}`);
-    else if (type === 'period') facts.add(JSON.stringify(expression.resolve()));
+    else if (type === 'period') facts.add(JSON.stringify(expression.computePeriod()));
     else if (type === 'number' && value !== 1) facts.add(value);
     else if (NEGATIVE_TYPES.includes(type)) concepts.add('negation');
     else if (['measure', 'dimension', 'rank', 'share', 'average', 'new'].includes(type))
@@ -26,7 +26,7 @@ const isSubset = (items, container) => [...items].every((item) => container.has(
 /**
  * Lets the language model reword a question that was refused for unknown words. The grammar and the name matcher plan
  * the rewording, which must keep every qualifier that was understood. Nothing can prove that an unknown word was
- * harmless, so the caller has the user confirm the plan. Returns `{ plan, question }` or null.
+ * irrelevant, so the caller has the user confirm the plan. Returns `{ plan, question }` or null.
  */
 export async function planWithModel(text, refusal, environment) {
   if (refusal.reason !== 'unknownWords' || refusal.details.matches.some(({ isComplete }) => isComplete)) return null;

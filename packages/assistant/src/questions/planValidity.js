@@ -1,7 +1,7 @@
 import { MEASURES, isTotalMeasure } from './measures.js';
 import { findSingleValue, hasCriteria, isTimeGrain } from './queryPlan.js';
 
-export const namesOnlyRow = ({ groupBy, filters }) =>
+export const selectsSingleRow = ({ groupBy, filters }) =>
   groupBy.length === 1 && Boolean(findSingleValue(filters, groupBy[0]));
 
 /** True when every part of `plan` has an effect in its operation. */
@@ -24,7 +24,7 @@ export function isExecutablePlan({
   const comparesPeriods = operation === 'change' || operation === 'comparison';
   const violations = [
     selectsRows && groupBy.length === 0,
-    summary === 'position' && (selectsRows || operation !== 'aggregate' || !namesOnlyRow({ groupBy, filters })),
+    summary === 'position' && (selectsRows || operation !== 'aggregate' || !selectsSingleRow({ groupBy, filters })),
     comparesPeriods !== Boolean(change),
     (operation === 'order') !== Boolean(order),
     groupBy.length > 1 && (operation !== 'aggregate' || conditions.length > 0 || groupBy.includes('orderId')),

@@ -2,7 +2,7 @@ import { addMonths, countDaysBetween, getDateParts, getPeriodStart } from '../la
 import { coversPeriodStart, createTrailingPeriod } from '../language/periods/index.js';
 
 const MAX_PRODUCT_COUNT = 3;
-const LAPSE_RULE = { historyMonths: 24, minPurchaseMonths: 3, minSilentDays: 90, intervalFactor: 3 };
+const LAPSE_RULE = { historyMonths: 24, minPurchaseMonths: 3, minInactiveDays: 90, intervalFactor: 3 };
 
 const rankProducts = (products) =>
   products
@@ -20,8 +20,8 @@ function findLapsedProducts(monthRows, endDate) {
   }
   const lapsedProducts = [...productsByName.values()].filter(({ dates }) => {
     const intervalDays = countDaysBetween(dates[0], dates.at(-1)) / (dates.length - 1);
-    const maxSilentDays = Math.max(LAPSE_RULE.minSilentDays, LAPSE_RULE.intervalFactor * intervalDays);
-    return dates.length >= LAPSE_RULE.minPurchaseMonths && countDaysBetween(dates.at(-1), endDate) > maxSilentDays;
+    const maxInactiveDays = Math.max(LAPSE_RULE.minInactiveDays, LAPSE_RULE.intervalFactor * intervalDays);
+    return dates.length >= LAPSE_RULE.minPurchaseMonths && countDaysBetween(dates.at(-1), endDate) > maxInactiveDays;
   });
   return rankProducts(lapsedProducts).map(({ name, dates }) => ({ name, lastDate: dates.at(-1) }));
 }

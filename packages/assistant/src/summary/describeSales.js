@@ -10,7 +10,7 @@ const MAX_SALES_SPEECH_SECONDS = 20;
 
 function describeRevenue(sales, periodName, writer, messages) {
   const { startDate, endDate, revenue, previousRevenue, changePercent } = sales[periodName];
-  const formatAmount = (amount) => (amount === 0 ? null : writer.emphasize(writer.formatValue(amount, 'currency')));
+  const formatAmount = (amount) => (amount === 0 ? null : writer.emphasizeText(writer.formatValue(amount, 'currency')));
   const year = endDate.slice(0, 4);
   const percent = Math.round(Math.abs(changePercent));
   const parts = [
@@ -34,8 +34,8 @@ export function describeSales(customer, sales, environment) {
   const messages = SUMMARY_MESSAGES[lang];
   const [markdown, speech, plain] = ['markdown', 'speech', 'plain'].map((mode) => new Writer(environment, mode));
   const writeOpening = (writer) =>
-    `${writer.escape(customer)}: ${describeRevenue(sales, mainPeriod, writer, messages)}`;
-  const speakDate = (date) => speech.formatDate(date).replace(` ${today.slice(0, 4)}`, '');
+    `${writer.escapeText(customer)}: ${describeRevenue(sales, mainPeriod, writer, messages)}`;
+  const formatSpokenDate = (date) => speech.formatDate(date).replace(` ${today.slice(0, 4)}`, '');
   const isStillBought = ({ name }) => !sales.lapsedProducts.some((product) => product.name === name);
   const listWordings = (topic, products) =>
     products.map((_product, index) =>
@@ -43,8 +43,8 @@ export function describeSales(customer, sales, environment) {
     );
   const topics = [
     [writeOpening(speech)],
-    [catalog.lastDate < today && speech.messages.dataEnds(speakDate(catalog.lastDate))],
-    [lastOrder && messages.lastOrder(speakDate(lastOrder.date))],
+    [catalog.lastDate < today && speech.messages.dataEnds(formatSpokenDate(catalog.lastDate))],
+    [lastOrder && messages.lastOrder(formatSpokenDate(lastOrder.date))],
     listWordings('topProducts', sales.topProducts.filter(isStillBought)),
     listWordings('lapsedProducts', sales.lapsedProducts),
     [mainPeriod === 'recent' && capitalizeText(describeRevenue(sales, 'yearToDate', speech, messages))],

@@ -1,7 +1,7 @@
-const numberWords = (rows) => new Map(rows.flatMap((row, index) => row.split(' ').map((word) => [word, index + 1])));
+const indexWords = (rows) => new Map(rows.flatMap((row, index) => row.split(' ').map((word) => [word, index + 1])));
 
 /** Folded month names and abbreviations of both languages, mapped to 1 through 12. */
-export const MONTH_NUMBERS = numberWords([
+export const MONTH_NUMBERS = indexWords([
   'january januar jaenner jan',
   'february februar feber feb',
   'march maerz marz mar maer mrz',
@@ -17,7 +17,7 @@ export const MONTH_NUMBERS = numberWords([
 ]);
 
 /** Folded weekday names mapped to ISO numbers. Abbreviations are omitted: "so", "do" and "sat" are ordinary words. */
-export const WEEKDAY_NUMBERS = numberWords([
+export const WEEKDAY_NUMBERS = indexWords([
   'monday montag',
   'tuesday dienstag',
   'wednesday mittwoch',

@@ -38,7 +38,7 @@ function findTermHits(index, words, position, isCommonWord) {
 }
 
 /** Drops a hit that only adds a neighbouring word to a better hit of the same term, as "in berlin" does to "berlin". */
-function dropPaddedHits(hitsByPosition) {
+function removePaddedHits(hitsByPosition) {
   return hitsByPosition.map((hits, position) =>
     hits.filter((hit) => {
       const isBetterPart = ({ term, similarity, end }) =>
@@ -83,7 +83,7 @@ function collectMatches(alignmentsByEntry) {
 /** Aligns the words from `start` with the names. Returns a Map from each end position to the best alignment per name. */
 function alignNames(index, words, hitsByPosition, start) {
   const alignmentsByEnd = new Map();
-  const keepAlignment = (end, alignment) => {
+  const storeAlignment = (end, alignment) => {
     if (!alignmentsByEnd.has(end)) alignmentsByEnd.set(end, new Map());
     const previous = alignmentsByEnd.get(end).get(alignment.entry);
     if (!previous || alignment.errorCount < previous.errorCount)
@@ -93,7 +93,7 @@ function alignNames(index, words, hitsByPosition, start) {
     const termMask = findTermMask(entry, hit.term, mask);
     if (!termMask) return;
     const totalErrorCount = errorCount + (1 - hit.similarity) * hit.length;
-    keepAlignment(hit.end, {
+    storeAlignment(hit.end, {
       entry,
       mask: mask | termMask,
       errorCount: totalErrorCount,
@@ -107,7 +107,7 @@ function alignNames(index, words, hitsByPosition, start) {
   for (let position = start + 1; position < Math.min(words.length, start + MAX_SPAN_WORD_COUNT); position += 1) {
     for (const alignment of alignmentsByEnd.get(position)?.values() ?? []) {
       for (const hit of hitsByPosition[position]) extendAlignment(alignment, hit);
-      if (isLegalForm(words[position].text)) keepAlignment(position + 1, alignment);
+      if (isLegalForm(words[position].text)) storeAlignment(position + 1, alignment);
     }
   }
   return alignmentsByEnd;
@@ -121,7 +121,9 @@ function alignNames(index, words, hitsByPosition, start) {
 export function findNameSpans(index, tokens, { isCommonWord = () => false } = {}) {
   if (index.entriesByTerm.size === 0) return [];
   const words = extractNameWords(tokens);
-  const hitsByPosition = dropPaddedHits(words.map((_, position) => findTermHits(index, words, position, isCommonWord)));
+  const hitsByPosition = removePaddedHits(
+    words.map((_, position) => findTermHits(index, words, position, isCommonWord)),
+  );
   return words
     .flatMap(({ tokenIndex }, start) =>
       Array.from(alignNames(index, words, hitsByPosition, start), ([end, alignmentsByEntry]) => ({

@@ -1,4 +1,4 @@
-// An expression is a period as it was said. Its `resolve({ year, anchor })` returns the dates, or null when they do
+// An expression is a period as it was said. Its `computePeriod({ year, anchor })` returns the dates, or null when they do
 // not exist: `year` completes an expression that `isYearless`, and `anchor` is the period that one which
 // `isRelative` counts from.
 import { addPeriods, getDateParts } from '../dates/index.js';
@@ -13,7 +13,7 @@ import {
 
 const MAX_DAYS_BY_UNIT = { day: 1, week: 7, month: 31, quarter: 92, halfYear: 184, year: 366 };
 
-export const createFixedExpression = (period, endIndex) => ({ endIndex, resolve: () => period });
+export const createFixedExpression = (period, endIndex) => ({ endIndex, computePeriod: () => period });
 
 /** The calendar unit `count` units from today; the current one ends today. */
 export function createCalendarExpression({ unit, count, today }, endIndex) {
@@ -30,13 +30,13 @@ export function createYearPartExpression({ createPeriod, year, today }, endIndex
     const period = createPeriod(currentYear);
     return period && period.startDate <= today ? period : createPeriod(currentYear - 1);
   };
-  const resolve = (options) => ((year ?? options?.year) ? createPeriod(year ?? options.year) : resolveLatest());
-  return { endIndex, year, isYearless: !year, resolve };
+  const computePeriod = (options) => ((year ?? options?.year) ? createPeriod(year ?? options.year) : resolveLatest());
+  return { endIndex, year, isYearless: !year, computePeriod };
 }
 
 /** "The month before": counts from the anchor if that fits into one `unit`, else from today. */
 export function createOffsetExpression({ unit, count, today }, endIndex) {
-  function resolve({ anchor } = {}) {
+  function computePeriod({ anchor } = {}) {
     if (!unit) return isClosedPeriod(anchor) ? completeUnit(getPrecedingPeriod(anchor)) : null;
     if (!isClosedPeriod(anchor) || countPeriodDays(anchor) > MAX_DAYS_BY_UNIT[unit] * Math.abs(count)) {
       return createCalendarPeriod(addPeriods(today, count, unit), unit);
@@ -44,16 +44,16 @@ export function createOffsetExpression({ unit, count, today }, endIndex) {
     const period = shiftPeriod(anchor, count, unit);
     return anchor.unit === unit ? completeUnit(period) : period;
   }
-  return { endIndex, isRelative: true, offsetUnit: unit, resolve };
+  return { endIndex, isRelative: true, offsetUnit: unit, computePeriod };
 }
 
 const completeUnit = (period) => (period.unit ? createCalendarPeriod(period.startDate, period.unit) : period);
 
 /** "The same period last year": moves the anchor, or `defaultAnchor`, and keeps its length. */
 export function createShiftExpression({ unit, getCount, defaultAnchor }, endIndex) {
-  function resolve({ anchor } = {}) {
+  function computePeriod({ anchor } = {}) {
     const period = isClosedPeriod(anchor) ? anchor : defaultAnchor;
     return shiftPeriod(period, getCount(period), unit);
   }
-  return { endIndex, isRelative: true, offsetUnit: unit, resolve };
+  return { endIndex, isRelative: true, offsetUnit: unit, computePeriod };
 }

@@ -78,7 +78,7 @@ export const readIdiomWords = createPhraseReader({
     seit (Beginn|Anfang an|jeher), von Anfang an, alle Zeiten`,
 });
 
-export const readStretchWord = createPhraseReader({
+export const readIntervalWord = createPhraseReader({
   stretch: `(|time) (period|span|frame), stretch, time, timeframe, window, dates, days, weeks, months, point
     Zeitraum(|s), Zeit, Zeitpunkt, Zeitspanne, Periode, Stichtag, Monate(|n), Tage(|n)`,
 });

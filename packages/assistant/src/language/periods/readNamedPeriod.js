@@ -119,9 +119,9 @@ function readPreviousMonth(tokens, index, options) {
   const month =
     position?.value === 'previous' && position.endIndex in tokens && readMonth(tokens, position.endIndex, options);
   if (!month?.isYearless || !MONTH_NUMBERS.has(tokens[position.endIndex].value)) return null;
-  const period = month.resolve();
+  const period = month.computePeriod();
   const year = getDateParts(period.startDate).year - Number(period.endDate >= options.today);
-  return { ...createFixedExpression(month.resolve({ year }), month.endIndex), year };
+  return { ...createFixedExpression(month.computePeriod({ year }), month.endIndex), year };
 }
 
 /** Reads `2026-07`, `07/2026` and `07.2026`. */

@@ -15,15 +15,17 @@ const selectLongest = (expressions) =>
   );
 
 function readSimplePeriod(tokens, index, options) {
-  return index < tokens.length ? selectLongest(SIMPLE_READERS.map((read) => read(tokens, index, options))) : null;
+  return index < tokens.length
+    ? selectLongest(SIMPLE_READERS.map((readExpression) => readExpression(tokens, index, options)))
+    : null;
 }
 
 function mapExpression(expression, mapPeriod) {
-  const resolve = (options) => {
-    const period = expression.resolve(options);
+  const computePeriod = (options) => {
+    const period = expression.computePeriod(options);
     return isClosedPeriod(period) ? mapPeriod(period) : null;
   };
-  return { endIndex: expression.endIndex, year: expression.year, isYearless: expression.isYearless, resolve };
+  return { endIndex: expression.endIndex, year: expression.year, isYearless: expression.isYearless, computePeriod };
 }
 
 const getMiddleDate = ({ startDate, unit }) => (unit === 'year' ? addMonths(startDate, 6) : addDays(startDate, 14));
@@ -55,7 +57,7 @@ function readAbbreviatedBound(tokens, index, sibling, options) {
   const number = readNumber(tokens, words.readBoundPrefix(tokens, index)?.endIndex ?? index, options);
   if (!number || number.value > 53 || options.isCountedNoun?.(number.endIndex)) return null;
   const isPunctuated = /^[.,]$/.test(tokens[number.endIndex]?.value) && number.endIndex + 1 < tokens.length;
-  const createPeriod = (year) => createSiblingPeriod(sibling.expression.resolve({ year }), number.value, year);
+  const createPeriod = (year) => createSiblingPeriod(sibling.expression.computePeriod({ year }), number.value, year);
   return readYearPart(tokens, number.endIndex + (isPunctuated ? 1 : 0), createPeriod, options);
 }
 
@@ -64,20 +66,20 @@ const getYear = ({ startDate, unit }) => (unit === 'week' ? getIsoWeek(startDate
 /** Resolves both ends of a range; an end without a year takes the one that keeps them in order. */
 function resolveEndpoints(from, to, options) {
   if (to.isYearless) {
-    const first = from.resolve(options);
+    const first = from.computePeriod(options);
     if (!isClosedPeriod(first)) return null;
-    const last = to.resolve({ year: getYear(first) });
-    return [first, last && last.endDate < first.startDate ? to.resolve({ year: getYear(first) + 1 }) : last];
+    const last = to.computePeriod({ year: getYear(first) });
+    return [first, last && last.endDate < first.startDate ? to.computePeriod({ year: getYear(first) + 1 }) : last];
   }
   if (to.isRelative && !from.isRelative) {
-    const anchor = from.resolve(options);
-    return [anchor, to.resolve({ anchor })];
+    const anchor = from.computePeriod(options);
+    return [anchor, to.computePeriod({ anchor })];
   }
-  const last = to.resolve(options);
+  const last = to.computePeriod(options);
   if (!isClosedPeriod(last)) return null;
-  const first = from.resolve({ year: getYear(last), anchor: last });
+  const first = from.computePeriod({ year: getYear(last), anchor: last });
   const isReversed = from.isYearless && first && first.startDate > last.endDate;
-  return [isReversed ? from.resolve({ year: getYear(last) - 1 }) : first, last];
+  return [isReversed ? from.computePeriod({ year: getYear(last) - 1 }) : first, last];
 }
 
 /** "Until the start of March" does not include March. */
@@ -88,7 +90,7 @@ function createRangeExpression(from, to, { opener, link }) {
     const endpoints = resolveEndpoints(from, to, options);
     return endpoints?.every(isClosedPeriod) ? endpoints : null;
   };
-  function resolve(options) {
+  function computePeriod(options) {
     const [first, last] = resolveBoth(options) ?? [];
     const endDate = last && getUpperBound(last, to);
     return first && first.startDate <= endDate ? createRange(first.startDate, endDate) : null;
@@ -100,7 +102,7 @@ function createRangeExpression(from, to, { opener, link }) {
     isYearless,
     opener,
     link,
-    resolve,
+    computePeriod,
     resolveEndpoints: resolveBoth,
   };
 }
@@ -118,7 +120,7 @@ function readClosedRange(tokens, index, options) {
   const fullEnd = readBound(tokens, link.endIndex, options);
   const isAbbreviated = !fullEnd || !sibling.expression;
   sibling.expression ??= fullEnd;
-  if (isAbbreviated && !['day', 'week', 'quarter'].includes(sibling.expression?.resolve()?.unit)) return null;
+  if (isAbbreviated && !['day', 'week', 'quarter'].includes(sibling.expression?.computePeriod()?.unit)) return null;
   const to = fullEnd ?? readAbbreviatedBound(tokens, link.endIndex, sibling, options);
   return to && createRangeExpression(from, to, { opener: isDash ? 'from' : opener?.value, link: link.value });
 }
@@ -170,7 +172,7 @@ function readPeriodPart(tokens, index, options) {
   const duration = ['first', 'previous'].includes(position?.value) && readDuration(tokens, position.endIndex, options);
   const link = week ?? (duration && words.readYearLink(tokens, duration.endIndex));
   const bound = link && readBound(tokens, link.endIndex, options);
-  const boundUnit = bound && bound.resolve()?.unit;
+  const boundUnit = bound && bound.computePeriod()?.unit;
   if (week)
     return boundUnit === 'day'
       ? mapExpression(bound, ({ startDate }) => createCalendarPeriod(startDate, 'week'))
@@ -192,5 +194,5 @@ const PERIOD_READERS = [readSimplePeriod, readClosedRange, readOpenRange, readAn
  * which `isQuantity(index, { year, endIndex })` is true is not a year.
  */
 export function readPeriod(tokens, index, options) {
-  return selectLongest(PERIOD_READERS.map((read) => read(tokens, index, options)));
+  return selectLongest(PERIOD_READERS.map((readExpression) => readExpression(tokens, index, options)));
 }

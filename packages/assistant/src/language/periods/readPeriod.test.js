@@ -5,7 +5,7 @@ import { readPeriod } from './index.js';
 function resolveText(text, anchor) {
   const tokens = tokenizeText(text);
   const expression = readPeriod(tokens, 0, { today: '2027-03-17', lang: 'de', firstYear: 2020 });
-  const period = expression?.endIndex === tokens.length ? expression.resolve({ anchor }) : null;
+  const period = expression?.endIndex === tokens.length ? expression.computePeriod({ anchor }) : null;
   return period && `${period.startDate} ${period.endDate}`;
 }
 

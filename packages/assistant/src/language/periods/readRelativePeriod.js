@@ -47,7 +47,7 @@ function createYearEdge(year, { count, unit }, isStart) {
 
 function moveToYear(expression, { year, endIndex }, today) {
   if (!year) return expression;
-  const period = shiftPeriod(expression.resolve(), year - getDateParts(today).year, 'year');
+  const period = shiftPeriod(expression.computePeriod(), year - getDateParts(today).year, 'year');
   return { ...createFixedExpression(period, endIndex), year };
 }
 
@@ -60,8 +60,9 @@ function readIdiom(tokens, index, options) {
   const count = Number(countText);
   if (kind === 'all') return { ...createFixedExpression(createRange(null, null), endIndex), isAllTime: true };
   if (kind === 'enclosing') {
-    const resolve = ({ anchor } = {}) => clipToToday(createCalendarPeriod(anchor?.startDate ?? today, unit), today);
-    return readYearSuffix(tokens, endIndex, options).year ? null : { endIndex, isRelative: true, resolve };
+    const computePeriod = ({ anchor } = {}) =>
+      clipToToday(createCalendarPeriod(anchor?.startDate ?? today, unit), today);
+    return readYearSuffix(tokens, endIndex, options).year ? null : { endIndex, isRelative: true, computePeriod };
   }
   if (kind === 'calendar') return createCalendarExpression({ unit, count, today }, endIndex);
   if (kind === 'trailing') return createFixedExpression(createTrailingPeriod(today, count, unit), endIndex);
@@ -100,11 +101,11 @@ function readPositionedDuration(tokens, index, options) {
     ? createRange(addPeriods(nextStartDate, -count, unit), addDays(nextStartDate, -1))
     : createTrailingPeriod(today, count, unit);
   if (position.value === 'preceding') {
-    const resolve = ({ anchor } = {}) =>
+    const computePeriod = ({ anchor } = {}) =>
       anchor?.startDate
         ? createRange(addPeriods(anchor.startDate, -count, unit), addDays(anchor.startDate, -1))
         : period;
-    return { endIndex, isRelative: true, resolve };
+    return { endIndex, isRelative: true, computePeriod };
   }
   return ['previous', 'trailing', 'complete'].includes(position.value) ? createFixedExpression(period, endIndex) : null;
 }
@@ -161,9 +162,9 @@ function readOffsetUnit(tokens, index, options) {
 function createAgoExpression({ count, unit }, today, endIndex) {
   const calendar = createCalendarExpression({ unit, count: -count, today }, endIndex);
   if (unit !== 'year') return calendar;
-  const resolve = ({ anchor } = {}) =>
-    anchor?.unit && anchor.unit !== 'year' ? shiftPeriod(anchor, -count, unit) : calendar.resolve();
-  return { endIndex, isRelative: true, offsetUnit: unit, resolve };
+  const computePeriod = ({ anchor } = {}) =>
+    anchor?.unit && anchor.unit !== 'year' ? shiftPeriod(anchor, -count, unit) : calendar.computePeriod();
+  return { endIndex, isRelative: true, offsetUnit: unit, computePeriod };
 }
 
 /** Reads "the same quarter last year", "im gleichen Zeitraum 2025" and "the same period". */
@@ -172,7 +173,7 @@ function readSamePeriod(tokens, index, options) {
   if (position?.value !== 'same') return null;
   const { today } = options;
   const unit = words.readSingularUnit(tokens, position.endIndex);
-  const noun = unit ?? words.readStretchWord(tokens, position.endIndex);
+  const noun = unit ?? words.readIntervalWord(tokens, position.endIndex);
   if (!noun) return null;
   const defaultAnchor = unit ? createCalendarPeriod(today, unit.value) : createPeriodToDate(today, 'year');
   const suffix = readYearSuffix(tokens, noun.endIndex, options);
@@ -187,9 +188,9 @@ function readSamePeriod(tokens, index, options) {
     readOffsetUnit(tokens, offsetIndex, options) ??
     readPositionedUnit(tokens, offsetIndex, options) ??
     readIdiom(tokens, offsetIndex, options);
-  const offsetPeriod = offset?.resolve();
+  const offsetPeriod = offset?.computePeriod();
   if (!offsetPeriod?.unit)
-    return { endIndex: noun.endIndex, isRelative: true, resolve: ({ anchor } = {}) => anchor ?? null };
+    return { endIndex: noun.endIndex, isRelative: true, computePeriod: ({ anchor } = {}) => anchor ?? null };
   const isOneUnitBack =
     addPeriods(offsetPeriod.startDate, 1, offsetPeriod.unit) === getPeriodStart(today, offsetPeriod.unit);
   const anchorToDate = unit ? defaultAnchor : createPeriodToDate(today, offsetPeriod.unit);

@@ -32,11 +32,11 @@ export class Writer {
     this.formatOptions = { lang, currency: catalog.currency, isLong: mode !== 'plain' };
   }
 
-  escape(text) {
+  escapeText(text) {
     return this.mode === 'markdown' ? escapeMarkdown(text) : text;
   }
 
-  emphasize(text) {
+  emphasizeText(text) {
     return this.mode === 'markdown' ? `**${text}**` : text;
   }
 
@@ -58,8 +58,8 @@ export class Writer {
 
   formatKey(key, field) {
     if (key === null) return this.messages.labels.missingKey;
-    if (field === 'orderId') return `${this.getFieldLabel(field)} ${this.escape(key)}`;
-    return isTimeGrain(field) ? formatPeriod(key, this.formatOptions) : this.escape(key);
+    if (field === 'orderId') return `${this.getFieldLabel(field)} ${this.escapeText(key)}`;
+    return isTimeGrain(field) ? formatPeriod(key, this.formatOptions) : this.escapeText(key);
   }
 
   /** Returns the wording and `format` of a measure, as an average where `averagePer` is set. */
@@ -115,7 +115,7 @@ export class Writer {
   describeScope(filters, periods = [], conjunction = this.messages.and) {
     const filterPhrases = filters.map(({ field, values, isExcluded }) => {
       const names = this.joinItems(
-        values.map((value) => this.escape(value)),
+        values.map((value) => this.escapeText(value)),
         conjunction,
       );
       return isExcluded ? this.messages.exclusion(names) : this.messages.filter[field](names, values.length);
@@ -151,10 +151,10 @@ export class Writer {
 
 /** Returns the `text` and `speechText` of a reply from `listSentences(writer)`, which may hold falsy items. */
 export function writeReply(environment, listSentences) {
-  const write = (mode) =>
+  const writeText = (mode) =>
     listSentences(new Writer(environment, mode))
       .filter(Boolean)
       .join(' ')
       .replace(/\.(\*\*)?\.(?= |$)/g, '.$1');
-  return { text: write('markdown'), speechText: write('speech') };
+  return { text: writeText('markdown'), speechText: writeText('speech') };
 }

@@ -29,9 +29,9 @@ export async function answerWithValues(plan, environment, labels) {
   const definedMeasures = measures.filter((name) => totals[name] !== null);
   const describeValue = (writer, name, index) => {
     const measure = writer.getMeasure(name, averagePer);
-    const value = writer.emphasize(writer.formatValue(totals[name], measure.format));
-    const describe = (!averagePer && writer.messages.counts[name]) || writer.messages.value;
-    return describe({
+    const value = writer.emphasizeText(writer.formatValue(totals[name], measure.format));
+    const formatSentence = (!averagePer && writer.messages.counts[name]) || writer.messages.value;
+    return formatSentence({
       measure,
       value,
       isOne: totals[name] === 1,
@@ -51,7 +51,7 @@ export async function answerWithValues(plan, environment, labels) {
             ...definedMeasures.map((name, index) => describeValue(writer, name, index)),
             percent &&
               writer.messages.yearOnYear(
-                writer.emphasize(writer.formatValue(Math.abs(percent), 'percent')),
+                writer.emphasizeText(writer.formatValue(Math.abs(percent), 'percent')),
                 percent > 0,
               ),
           ],
@@ -113,7 +113,7 @@ export async function answerWithTable(plan, environment, labels) {
       isOrderList && rows.length > 1 && describeSelection(writer, plan, rows, { listsNames: false }),
       describeRows(writer, plan, rows),
       summaryValue !== null &&
-        writer.messages[plan.summary](writer.emphasize(writer.formatValue(summaryValue, format))),
+        writer.messages[plan.summary](writer.emphasizeText(writer.formatValue(summaryValue, format))),
       ...listTableRemarks(writer, plan, table),
     ],
   };

@@ -26,7 +26,7 @@ function describePeriods(writer, plan, { rows, difference }) {
     return writer.messages.value({
       measure,
       scope,
-      value: writer.emphasize(writer.formatValue(value, measure.format)),
+      value: writer.emphasizeText(writer.formatValue(value, measure.format)),
       isPast: isPastPeriod(period, writer.today),
     });
   };
@@ -39,7 +39,7 @@ function describePeriods(writer, plan, { rows, difference }) {
     statement: describeValue(difference.current, difference.periods[1], plan.filters),
     amount:
       difference.change !== 0 &&
-      writer.emphasize(formatAmount(writer, difference, measure.format, isRelativeChange(difference, plan))),
+      writer.emphasizeText(formatAmount(writer, difference, measure.format, isRelativeChange(difference, plan))),
     isIncrease: difference.change > 0,
     basePeriod: isPartialUnit(difference.periods[0])
       ? writer.messages.period.aligned(writer.nameUnit(difference.periods[0]))
@@ -70,7 +70,7 @@ export async function answerWithPeriods(plan, environment, labels) {
     { label: names.percent, format: 'percent', value: difference?.percent },
     { label: names.change, format, value: difference?.change },
   ];
-  const [headline, detail] = isRelative ? changeCells : changeCells.reverse();
+  const [primaryCell, secondaryCell] = isRelative ? changeCells : changeCells.reverse();
   const columns = [
     createPeriodColumn(labels, plan.periods),
     ...measures.map((measure) => createMeasureColumn(labels, measure, averagePer)),
@@ -78,9 +78,9 @@ export async function answerWithPeriods(plan, environment, labels) {
   const matchesRows = hasChange && difference.base === rows[0][measures[0]];
   if (matchesRows && format !== 'percent')
     columns.push({
-      label: detail.label,
-      format: detail.format,
-      getCell: (row) => (row === rows[1] ? detail.value : null),
+      label: secondaryCell.label,
+      format: secondaryCell.format,
+      getCell: (row) => (row === rows[1] ? secondaryCell.value : null),
     });
   const total =
     plan.summary === 'total' && !averagePer && (isAdditiveMeasure(measures[0]) || measures[0] === 'orderCount')
@@ -89,13 +89,13 @@ export async function answerWithPeriods(plan, environment, labels) {
   return {
     attachments: [
       total === null
-        ? matchesRows && createValue(headline.label, headline.format, headline.value)
+        ? matchesRows && createValue(primaryCell.label, primaryCell.format, primaryCell.value)
         : createValue(names.total, format, total),
       createTable(columns, rows, { chartType: 'bar' }),
     ],
     listSentences: (writer) => [
       describePeriods(writer, plan, comparison),
-      total !== null && writer.messages.total(writer.emphasize(writer.formatValue(total, format))),
+      total !== null && writer.messages.total(writer.emphasizeText(writer.formatValue(total, format))),
     ],
   };
 }
@@ -125,11 +125,11 @@ function describeChangedRows(writer, plan, { rows, property }) {
   const isSeries = isTimeGrain(field) && !ranking;
   const row = isSeries ? changedRows.at(-1) : changedRows[0];
   const measure = writer.getMeasure(plan.measures[0], plan.averagePer);
-  const amount = writer.emphasize(
+  const amount = writer.emphasizeText(
     formatAmount(writer, row, measure.format, (property !== 'change' || isSeries) && isRelativeChange(row, plan)),
   );
   const statement = messages.rowChange({
-    name: writer.emphasize(writer.formatKey(row.keys[0], field)),
+    name: writer.emphasizeText(writer.formatKey(row.keys[0], field)),
     measure,
     amount,
     isIncrease: row.change >= 0,

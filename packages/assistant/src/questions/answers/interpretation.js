@@ -10,12 +10,12 @@ export function listPlanParts(plan, writer) {
       ? ` ${messages.groupedBy(writer.joinItems(groupBy.map((field) => writer.getFieldNoun(field))))}`
       : '';
   const describeFilter = ({ field, values, isExcluded }) => {
-    const names = values.map((value) => writer.escape(value)).join(', ');
+    const names = values.map((value) => writer.escapeText(value)).join(', ');
     return `${writer.getFieldLabel(field, values.length)}: ${isExcluded ? messages.exclusion(names) : names}`;
   };
   const partNames = filters
     .filter(({ field }) => filters.length > 1 && plan.shareFields.includes(field))
-    .map(({ values, isExcluded }) => (isExcluded ? messages.exclusion : String)(writer.escape(values.join(', '))));
+    .map(({ values, isExcluded }) => (isExcluded ? messages.exclusion : String)(writer.escapeText(values.join(', '))));
   const dates = periods.map((period) => writer.formatDates(period));
   const hasConditionDates = plan.conditions.some(({ period }) => period);
   return [

@@ -14,15 +14,15 @@ function describeOrders(writer, { filters, periods, measures: [measureName], ord
   if (orders.length === 0) return messages.noSales(writer.describeScope(filters, periods));
   const [order] = orders;
   const measure = writer.getMeasure(measureName);
-  const formatAmount = (row) => writer.emphasize(writer.formatValue(row[measureName], measure.format));
+  const formatAmount = (row) => writer.emphasizeText(writer.formatValue(row[measureName], measure.format));
   const customer =
-    order.customer && orders.every((other) => other.customer === order.customer) && writer.escape(order.customer);
+    order.customer && orders.every((other) => other.customer === order.customer) && writer.escapeText(order.customer);
   const otherFilters = filters.filter(({ field, isExcluded }) => field !== 'customer' || isExcluded || !customer);
   const parts = {
     edge,
     customer,
     scope: writer.describeScope(otherFilters, periods),
-    date: writer.emphasize(writer.formatDate(order.date)),
+    date: writer.emphasizeText(writer.formatDate(order.date)),
   };
   if (orders.length > 1) {
     const entries = orders
@@ -80,7 +80,7 @@ export async function answerWithOrders(plan, environment, labels) {
       describeOrders(writer, plan, orders),
       items && describeItems(writer, items),
       detail === 'age' &&
-        writer.messages.daysAgo(writer.emphasize(writer.formatValue(dayCount, 'number')), dayCount === 1),
+        writer.messages.daysAgo(writer.emphasizeText(writer.formatValue(dayCount, 'number')), dayCount === 1),
     ],
   };
 }

@@ -24,10 +24,10 @@ export async function answerWithPosition(plan, environment, labels) {
     const measure = writer.getMeasure(measureName, averagePer);
     return writer.messages.position({
       name: writer.formatKey(row.keys[0], field),
-      position: writer.emphasize(writer.messages.outOf(position, writer.formatValue(rows.length, 'number'))),
+      position: writer.emphasizeText(writer.messages.outOf(position, writer.formatValue(rows.length, 'number'))),
       measure,
       scope: writer.describePlanScope(plan),
-      value: writer.emphasize(writer.formatValue(row[measureName], measure.format)),
+      value: writer.emphasizeText(writer.formatValue(row[measureName], measure.format)),
     });
   };
   return {

@@ -38,7 +38,7 @@ export const REFUSAL_MESSAGES = {
     ambiguousName: ({ names }) => `Do you mean ${names}?`,
     manyNames: ({ phrase, count, names }) =>
       `“${phrase}” matches ${count} names, such as ${names}. Which one do you mean?`,
-    inTown: (name, town) => `${name} in ${town}`,
+    inCity: (name, city) => `${name} in ${city}`,
     unknownWord: (word) => `I don’t know “${word}”.`,
     confirmPlan: ({ summary }) => `I understood: ${summary}. Is that right?`,
     rephrase: () => 'All right. Please ask it in other words.',
@@ -103,7 +103,7 @@ export const REFUSAL_MESSAGES = {
     suggestion: ({ phrase, names }) => `„${phrase}“ finde ich nicht. Meinen Sie ${names}?`,
     ambiguousName: ({ names }) => `Meinen Sie ${names}?`,
     manyNames: ({ phrase, count, names }) => `„${phrase}“ passt zu ${count} Namen, etwa ${names}. Welchen meinen Sie?`,
-    inTown: (name, town) => `${name} in ${town}`,
+    inCity: (name, city) => `${name} in ${city}`,
     unknownWord: (word) => `„${word}“ kenne ich nicht.`,
     confirmPlan: ({ summary }) => `Ich habe verstanden: ${summary}. Stimmt das?`,
     rephrase: () => 'In Ordnung. Bitte fragen Sie mit anderen Worten.',

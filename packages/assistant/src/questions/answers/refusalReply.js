@@ -73,21 +73,21 @@ function createNameQuestion(reason, { phrase, prefix, suffix, matches }, environ
   const getLabel = ({ field, value }) => {
     const cities = field === 'customer' ? environment.catalog.customerCities.get(value) : null;
     if (hasSeveralFields) return `${value} (${labels.getFieldNoun(field)})`;
-    return cities?.length === 1 ? messages.inTown(value, cities[0]) : value;
+    return cities?.length === 1 ? messages.inCity(value, cities[0]) : value;
   };
   const isLongList = matches.length > MAX_SPOKEN_CHOICES;
-  const describe = isLongList
+  const formatQuestion = isLongList
     ? messages.manyNames
     : messages[reason === 'unknownWords' ? 'suggestion' : 'ambiguousName'];
   const listNames = (writer) =>
     writer.joinItems(
-      options.slice(0, isLongList ? 2 : undefined).map((option) => writer.escape(getLabel(option))),
+      options.slice(0, isLongList ? 2 : undefined).map((option) => writer.escapeText(getLabel(option))),
       writer.messages.or,
     );
   return {
     outcome: 'clarify',
     ...writeReply(environment, (writer) => [
-      describe({ phrase: writer.escape(phrase), count: matches.length, names: listNames(writer) }),
+      formatQuestion({ phrase: writer.escapeText(phrase), count: matches.length, names: listNames(writer) }),
     ]),
     attachments: [
       createChoices(
@@ -106,8 +106,8 @@ export function createPlanConfirmation({ plan, question, omittedWord }, environm
   return {
     outcome: 'clarify',
     ...writeReply(environment, (writer) => [
-      omittedWord && messages.unknownWord(writer.escape(omittedWord.slice(0, MAX_PHRASE_LENGTH))),
-      messages.confirmPlan({ summary: writer.emphasize(listPlanParts(plan, writer).join(', ')) }),
+      omittedWord && messages.unknownWord(writer.escapeText(omittedWord.slice(0, MAX_PHRASE_LENGTH))),
+      messages.confirmPlan({ summary: writer.emphasizeText(listPlanParts(plan, writer).join(', ')) }),
     ]),
     attachments: [createChoices([{ label: new Writer(environment, 'plain').messages.labels.yes, text: question }])],
     pending: { prefix: '', suffix: '', options: [{ text: question }] },
@@ -126,7 +126,7 @@ export function createRefusalReply({ reason, details }, environment) {
     messages[reason]({
       maxLength: MAX_QUESTION_LENGTH,
       currency: getCurrencyName(catalog.currency, lang),
-      phrase: details.phrase && writer.escape(details.phrase.slice(0, MAX_PHRASE_LENGTH).replace(/\s+/g, ' ')),
+      phrase: details.phrase && writer.escapeText(details.phrase.slice(0, MAX_PHRASE_LENGTH).replace(/\s+/g, ' ')),
       field: details.field && (messages.optionalFields[details.field] ?? writer.getFieldNoun(details.field, 2)),
       ...(details.period && {
         period: writer.describePeriod(details.period),

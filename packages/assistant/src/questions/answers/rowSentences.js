@@ -27,13 +27,13 @@ const describeSelectionScope = (writer, plan) =>
   writer.describeScope(plan.filters) + describeCriteria(writer, plan) + writer.describeScope([], plan.periods);
 
 /** "Ashgrove has never bought 8 products". Returns null for any other selection. */
-function describeUnboughtGoods(writer, { groupBy, filters, periods, thresholds, conditions }, rows) {
+function describeUnboughtProducts(writer, { groupBy, filters, periods, thresholds, conditions }, rows) {
   const [{ type, filters: [buyer, ...otherFilters] = [], period } = {}, ...otherConditions] = conditions;
   const isPlain = [filters, periods, thresholds, otherFilters, otherConditions].every(({ length }) => length === 0);
   if (!isPlain || !isProductField(groupBy[0]) || type !== 'notOrdered') return null;
   if (buyer?.field !== 'customer' || buyer.isExcluded || buyer.values.length > 1) return null;
   return writer.messages.notBought({
-    customer: writer.escape(buyer.values[0]),
+    customer: writer.escapeText(buyer.values[0]),
     rows,
     scope: writer.describeScope([], [period]),
   });
@@ -49,9 +49,9 @@ export function describeSelection(
   const { messages } = writer;
   const [field] = plan.groupBy;
   if (rows.length === 0) return messages.noRows({ rows: writer.getFieldNoun(field, 0), scope });
-  const countedRows = writer.emphasize(countRows(writer, field, rows.length));
+  const countedRows = writer.emphasizeText(countRows(writer, field, rows.length));
   const statement =
-    describeUnboughtGoods(writer, plan, countedRows) ??
+    describeUnboughtProducts(writer, plan, countedRows) ??
     messages.rowCount({ count: rows.length, rows: countedRows, scope });
   if (!listsNames) return `${statement}.`;
   const names = writer.joinItems(listNamedRows(rows).map(({ keys }) => writer.formatKey(keys[0], field)));
@@ -66,7 +66,7 @@ function describeSeries(writer, plan, rows, { measure, formatRowValue }) {
   );
   const [best, worst] = [sortedRows[0] ?? rows[0], sortedRows.at(-1) ?? rows[0]].map((row) => ({
     period: writer.describePeriod(clipToToday(parsePeriodKey(row.keys[0], plan.groupBy[0]), writer.today)),
-    value: writer.emphasize(formatRowValue(row)),
+    value: writer.emphasizeText(formatRowValue(row)),
   }));
   return writer.messages.series({ measure, scope: writer.describePlanScope(plan), best, worst });
 }
@@ -78,7 +78,7 @@ function describeNestedRows(writer, { groupBy, ranking }, rows, { measure, scope
     return writer.messages.table({ measure, fields, scope });
   }
   const describeEntry = ({ keys }) =>
-    `${writer.emphasize(writer.formatKey(keys[1], groupBy[1]))} (${writer.formatKey(keys[0], groupBy[0])})`;
+    `${writer.emphasizeText(writer.formatKey(keys[1], groupBy[1]))} (${writer.formatKey(keys[0], groupBy[0])})`;
   return writer.messages.leadersByGroup({
     measure,
     scope,
@@ -108,7 +108,7 @@ function describeLeader(writer, plan, parts) {
   if (!isPlainRevenue || buyer?.values.length !== 1 || !isProductField(field) || parts.direction === 'asc')
     return messages.leader(parts);
   const scope = writer.describePlanScope({ ...plan, filters: filters.filter((filter) => filter !== buyer) });
-  return messages.topPurchase({ ...parts, scope, customer: writer.escape(buyer.values[0]) });
+  return messages.topPurchase({ ...parts, scope, customer: writer.escapeText(buyer.values[0]) });
 }
 
 /** Returns the sentence that summarises the rows of a table. `formatValue(row)` replaces the first measure's value. */
@@ -126,11 +126,11 @@ export function describeRows(writer, plan, rows, formatValue) {
     conditions.length > 0 ? writer.describeScope(plan.filters, plan.periods) : writer.describePlanScope(plan);
   if (groupBy.length > 1) return describeNestedRows(writer, plan, rows, { measure, scope });
   const name =
-    writer.emphasize(writer.formatKey(rows[0].keys[0], field)) +
-    (rows[0].customer && !scope.includes(writer.escape(rows[0].customer))
-      ? ` (${writer.escape(rows[0].customer)})`
+    writer.emphasizeText(writer.formatKey(rows[0].keys[0], field)) +
+    (rows[0].customer && !scope.includes(writer.escapeText(rows[0].customer))
+      ? ` (${writer.escapeText(rows[0].customer)})`
       : '');
-  const value = writer.emphasize(formatRowValue(rows[0]));
+  const value = writer.emphasizeText(formatRowValue(rows[0]));
   const showsValues = writer.mode !== 'speech' || rows.length === 2;
   const followers = describeFollowers(writer, rows, field, (row) =>
     showsValues && rows.length <= EXAMPLE_ROW_COUNT ? ` (${formatRowValue(row)})` : '',
@@ -146,7 +146,7 @@ export function describeRows(writer, plan, rows, formatValue) {
   const isNamed = Boolean(findIncludingFilter(plan.filters, field));
   if (isNamed && rows.length <= MAX_NAMED_ROWS && !ranking?.count) {
     const entries = rows.map(
-      (row) => `${writer.formatKey(row.keys[0], field)} ${writer.emphasize(formatRowValue(row))}`,
+      (row) => `${writer.formatKey(row.keys[0], field)} ${writer.emphasizeText(formatRowValue(row))}`,
     );
     return `${plan.operation === 'share' ? messages.labels.share : measure.label}${scope}: ${entries.join(', ')}.`;
   }

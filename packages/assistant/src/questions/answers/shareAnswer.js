@@ -21,7 +21,7 @@ function describeShare(writer, plan, { part, whole, percent, table, partPeriod, 
       filters.filter((filter) => !isPart(filter)),
       [wholePeriod],
     ),
-    percent: writer.emphasize(writer.formatValue(percent, 'percent')),
+    percent: writer.emphasizeText(writer.formatValue(percent, 'percent')),
     part: writer.formatValue(part, measure.format),
     whole: writer.formatValue(whole, measure.format),
   });
@@ -41,13 +41,13 @@ function describeRowShares(writer, plan, rows) {
   const sortedRows = sortRows(rows, 'percent', direction);
   const formatShare = ({ percent }) => writer.formatValue(percent, 'percent');
   const parts = {
-    name: writer.emphasize(writer.formatKey(sortedRows[0].keys[0], plan.groupBy[0])),
+    name: writer.emphasizeText(writer.formatKey(sortedRows[0].keys[0], plan.groupBy[0])),
     measure: writer.messages.shareMeasure(writer.getMeasure(plan.measures[0])),
     scope: writer.describePlanScope({
       ...plan,
       filters: [...filters].sort((left, right) => isPart(right) - isPart(left)),
     }),
-    value: writer.emphasize(formatShare(sortedRows[0])),
+    value: writer.emphasizeText(formatShare(sortedRows[0])),
     direction,
     position: (ranking?.offset ?? 0) + 1,
   };

@@ -54,7 +54,7 @@ function buildRowQuery(plan) {
 }
 
 function selectTop({ measures: [metric], groupBy, ranking, thresholds, conditions, averagePer, periods }) {
-  // Two more rows than asked for leave room for a null key and reveal a tie.
+  // Two more rows than asked for allow for a null key and detect a tie.
   const rankedCount =
     ranking?.count && thresholds.length === 0 && Math.min(ranking.offset + ranking.count + 2, MAX_SCANNED_ORDERS);
   if (groupBy[0] === 'orderId') {

@@ -1,5 +1,5 @@
 import { containsDate, getPeriodKey } from '../../language/periods/index.js';
-import { COUNT_MEASURES, MEASURES, computeAverage, isTotalMeasure } from '../measures.js';
+import { COUNT_MEASURES, MEASURES, computeRatio, isTotalMeasure } from '../measures.js';
 import { isTimeGrain } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 import { sumExactly } from '../source/aggregateLines.js';
@@ -54,7 +54,7 @@ async function fetchNewCustomerCounts(salesSource, { groupBy = [], filters, peri
 async function fetchAverages(salesSource, { measures, groupBy = [], filters, period, averagePer }) {
   const toRow = (keys, getSum, count) => ({
     keys,
-    ...Object.fromEntries(measures.map((measure) => [measure, computeAverage(getSum(measure), count)])),
+    ...Object.fromEntries(measures.map((measure) => [measure, computeRatio(getSum(measure), count)])),
   });
   if (averagePer === 'orderId') {
     if (measures.some((measure) => Object.values(COUNT_MEASURES).includes(measure))) throw new Refusal('tooComplex');

@@ -1,4 +1,4 @@
-/** Spans that only colour their neighbours; `getNext` and `getPrevious` look past them. */
+/** Spans that only modify an adjacent span; `getNext` and `getPrevious` skip them. */
 const MARKER_TYPES = [
   'we',
   'grammaticalNumber',
@@ -42,16 +42,20 @@ export class SpanList {
   }
 
   /** Returns the unconsumed spans that match `selector`. */
-  filter(selector) {
+  listByTag(selector) {
     return this.spans.filter((span) => !span.isConsumed && isSpan(span, selector));
   }
 
-  find(selector) {
-    return this.filter(selector)[0];
+  listIncludedNames() {
+    return this.listByTag('name').filter(({ isExcluded }) => !isExcluded);
+  }
+
+  findByTag(selector) {
+    return this.listByTag(selector)[0];
   }
 
   /** True when the question has such a span, consumed or not. */
-  has(selector) {
+  hasTag(selector) {
     return this.spans.some((span) => isSpan(span, selector));
   }
 
@@ -64,25 +68,25 @@ export class SpanList {
     return this.tokens.flatMap(({ type, value }) => (type === 'symbol' ? [] : value)).join(' ');
   }
 
-  consume(...spans) {
+  consumeSpans(...spans) {
     for (const span of spans) if (span) span.isConsumed = true;
   }
 
   /** Consumes and returns the spans that match `selector`. */
-  take(selector) {
-    const spans = this.filter(selector);
-    this.consume(...spans);
+  takeByTag(selector) {
+    const spans = this.listByTag(selector);
+    this.consumeSpans(...spans);
     return spans;
   }
 
-  remove(...spans) {
+  removeSpans(...spans) {
     this.spans = this.spans.filter((span) => !spans.includes(span));
   }
 
   /** Replaces `span` by one span for each of `tags`, over the same tokens. */
   replaceSpan(span, tags) {
     this.insertAfter(span, tags);
-    this.remove(span);
+    this.removeSpans(span);
   }
 
   insertAfter(span, tags) {

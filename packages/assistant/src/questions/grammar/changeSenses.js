@@ -7,72 +7,75 @@ function precedesBasePeriod(spans, particle) {
   return (
     /^(ahead of|behind|(up|down) on)/.test(phrase) &&
     isSpan(spans.getNext(particle, 'preposition'), 'period') &&
-    !spans.has('situation')
+    !spans.hasTag('situation')
   );
 }
 
 /** "Who is buying less" compares with the time before. */
 export function resolveOpenComparatives(spans) {
-  const hasStandard =
-    spans.has('than or versus negation lapsed number rank') ||
-    spans.filter('name').length > 1 ||
-    spans.filter('period').length > 1;
+  const hasComparisonBase =
+    spans.hasTag('than or versus negation lapsed number rank') ||
+    spans.listByTag('name').length > 1 ||
+    spans.listByTag('period').length > 1;
   if (
-    hasStandard ||
-    !spans.has('verb:buy verb:sell hint') ||
-    !spans.has('wh:who wh:what dimension') ||
-    spans.has('reference:entity')
+    hasComparisonBase ||
+    !spans.hasTag('verb:buy verb:sell hint') ||
+    !spans.hasTag('wh:who wh:what dimension') ||
+    spans.hasTag('reference:entity')
   )
     return;
-  for (const span of spans.filter('comparative')) retypeSpan(span, 'change', span.value === 'gt' ? 'up' : 'down');
+  for (const span of spans.listByTag('comparative')) retypeSpan(span, 'change', span.value === 'gt' ? 'up' : 'down');
 }
 
 /** "We lost customers", "we lose money" and "Spain lost revenue"; likewise for "gain". */
 export function resolveGainAndLoss(spans) {
-  const namesMeasure = spans.has('measure') || spans.filter('hint').some((hint) => !spans.getSibling(hint, 'money'));
+  const namesMeasure =
+    spans.hasTag('measure') || spans.listByTag('hint').some((hint) => !spans.getSibling(hint, 'money'));
   const comparesPeriods =
-    spans.filter('period').length > 1 ||
-    spans.has('versus step') ||
-    spans.filter('than').some((span) => isSpan(spans.getNext(span, 'preposition'), 'period')) ||
-    spans.filter('period').some(({ expression }) => expression.link);
+    spans.listByTag('period').length > 1 ||
+    spans.hasTag('versus step') ||
+    spans.listByTag('than').some((span) => isSpan(spans.getNext(span, 'preposition'), 'period')) ||
+    spans.listByTag('period').some(({ expression }) => expression.link);
   const isAboutCustomers =
-    spans.has('dimension:customer wh:who') && !spans.has('measure hint') && !(spans.has('rank') && comparesPeriods);
-  for (const span of spans.filter('lose')) {
+    spans.hasTag('dimension:customer wh:who') &&
+    !spans.hasTag('measure hint') &&
+    !(spans.hasTag('rank') && comparesPeriods);
+  for (const span of spans.listByTag('lose')) {
     const isAttribute =
       spans.getWord(span) === 'lost' &&
       isSpan(spans.getNext(span), 'dimension:customer') &&
       spans.getNext(span).startIndex === span.endIndex &&
       isSpan(spans.getPrevious(span), 'preposition rank number');
-    if (isAttribute || (isAboutCustomers && !spans.has('rank'))) retypeSpan(span, 'lapsed');
+    if (isAttribute || (isAboutCustomers && !spans.hasTag('rank'))) retypeSpan(span, 'lapsed');
     else if (comparesPeriods || namesMeasure) retypeSpan(span, 'change', 'down');
     else retypeSpan(span, 'loss');
   }
-  for (const span of spans.filter('gain')) {
-    const isAddition = /^add/.test(spans.getWord(span)) && !comparesPeriods && !spans.has('rank dimension:customer');
+  for (const span of spans.listByTag('gain')) {
+    const isAddition = /^add/.test(spans.getWord(span)) && !comparesPeriods && !spans.hasTag('rank dimension:customer');
     if (isAddition) retypeSpan(span, 'total');
-    else if (spans.has('new') || (!comparesPeriods && spans.has('dimension:orderId'))) spans.remove(span);
-    else if (isAboutCustomers && !spans.has('rank')) retypeSpan(span, 'new');
+    else if (spans.hasTag('new') || (!comparesPeriods && spans.hasTag('dimension:orderId'))) spans.removeSpans(span);
+    else if (isAboutCustomers && !spans.hasTag('rank')) retypeSpan(span, 'new');
     else if (!comparesPeriods && /^(win|won|land)/.test(spans.getWord(span))) retypeSpan(span, 'verb', 'sell');
     else retypeSpan(span, 'change', 'up');
   }
-  for (const span of spans.filter('particle')) {
+  for (const span of spans.listByTag('particle')) {
     const verb = spans.getPrevious(span, 'name measure hint period dimension preposition percent');
     const isChange =
       (isSpan(verb, 'verb:be wh:who') || comparesPeriods || precedesBasePeriod(spans, span)) &&
-      !spans.has('split') &&
+      !spans.hasTag('split') &&
       !isSpan(spans.spans[spans.indexOf(span) + 1], 'reference name') &&
       !/^(add|sum|total)$/.test(spans.tokens[0].value);
     if (isChange) retypeSpan(span, 'change', span.value);
-    else spans.remove(span);
+    else spans.removeSpans(span);
   }
   // "Abgenommen" means both "bought" and "decreased".
-  const decrease = spans.filter('verb:buy').find((span) => spans.getWord(span) === 'abgenommen');
-  if (decrease && spans.has('measure:revenue measure:profit')) retypeSpan(decrease, 'change', 'down');
+  const decrease = spans.listByTag('verb:buy').find((span) => spans.getWord(span) === 'abgenommen');
+  if (decrease && spans.hasTag('measure:revenue measure:profit')) retypeSpan(decrease, 'change', 'down');
 }
 
 /** "Plus" and "minus" join or exclude names, and without a name are a rise and a fall: "wie viel Prozent Minus". */
 export function resolveSignWords(spans) {
-  for (const span of spans.filter('exclusion and')) {
+  for (const span of spans.listByTag('exclusion and')) {
     const direction = { plus: 'up', minus: 'down' }[spans.getWord(span)];
     if (direction && isSpan(spans.getPrevious(span), 'percent wh:howMuch')) retypeSpan(span, 'change', direction);
   }
@@ -80,9 +83,9 @@ export function resolveSignWords(spans) {
 
 /** "Zum Vorjahr" is short for "im Vergleich zum Vorjahr". */
 export function resolveShortComparison(spans) {
-  if (spans.has('versus change comparative difference')) return;
+  if (spans.hasTag('versus change comparative difference')) return;
   const preposition = spans
-    .filter('preposition')
+    .listByTag('preposition')
     .find((span) => /^zu[mr] vor(jahr|quartal|monat|woche)/.test(`${spans.getWord(span)} ${spans.getWord(span, 1)}`));
   if (preposition) retypeSpan(preposition, 'versus');
 }

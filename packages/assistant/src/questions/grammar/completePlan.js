@@ -1,7 +1,7 @@
 import { getPeriodEnd } from '../../language/dates/index.js';
 import { countPeriodDays, createRange, createTrailingPeriod, isClosedPeriod } from '../../language/periods/index.js';
 import { COUNT_MEASURES, MEASURES } from '../measures.js';
-import { isExecutablePlan, namesOnlyRow } from '../planValidity.js';
+import { isExecutablePlan, selectsSingleRow } from '../planValidity.js';
 import { EMPTY_PLAN, hasCriteria, isChildField, isTimeGrain, omitUndefined, queryPlanSchema } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 import { completeComparedPeriods } from './comparedPeriods.js';
@@ -55,15 +55,15 @@ function completeShare(plan, { countsShareOfRows }) {
   const countMeasure = countsShareOfRows && COUNT_MEASURES[plan.groupBy[0]];
   const groupBy = countMeasure && !hasCriteria(plan) ? [] : plan.groupBy;
   const needsPart = groupBy.length === 0 && plan.shareFields.length === 0 && plan.periods.length < 2;
-  const finest = plan.filters.reduce(
+  const narrowestFilter = plan.filters.reduce(
     (part, filter) => (part && isChildField(part.field, filter.field) ? part : filter),
     null,
   );
-  if (needsPart && !finest) throw new Refusal('needsSharePart');
+  if (needsPart && !narrowestFilter) throw new Refusal('needsSharePart');
   return {
     groupBy,
     measures: countMeasure ? [countMeasure] : plan.measures,
-    shareFields: needsPart ? [finest.field] : plan.shareFields,
+    shareFields: needsPart ? [narrowestFilter.field] : plan.shareFields,
   };
 }
 
@@ -101,9 +101,9 @@ export function completePlan({ wording, ...request }, environment) {
     plan.periods = [createTrailingPeriod(environment.today, 1, 'year')];
   }
   // "Our best customer, Ashgrove" is that customer, whatever its rank.
-  if (plan.ranking && plan.operation === 'aggregate' && plan.conditions.length === 0 && namesOnlyRow(plan))
+  if (plan.ranking && plan.operation === 'aggregate' && plan.conditions.length === 0 && selectsSingleRow(plan))
     Object.assign(plan, { ranking: null, summary: 'position' });
-  if (plan.summary === 'position' && !(plan.operation === 'aggregate' && namesOnlyRow(plan))) plan.summary = null;
+  if (plan.summary === 'position' && !(plan.operation === 'aggregate' && selectsSingleRow(plan))) plan.summary = null;
   // "Was 2026 our best year?" ranks all years. For a month, the range to rank within is unknown.
   if (
     plan.ranking &&

@@ -13,7 +13,7 @@ export const isActivityField = (field, rowField) =>
 
 /** Consumes `items`, which are name and period spans, as one condition. */
 function takeCondition(spans, type, items) {
-  spans.consume(...items);
+  spans.consumeSpans(...items);
   const periods = items.flatMap((item) => item.periods ?? []).filter(({ startDate, endDate }) => startDate || endDate);
   const period = periods.length > 1 ? joinPeriods(periods) : (periods[0] ?? null);
   if (periods.length > 1 && !period) throw new Refusal('tooComplex');
@@ -22,7 +22,7 @@ function takeCondition(spans, type, items) {
 
 /** Splits the items of "bought X last year but not Y" into what was ordered and what was not. */
 function splitItems(spans, items, negation, subjectNoun) {
-  const precedes = (item) => spans.isBefore(item, negation);
+  const precedesNegation = (item) => spans.isBefore(item, negation);
   const clauseEnd = spans.listBetween(negation, null).find((span) => isSpan(span, 'but'));
   const trailingItems = clauseEnd ? items.filter((item) => spans.isBefore(clauseEnd, item)) : [];
   const clauseItems = items.filter((item) => !trailingItems.includes(item));
@@ -51,7 +51,7 @@ function splitItems(spans, items, negation, subjectNoun) {
     );
     const isSecond = clauseItems.some((other) => other.type === item.type && spans.isBefore(other, item));
     const precedesContrast = !isSecond && spans.listBetween(item, negation).some(isSeparator);
-    return precedes(item) && (isAttribute || hasCounterpart || precedesContrast);
+    return precedesNegation(item) && (isAttribute || hasCounterpart || precedesContrast);
   };
   return {
     positiveItems: [...clauseItems.filter(isPositive), ...trailingItems],
@@ -71,10 +71,10 @@ function takeNegatedConditions(spans, items, { negation, subjectNoun, today }) {
     'ordered',
     positiveItems.filter((item) => !isRepeatedName(item)),
   );
-  spans.consume(...positiveItems);
+  spans.consumeSpans(...positiveItems);
   const words = spans.joinWords();
-  const hasStopped = spans.has('lapsed') || /\b(no longer|any ?more|mehr)\b/.test(words);
-  const isNever = spans.has('negation:never') || /\b(ever|jemals)\b/.test(words);
+  const hasStopped = spans.hasTag('lapsed') || /\b(no longer|any ?more|mehr)\b/.test(words);
+  const isNever = spans.hasTag('negation:never') || /\b(ever|jemals)\b/.test(words);
   if (positive.period && !negative.period && negative.filters.length === 0) {
     if (!/\b(since|again|after|seitdem|seither|danach|wieder|mehr)\b/.test(words) || !(positive.period.endDate < today))
       throw new Refusal('tooComplex');
@@ -82,7 +82,12 @@ function takeNegatedConditions(spans, items, { negation, subjectNoun, today }) {
   } else if (positive.filters.length > 0 && negative.filters.length > 0) {
     if (!isNever)
       [positive.period, negative.period] = [positive.period ?? negative.period, negative.period ?? positive.period];
-  } else if (positive.period && negative.period && !spans.has('anything') && !/\b(nothing|nichts|nix)\b/.test(words)) {
+  } else if (
+    positive.period &&
+    negative.period &&
+    !spans.hasTag('anything') &&
+    !/\b(nothing|nichts|nix)\b/.test(words)
+  ) {
     if (negative.filters.length === 0) negative.filters = positive.filters;
   } else if (!negative.period && (hasStopped || negative.filters.length === 0) && !isNever) {
     negative.period = createTrailingPeriod(today, DEFAULT_LAPSED_MONTHS, 'month');
@@ -90,19 +95,22 @@ function takeNegatedConditions(spans, items, { negation, subjectNoun, today }) {
   // Whoever has stopped buying something has bought it before.
   if (hasStopped && positiveItems.length === 0) positive.filters = negative.filters;
   // "Bought X and Y but not Z" needs both of them.
-  const goods = positiveItems.filter((item) => item.type === 'name' && !item.isExcluded && !isRepeatedName(item));
-  if (goods.length > 1 && isSpan(spans.getPrevious(goods.at(-1), 'preposition'), 'and'))
-    return [...goods.map((name) => ({ ...positive, filters: createFilters([name]) })), negative];
+  const productNames = positiveItems.filter(
+    (item) => item.type === 'name' && !item.isExcluded && !isRepeatedName(item),
+  );
+  if (productNames.length > 1 && isSpan(spans.getPrevious(productNames.at(-1), 'preposition'), 'and'))
+    return [...productNames.map((name) => ({ ...positive, filters: createFilters([name]) })), negative];
   return positive.period || positive.filters.length > 0 ? [positive, negative] : [negative];
 }
 
 function takeAffirmativeConditions(spans, items) {
   const names = items.filter((item) => item.type === 'name' && !item.isExcluded);
   const periods = items.filter((item) => item.type === 'period');
-  if (!spans.has('verb:buy verb:sell') || spans.has('rank total versus measure change comparative split by')) return [];
+  if (!spans.hasTag('verb:buy verb:sell') || spans.hasTag('rank total versus measure change comparative split by'))
+    return [];
   const isExclusive = (item) =>
     spans
-      .filter('only')
+      .listByTag('only')
       .some(
         (span) =>
           !span.value &&
@@ -119,14 +127,15 @@ function takeAffirmativeConditions(spans, items) {
     periods.length === 2 && spans.listBetween(...periods).every((span) => !isSpan(span, 'and or boundary than'));
   if (
     isReturning ||
-    (isListed && (spans.has('both followUp') || spans.hasWord(/^(again|wieder|auch)$/) || !spans.has('wh:howMany')))
+    (isListed &&
+      (spans.hasTag('both followUp') || spans.hasWord(/^(again|wieder|auch)$/) || !spans.hasTag('wh:howMany')))
   ) {
     return periods.map((period) => takeCondition(spans, 'ordered', [...names, period]));
   }
   if (names.length === 0) return [];
   if (
     names.length > 1 &&
-    spans.has('verb:buy both') &&
+    spans.hasTag('verb:buy both') &&
     spans.listBetween(names[0], names.at(-1)).some((span) => !isSpan(span, 'or name boundary preposition'))
   ) {
     return names.map((name) => takeCondition(spans, 'ordered', [name, ...periods]));
@@ -145,11 +154,11 @@ function takeAffirmativeConditions(spans, items) {
  */
 export function takeConditions(spans, { field, noun }, { today, conditionType }) {
   const listItems = () =>
-    spans.filter('name period').filter((span) => span.type === 'period' || isActivityField(span.field, field));
-  const negation = spans.find('negation') ?? spans.find('lapsed');
+    spans.listByTag('name period').filter((span) => span.type === 'period' || isActivityField(span.field, field));
+  const negation = spans.findByTag('negation') ?? spans.findByTag('lapsed');
   const conditions = [];
-  if (spans.take('new').length > 0 || conditionType) {
-    const periods = spans.filter('period').filter((period) => !negation || spans.isBefore(period, negation));
+  if (spans.takeByTag('new').length > 0 || conditionType) {
+    const periods = spans.listByTag('period').filter((period) => !negation || spans.isBefore(period, negation));
     const condition = takeCondition(spans, conditionType ?? 'firstOrder', periods);
     conditions.push({
       ...condition,
@@ -157,13 +166,14 @@ export function takeConditions(spans, { field, noun }, { today, conditionType })
     });
   }
   if (!negation) return [...conditions, ...takeAffirmativeConditions(spans, listItems())];
-  spans.take('negation lapsed');
+  spans.takeByTag('negation lapsed');
   // In "keinen Auftrag mehr" nothing is compared.
-  if (!spans.has('than')) spans.remove(...spans.filter('comparative').filter((span) => spans.getWord(span) === 'mehr'));
+  if (!spans.hasTag('than'))
+    spans.removeSpans(...spans.listByTag('comparative').filter((span) => spans.getWord(span) === 'mehr'));
   // In "no revenue" and "keinen Umsatz" the measure only stands for orders.
   const negated = spans.getNext(negation);
   if (isSpan(negated, 'measure hint') && !['revenue', 'quantity', 'orderCount'].includes(negated.value))
     throw new Refusal('tooComplex');
-  if (isSpan(negated, 'number') && negated.value === 1) spans.consume(negated);
+  if (isSpan(negated, 'number') && negated.value === 1) spans.consumeSpans(negated);
   return [...conditions, ...takeNegatedConditions(spans, listItems(), { negation, subjectNoun: noun, today })];
 }

@@ -8,7 +8,7 @@ function isWeight(spans, span) {
 
 /** Refuses a currency word that cannot stand for `currency`, the ISO code of the sales data. */
 export function assertDataCurrency(spans, currency) {
-  for (const span of spans.filter('money')) {
+  for (const span of spans.listByTag('money')) {
     if (isWeight(spans, span)) throw new Refusal('unsupportedTopic', { topic: 'unit' });
     if (span.value && !span.value.split('|').includes(currency))
       throw new Refusal('foreignCurrency', { phrase: spans.getText(span) });

@@ -10,14 +10,14 @@ function isAntecedent(spans, span, reference) {
     .listBetween(span, reference)
     .some((other) => isSpan(other, 'boundary and but than by wh'));
   if (isSpan(span, 'measure period dimension:orderId')) return isInLaterClause && !isSpan(span, 'period');
-  const isReflexive = POSSESSIVE_PATTERN.test(spans.getWord(reference)) && !spans.has('verb:be');
+  const isReflexive = POSSESSIVE_PATTERN.test(spans.getWord(reference)) && !spans.hasTag('verb:be');
   return isSpan(span, 'dimension wh:who') && (isInLaterClause || isReflexive);
 }
 
 /** Returns a pronoun that nothing earlier in the same question explains. */
 export function findOpenReference(spans) {
   return spans
-    .filter('reference:entity')
+    .listByTag('reference:entity')
     .find(
       (reference) =>
         reference.isExplicit ||
@@ -26,7 +26,7 @@ export function findOpenReference(spans) {
 }
 
 /** True for the words in "what did we make on that" and "who buys there", but not in "are there any". */
-function pointsBack(spans, reference) {
+function isBackReference(spans, reference) {
   const word = spans.getWord(reference);
   if (word === 'there')
     return (
@@ -40,44 +40,46 @@ function pointsBack(spans, reference) {
 /** "And …", "what about", "only …", a pronoun, or a period such as "the year before". */
 function hasFollowUpMarker(spans, previousPlan) {
   const firstSpan = spans.spans.find((span) => !isSpan(span, 'boundary smallTalk confirmation'));
-  const isCompleteQuestion = spans.has('wh we') || (spans.has('measure hint') && spans.has('name period by'));
-  const periodSpans = spans.filter('period');
+  const isCompleteQuestion = spans.hasTag('wh we') || (spans.hasTag('measure hint') && spans.hasTag('name period by'));
+  const periodSpans = spans.listByTag('period');
   const hasOnlyRelativePeriod = periodSpans.length === 1 && periodSpans[0].expression.isRelative;
   return (
     isSpan(firstSpan, 'and but or correction') ||
     (isSpan(firstSpan, 'only exclusion opener') && !isCompleteQuestion) ||
-    spans.filter('followUp').some(({ value }) => value !== 'additive') ||
+    spans.listByTag('followUp').some(({ value }) => value !== 'additive') ||
     Boolean(findOpenReference(spans)) ||
-    (!spans.has('name') && spans.filter('reference:weak').some((span) => pointsBack(spans, span))) ||
-    (spans.has('versus') && spans.filter('name period').length === 1 && !spans.has('we measure hint dimension')) ||
+    (!spans.hasTag('name') && spans.listByTag('reference:weak').some((span) => isBackReference(spans, span))) ||
+    (spans.hasTag('versus') &&
+      spans.listByTag('name period').length === 1 &&
+      !spans.hasTag('we measure hint dimension')) ||
     periodSpans.some(({ expression }) => expression.isReference) ||
-    (hasOnlyRelativePeriod && previousPlan.periods.length > 0 && !spans.has('we'))
+    (hasOnlyRelativePeriod && previousPlan.periods.length > 0 && !spans.hasTag('we'))
   );
 }
 
 /** True when the question says what to compute, and not only for which name, period or breakdown. */
 function hasSubject(spans) {
   return (
-    spans.has('measure hint edge new lapsed verb:buy verb:sell') ||
-    spans.filter('dimension').some((noun) => !isSpan(spans.getPrevious(noun), 'by')) ||
-    (spans.has('wh:who wh:where') && spans.has('rank'))
+    spans.hasTag('measure hint edge new lapsed verb:buy verb:sell') ||
+    spans.listByTag('dimension').some((noun) => !isSpan(spans.getPrevious(noun), 'by')) ||
+    (spans.hasTag('wh:who wh:where') && spans.hasTag('rank'))
   );
 }
 
 /** Decides whether a question continues the previous one or stands alone. */
 export function isFollowUp(spans, previousPlan) {
-  if (spans.has('orderNumber')) return false;
+  if (spans.hasTag('orderNumber')) return false;
   if (hasFollowUpMarker(spans, previousPlan)) return true;
   if (!hasSubject(spans)) {
-    const isWholeQuestion = (spans.has('we') || spans.hasWord(/^(how|hows|wie)$/)) && spans.has('name period');
-    return spans.has('reference') || !(isWholeQuestion || (findComparedField(spans) && spans.has('versus')));
+    const isWholeQuestion = (spans.hasTag('we') || spans.hasWord(/^(how|hows|wie)$/)) && spans.hasTag('name period');
+    return spans.hasTag('reference') || !(isWholeQuestion || (findComparedField(spans) && spans.hasTag('versus')));
   }
-  if (spans.has('name period we total')) return false;
+  if (spans.hasTag('name period we total')) return false;
   // "Top five customers" stands alone, while "Who were the top five customers?" goes on from a total or a breakdown.
   const isDefinite = (rank) => [-1, -2].some((offset) => /^(the|der|die|das|den)$/.test(spans.getWord(rank, offset)));
   const ranksWithinScope =
-    !previousPlan.ranking && spans.filter('rank').some((rank) => spans.has('wh') || isDefinite(rank));
+    !previousPlan.ranking && spans.listByTag('rank').some((rank) => spans.hasTag('wh') || isDefinite(rank));
   const definesRows =
-    spans.has('by rank sort lapsed new negation number change loss') && spans.has('dimension wh:who wh:where');
-  return !definesRows || ranksWithinScope || spans.has('reference:weak opener');
+    spans.hasTag('by rank sort lapsed new negation number change loss') && spans.hasTag('dimension wh:who wh:where');
+  return !definesRows || ranksWithinScope || spans.hasTag('reference:weak opener');
 }

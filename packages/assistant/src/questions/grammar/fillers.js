@@ -11,10 +11,11 @@ const RESTRICTION_CHECKS = {
     (isSpan(next, 'name') && isSpan(previous, 'dimension') && !isTimeGrain(previous.value)) ||
     (isSpan(next, 'name edge reference') && hasTag('edge') && hasTag('measure hint wh:howMuch') && !hasTag('wh:when')),
   // "Around Leeds".
-  vicinity: ({ next, hasTag }) => getNameField(next) === 'city' && !hasTag('situation'),
+  vicinity: ({ next, hasTag }) => getNameField(next) === 'city' && !hasTag('situation verb:link'),
   // "Who mainly buys tools".
   majority: ({ next, hasTag }) =>
-    (isProductField(getNameField(next)) || isSpan(next, 'preposition:in')) && hasTag('dimension:customer wh:who'),
+    (isProductField(getNameField(next)) || (isSpan(next, 'preposition:in') && hasTag('period'))) &&
+    hasTag('dimension:customer wh:who'),
   // "Revenue from everyone else".
   complement: ({ hasTag }) => !hasTag('rank comparative versus exclusion'),
   // "Revenue this morning".

@@ -24,14 +24,14 @@ function excludeNames(spans, marker, step, skippedSelector) {
   if (!isSpan(name, 'name')) return false;
   const [first, last] = step === 'getNext' ? [marker, name] : [name, marker];
   // "Without the customers in Spain": the noun belongs to the exclusion and forms no group.
-  spans.consume(...spans.listBetween(first, last).filter((span) => isSpan(span, 'dimension')));
+  spans.consumeSpans(...spans.listBetween(first, last).filter((span) => isSpan(span, 'dimension')));
   // "Comes from outside Spain" and "is not from Spain" are what the sentence says of its subject.
   const isPredicate =
     (isSpan(marker, 'negation') || /^(outside|ausserhalb)$/.test(spans.getWord(marker))) &&
     isSpan(spans.getPrevious(marker, 'preposition'), 'verb');
   for (const excludedName of listCoordinatedNames(spans, name, step))
     Object.assign(excludedName, { isExcluded: true, isPredicate });
-  spans.remove(marker);
+  spans.removeSpans(marker);
   return true;
 }
 
@@ -40,7 +40,7 @@ function isContrast(spans, marker) {
   const { field } = spans.getNext(marker, 'by') ?? {};
   return (
     isProductField(field) &&
-    spans.has('dimension wh:who') &&
+    spans.hasTag('dimension wh:who') &&
     spans.listBetween(null, marker).some((span) => span.field === field && !span.isExcluded)
   );
 }
@@ -50,14 +50,14 @@ function isExcludingNegation(spans, negation) {
   const name = spans.getNext(negation, 'preposition');
   const negatesVerb = negation.value === 'never' || /^(ha|d)\w+nt$/.test(spans.getWord(negation));
   if (!isSpan(name, 'name') || negatesVerb || isContrast(spans, negation)) return false;
-  const subject = spans.find('dimension wh:who');
-  if (!subject || !spans.has('verb:buy verb:sell dimension:orderId')) return true;
+  const subject = spans.findByTag('dimension wh:who');
+  if (!subject || !spans.hasTag('verb:buy verb:sell dimension:orderId')) return true;
   return isSpan(subject, 'dimension:orderId') || isProductField(subject.value) === isProductField(name.field);
 }
 
 /** "Beyond Spain" excludes, "tools minus furniture" subtracts, and "weder A noch B" lists two names. */
 function resolveExclusionWords(spans) {
-  for (const name of spans.filter('name')) {
+  for (const name of spans.listByTag('name')) {
     const marker = spans.getPrevious(name);
     const word = marker && spans.getWord(marker);
     if (/^(beyond|jenseits)$/.test(word)) retypeSpan(marker, 'exclusion');
@@ -75,14 +75,14 @@ function resolveExclusionWords(spans) {
 /** Sets `isExcluded` on the names that the question leaves out. */
 export function markExclusions(spans) {
   resolveExclusionWords(spans);
-  for (const marker of spans.filter('exclusion')) {
+  for (const marker of spans.listByTag('exclusion')) {
     const object = spans.getNext(marker);
     const followsSubject = isSpan(
       spans.getPrevious(marker, 'preposition name period verb lapsed boundary'),
       'dimension wh:who',
     );
     const isWithoutOrders =
-      isSpan(object, 'dimension:orderId measure hint verb:buy') && (followsSubject || !spans.has('name'));
+      isSpan(object, 'dimension:orderId measure hint verb:buy') && (followsSubject || !spans.hasTag('name'));
     if (isWithoutOrders || isContrast(spans, marker)) marker.type = 'negation';
     else if (
       !excludeNames(spans, marker, 'getNext', 'preposition dimension measure hint') &&
@@ -91,33 +91,33 @@ export function markExclusions(spans) {
       excludeNames(spans, marker, 'getPrevious', 'number times');
     }
   }
-  const verb = spans.find('exclusionVerb');
+  const verb = spans.findByTag('exclusionVerb');
   // "Kaffee raus" is a clause of its own and needs no verb.
   const isRemoval = (particle) => {
     const name = spans.getPrevious(particle);
     const isClause = name?.endIndex === particle.startIndex && /^(|,|und|and|jetzt|now)$/.test(spans.getWord(name, -1));
     return verb
       ? spans.isBefore(verb, particle)
-      : isSpan(name, 'name') && isClause && !spans.getSibling(particle, 'preposition');
+      : isSpan(name, 'name') && isClause && !spans.hasTag('wh') && !spans.getSibling(particle, 'preposition');
   };
-  spans.remove(...spans.filter('exclusionParticle').filter((particle) => !isRemoval(particle)));
-  for (const marker of spans.filter('trailingExclusion exclusionParticle')) {
+  spans.removeSpans(...spans.listByTag('exclusionParticle').filter((particle) => !isRemoval(particle)));
+  for (const marker of spans.listByTag('trailingExclusion exclusionParticle')) {
     marker.type = 'trailingExclusion';
     excludeNames(spans, marker, 'getPrevious', 'measure hint number times');
   }
-  for (const negation of spans.filter('negation')) {
+  for (const negation of spans.listByTag('negation')) {
     if (isExcludingNegation(spans, negation)) excludeNames(spans, negation, 'getNext', 'preposition');
   }
 }
 
 /** "Revenue including furniture" is all revenue. */
 export function removeInclusions(spans, previousPlan) {
-  for (const marker of spans.filter('followUp:additive')) {
+  for (const marker of spans.listByTag('followUp:additive')) {
     const name = spans.getNext(marker);
     const isInclusion = /^(includ|inklusive|einschliesslich)/.test(spans.getWord(marker)) && isSpan(name, 'name');
     const isRestricted = (span) => span.field === name.field || isSpan(span, 'dimension:orderId measure:orderCount');
     if (isInclusion && ![...(previousPlan?.filters ?? []), ...spans.listBetween(null, marker)].some(isRestricted))
-      spans.remove(...listCoordinatedNames(spans, name, 'getNext'));
+      spans.removeSpans(...listCoordinatedNames(spans, name, 'getNext'));
   }
 }
 

@@ -1,6 +1,6 @@
 import { COUNT_MEASURES } from '../measures.js';
 import { isTimeGrain } from '../queryPlan.js';
-import { isSpan } from './SpanList.js';
+import { isSpan, retypeSpan } from './SpanList.js';
 import { convertToCount } from './countedNouns.js';
 
 const ATTRIBUTE =
@@ -17,7 +17,7 @@ function getIntroduction(spans, noun) {
     isTimeGrain(noun.value) &&
     noun.form === 'plural' &&
     isSpan(marker, 'preposition') &&
-    !spans.has('rank wh:which wh:howMany') &&
+    !spans.hasTag('rank wh:which wh:howMany') &&
     isSpan(spans.getNext(noun, 'preposition'), 'period');
   if (isSpan(marker, 'by') || dividesPeriod) return 'by';
   if (isSpan(marker, 'and') && isSpan(spans.getPrevious(marker), 'dimension'))
@@ -35,16 +35,17 @@ function getIntroduction(spans, noun) {
 
 /** Orders are rows only when they are ranked, listed or limited; otherwise the noun counts them or means nothing. */
 function resolveOrderNouns(spans) {
-  const asksForAmount = spans.has('measure hint') || (spans.has('wh:howMuch') && !spans.has('share percent change'));
-  for (const noun of spans.filter('dimension:orderId')) {
+  const asksForAmount =
+    spans.hasTag('measure hint') || (spans.hasTag('wh:howMuch') && !spans.hasTag('share percent change'));
+  for (const noun of spans.listByTag('dimension:orderId')) {
     const introduction = getIntroduction(spans, noun);
     const isShown =
       noun.form === 'plural' &&
       /^(show|zeige?)$/.test(spans.tokens[0].value) &&
-      spans.has('name period') &&
+      spans.hasTag('name period') &&
       spans.spans.every((span) => span === noun || isSpan(span, 'name period preposition we boundary')) &&
       !findComparedField(spans) &&
-      spans.filter('period').length < 2;
+      spans.listByTag('period').length < 2;
     const isRows =
       isShown ||
       noun.isLimited ||
@@ -53,77 +54,88 @@ function resolveOrderNouns(spans) {
       (introduction === 'by' && noun.form === 'singular');
     if (isRows) continue;
     const isListed =
-      [spans.getPrevious(noun), spans.getNext(noun)].some((span) => isSpan(span, 'and')) && spans.has('measure hint');
+      [spans.getPrevious(noun), spans.getNext(noun)].some((span) => isSpan(span, 'and')) &&
+      spans.hasTag('measure hint');
     const isCount =
-      noun.form === 'plural' && !spans.has('negation lapsed') && (introduction === 'by' || isListed || !asksForAmount);
+      noun.form === 'plural' &&
+      !spans.hasTag('negation lapsed') &&
+      (introduction === 'by' || isListed || !asksForAmount);
     if (isCount) convertToCount(spans, noun);
-    else Object.assign(noun, { type: 'verb', value: 'buy' });
+    else retypeSpan(noun, 'verb', 'buy');
   }
 }
 
 /** True for the noun in "across all regions", which lifts a filter and forms no group. */
 export function isUnrestrictedNoun(spans, noun) {
-  return spans.has('total wh:howMuch') && [-1, -2].some((offset) => /^alle?n?$/.test(spans.getWord(noun, offset)));
+  return spans.hasTag('total wh:howMuch') && [-1, -2].some((offset) => /^alle?n?$/.test(spans.getWord(noun, offset)));
 }
 
 /** "Revenue from customers in Spain" and "across all regions" mention a noun without asking for its rows. */
 function isGenericNoun(spans, noun, hasRowSelection) {
-  if (hasRowSelection || noun.isCounted || spans.has('rank sort split versus list wh:who')) return false;
+  if (hasRowSelection || noun.isCounted || spans.hasTag('rank sort split versus list wh:who')) return false;
   if (isUnrestrictedNoun(spans, noun)) return true;
   // "What do customers in Spain buy" lists products.
   if (
     noun.value === 'customer' &&
-    spans.has('wh:what') &&
-    spans.has('verb:buy') &&
-    !spans.has('measure hint share percent')
+    spans.hasTag('wh:what') &&
+    spans.hasTag('verb:buy') &&
+    !spans.hasTag('measure hint share percent')
   )
     return true;
   // "What did the customers in Spain bring in" asks for an amount.
   const isSubject =
-    spans.has('wh:what') && !spans.has('verb:be verb:buy verb:sell followUp') && spans.hasWord(AMOUNT_VERB_PATTERN);
-  if (!(isSubject || spans.has('measure hint wh:howMuch')) || (noun.value !== 'customer' && noun.value !== 'product'))
+    spans.hasTag('wh:what') &&
+    !spans.hasTag('verb:be verb:buy verb:sell followUp') &&
+    spans.hasWord(AMOUNT_VERB_PATTERN);
+  if (
+    !(isSubject || spans.hasTag('measure hint wh:howMuch')) ||
+    (noun.value !== 'customer' && noun.value !== 'product')
+  )
     return false;
-  return spans.has('name total wh:howMuch') || /^(company|firm|firma|unternehmen)$/.test(spans.getWord(noun));
+  return spans.hasTag('name total wh:howMuch') || /^(company|firm|firma|unternehmen)$/.test(spans.getWord(noun));
 }
 
 /** Returns the field that "who", "where", "when" or "what" stands for. */
 function inferField(spans, catalog, hasRowSelection) {
-  const hasName = (field) => spans.filter('name').some((name) => name.field === field && !name.isExcluded);
-  const isSelecting = hasRowSelection || spans.has('rank sort change');
-  if (spans.has('wh:who')) {
+  const hasName = (field) => spans.listByTag('name').some((name) => name.field === field && !name.isExcluded);
+  const isSelecting = hasRowSelection || spans.hasTag('rank sort change');
+  if (spans.hasTag('wh:who')) {
     const isSeller =
-      spans.has('verb:sell') &&
-      !spans.has('verb:buy') &&
+      spans.hasTag('verb:sell') &&
+      !spans.hasTag('verb:buy') &&
       !hasName('salesRep') &&
-      !/^(wem|wen|whom)$/.test(spans.getWord(spans.find('wh:who')));
-    const hasOwnSubject = spans.filter('we').some((span) => /^(we|i|wir|ich)$/.test(spans.getWord(span)));
-    return (isSeller && !hasOwnSubject) || spans.has('measure:customerCount') ? 'salesRep' : 'customer';
+      !/^(wem|wen|whom)$/.test(spans.getWord(spans.findByTag('wh:who')));
+    const hasOwnSubject = spans.listByTag('we').some((span) => /^(we|i|wir|ich)$/.test(spans.getWord(span)));
+    return (isSeller && !hasOwnSubject) || spans.hasTag('measure:customerCount') ? 'salesRep' : 'customer';
   }
   if (
-    spans.has('wh:where') &&
-    (isSelecting || spans.has('verb:sell verb:buy verb:link') || (hasName('customer') && !spans.has('measure hint we')))
+    spans.hasTag('wh:where') &&
+    (isSelecting ||
+      spans.hasTag('verb:sell verb:buy verb:link') ||
+      (hasName('customer') && !spans.hasTag('measure hint we')))
   ) {
     const placeFields = hasName('customer') || hasName('country') ? ['city'] : ['country', 'region', 'city'];
     return placeFields.find((field) => catalog.values[field].length > 1 && !hasName(field)) ?? 'city';
   }
   const isOrderValue = (hint) =>
     /^(order|(auftrags|bestell)(wert|summe))$/.test(spans.getWord(hint)) && isSpan(spans.getPrevious(hint), 'rank');
-  if (spans.filter('hint:revenue').some(isOrderValue) && !spans.has('dimension')) return 'orderId';
-  if (spans.has('wh:when') && isSelecting) return 'month';
+  if (spans.listByTag('hint:revenue').some(isOrderValue) && !spans.hasTag('dimension')) return 'orderId';
+  if (spans.hasTag('wh:when') && isSelecting) return 'month';
   // "Which beverage" and "the top three beverages" are products of that category.
   const isCountNoun = (name) =>
     name.field === 'category' && isSpan(spans.getPrevious(name, 'number verb:sell hint measure'), 'wh:which rank');
-  if (spans.filter('name').some(isCountNoun)) return 'product';
-  if (!spans.has('wh:what') || hasName('product')) return null;
-  const asksForGoods = spans.has('verb:buy verb:sell') && !spans.has('measure hint total wh:howMuch share percent');
+  if (spans.listByTag('name').some(isCountNoun)) return 'product';
+  if (!spans.hasTag('wh:what') || hasName('product')) return null;
+  const asksForProducts =
+    spans.hasTag('verb:buy verb:sell') && !spans.hasTag('measure hint total wh:howMuch share percent');
   const asksForRanking =
-    spans.has('rank') && (spans.has('verb:buy verb:sell') || !spans.has('followUp verb:be dimension'));
-  return (asksForGoods && (spans.has('verb:buy') || isSelecting)) || asksForRanking ? 'product' : null;
+    spans.hasTag('rank') && (spans.hasTag('verb:buy verb:sell') || !spans.hasTag('followUp verb:be dimension'));
+  return (asksForProducts && (spans.hasTag('verb:buy') || isSelecting)) || asksForRanking ? 'product' : null;
 }
 
 /** Returns the field of which the question names several values side by side. */
 export function findComparedField(spans) {
-  const names = spans.filter('name').filter(({ isExcluded }) => !isExcluded);
+  const names = spans.listIncludedNames();
   return names.find((name) => names.some(({ field, value }) => field === name.field && value !== name.value))?.field;
 }
 
@@ -134,7 +146,7 @@ export function findComparedField(spans) {
 export function takeGroups(spans, { catalog, hasRowSelection, isFollowUp }) {
   resolveOrderNouns(spans);
   const groups = [];
-  for (const noun of spans.filter('dimension')) {
+  for (const noun of spans.listByTag('dimension')) {
     const introduction = getIntroduction(spans, noun);
     // "Top regions by customers" ranks by their number.
     const isRankingCriterion =
@@ -142,7 +154,7 @@ export function takeGroups(spans, { catalog, hasRowSelection, isFollowUp }) {
       noun.form === 'plural' &&
       spans.getWord(noun, -1) === 'by' &&
       groups.length > 0 &&
-      spans.has('rank sort');
+      spans.hasTag('rank sort');
     if (isRankingCriterion && COUNT_MEASURES[noun.value]) {
       convertToCount(spans, noun);
       continue;
@@ -152,10 +164,10 @@ export function takeGroups(spans, { catalog, hasRowSelection, isFollowUp }) {
       isTimeGrain(noun.value) &&
       !noun.isCounted &&
       !hasRowSelection &&
-      !spans.has('rank sort split versus trend')
+      !spans.hasTag('rank sort split versus trend')
     )
       continue;
-    spans.consume(noun);
+    spans.consumeSpans(noun);
     const isRepeated = groups.some(({ field }) => field === noun.value);
     if (!isRepeated && (introduction || !isGenericNoun(spans, noun, hasRowSelection)))
       groups.push({ field: noun.value, noun, introduction });
@@ -170,17 +182,18 @@ export function takeGroups(spans, { catalog, hasRowSelection, isFollowUp }) {
     (group) =>
       !(
         isDescriptive(group) &&
-        (hasAskedGroup || (groups.length > 1 && spans.has('measure hint') && !hasRowSelection && !spans.has('rank')))
+        (hasAskedGroup ||
+          (groups.length > 1 && spans.hasTag('measure hint') && !hasRowSelection && !spans.hasTag('rank')))
       ),
   );
   const asksAmongNames =
     findComparedField(spans) &&
-    spans.has('or versus comparative') &&
-    !spans.has('negation') &&
-    (spans.has('comparative versus') || !spans.has('verb:buy'));
-  const isBareFollowUp = isFollowUp && !spans.has('wh:who wh:where wh:when verb:buy verb:sell');
+    spans.hasTag('or versus comparative') &&
+    !spans.hasTag('negation') &&
+    (spans.hasTag('comparative versus') || !spans.hasTag('verb:buy'));
+  const isBareFollowUp = isFollowUp && !spans.hasTag('wh:who wh:where wh:when verb:buy verb:sell');
   if (keptGroups.every(({ introduction }) => introduction === 'by') && !asksAmongNames && !isBareFollowUp) {
-    const field = keptGroups.length === 0 || spans.has('rank') ? inferField(spans, catalog, hasRowSelection) : null;
+    const field = keptGroups.length === 0 || spans.hasTag('rank') ? inferField(spans, catalog, hasRowSelection) : null;
     if (field && keptGroups.every((group) => group.field !== field))
       keptGroups.push({ field, introduction: 'question' });
   }

@@ -18,28 +18,30 @@ function isListedHint(spans, hint) {
 
 function inferMeasures(spans, catalog) {
   const hints = spans
-    .filter('hint')
+    .listByTag('hint')
     .filter(({ value, form }) => value !== 'profit' || form === 'strict' || catalog.fields.includes('profit'));
   const findHint = (value) => hints.find((hint) => hint.value === value);
   const hint =
     findHint('profit') ??
-    (spans.has('money') ? findHint('revenue') : null) ??
+    (spans.hasTag('money') ? findHint('revenue') : null) ??
     findHint('orderCount') ??
     findHint('revenue') ??
     hints[0];
-  if (spans.has('loss profitable')) return ['profit'];
+  if (spans.hasTag('loss profitable')) return ['profit'];
   if (hint) return [hint.value];
-  const nextToQuestionWord = (selector) => spans.filter(selector).map((span) => spans.getNext(span, 'preposition:of'));
+  const listFollowingSpans = (selector) =>
+    spans.listByTag(selector).map((span) => spans.getNext(span, 'preposition:of'));
   const isProductName = (span) => isSpan(span, 'name') && isProductField(span.field);
   const isCountingRows = spans.spans.some(({ isCounted }) => isCounted);
   if (
-    spans.has('wh:howMany') &&
+    spans.hasTag('wh:howMany') &&
     !isCountingRows &&
-    (spans.has('verb:sell verb:buy') || spans.spans.some(isProductName))
+    (spans.hasTag('verb:sell verb:buy') || spans.spans.some(isProductName))
   )
     return ['quantity'];
   // "How much coffee did we sell" can mean either, so the answer states both.
-  const asksAmountOfProduct = nextToQuestionWord('wh:howMuch').some(isProductName) && spans.has('verb:sell verb:buy');
+  const asksAmountOfProduct =
+    listFollowingSpans('wh:howMuch').some(isProductName) && spans.hasTag('verb:sell verb:buy');
   return asksAmountOfProduct && catalog.fields.includes('quantity') ? ['revenue', 'quantity'] : undefined;
 }
 
@@ -58,22 +60,22 @@ function isAccompanyingMeasure(spans, measure) {
 
 /** Consumes the measures, the one that ranks first. Returns undefined when the question names none. */
 export function takeMeasures(spans, catalog) {
-  const listedHints = spans.filter('hint').filter((hint) => isListedHint(spans, hint));
-  const measures = [...spans.take('measure'), ...listedHints].sort(
+  const listedHints = spans.listByTag('hint').filter((hint) => isListedHint(spans, hint));
+  const measures = [...spans.takeByTag('measure'), ...listedHints].sort(
     (left, right) => spans.indexOf(left) - spans.indexOf(right),
   );
   if (measures.length === 0) return inferMeasures(spans, catalog);
   // "How many products did we sell" can mean kinds or units, so the answer states both.
   const countsProducts =
-    measures.length === 1 && measures[0].value === 'productCount' && spans.has('verb:sell verb:buy');
+    measures.length === 1 && measures[0].value === 'productCount' && spans.hasTag('verb:sell verb:buy');
   if (
     countsProducts &&
-    !spans.has('distinct dimension average share percent change wh:who') &&
+    !spans.hasTag('distinct dimension average share percent change wh:who') &&
     catalog.fields.includes('quantity')
   )
     return ['productCount', 'quantity'];
   const countsSales =
-    measures.length === 1 && /^(oft|haeufig|often)$/.test(spans.getWord(measures[0], 1)) && spans.has('verb:sell');
+    measures.length === 1 && /^(oft|haeufig|often)$/.test(spans.getWord(measures[0], 1)) && spans.hasTag('verb:sell');
   if (countsSales && catalog.fields.includes('quantity')) return ['quantity', 'orderCount'];
   const getPriority = (span) => {
     const previous = spans.getPrevious(span, 'countOf');
@@ -81,7 +83,7 @@ export function takeMeasures(spans, catalog) {
     if (isSpan(previous, 'by preposition:in preposition:whole')) return 0;
     return isSpan(previous, 'rank') ? 1 : 2;
   };
-  const rankedMeasures = spans.has('rank') && measures.every((span) => getPriority(span) === 3) ? ['revenue'] : [];
+  const rankedMeasures = spans.hasTag('rank') && measures.every((span) => getPriority(span) === 3) ? ['revenue'] : [];
   return [
     ...new Set([
       ...rankedMeasures,

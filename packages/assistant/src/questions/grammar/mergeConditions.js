@@ -29,7 +29,7 @@ export function completeConditions(plan, request, spans) {
   const [rowField] = request.groupBy ?? plan.groupBy;
   const takesNames = condition.type === 'notOrdered' && condition.filters.length === 0;
   const movedFilters = plan.filters.filter(({ field }) => takesNames && isActivityField(field, rowField));
-  const takesPeriod = plan.periods.length > 0 && !spans.has('period negation:never lapsed');
+  const takesPeriod = plan.periods.length > 0 && !spans.hasTag('period negation:never lapsed');
   const completed = {
     ...condition,
     filters: [...condition.filters, ...movedFilters],

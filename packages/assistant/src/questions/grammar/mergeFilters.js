@@ -10,14 +10,14 @@ export function isAddition(spans) {
 function isRemovedFilter(spans, { field, values }) {
   return (
     spans.spans.some(({ withdrawnValues }) => values.every((value) => withdrawnValues?.includes(value))) ||
-    (spans.has('everywhere') && PLACE_FIELDS.includes(field)) ||
+    (spans.hasTag('everywhere') && PLACE_FIELDS.includes(field)) ||
     spans.spans.some((span) => span.type === 'dimension' && span.value === field && isUnrestrictedNoun(spans, span))
   );
 }
 
 /** "Without Spain" after "in Spain" withdraws the value, and "with Spain again" withdraws its exclusion. */
 function cancelOpposites(previousFilters, filters, spans) {
-  const subtract = (ownFilters, otherFilters) =>
+  const subtractFilters = (ownFilters, otherFilters) =>
     ownFilters.flatMap((filter) => {
       const opposite = otherFilters.find(
         ({ field, isExcluded }) => field === filter.field && isExcluded !== filter.isExcluded,
@@ -26,19 +26,19 @@ function cancelOpposites(previousFilters, filters, spans) {
       return values.length > 0 ? { ...filter, values } : [];
     });
   const isRestoring =
-    !spans.has('only') && (spans.has('followUp:additive') || spans.hasWord(/^(with|mit|again|wieder|back)$/));
+    !spans.hasTag('only') && (spans.hasTag('followUp:additive') || spans.hasWord(/^(with|mit|again|wieder|back)$/));
   const restorableFilters = previousFilters.filter(({ isExcluded }) => isExcluded && isRestoring);
-  return [subtract(previousFilters, filters), subtract(filters, restorableFilters)];
+  return [subtractFilters(previousFilters, filters), subtractFilters(filters, restorableFilters)];
 }
 
 /** A new value replaces the old one of its field, and a new customer, place or product replaces one on another level. */
 export function mergeFilters(planFilters, statedFilters, spans) {
   const [previousFilters, filters] = cancelOpposites(planFilters, statedFilters, spans);
-  const isNarrowing = spans.has('only share percent') || spans.hasWord(/^(davon|dort|there)$/);
+  const isNarrowing = spans.hasTag('only share percent') || spans.hasWord(/^(davon|dort|there)$/);
   const isAdding =
-    spans.has('followUp:additive versus than') || isAddition(spans) || spans.joinWords().endsWith(' auch');
+    spans.hasTag('followUp:additive versus than') || isAddition(spans) || spans.joinWords().endsWith(' auch');
   // A customer can buy in several places, so "and in the West?" stays with the customer.
-  const keepsCustomer = spans.has('preposition:in reference');
+  const keepsCustomer = spans.hasTag('preposition:in reference');
   const replacesField = (field, previousField) =>
     isChildField(field, previousField) ||
     (isChildField(previousField, field) && !(previousField === 'customer' && keepsCustomer));

@@ -15,7 +15,7 @@ const NO_ROWS = { groupBy: [], ranking: null, thresholds: [], conditions: [], su
 const NO_OPERATION = { operation: 'aggregate', shareFields: [], change: null, order: null, averagePer: null };
 
 /** Replaces the rows of the previous plan by the values that it found: "Who buys that one most?" */
-function focusOnResult(plan, { field, values }, request) {
+function filterByResult(plan, { field, values }, request) {
   const base = {
     ...plan,
     ...NO_ROWS,
@@ -34,7 +34,8 @@ function selectBasePlan({ plan, result }, request, spans) {
   const hasOtherRows = request.groupBy && !request.groupBy.includes(plan.groupBy.at(-1));
   const isOneResult = result?.values.length === 1 && (plan.ranking?.count === 1 || plan.order);
   const asksForFigure =
-    spans.has('wh:howMuch wh:howMany wh:when') && Boolean(request.measures || request.order || spans.has('verb:buy'));
+    spans.hasTag('wh:howMuch wh:howMany wh:when') &&
+    Boolean(request.measures || request.order || spans.hasTag('verb:buy'));
   const namesResultField = request.filters.some(({ field }) => field === result?.field);
   const refersToResult =
     (findOpenReference(spans) && (hasOtherRows || !plan.conditions.length || asksForFigure || plan.ranking)) ||
@@ -42,21 +43,21 @@ function selectBasePlan({ plan, result }, request, spans) {
       !plan.order &&
       (request.order ||
         (request.operation === 'share' && !request.groupBy) ||
-        (asksForFigure && !spans.has('we')) ||
+        (asksForFigure && !spans.hasTag('we')) ||
         (hasOtherRows &&
           (request.wording.isBreakdown ||
-            spans.has('reference') ||
-            spans.filter('opener').some((span) => spans.indexOf(span) > 1)))));
+            spans.hasTag('reference') ||
+            spans.listByTag('opener').some((span) => spans.indexOf(span) > 1)))));
   if (result && refersToResult && !namesResultField && !(isTimeGrain(result.field) && !isOneResult))
-    return focusOnResult(plan, result, request);
+    return filterByResult(plan, result, request);
   const rowsPlan =
-    request.order || (asksForFigure && !spans.has('reference followUp split') && spans.has('we name period'))
+    request.order || (asksForFigure && !spans.hasTag('reference followUp split') && spans.hasTag('we name period'))
       ? { ...plan, ...NO_ROWS }
       : plan;
   const isNewOperation = request.operation
     ? request.operation !== plan.operation
     : asksForFigure || (plan.order && request.groupBy) || (plan.operation === 'share' && request.groupBy);
-  if (!isNewOperation || (plan.order && spans.has('reference:weak') && !request.periods && !request.groupBy))
+  if (!isNewOperation || (plan.order && spans.hasTag('reference:weak') && !request.periods && !request.groupBy))
     return rowsPlan;
   const keepsComparedPeriods = plan.change && request.change;
   return { ...rowsPlan, ...NO_OPERATION, periods: keepsComparedPeriods ? plan.periods : plan.periods.slice(-1) };
@@ -85,7 +86,7 @@ function mergePeriods(plan, { periods, wording }, spans) {
 function switchPresentation(plan, request, spans) {
   if (request.measures || request.order || request.ranking) return plan;
   const countedField = plan.groupBy.length === 0 && COUNTED_FIELDS[plan.measures[0]];
-  const asksForRows = spans.has('wh:who wh:which list') || spans.hasWord(/^(show|zeige?)$/);
+  const asksForRows = spans.hasTag('wh:who wh:which list') || spans.hasWord(/^(show|zeige?)$/);
   if (asksForRows && !request.wording.isBreakdown && request.filters.length === 0 && !request.periods) {
     if (plan.operation === 'count') return { ...plan, operation: 'aggregate' };
     if (plan.measures[0] === 'newCustomerCount') {
@@ -100,8 +101,8 @@ function switchPresentation(plan, request, spans) {
     if (countedField) return { ...plan, measures: ['revenue'], groupBy: [countedField] };
   }
   if (request.groupBy) return plan;
-  if (spans.has('wh:howMany') && plan.groupBy.length === 1) return { ...plan, operation: 'count' };
-  if (!spans.has('total') || spans.has('dimension everywhere') || request.filters.length > 0 || request.periods)
+  if (spans.hasTag('wh:howMany') && plan.groupBy.length === 1) return { ...plan, operation: 'count' };
+  if (!spans.hasTag('total') || spans.hasTag('dimension everywhere') || request.filters.length > 0 || request.periods)
     return plan;
   if (plan.groupBy.length > 0 && !(plan.periods.length > 0 && spans.hasWord(/^(overall|insgesamt)$/) && plan.ranking))
     return { ...plan, summary: 'total' };
@@ -114,7 +115,7 @@ export function mergeFollowUp(statedRequest, previous, spans) {
   // "When did they last order?" means ever, whichever period the previous figure had.
   if (statedRequest.order && !previous.plan.order) plan = { ...plan, periods: [] };
   if (statedRequest.groupBy && !statedRequest.groupBy.includes(plan.groupBy.at(-1))) {
-    const ranking = statedRequest.wording.isBreakdown || spans.has('wh verb:buy') ? null : plan.ranking;
+    const ranking = statedRequest.wording.isBreakdown || spans.hasTag('wh verb:buy') ? null : plan.ranking;
     const filters = plan.filters.filter(
       ({ field, values, isExcluded }) => isExcluded || values.length > 1 || !statedRequest.groupBy.includes(field),
     );
@@ -130,7 +131,7 @@ export function mergeFollowUp(statedRequest, previous, spans) {
   if (request.conditions) [plan, request] = completeConditions(plan, request, spans);
   else if (plan.conditions.length > 0) request = updateConditions(plan, request);
   const filters = mergeFilters(plan.filters, request.filters, spans);
-  const comparedField = spans.has('versus than')
+  const comparedField = spans.hasTag('versus than')
     ? request.filters.find(({ isExcluded }) => !isExcluded)?.field
     : undefined;
   const namesOneRow =

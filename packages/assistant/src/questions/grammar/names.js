@@ -27,11 +27,12 @@ function findFieldNoun(spans, name) {
     noun.form !== 'plural' &&
     /^(the|de[mnr]|die|das)$/.test(spans.getWord(noun, -1)) &&
     spans.listBetween(noun, null).every((span) => isSpan(span, 'boundary correction we'));
-  return spans.filter('name').length === 1
+  return spans.listByTag('name').length === 1
     ? spans
         .listBetween(name, null)
         .find(
-          (span) => isFieldNoun(span) && isAfterthought(span) && (span.form === 'singular' || spans.has('correction')),
+          (span) =>
+            isFieldNoun(span) && isAfterthought(span) && (span.form === 'singular' || spans.hasTag('correction')),
         )
     : null;
 }
@@ -39,7 +40,7 @@ function findFieldNoun(spans, name) {
 function selectMatches(spans, name, { isSpoken }) {
   const noun = findFieldNoun(spans, name);
   let matches = noun ? name.matches.filter(({ field }) => field === noun.value) : name.matches;
-  spans.remove(noun);
+  spans.removeSpans(noun);
   if (isSpan(spans.spans[spans.indexOf(name) - 1], 'title')) {
     matches = narrowMatches(matches, ({ field, isSuffix }) => PERSON_FIELDS.includes(field) && isSuffix);
   }
@@ -78,13 +79,13 @@ function selectMatches(spans, name, { isSpoken }) {
 }
 
 /** "Meier in Kassel": the town selects the customer and is no filter of its own. */
-function narrowByTown(spans, name, catalog) {
-  const town = spans.getNext(name, 'preposition boundary:clause');
-  if (name.matches.length === 1 || !isSpan(town, 'name') || town.matches[0].field !== 'city') return;
-  const isInTown = ({ field, value }) =>
-    field === 'customer' && catalog.customerCities.get(value)?.includes(town.matches[0].value);
-  name.matches = narrowMatches(name.matches, isInTown);
-  if (name.matches.length === 1) spans.remove(town);
+function narrowByCity(spans, name, catalog) {
+  const citySpan = spans.getNext(name, 'preposition boundary:clause');
+  if (name.matches.length === 1 || !isSpan(citySpan, 'name') || citySpan.matches[0].field !== 'city') return;
+  const isInCity = ({ field, value }) =>
+    field === 'customer' && catalog.customerCities.get(value)?.includes(citySpan.matches[0].value);
+  name.matches = narrowMatches(name.matches, isInCity);
+  if (name.matches.length === 1) spans.removeSpans(citySpan);
 }
 
 function describeRange(spans, first, last) {
@@ -97,19 +98,19 @@ const isPartialName = (span) =>
 const areAdjacent = (left, right) => Boolean(left && right) && left.endIndex === right.startIndex;
 
 /** True for an unknown word that neither its spelling nor its position marks as a name. */
-function isStrayWord(spans, span) {
+function isOmittableWord(spans, span) {
   const { raw, start } = spans.tokens[span.startIndex];
   const previous = spans.getPrevious(span);
   const isObject =
     isSpan(previous, 'preposition by and exclusion versus wh:howMany wh:which') ||
     /^(did|does|has|hat|hatte|about|the)$/.test(spans.getWord(span, -1));
-  return (raw === raw.toLowerCase() || start === 0) && !isObject && spans.has('name period rank by');
+  return (raw === raw.toLowerCase() || start === 0) && !isObject && spans.hasTag('name period rank by');
 }
 
 /** Refuses a question with a word outside the vocabulary and the catalog, and suggests the names that resemble it. */
 export function assertKnownWords(spans, nameCandidates) {
   // Two unconnected parts of different customers' names, as in "John Ansley", are one unknown name.
-  spans.filter('name').forEach((name, index, names) => {
+  spans.listByTag('name').forEach((name, index, names) => {
     const next = names[index + 1];
     const isSameField =
       isPartialName(name) && isPartialName(next) && name.matches.some(({ field }) => field === next.matches[0].field);
@@ -119,7 +120,7 @@ export function assertKnownWords(spans, nameCandidates) {
       spans.listBetween(name, next).every((span) => isSpan(span, 'dimension'));
     if (isUnconnected && [name, next].some(({ matches }) => matches[0].matchedWordCount === 1)) name.type = 'unknown';
   });
-  const unknownSpans = spans.filter('unknown');
+  const unknownSpans = spans.listByTag('unknown');
   if (unknownSpans.length === 0) return;
   const run = [unknownSpans[0]];
   const isRunMember = (span) => isSpan(span, 'unknown') || isPartialName(span);
@@ -145,25 +146,25 @@ export function assertKnownWords(spans, nameCandidates) {
   throw new Refusal('unknownWords', {
     ...describeRange(spans, run[0], run.at(-1)),
     matches: selectPlausibleMatches(candidate?.matches.filter(isSuggestible) ?? []),
-    isStrayWord: unknownSpans.length === 1 && run.length === 1 && isStrayWord(spans, run[0]),
+    isOmittableWord: unknownSpans.length === 1 && run.length === 1 && isOmittableWord(spans, run[0]),
     isSalesQuestion:
-      spans.has('measure hint dimension verb:buy verb:sell followUp lapsed change share') ||
+      spans.hasTag('measure hint dimension verb:buy verb:sell followUp lapsed change share') ||
       isSpan(spans.spans[0], 'and'),
   });
 }
 
 /** Gives each name span its `field` and `value`, or asks which of several is meant. */
 export function resolveNames(spans, environment) {
-  for (const name of spans.filter('name')) name.matches = selectMatches(spans, name, environment);
-  for (const name of spans.filter('name')) narrowByTown(spans, name, environment.catalog);
-  for (const name of spans.filter('name')) {
+  for (const name of spans.listByTag('name')) name.matches = selectMatches(spans, name, environment);
+  for (const name of spans.listByTag('name')) narrowByCity(spans, name, environment.catalog);
+  for (const name of spans.listByTag('name')) {
     // In "A versus B" a clear name says which field the other one belongs to.
-    const partners = [spans.getPrevious(name, 'and or versus'), spans.getNext(name, 'and or versus')];
-    const partner = partners.find(
+    const adjacentSpans = [spans.getPrevious(name, 'and or versus'), spans.getNext(name, 'and or versus')];
+    const coordinatedName = adjacentSpans.find(
       (span) =>
         isSpan(span, 'name') && span.matches.length === 1 && !areAdjacent(span, name) && !areAdjacent(name, span),
     );
-    const matches = narrowMatches(name.matches, ({ field }) => field === partner?.matches[0].field);
+    const matches = narrowMatches(name.matches, ({ field }) => field === coordinatedName?.matches[0].field);
     if (matches.length > 1) throw new Refusal('ambiguousName', { ...describeRange(spans, name), matches });
     Object.assign(name, { field: matches[0].field, value: matches[0].value });
   }

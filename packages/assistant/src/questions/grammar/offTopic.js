@@ -13,30 +13,30 @@ function asksForUnnamedFigure(spans, fillers) {
   const isAboutPerformance =
     hasFiller('filler:performance') || (spans.hasWord(/^(how|wie)$/) && spans.hasWord(/^(was|war)$/));
   const hasOperation =
-    spans.has(OPERATIONS) ||
-    (spans.has('comparative') && spans.filter('period').length > 1 && !hasFiller('filler:noun')) ||
-    (spans.has('wh:who') && (spans.has('new') || (spans.has('rank') && spans.has('number'))));
+    spans.hasTag(OPERATIONS) ||
+    (spans.hasTag('comparative') && spans.listByTag('period').length > 1 && !hasFiller('filler:noun')) ||
+    (spans.hasTag('wh:who') && (spans.hasTag('new') || (spans.hasTag('rank') && spans.hasTag('number'))));
   const asksForFigure =
-    isAboutPerformance || spans.has('we wh:howMuch wh:who wh:where versus dimension total verb:link');
-  if (!hasOperation && !spans.has('name') && !(asksForFigure && spans.has('period total rank by bound than')))
+    isAboutPerformance || spans.hasTag('we wh:howMuch wh:who wh:where versus dimension total verb:link');
+  if (!hasOperation && !spans.hasTag('name') && !(asksForFigure && spans.hasTag('period total rank by bound than')))
     return false;
   if (
     hasOperation ||
-    spans.has('total versus percent') ||
-    (spans.hasWord(/^(we|our|wir)$/) && (isAboutPerformance || spans.has('wh:howMuch')))
+    spans.hasTag('total versus percent') ||
+    (spans.hasWord(/^(we|our|wir)$/) && (isAboutPerformance || spans.hasTag('wh:howMuch')))
   )
     return true;
-  if (spans.has('situation vague') || hasFiller('filler:noun filler:adjective')) return false;
-  const hasPastPeriod = spans.filter('period').some(({ expression }) => expression.resolve()?.unit !== 'day');
-  return !hasFiller('filler:other') || hasPastPeriod || (spans.has('rank number') && !spans.has('name'));
+  if (spans.hasTag('situation vague') || hasFiller('filler:noun filler:adjective')) return false;
+  const hasPastPeriod = spans.listByTag('period').some(({ expression }) => expression.computePeriod()?.unit !== 'day');
+  return !hasFiller('filler:other') || hasPastPeriod || (spans.hasTag('rank number') && !spans.hasTag('name'));
 }
 
 function continuesPreviousQuestion(spans, fillers) {
-  if (spans.has('name')) return spans.has('followUp only exclusion opener reference');
+  if (spans.hasTag('name')) return spans.hasTag('followUp only exclusion opener reference');
   return (
-    spans.has(FOLLOW_UP_PARTS) ||
+    spans.hasTag(FOLLOW_UP_PARTS) ||
     spans.spans.some(({ withdrawnValues }) => withdrawnValues) ||
-    (spans.has('wh') && spans.has('reference') && fillers.every(({ value }) => value === 'plain'))
+    (spans.hasTag('wh') && spans.hasTag('reference') && fillers.every(({ value }) => value === 'plain'))
   );
 }
 
@@ -44,8 +44,12 @@ function continuesPreviousQuestion(spans, fillers) {
 export function assertSalesQuestion(spans, allSpans, hasPreviousPlan) {
   const fillers = allSpans.filter(({ type }) => type === 'filler');
   const isSalesNoun = (noun) => !spans.getSibling(noun, 'vague') && !isTimeGrain(noun.value);
-  if (spans.has(SALES_WORDS) || spans.filter('dimension').some(isSalesNoun) || asksForUnnamedFigure(spans, fillers))
+  if (
+    spans.hasTag(SALES_WORDS) ||
+    spans.listByTag('dimension').some(isSalesNoun) ||
+    asksForUnnamedFigure(spans, fillers)
+  )
     return;
   if (hasPreviousPlan && continuesPreviousQuestion(spans, fillers)) return;
-  throw new Refusal('smallTalk', { topic: spans.find('smallTalk')?.value ?? 'offTopic' });
+  throw new Refusal('smallTalk', { topic: spans.findByTag('smallTalk')?.value ?? 'offTopic' });
 }

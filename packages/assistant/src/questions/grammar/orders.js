@@ -2,26 +2,28 @@ import { Refusal } from '../refusal.js';
 import { isSpan } from './SpanList.js';
 
 function selectDetail(spans) {
-  const days = spans.find('dimension:day');
-  spans.consume(days);
+  const days = spans.findByTag('dimension:day');
+  spans.consumeSpans(days);
   if (days?.form === 'plural') return 'age';
-  if (spans.has('measure hint wh:howMuch wh:howMany') && !spans.has('dimension:product dimension:category'))
+  if (spans.hasTag('measure hint wh:howMuch wh:howMany') && !spans.hasTag('dimension:product dimension:category'))
     return 'value';
-  const asksForContents = spans.has('wh:what list split orderNumber') && !spans.has('wh:when') && !days;
-  return spans.take('dimension:product').length > 0 || asksForContents ? 'items' : 'date';
+  const asksForContents = spans.hasTag('wh:what list split orderNumber') && !spans.hasTag('wh:when') && !days;
+  return spans.takeByTag('dimension:product').length > 0 || asksForContents ? 'items' : 'date';
 }
 
 /** "How much was it?" and "What did they buy?" ask for another detail of the order under discussion. */
 function asksAboutSameOrder(spans) {
   const isNewQuestion =
-    spans.has('period total we rank by average share percent change name measure:orderCount') ||
-    spans.filter('dimension').some(({ value }) => value !== 'product' && value !== 'orderId');
+    spans.hasTag('period total we rank by average share percent change name measure:orderCount') ||
+    spans.listByTag('dimension').some(({ value }) => value !== 'product' && value !== 'orderId');
   const asksForPurchase =
-    spans.has('wh:what') &&
-    spans.has('verb:buy') &&
+    spans.hasTag('wh:what') &&
+    spans.hasTag('verb:buy') &&
     spans.hasWord(/^(did|hat|haben)$/) &&
     !spans.hasWord(/^(alles|bisher|schon|ever)$/);
-  return !isNewQuestion && (asksForPurchase || spans.has('reference:weak opener') || !spans.has('reference:entity'));
+  return (
+    !isNewQuestion && (asksForPurchase || spans.hasTag('reference:weak opener') || !spans.hasTag('reference:entity'))
+  );
 }
 
 /** Returns the noun in "our newest customers", who are ranked by their first order. */
@@ -38,50 +40,52 @@ export function findSeniorityNoun(spans, edge) {
  * its date in each row, or `{ conditionType }` when a period says in which rows it must lie.
  */
 export function takeOrderEdge(spans, previousPlan) {
-  const orderNumber = spans.find('orderNumber');
+  const orderNumber = spans.findByTag('orderNumber');
   if (orderNumber) {
-    spans.consume(orderNumber, spans.find('dimension:customer'));
+    spans.consumeSpans(orderNumber, spans.findByTag('dimension:customer'));
     return { order: { edge: 'last', count: 1, detail: selectDetail(spans), id: orderNumber.value } };
   }
-  const seniority = spans.filter('edge').find((span) => findSeniorityNoun(spans, span));
-  if (seniority && !spans.has('period measure hint wh:howMuch')) {
-    spans.remove(seniority);
+  const seniority = spans.listByTag('edge').find((span) => findSeniorityNoun(spans, span));
+  if (seniority && !spans.hasTag('period measure hint wh:howMuch')) {
+    spans.removeSpans(seniority);
     return { dateMeasure: 'firstDate', direction: seniority.value === 'last' ? 'desc' : 'asc' };
   }
-  const isAboutOrders = spans.has('verb:buy verb:sell dimension:orderId wh:when') || Boolean(previousPlan?.order);
+  const isAboutOrders = spans.hasTag('verb:buy verb:sell dimension:orderId wh:when') || Boolean(previousPlan?.order);
   const edge = spans
-    .filter('edge')
+    .listByTag('edge')
     .find((span) => isAboutOrders || isSpan(spans.getNext(span), 'hint:revenue measure:revenue'));
-  const longest = spans.has('negation lapsed') && spans.find('longest');
-  const asksWhen = spans.has('wh:when') && spans.has('verb:buy verb:sell dimension:orderId') && !spans.has('rank');
+  const longest = spans.hasTag('negation lapsed') && spans.findByTag('longest');
+  const asksWhen =
+    spans.hasTag('wh:when') && spans.hasTag('verb:buy verb:sell dimension:orderId') && !spans.hasTag('rank');
   if (!edge && !longest && !asksWhen) {
     const isSameOrder = previousPlan?.order && asksAboutSameOrder(spans);
     return isSameOrder ? { order: { ...previousPlan.order, detail: selectDetail(spans) } } : {};
   }
   const edgeValue = edge?.value ?? 'last';
-  spans.take(`edge:${edgeValue} longest`);
-  const nouns = spans.take('dimension:orderId');
+  spans.takeByTag(`edge:${edgeValue} longest`);
+  const nouns = spans.takeByTag('dimension:orderId');
   const subject =
-    spans.find('dimension:customer dimension:salesRep wh:who') ??
-    spans.filter('dimension').find((span) => isSpan(spans.getPrevious(span), 'by'));
-  const isLongAgo = spans.has('longest') || (edgeValue === 'first' && spans.take('edge:last').length > 0);
-  if (isLongAgo) {
-    spans.take('negation lapsed');
+    spans.findByTag('dimension:customer dimension:salesRep wh:who') ??
+    spans.listByTag('dimension').find((span) => isSpan(spans.getPrevious(span), 'by'));
+  const ranksByInactivity =
+    spans.hasTag('longest') || (edgeValue === 'first' && spans.takeByTag('edge:last').length > 0);
+  if (ranksByInactivity) {
+    spans.takeByTag('negation lapsed');
     return { dateMeasure: 'lastDate', direction: 'asc' };
   }
-  if (subject && spans.has('period') && (edgeValue === 'first' || !spans.has('wh:when')))
+  if (subject && spans.hasTag('period') && (edgeValue === 'first' || !spans.hasTag('wh:when')))
     return { conditionType: `${edgeValue}Order` };
   if (subject)
     return {
       dateMeasure: `${edgeValue}Date`,
-      direction: spans.has('wh:when by') ? null : { first: 'asc', last: 'desc' }[edgeValue],
+      direction: spans.hasTag('wh:when by') ? null : { first: 'asc', last: 'desc' }[edgeValue],
     };
   // The categories of one order are not the last order of each category.
-  if (edge && spans.find('dimension:category') && !spans.has('wh:when')) throw new Refusal('tooComplex');
+  if (edge && spans.findByTag('dimension:category') && !spans.hasTag('wh:when')) throw new Refusal('tooComplex');
   // "Seit wann hat X nicht bestellt" asks for the last order.
-  const isNegated = spans.has('wh:when') && spans.take('negation').length > 0;
+  const isNegated = spans.hasTag('wh:when') && spans.takeByTag('negation').length > 0;
   const number = edge && [spans.getNext(edge), spans.getPrevious(edge)].find((span) => isSpan(span, 'number'));
-  spans.consume(number);
+  spans.consumeSpans(number);
   const isPlural =
     nouns.some(({ form }) => form === 'plural') || (!edge && !isNegated && spans.hasWord(/^(when|wann|dates)$/));
   return {

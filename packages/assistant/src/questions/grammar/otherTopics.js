@@ -2,17 +2,18 @@
 import { isProductField } from '../queryPlan.js';
 import { Refusal } from '../refusal.js';
 
-const hasName = (spans, field) => spans.filter('name').some((name) => name.field === field);
+const hasName = (spans, field) => spans.listByTag('name').some((name) => name.field === field);
 const mentionsSales = (spans) =>
-  spans.has('verb:buy verb:sell hint measure:revenue measure:profit measure:margin period');
+  spans.hasTag('verb:buy verb:sell hint measure:revenue measure:profit measure:margin period');
 
 /** "How many hammers are left?" */
 function asksForStock(spans, words) {
-  const hasGoods = spans.has('measure:quantity') || spans.filter('name').some(({ field }) => isProductField(field));
+  const hasProduct =
+    spans.hasTag('measure:quantity') || spans.listByTag('name').some(({ field }) => isProductField(field));
   return (
-    hasGoods &&
+    hasProduct &&
     !mentionsSales(spans) &&
-    !spans.has('dimension share percent') &&
+    !spans.hasTag('dimension share percent') &&
     /\b(left|remain\w*|uebrig|(we (still )?have|have we got|haben wir( noch)?( da)?)$)/.test(words)
   );
 }
@@ -22,7 +23,7 @@ function asksForPurchasing(spans, words) {
   return (
     /\b(we|i) (have )?(spend|spent|pay|paid|buy|bought|purchased?)\b/.test(words) ||
     /\bhaben wir\b(?!.*\b(die|der|hat|haben)\b).*\b(ausgegeben|eingekauft|gezahlt)\b/.test(words) ||
-    (/^who (makes|produces)\b/.test(words) && hasName(spans, 'product') && !spans.has('rank measure hint'))
+    (/^who (makes|produces)\b/.test(words) && hasName(spans, 'product') && !spans.hasTag('rank measure hint'))
   );
 }
 
@@ -50,7 +51,7 @@ const asksForReturns = (_spans, words) => /\b(sends?|sent|give|gave|given) back\
 const requestsAction = (spans, words) =>
   /^(please |can you )?((create|place|add|book|enter) (an?|the) (new )?(order|customer|product)\b(?! (list|ranking|breakdown))|send\b(?! me))/.test(
     words,
-  ) && !spans.has('rank by');
+  ) && !spans.hasTag('rank by');
 
 /** "Wie hoch wird der Umsatz?" and "How much might we sell?" */
 const asksForForecast = (spans, words) =>
@@ -58,9 +59,9 @@ const asksForForecast = (spans, words) =>
     words,
   ) ||
   (/\b(might|could|can) (we|i|they) (still )?(sell|make|reach|earn|spend)\b/.test(words) &&
-    spans.has('wh') &&
-    !spans.has('negation:never')) ||
-  (/^estimate\b/.test(words) && spans.has('period'));
+    spans.hasTag('wh') &&
+    !spans.hasTag('negation:never')) ||
+  (/^estimate\b/.test(words) && spans.hasTag('period'));
 
 /** "How much do we need to sell?" */
 const asksForTarget = (_spans, words) =>
@@ -72,12 +73,14 @@ const asksForTarget = (_spans, words) =>
 const asksForLostDeals = (spans, words) =>
   /\blost (deals|orders)\b|\b(deals|orders|auftraege) (did|have|haben?) (we|i|wir|ich) (\w+ )?(lose|lost|verloren)\b/.test(
     words,
-  ) && !spans.has('hint measure versus than');
+  ) && !spans.hasTag('hint measure versus than');
 
 /** "2025/26" names a year that starts in the one and ends in the other. */
 function namesSplitYear(spans) {
   const [, firstYear, secondYear] = /\b(?:19|20)(\d\d)\/(?:19|20)?(\d\d)\b(?!\/)/.exec(spans.text) ?? [];
-  return secondYear - firstYear === 1 && !spans.has('versus change orderNumber') && spans.filter('period').length < 3;
+  return (
+    secondYear - firstYear === 1 && !spans.hasTag('versus change orderNumber') && spans.listByTag('period').length < 3
+  );
 }
 
 const CHECKS_BY_TOPIC = {

@@ -14,7 +14,10 @@ function listDistinctSpans(plan, otherPlan) {
     ...listNames(plan).filter((name) => !otherNames.has(JSON.stringify(name))),
     ...plan.periods
       .filter((period) => !otherPlan.periods.some((other) => isSamePeriod(period, other)))
-      .map((period) => ({ type: 'period', expression: { resolve: () => (isClosedPeriod(period) ? period : null) } })),
+      .map((period) => ({
+        type: 'period',
+        expression: { computePeriod: () => (isClosedPeriod(period) ? period : null) },
+      })),
   ];
 }
 
@@ -22,13 +25,13 @@ function listDistinctSpans(plan, otherPlan) {
 export function resolvePairReference(spans, { plan, earlierPlan }) {
   const isSingleFigure = plan?.operation === 'aggregate' && plan.groupBy.length === 0 && plan.measures.length === 1;
   const hasOwnOperands =
-    spans.has('name period dimension wh:who step everywhere') ||
-    spans.filter('measure').length > 1 ||
+    spans.hasTag('name period dimension wh:who step everywhere') ||
+    spans.listByTag('measure').length > 1 ||
     spans.hasWord(/^(all|alle|alles|everything)$/);
   if (!isSingleFigure || hasOwnOperands) return;
   const marker =
-    spans.find('both versus comparative') ??
-    spans.filter('total').find((span) => /^(together|combined|zusammen)/.test(spans.getWord(span)));
+    spans.findByTag('both versus comparative') ??
+    spans.listByTag('total').find((span) => /^(together|combined|zusammen)/.test(spans.getWord(span)));
   const [earlierSpans, laterSpans] = earlierPlan
     ? [listDistinctSpans(earlierPlan, plan), listDistinctSpans(plan, earlierPlan)]
     : [[], []];
@@ -40,11 +43,11 @@ export function resolvePairReference(spans, { plan, earlierPlan }) {
     !(earlier.isExcluded || later.isExcluded) &&
     earlierPlan.measures[0] === plan.measures[0];
   if (!isPair) {
-    if (!marker || spans.has('we measure hint')) return;
+    if (!marker || spans.hasTag('we measure hint')) return;
     throw new Refusal('unusedQualifier', { phrase: spans.getText(marker) });
   }
-  const anchor = marker ?? (later.type === 'period' && !spans.has('we') && spans.find('change'));
+  const anchor = marker ?? (later.type === 'period' && !spans.hasTag('we') && spans.findByTag('change'));
   if (!anchor) return;
-  const [link] = parseTags(spans.has('comparative') && !spans.has('wh:howMuch percent') ? 'or' : 'and');
+  const [link] = parseTags(spans.hasTag('comparative') && !spans.hasTag('wh:howMuch percent') ? 'or' : 'and');
   spans.insertAfter(anchor, [...parseTags('followUp boundary'), earlier, link, later]);
 }

@@ -7,7 +7,7 @@ import { findComparedField } from './grouping.js';
 import { takeMeasures } from './measures.js';
 import { takeOrderEdge } from './orders.js';
 import { resolvePeriods, takePeriods } from './periods.js';
-import { asksForOwnSales, asksHowItGoes } from './perspective.js';
+import { asksForOwnSales, asksForPerformance } from './perspective.js';
 import { takePosition } from './position.js';
 import { listDistributedFields, takeRanking } from './ranking.js';
 import { takeRows } from './rows.js';
@@ -41,7 +41,7 @@ function applyRules(spans, environment) {
   const positionField = takePosition(spans);
   const averagePer = takeAverage(spans);
   const thresholds = takeThresholds(spans);
-  if (spans.has('measure:margin') && !spans.has('share')) spans.take('percent');
+  if (spans.hasTag('measure:margin') && !spans.hasTag('share')) spans.takeByTag('percent');
   const orderEdge = takeOrderEdge(spans, previousPlan);
   const rows = takeRows(spans, environment, { thresholds, orderEdge });
   const groupBy = positionField ? [positionField] : rows.groups.map(({ field }) => field);
@@ -51,15 +51,15 @@ function applyRules(spans, environment) {
     comparesNames: Boolean(comparedField),
     isFollowUp: Boolean(previousPlan),
   });
-  const shareFields = change || (comparedField && spans.has('than')) ? undefined : takeShare(spans, rows.groups);
+  const shareFields = change || (comparedField && spans.hasTag('than')) ? undefined : takeShare(spans, rows.groups);
   // "Which sells more, A or B" and "which is best, A or B" show both.
-  if (comparedField) spans.take(groupBy.length === 0 && !previousPlan ? 'comparative rank' : 'comparative');
+  if (comparedField) spans.takeByTag(groupBy.length === 0 && !previousPlan ? 'comparative rank' : 'comparative');
   const ranking = takeRanking(spans, rows.groups.at(-1), { impliedDirection: orderEdge.direction, previousPlan });
-  const [trend] = spans.take('trend');
+  const [trend] = spans.takeByTag('trend');
   const measures = takeMeasures(spans, catalog);
   if (ranking && !change && !shareFields) assertPeriodsAreListed(spans);
   const periods = takePeriods(spans);
-  const filters = createFilters(spans.take('name'));
+  const filters = createFilters(spans.takeByTag('name'));
   return {
     ...rows,
     positionField,
@@ -83,18 +83,20 @@ function assertFullyParsed(spans, parts, previousPlan) {
     parts;
   const hasSeveralFigures = groups.length > 0 || periods?.length > 1 || measures?.length > 1;
   const hasRows = Boolean(hasSeveralFigures || comparedField || trend || change || previousPlan);
-  const unusedQualifier = spans.find(QUALIFIERS) ?? (hasRows ? null : spans.find('versus'));
+  const unusedQualifier = spans.findByTag(QUALIFIERS) ?? (hasRows ? null : spans.findByTag('versus'));
   if (unusedQualifier) throw new Refusal('unusedQualifier', { phrase: spans.getText(unusedQualifier) });
   const selectsRows = Boolean(ranking?.count) || thresholds.length > 0;
   if (groups.length > 1 && selectsRows && groups.filter(isBreakdownGroup).length !== 1) throw new Refusal('tooComplex');
   const asksForRows =
-    !orderEdge.order && (spans.has('split') || (/^(when|wann)$/.test(spans.tokens[0].value) && spans.has('wh:when')));
+    !orderEdge.order &&
+    (spans.hasTag('split') || (/^(when|wann)$/.test(spans.tokens[0].value) && spans.hasTag('wh:when')));
   if (asksForRows && !hasRows && !shareFields) throw new Refusal('needsRows');
 }
 
 /** Periods that are listed with "and" form one range where the question asks for one figure or one ranking. */
 function combinePeriods(spans, { periods, groups, change }) {
-  const expectsOneRange = !change && periods?.length > 1 && (spans.has('total share percent or') || groups.length > 0);
+  const expectsOneRange =
+    !change && periods?.length > 1 && (spans.hasTag('total share percent or') || groups.length > 0);
   const range = expectsOneRange && joinPeriods(periods);
   return range ? [range] : periods;
 }
@@ -103,28 +105,28 @@ const followsMeasure = (spans, { noun }) => spans.listBetween(null, noun).some((
 
 function selectSummary(spans, { groups: [group], comparedField, thresholds, conditions, ranking, positionField }) {
   if (positionField) return 'position';
-  if (!group && !comparedField && asksHowItGoes(spans)) return 'yearOnYear';
-  if (spans.has(comparedField ? 'difference than' : 'difference')) return 'difference';
-  if (!group) return comparedField && !spans.has('versus or comparative split by rank') ? 'total' : undefined;
-  const asksForAmount = spans.has('wh:howMuch total') || (!group.introduction && followsMeasure(spans, group));
+  if (!group && !comparedField && asksForPerformance(spans)) return 'yearOnYear';
+  if (spans.hasTag(comparedField ? 'difference than' : 'difference')) return 'difference';
+  if (!group) return comparedField && !spans.hasTag('versus or comparative split by rank') ? 'total' : undefined;
+  const asksForAmount = spans.hasTag('wh:howMuch total') || (!group.introduction && followsMeasure(spans, group));
   const selectsRows = thresholds.length + conditions.length > 0 || ranking?.count > 1;
-  return asksForAmount && selectsRows && !spans.has('wh:who wh:which by list') ? 'total' : undefined;
+  return asksForAmount && selectsRows && !spans.hasTag('wh:who wh:which by list') ? 'total' : undefined;
 }
 
 /** Returns the traits of the wording that matter only once a follow-up is merged and the defaults are applied. */
 function describeWording(spans, { groups, isCount, trend, comparedField, change, shareFields, ranking }) {
   // The row that grew least can be one that shrank.
   const ranksLeastGrowth = change?.sign === 'up' && ranking?.direction === 'asc';
-  const addsNamesUp = spans.has('total') && !spans.has('versus split by or comparative');
+  const addsNamesUp = spans.hasTag('total') && !spans.hasTag('versus split by or comparative');
   return {
     isCount,
     trend,
     comparedField: groups.length === 0 && !addsNamesUp ? comparedField : undefined,
-    isWholePeriod: spans.has('whole'),
+    isWholePeriod: spans.hasTag('whole'),
     isBaseOnly: change?.isBaseOnly,
     changeSign: (groups.every(isBreakdownGroup) && !ranking?.count) || ranksLeastGrowth ? undefined : change?.sign,
     isBreakdown: groups.length > 0 && groups.every(isBreakdownGroup),
-    hasImpliedGrain: spans.has('by:implied') || spans.hasWord(/^annual$/),
+    hasImpliedGrain: spans.hasTag('by:implied') || spans.hasWord(/^annual$/),
     countsShareOfRows:
       Boolean(shareFields) && groups.length === 1 && !groups[0].introduction && !followsMeasure(spans, groups[0]),
   };
@@ -139,7 +141,7 @@ export function parseRequest(spans, environment) {
   assertFullyParsed(spans, parts, environment.previousPlan);
   const { filters, ranking, averagePer, leadsWithCustomer, shareFields, change, measures } = parts;
   const { order, dateMeasure } = parts.orderEdge;
-  const rankedMeasures = spans.has('rank') ? (measures ?? ['revenue']) : [];
+  const rankedMeasures = spans.hasTag('rank') ? (measures ?? ['revenue']) : [];
   return {
     operation: change?.operation ?? (order && 'order') ?? (shareFields && 'share'),
     measures: dateMeasure ? [...rankedMeasures, dateMeasure] : measures,

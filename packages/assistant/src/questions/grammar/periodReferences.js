@@ -11,21 +11,23 @@ const PERIOD_FACTORIES = {
 
 /** Turns "back then", "since then" and "before" into periods, unless the question itself explains them. */
 export function resolvePeriodReferences(spans, { today, previous }) {
-  for (const span of spans.filter('periodReference')) {
+  for (const span of spans.listByTag('periodReference')) {
     const isBefore = span.value === 'before';
     // "Before Ashgrove" and "before the last order" relate two events.
     const hasObject = spans.getWord(span) === 'before' && isSpan(spans.getNext(span), 'name edge dimension');
-    const isExplained = spans.has('period situation new') || (isBefore && spans.has('negation lapsed'));
+    const isExplained =
+      spans.hasTag(span.value === 'same' ? 'period situation edge' : 'period situation new') ||
+      (isBefore && spans.hasTag('negation lapsed'));
     // In "has Ashgrove bought tools before" it means "ever".
-    const isIndefinite = isBefore && (spans.has('name') || !previous?.plan?.periods.length);
-    if (hasObject && !spans.has('situation')) retypeSpan(span, 'unclear');
-    else if (isExplained || isIndefinite || (span.value === 'same' && previous?.plan?.order)) spans.remove(span);
+    const isIndefinite = isBefore && (spans.hasTag('name') || !previous?.plan?.periods.length);
+    if (hasObject && !spans.hasTag('situation')) retypeSpan(span, 'unclear');
+    else if (isExplained || isIndefinite || (span.value === 'same' && previous?.plan?.order)) spans.removeSpans(span);
     else {
       const createPeriod = PERIOD_FACTORIES[span.value];
       retypeSpan(span, 'period').expression = {
         isRelative: true,
         isReference: true,
-        resolve: ({ anchor } = {}) => createPeriod(anchor, today),
+        computePeriod: ({ anchor } = {}) => createPeriod(anchor, today),
       };
     }
   }

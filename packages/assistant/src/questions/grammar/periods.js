@@ -13,29 +13,29 @@ import { Refusal } from '../refusal.js';
 const getStartYear = ({ startDate }) => getDateParts(startDate).year;
 
 /** "From 2025 to 2026" is one range, unless the question is about the change between its ends. */
-function isEndpointComparison(spans, { link, opener, resolve }) {
+function isEndpointComparison(spans, { link, opener, computePeriod }) {
   if (!link) return false;
-  if (link === 'onto' || (!opener && !resolve())) return true;
-  if (spans.filter('period').length > 1 || spans.filter('dimension').some(({ value }) => isTimeGrain(value)))
+  if (link === 'onto' || (!opener && !computePeriod())) return true;
+  if (spans.listByTag('period').length > 1 || spans.listByTag('dimension').some(({ value }) => isTimeGrain(value)))
     return false;
   const comparesNames = spans
-    .filter('name')
+    .listByTag('name')
     .some((name, _, names) => names.some((other) => other !== name && other.field === name.field));
   return (
-    (spans.has('change') && !spans.has('step')) ||
-    (spans.has('versus') && !comparesNames && (opener !== 'from' || spans.has('difference')))
+    (spans.hasTag('change') && !spans.hasTag('step')) ||
+    (spans.hasTag('versus') && !comparesNames && (opener !== 'from' || spans.hasTag('difference')))
   );
 }
 
 /** Returns the year for a period that names none: that of another period in the question, or of the previous one. */
 function findImpliedYear(spans, span, previousPeriod) {
   const expressions = spans
-    .filter('period')
+    .listByTag('period')
     .filter((other) => other !== span)
     .map(({ expression }) => expression);
   const bareYears = expressions.filter(({ isBareYear }) => isBareYear);
   const isComparedWithYear =
-    spans.has('versus change than') &&
+    spans.hasTag('versus change than') &&
     !span.expression.link &&
     !expressions.some(({ isYearless, isRelative }) => isYearless || isRelative);
   const source =
@@ -48,25 +48,25 @@ function findImpliedYear(spans, span, previousPeriod) {
 
 function resolveSpan(spans, span, options, today) {
   const { expression } = span;
-  const resolve = (year) =>
+  const computePeriods = (year) =>
     isEndpointComparison(spans, expression)
       ? expression.resolveEndpoints({ ...options, year })
-      : [expression.resolve({ ...options, year })];
-  const periods = resolve(options.year);
+      : [expression.computePeriod({ ...options, year })];
+  const periods = computePeriods(options.year);
   const repeatsOther = (period) =>
     spans
-      .filter('period')
-      .some((other) => other.expression.year && isSamePeriod(other.expression.resolve() ?? {}, period));
+      .listByTag('period')
+      .some((other) => other.expression.year && isSamePeriod(other.expression.computePeriod() ?? {}, period));
   const isImplausible =
     expression.isYearless && periods?.[0] && (periods[0].startDate > today || repeatsOther(periods[0]));
-  const hasStatedYear = spans.filter('period').some((other) => other.expression.isBareYear);
-  span.periods = isImplausible && !hasStatedYear ? resolve() : periods;
+  const hasStatedYear = spans.listByTag('period').some((other) => other.expression.isBareYear);
+  span.periods = isImplausible && !hasStatedYear ? computePeriods() : periods;
   if (!span.periods?.every(Boolean)) throw new Refusal('invalidPeriod', { phrase: spans.getText(span) });
 }
 
 /** Drops a year that only completes another period, and reads "Q1 2026 versus 2025" as the same quarter of 2025. */
 function reconcileYears(spans) {
-  const periodSpans = spans.filter('period');
+  const periodSpans = spans.listByTag('period');
   const parts = periodSpans.filter(
     ({ expression, periods: [period] }) =>
       !expression.isBareYear &&
@@ -74,8 +74,9 @@ function reconcileYears(spans) {
       (period.unit !== 'year' || expression.isToDate) &&
       countPeriodDays(period) < 365,
   );
-  const isShareOfYear = spans.has('share percent') && !spans.has('name change versus than bound comparative dimension');
-  if (parts.length === 0 || isShareOfYear || spans.has('negation lapsed')) return;
+  const isShareOfYear =
+    spans.hasTag('share percent') && !spans.hasTag('name change versus than bound comparative dimension');
+  if (parts.length === 0 || isShareOfYear || spans.hasTag('negation lapsed')) return;
   for (const span of periodSpans.filter(({ expression }) => expression.isBareYear)) {
     const [part] = parts[0].periods;
     if (
@@ -83,25 +84,26 @@ function reconcileYears(spans) {
         containsPeriod(span.periods[0], createRange(periods[0].startDate, periods[0].startDate)),
       )
     )
-      spans.remove(span);
+      spans.removeSpans(span);
     else span.periods = [shiftPeriod(part, span.expression.year - getStartYear(part), 'year')];
   }
 }
 
 /** "After March and before July" is one range. */
 function joinOpenRanges(spans) {
-  const openSpans = spans.filter('period').filter(({ expression }) => expression.isOpenEnded);
+  const openSpans = spans.listByTag('period').filter(({ expression }) => expression.isOpenEnded);
   const lower = openSpans.find(({ periods }) => periods[0].startDate);
   const upper = openSpans.find(({ periods }) => !periods[0].startDate);
-  if (!lower || !upper || spans.has('negation versus') || lower.periods[0].startDate > upper.periods[0].endDate) return;
+  if (!lower || !upper || spans.hasTag('negation versus') || lower.periods[0].startDate > upper.periods[0].endDate)
+    return;
   lower.periods = [createRange(lower.periods[0].startDate, upper.periods[0].endDate)];
-  spans.remove(upper);
+  spans.removeSpans(upper);
 }
 
 /** "The last week of May" reads as two periods, yet it lists or compares none. */
 function assertSeparatePeriods(spans) {
-  const [first, second] = spans.filter('period');
-  const hasLink = spans.has('and or but versus than bound change comparative negation lapsed share percent');
+  const [first, second] = spans.listByTag('period');
+  const hasLink = spans.hasTag('and or but versus than bound change comparative negation lapsed share percent');
   if (!second || hasLink || /[,/]/.test(spans.getText(first, second))) return;
   if (first.periods[0].unit !== second.periods[0].unit)
     throw new Refusal('invalidPeriod', { phrase: spans.getText(first, second) });
@@ -109,7 +111,7 @@ function assertSeparatePeriods(spans) {
 
 /** Gives each period span its `periods`: one, or the two ends of a comparison. `previousPeriod` anchors a follow-up. */
 export function resolvePeriods(spans, { today, previousPeriod }) {
-  const periodSpans = spans.filter('period');
+  const periodSpans = spans.listByTag('period');
   const absoluteSpans = periodSpans.filter(({ expression }) => !expression.isRelative);
   for (const span of absoluteSpans)
     resolveSpan(spans, span, { year: findImpliedYear(spans, span, previousPeriod) }, today);
@@ -123,7 +125,7 @@ export function resolvePeriods(spans, { today, previousPeriod }) {
 
 /** Consumes the remaining period spans. Returns undefined without any, and no period for "all time". */
 export function takePeriods(spans) {
-  const periods = spans.take('period').flatMap((span) => span.periods);
+  const periods = spans.takeByTag('period').flatMap((span) => span.periods);
   if (periods.length === 0) return undefined;
   return periods.filter(
     (period, index) =>

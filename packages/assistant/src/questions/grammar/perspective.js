@@ -8,7 +8,7 @@ export function asksForOwnSales(spans) {
     return /^(my|mein)/.test(spans.getWord(pronoun)) && isDirect && isSpan(noun, 'measure hint dimension verb:buy');
   };
   return (
-    spans.filter('we').some(ownsSales) ||
+    spans.listByTag('we').some(ownsSales) ||
     /\b((did|have|am|do) i|(habe?|stehe?|liege?|hatte) ich|bei mir|my (numbers|figures)|meine zahlen)\b/.test(
       spans.joinWords(),
     )
@@ -16,10 +16,10 @@ export function asksForOwnSales(spans) {
 }
 
 /** True for "how is Ashgrove doing this year", where a figure means little without last year's. */
-export function asksHowItGoes(spans) {
-  if (spans.has('performance')) return true;
+export function asksForPerformance(spans) {
+  if (spans.hasTag('performance')) return true;
   return (
-    !spans.has('wh:howMuch wh:howMany') &&
+    !spans.hasTag('wh:howMuch wh:howMany') &&
     /\bhow(s|d)? .*\b(doing|going|performing|do|go|perform)\b|\bwie (laeufts?|laufen|lief(en|s)?|steh(e|t|ts|en))\b/.test(
       spans.joinWords(),
     )

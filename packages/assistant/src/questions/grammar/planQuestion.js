@@ -35,9 +35,9 @@ export function planQuestion(text, environment) {
   const segmentation = segmentQuestion(text, environment);
   markRestrictiveFillers(segmentation);
   const spans = new SpanList(segmentation);
-  if (spans.has('smallTalk:help') && !spans.has('name period measure'))
+  if (spans.hasTag('smallTalk:help') && !spans.hasTag('name period measure'))
     throw new Refusal('smallTalk', { topic: 'help' });
-  const unsupported = spans.find('unsupported');
+  const unsupported = spans.findByTag('unsupported');
   if (unsupported)
     throw new Refusal('unsupportedTopic', { topic: unsupported.value, phrase: spans.getText(unsupported) });
   applySpeechRepairs(spans);
@@ -52,7 +52,7 @@ export function planQuestion(text, environment) {
   const previous = resolveRowReferences(spans, environment.previous ?? {});
   resolvePairReference(spans, previous);
   const previousPlan = previous.plan && isFollowUp(spans, previous.plan) ? previous.plan : undefined;
-  const reference = !previousPlan && !spans.has('name') && findOpenReference(spans);
+  const reference = !previousPlan && !spans.hasTag('name') && findOpenReference(spans);
   if (reference) throw new Refusal('openReference', { phrase: spans.getText(reference) });
   const request = parseRequest(spans, { ...environment, previousPlan });
   return completePlan(previousPlan ? mergeFollowUp(request, previous, spans) : request, environment);

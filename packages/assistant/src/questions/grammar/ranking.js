@@ -17,7 +17,7 @@ function isRankOrdinal(spans, ordinal) {
 
 /** True in "which of the three regions" and "welcher unserer Kunden", where the noun is the set to choose from. */
 function isPartitiveNoun(spans, noun) {
-  if (!noun || noun.form === 'singular' || !spans.has('wh:which wh:who')) return false;
+  if (!noun || noun.form === 'singular' || !spans.hasTag('wh:which wh:who')) return false;
   const previous = spans.getPrevious(noun, 'number name');
   if (isSpan(previous, 'wh:which') && /^(der|unserer|meiner)$/.test(spans.getWord(previous, 1))) return true;
   return (
@@ -30,54 +30,57 @@ function isSingularGroup(spans, noun) {
   if (spans.getSibling(noun, 'by')) return true;
   if (isPartitiveNoun(spans, noun))
     return (
-      !spans.has('grammaticalNumber:plural') && !spans.hasWord(/^(have|buy|spend|sell|make|bring|kaufen|bringen)$/)
+      !spans.hasTag('grammaticalNumber:plural') && !spans.hasWord(/^(have|buy|spend|sell|make|bring|kaufen|bringen)$/)
     );
   const isAfterthought =
-    spans.has('wh:who wh:where') &&
-    !spans.has('verb:be') &&
+    spans.hasTag('wh:who wh:where') &&
+    !spans.hasTag('verb:be') &&
     noun &&
     !isSpan(spans.getPrevious(noun, 'name measure hint verb'), 'rank');
-  if (isAfterthought && !spans.has('wh:which')) return true;
+  if (isAfterthought && !spans.hasTag('wh:which')) return true;
   if (noun && noun.form !== 'either') return noun.form === 'singular';
   const precedingWords = noun ? [-3, -2, -1].map((offset) => spans.getWord(noun, offset)).join(' ') : '';
   if (/\b(welche[rsm]|dem|beim|vom|unser|unserem|mein|meinem)\b|ste[rs]?$/.test(precedingWords)) return true;
   if (/\bwelchen$/.test(precedingWords)) return !/\b(mit|bei|von|aus|zu) welchen$/.test(precedingWords);
   if (/\b(welche|die|unsere|meine)\b/.test(precedingWords)) return false;
   const category =
-    !noun && !spans.has('wh:who wh:where wh:when') && spans.filter('name').find(({ field }) => field === 'category');
+    !noun &&
+    !spans.hasTag('wh:who wh:where wh:when') &&
+    spans.listByTag('name').find(({ field }) => field === 'category');
   const isPluralName =
     category &&
     (/^(which|top|selling|best|worst)$/.test(spans.getWord(category, -1))
       ? /s$/.test(spans.getText(category))
       : spans.getWord(category, -1) === 'welche');
   if (isPluralName) return false;
-  const marker = spans.find('grammaticalNumber');
+  const marker = spans.findByTag('grammaticalNumber');
   return marker ? marker.value === 'singular' : !noun || Boolean(spans.getSibling(noun, 'wh'));
 }
 
 function takeDirection(spans) {
-  const ranks = spans.filter('rank');
-  if (ranks.length > 0 && spans.has('loss change:down')) {
+  const ranks = spans.listByTag('rank');
+  if (ranks.length > 0 && spans.hasTag('loss change:down')) {
     // The biggest loss and the worst loss are both the lowest value.
-    return spans.take('rank').some((rank) => SMALL_AMOUNT_PATTERN.test(spans.getWord(rank))) ? 'desc' : 'asc';
+    return spans.takeByTag('rank').some((rank) => SMALL_AMOUNT_PATTERN.test(spans.getWord(rank))) ? 'desc' : 'asc';
   }
   // "Top three worst" is one ranking; "best and worst" are two and leave a span unconsumed.
   const specificRanks = ranks.filter((rank) => spans.getWord(rank) !== 'top');
   const direction = (specificRanks[0] ?? ranks[0])?.value;
-  spans.consume(...ranks.filter((rank) => rank.value === direction || !specificRanks.includes(rank)));
+  spans.consumeSpans(...ranks.filter((rank) => rank.value === direction || !specificRanks.includes(rank)));
   return direction;
 }
 
 /** Consumes "the next five", "five more" or "noch fünf", and returns the rows that follow those of `previousRanking`. */
 function takeNextRows(spans, previousRanking) {
-  const number = spans.find('number');
+  const number = spans.findByTag('number');
   const marker =
-    spans.find('nextRows') ?? spans.filter('comparative:gt').find((span) => span.startIndex === number?.endIndex);
-  const isContinued = marker ?? (number && spans.getWord(number, -1) === 'noch' && !spans.has('only'));
-  if (!isContinued || !previousRanking?.count || spans.has('rank')) return undefined;
-  spans.consume(marker, number);
+    spans.findByTag('nextRows') ??
+    spans.listByTag('comparative:gt').find((span) => span.startIndex === number?.endIndex);
+  const isContinued = marker ?? (number && spans.getWord(number, -1) === 'noch' && !spans.hasTag('only'));
+  if (!isContinued || !previousRanking?.count || spans.hasTag('rank')) return undefined;
+  spans.consumeSpans(marker, number);
   const { count, offset } = previousRanking;
-  return { ...previousRanking, count: number?.value ?? (spans.has('wh:who') ? 1 : count), offset: offset + count };
+  return { ...previousRanking, count: number?.value ?? (spans.hasTag('wh:who') ? 1 : count), offset: offset + count };
 }
 
 /**
@@ -88,9 +91,9 @@ export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
   const previousRanking = previousPlan?.ranking;
   const nextRanking = takeNextRows(spans, previousRanking);
   if (nextRanking) return nextRanking;
-  if (spans.has('rank')) spans.take('reverse');
-  if (spans.find('reverse') && previousPlan?.conditions.length === 0 && !spans.has('name') && !group) {
-    spans.take('reverse sort');
+  if (spans.hasTag('rank')) spans.takeByTag('reverse');
+  if (spans.findByTag('reverse') && previousPlan?.conditions.length === 0 && !spans.hasTag('name') && !group) {
+    spans.takeByTag('reverse sort');
     return {
       count: null,
       offset: 0,
@@ -100,7 +103,7 @@ export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
   }
   const direction = takeDirection(spans) ?? impliedDirection;
   const sortDirection = spans
-    .take('sort')
+    .takeByTag('sort')
     .reduce((result, { value }) => (result === 'asc' ? result : value), undefined);
   const isRowCount = (span) =>
     Number.isInteger(span.value) &&
@@ -109,12 +112,12 @@ export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
     (isSpan(spans.getPrevious(span), 'rank wh:which') ||
       isSpan(spans.getNext(span, 'name preposition'), 'rank dimension'));
   const setSize = isPartitiveNoun(spans, group?.noun) && spans.getPrevious(group.noun, 'name');
-  if (isSpan(setSize, 'number')) spans.consume(setSize);
-  const number = spans.filter('number').find(isRowCount);
-  const ordinal = spans.find('ordinal');
-  const newCount = !direction && previousRanking && spans.find('number ordinal');
+  if (isSpan(setSize, 'number')) spans.consumeSpans(setSize);
+  const number = spans.listByTag('number').find(isRowCount);
+  const ordinal = spans.findByTag('ordinal');
+  const newCount = !direction && previousRanking && spans.findByTag('number ordinal');
   if (newCount) {
-    spans.consume(newCount);
+    spans.consumeSpans(newCount);
     const isPosition = newCount === ordinal || POSITION_WORD_PATTERN.test(spans.getWord(newCount, -1));
     return {
       direction: previousRanking.direction,
@@ -123,27 +126,27 @@ export function takeRanking(spans, group, { impliedDirection, previousPlan }) {
     };
   }
   const position =
-    spans.filter('number').find((span) => POSITION_WORD_PATTERN.test(spans.getWord(span, -1))) ??
+    spans.listByTag('number').find((span) => POSITION_WORD_PATTERN.test(spans.getWord(span, -1))) ??
     (isRankOrdinal(spans, ordinal) && ordinal);
   if (position) {
-    spans.consume(position);
+    spans.consumeSpans(position);
     return { direction: direction ?? 'desc', count: 1, offset: position.value - 1 };
   }
   if (!direction) {
     if (number && sortDirection && !/^(all|alle|allen|our|unsere|the|die|der)$/.test(spans.getWord(number, -1))) {
-      spans.consume(number);
+      spans.consumeSpans(number);
       return { direction: sortDirection, count: number.value, offset: 0 };
     }
     // "All four regions" only says how many there are.
     if (
       number &&
       /^(all|alle|allen|our|unsere|unserer|the|die|der|den)$/.test(spans.getWord(number, -1)) &&
-      !spans.has('change')
+      !spans.hasTag('change')
     )
-      spans.consume(number);
+      spans.consumeSpans(number);
     return sortDirection && { direction: sortDirection, count: null, offset: 0 };
   }
-  spans.consume(number);
+  spans.consumeSpans(number);
   if (number || !group) return { direction, count: number?.value, offset: 0 };
   return { direction, count: isSingularGroup(spans, group.noun) ? 1 : DEFAULT_TOP_COUNT, offset: 0 };
 }
@@ -159,7 +162,7 @@ export function listDistributedFields(spans, { ranking, groupBy, comparedField, 
     groupBy[0] === field ||
     change ||
     shareFields ||
-    spans.has('total')
+    spans.hasTag('total')
   )
     return [];
   const lastItem = spans.spans.findLast((span) => (comparedField ? span.field === field : span.type === 'period'));

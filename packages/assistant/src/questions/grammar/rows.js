@@ -11,7 +11,7 @@ function resolveCounts(spans, groups, hasRowSelection, previousPlan) {
     previousPlan?.groupBy.length === 0 &&
     /Count$|quantity/.test(previousPlan.measures[0]) &&
     previousPlan.measures[0] !== COUNT_MEASURES[groups[0]?.field] &&
-    !spans.has('wh list sort split') &&
+    !spans.hasTag('wh list sort split') &&
     !spans.hasWord(/^(show|zeige?)$/) &&
     !hasRowSelection;
   const isBareCount = ({ field, noun, introduction }) =>
@@ -19,14 +19,16 @@ function resolveCounts(spans, groups, hasRowSelection, previousPlan) {
     !introduction &&
     noun.form !== 'singular' &&
     COUNT_MEASURES[field] &&
-    !spans.has('measure hint rank');
+    !spans.hasTag('measure hint rank');
   const counted = groups.find((group) => group.noun?.isCounted || isBareCount(group));
   if (!counted) return { groups };
   const otherGroups = groups.filter((group) => group !== counted);
-  const isOnlyNew = counted.field === 'customer' && spans.has('new') && !spans.has('negation lapsed number measure');
-  const selectsByChange = spans.has('change:up change:down than') && spans.has('wh:howMany') && !spans.has('countOf');
+  const isOnlyNew =
+    counted.field === 'customer' && spans.hasTag('new') && !spans.hasTag('negation lapsed number measure');
+  const selectsByChange =
+    spans.hasTag('change:up change:down than') && spans.hasTag('wh:howMany') && !spans.hasTag('countOf');
   if (isOnlyNew) {
-    spans.take('new');
+    spans.takeByTag('new');
     Object.assign(counted.noun, { type: 'measure', value: 'newCustomerCount', isConsumed: false });
   } else if (hasRowSelection || selectsByChange || !COUNT_MEASURES[counted.field]) {
     return { groups, isCount: true };
@@ -42,14 +44,14 @@ export function takeRows(spans, environment, { thresholds, orderEdge }) {
   const { catalog, today, previousPlan } = environment;
   const isSelecting =
     thresholds.length > 0 ||
-    spans.has('negation lapsed new') ||
+    spans.hasTag('negation lapsed new') ||
     Boolean(orderEdge.conditionType ?? orderEdge.dateMeasure);
   const namedGroups =
-    orderEdge.order && !spans.find('dimension')
+    orderEdge.order && !spans.findByTag('dimension')
       ? []
       : takeGroups(spans, { catalog, hasRowSelection: isSelecting, isFollowUp: Boolean(previousPlan) });
   const listedField = !isSelecting && namedGroups.length === 1 && namedGroups[0].field;
-  const isPlainList = listedField === 'customer' || (isProductField(listedField) && spans.has('both only'));
+  const isPlainList = listedField === 'customer' || (isProductField(listedField) && spans.hasTag('both only'));
   const purchaseConditions = isPlainList ? takeConditions(spans, namedGroups[0], { today }) : [];
   const { groups, isCount } = resolveCounts(
     spans,
@@ -66,7 +68,7 @@ export function takeRows(spans, environment, { thresholds, orderEdge }) {
   const orderGroup = groups.find(({ field, introduction }) => field === 'orderId' && introduction === 'rank');
   const leadsWithCustomer =
     orderGroup &&
-    (spans.has('wh:who') ||
+    (spans.hasTag('wh:who') ||
       groups.some(({ field, introduction }) => field === 'customer' && introduction === 'question'));
   return {
     groups: groups.filter(({ field }) => !leadsWithCustomer || field !== 'customer'),

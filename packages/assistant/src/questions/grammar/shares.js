@@ -40,9 +40,9 @@ function isPartWithinRows(spans, name, marker, { field, noun, introduction }) {
 
 /** Consumes "share" and returns the fields whose filters apply to the part only; undefined for another question. */
 export function takeShare(spans, groups) {
-  const [marker] = spans.take('share percent');
+  const [marker] = spans.takeByTag('share percent');
   if (!marker) return undefined;
-  const allNames = spans.filter('name');
+  const allNames = spans.listByTag('name');
   const names = allNames.some(({ isExcluded }) => !isExcluded)
     ? allNames.filter(({ isExcluded }) => !isExcluded)
     : allNames;

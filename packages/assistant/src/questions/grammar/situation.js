@@ -7,11 +7,14 @@ const ASIDE_PATTERN = /^(i|im|ill|before|when|after|bin|bevor|ehe|muss|fahre?|tr
 const REQUEST_VERB_PATTERN = /^(asked|asks|wants|wanted|needs|fragt|fragte|will|moechte|braucht)$/;
 const QUESTION_PARTS = 'wh measure hint dimension';
 
+export const isVisitDate = ({ expression }, today) =>
+  Boolean(expression) && (expression.isWeekday || expression.computePeriod()?.endDate >= today);
+
 const hasField = (span, fields) => isSpan(span, 'name') && fields.includes(span.matches[0].field);
 
 /** "I'm in Leeds today. Who …": the day of the visit does not limit the figures. */
 function removeVisitDates(spans, today) {
-  for (const marker of spans.filter('situation')) {
+  for (const marker of spans.listByTag('situation')) {
     const clauseStart = spans
       .listBetween(null, marker)
       .reverse()
@@ -19,8 +22,7 @@ function removeVisitDates(spans, today) {
     const clauseEnd = spans
       .listBetween(marker, null)
       .find((span) => isSpan(span, 'boundary:sentence wh list measure rank'));
-    const isVisitDate = ({ expression }) =>
-      expression && (expression.isWeekday || expression.resolve()?.endDate >= today);
+
     if (isSpan(clauseStart, 'wh') || !clauseEnd) {
       // Inside the question itself, a visit or a call is what is asked about, and the data has neither.
       const isAside = [...spans.listBetween(clauseStart, marker), marker].some(
@@ -29,8 +31,8 @@ function removeVisitDates(spans, today) {
       if (isSpan(clauseStart, 'wh') && !isAside) marker.type = 'unknown';
       continue;
     }
-    spans.remove(
-      ...spans.listBetween(clauseStart, clauseEnd).filter((span) => isVisitDate(span) || isSpan(span, 'by')),
+    spans.removeSpans(
+      ...spans.listBetween(clauseStart, clauseEnd).filter((span) => isVisitDate(span, today) || isSpan(span, 'by')),
     );
   }
 }
@@ -55,41 +57,46 @@ function removeVisitTimes(spans) {
     isSpan(span, 'clockUnit') ||
     (isSpan(span, 'number unknown') &&
       /^(at|in|um|gegen) [\d:.]+$/.test(`${spans.getWord(span, -1)} ${span.value ?? spans.getWord(span)}`));
-  for (const marker of spans.filter('situation')) {
+  for (const marker of spans.listByTag('situation')) {
     const clause = listLeadingClause(spans, marker);
     if (clause.some((span) => isSpan(span, QUESTION_PARTS))) continue;
-    const isPastVisit = marker.value === 'past' && clause.some((span) => hasField(span, ['customer', ...PLACE_FIELDS]));
-    spans.remove(...clause.filter((span) => isTime(span) || (isPastVisit && isSpan(span, 'period'))));
+    const isPastVisit =
+      marker.value === 'past' &&
+      !spans.hasWord(/^(then|damals)$/) &&
+      clause.some((span) => hasField(span, ['customer', ...PLACE_FIELDS]));
+    spans.removeSpans(...clause.filter((span) => isTime(span) || (isPastVisit && isSpan(span, 'period'))));
   }
 }
 
 /** In "I'm new here, who …" and "I've lost track, what …" the operator word is not about sales. */
 function removePreambleOperators(spans) {
-  const isPreamble = (clause) =>
-    clause.length > 0 &&
-    clause.every((span) => !isSpan(span, `${QUESTION_PARTS} name period number verb:buy verb:sell`));
-  spans.remove(
-    ...spans
-      .filter('edge new lose negation rank')
-      .filter((span) => (!isSpan(span, 'rank') || span.startIndex === 0) && isPreamble(listLeadingClause(spans, span))),
-  );
+  const isInPreamble = (operator) => {
+    const clause = listLeadingClause(spans, operator);
+    if (clause.length === 1) return /^(first|zuerst|top|next)$/i.test(spans.getText(operator));
+    const hasTag = (selector) => clause.some((span) => isSpan(span, selector));
+    return (
+      hasTag('we situation') &&
+      !hasTag(`${QUESTION_PARTS} name period number rank edge verb:buy verb:sell grammaticalNumber:plural`)
+    );
+  };
+  spans.removeSpans(...spans.listByTag('edge new lose negation rank nextRows').filter(isInPreamble));
 }
 
 /** "I'm outside Ashgrove" says where the speaker is and excludes nothing. */
 function resolveLocatives(spans) {
-  for (const marker of spans.filter('exclusion').filter((span) => spans.getWord(span) === 'outside')) {
+  for (const marker of spans.listByTag('exclusion').filter((span) => spans.getWord(span) === 'outside')) {
     const isBeforeQuestion = spans
       .listBetween(null, marker)
       .every((span) => !isSpan(span, 'wh measure hint dimension rank'));
-    const isReferredTo = hasField(spans.getNext(marker), ['customer']) && spans.has('reference:entity');
-    if (isSpan(spans.getPrevious(marker), 'situation') || (isBeforeQuestion && isReferredTo)) spans.remove(marker);
+    const isReferredTo = hasField(spans.getNext(marker), ['customer']) && spans.hasTag('reference:entity');
+    if (isSpan(spans.getPrevious(marker), 'situation') || (isBeforeQuestion && isReferredTo)) spans.removeSpans(marker);
   }
 }
 
 /** "I'm driving to York, what has Ashgrove spent": a customer in the question outranks the destination. */
 function removeDestination(spans) {
   const locationSpan = spans
-    .filter('name')
+    .listByTag('name')
     .find(
       (name) => hasField(name, PLACE_FIELDS) && isSpan(spans.getPrevious(name, 'preposition by period'), 'situation'),
     );
@@ -99,15 +106,15 @@ function removeDestination(spans) {
     !spans.hasWord(/^(here|there|hier|dort|da)$/) &&
     spans.listBetween(locationSpan, null).some(isOneCustomer)
   )
-    spans.remove(locationSpan);
+    spans.removeSpans(locationSpan);
 }
 
 /** "Ines asked me for the total" names who wants to know. */
 function removeRequester(spans) {
-  if (spans.has('reference:entity')) return;
+  if (spans.hasTag('reference:entity')) return;
   const isRequester = (name) =>
     hasField(name, ['salesRep']) && REQUEST_VERB_PATTERN.test(spans.tokens[name.endIndex]?.value);
-  spans.remove(...spans.filter('name').filter(isRequester));
+  spans.removeSpans(...spans.listByTag('name').filter(isRequester));
 }
 
 export function removeSituation(spans, { today }) {

@@ -4,19 +4,17 @@ import { Refusal } from '../refusal.js';
 import { findComparedField } from './grouping.js';
 import { isSpan } from './SpanList.js';
 
-const listIncludedNames = (spans) => spans.filter('name').filter(({ isExcluded }) => !isExcluded);
-
 /** "Tools in 2025 and furniture in 2026" pairs its values; a plan would combine each with each. */
 function pairsValues(spans) {
   const getKind = (span) => span.field ?? span.type;
   const areAlternatives = (left, right) =>
     getKind(left) === getKind(right) && (left.value ?? spans.getText(left)) !== (right.value ?? spans.getText(right));
   const items = spans
-    .filter('name period measure')
+    .listByTag('name period measure')
     .filter(({ isExcluded }) => !isExcluded)
     .filter((item, _, candidates) => candidates.some((other) => areAlternatives(item, other)));
   return (
-    !spans.has('negation lapsed') &&
+    !spans.hasTag('negation lapsed') &&
     items.slice(3).some((fourth, index) => {
       const [first, second, third] = items.slice(index);
       return areAlternatives(first, third) && areAlternatives(second, fourth) && getKind(first) !== getKind(second);
@@ -26,8 +24,8 @@ function pairsValues(spans) {
 
 /** "Leeds or the West" is a union of two fields; filters would intersect them. */
 function joinsLevels(spans) {
-  const selectsBuyers = spans.has('verb:buy') && spans.has('dimension:customer wh:who');
-  return listIncludedNames(spans).some((name) => {
+  const selectsBuyers = spans.hasTag('verb:buy') && spans.hasTag('dimension:customer wh:who');
+  return spans.listIncludedNames().some((name) => {
     const separator = spans.getNext(name);
     const other = isSpan(separator, 'and or') && spans.getNext(separator, 'preposition');
     if (!isSpan(other, 'name') || other.isExcluded) return false;
@@ -39,9 +37,9 @@ function joinsLevels(spans) {
 
 /** "Who ordered in every quarter" and "products sold in all regions" need a sale for each value. */
 function quantifiesUniversally(spans) {
-  const [subject, ...nouns] = spans.filter('dimension wh:who');
-  if (!spans.has('verb:buy verb:sell') || spans.has('rank measure hint wh:howMuch average split')) return false;
-  const pattern = spans.has('wh:howMany countOf')
+  const [subject, ...nouns] = spans.listByTag('dimension wh:who');
+  if (!spans.hasTag('verb:buy verb:sell') || spans.hasTag('rank measure hint wh:howMuch average split')) return false;
+  const pattern = spans.hasTag('wh:howMany countOf')
     ? /\bin (every|all|allen)\b/
     : /\b(every|all|alle|allen|jede[mnrs]?)\b/;
   return nouns.some(
@@ -55,18 +53,18 @@ function quantifiesUniversally(spans) {
 
 /** "Orders with both X and Y" and "what do buyers of X also buy" relate the lines of one order or customer. */
 function relatesPurchases(spans) {
-  const goods = listIncludedNames(spans).filter(({ field }) => isProductField(field));
-  if (goods.length > 1)
+  const productNames = spans.listIncludedNames().filter(({ field }) => isProductField(field));
+  if (productNames.length > 1)
     return (
-      spans.has('both') &&
-      spans.has('dimension:orderId measure:orderCount') &&
-      !spans.has('dimension:customer wh:who total split')
+      spans.hasTag('both') &&
+      spans.hasTag('dimension:orderId measure:orderCount') &&
+      !spans.hasTag('dimension:customer wh:who total split')
     );
   return (
-    goods.length === 1 &&
-    spans.has('verb:buy') &&
-    spans.has('dimension:customer') &&
-    spans.has('wh:what dimension:product') &&
+    productNames.length === 1 &&
+    spans.hasTag('verb:buy') &&
+    spans.hasTag('dimension:customer') &&
+    spans.hasTag('wh:what dimension:product') &&
     spans.hasWord(/^(also|too|ausserdem|sonst|zusaetzlich)$/)
   );
 }
@@ -74,14 +72,16 @@ function relatesPurchases(spans) {
 /** "How many of the top ten are in Spain" filters after ranking. */
 function countsWithinRanking(spans) {
   return spans
-    .filter('wh:howMany')
-    .some((span) => isSpan(spans.getNext(span, 'preposition:of number'), 'rank') && spans.has('name negation bound'));
+    .listByTag('wh:howMany')
+    .some(
+      (span) => isSpan(spans.getNext(span, 'preposition:of number'), 'rank') && spans.hasTag('name negation bound'),
+    );
 }
 
 /** "Every March" and "March of each year" repeat a period that names no year. */
 function repeatsPeriod(spans) {
-  const isByYear = spans.filter('dimension:year').some((noun) => isSpan(spans.getPrevious(noun), 'by wh:which'));
-  const periodSpans = spans.filter('period');
+  const isByYear = spans.listByTag('dimension:year').some((noun) => isSpan(spans.getPrevious(noun), 'by wh:which'));
+  const periodSpans = spans.listByTag('period');
   return (
     periodSpans.every(({ expression }) => expression.isYearless) &&
     periodSpans.some((span) => isByYear || /^(every|each|jede[mnrs]?)$/.test(spans.getWord(span, -1)))
@@ -90,10 +90,10 @@ function repeatsPeriod(spans) {
 
 /** Limits are combined with "and", never with "or". */
 function joinsLimitsByOr(spans) {
-  const [first, second] = spans.filter('number');
+  const [first, second] = spans.listByTag('number');
   return (
     Boolean(second) &&
-    spans.has('bound than') &&
+    spans.hasTag('bound than') &&
     /\b(or|oder)\b/i.test(spans.getText(first, second)) &&
     isSpan(spans.getPrevious(second, 'money hint'), 'bound than') &&
     !spans.listBetween(first, second).some((span) => isSpan(span, 'and but'))
@@ -102,15 +102,15 @@ function joinsLimitsByOr(spans) {
 
 /** "Which of our top ten declined" and "customers with over 5,000 that grew" select by level, and then by change. */
 function selectsBeforeChange(spans) {
-  const change = spans.find('change:up change:down');
+  const change = spans.findByTag('change:up change:down');
   const isSelection = (span) =>
     (isSpan(span, 'rank') &&
       isSpan(spans.getPrevious(span, 'preposition:of number'), 'wh:which wh:howMany') &&
       /^(our|the|my|unserer|der|meiner)$/.test(spans.getWord(span, -1))) ||
     (isSpan(span, 'bound comparative') &&
       /^(with|mit)$/.test(spans.getWord(span, -1)) &&
-      spans.has('number') &&
-      !spans.has('percent'));
+      spans.hasTag('number') &&
+      !spans.hasTag('percent'));
   return (
     Boolean(change) &&
     spans.listBetween(null, change).some(isSelection) &&
@@ -121,15 +121,15 @@ function selectsBeforeChange(spans) {
 /** "Changed the most" ranks by the size of a change in either direction. */
 function ranksUnsignedChange(spans) {
   return (
-    spans.filter('rank').some(({ form }) => form === 'quantifier') &&
-    spans.has('change') &&
-    !spans.has('change:up change:down step')
+    spans.listByTag('rank').some(({ form }) => form === 'quantifier') &&
+    spans.hasTag('change') &&
+    !spans.hasTag('change:up change:down step')
   );
 }
 
 /** "France as a percentage of Spain" is a ratio of two parts and no share. */
 function dividesSiblings(spans) {
-  const marker = spans.find('percent share');
+  const marker = spans.findByTag('percent share');
   const [part, whole] = marker
     ? [
         spans.getPrevious(marker, 'measure hint preposition verb than'),
@@ -141,10 +141,10 @@ function dividesSiblings(spans) {
 
 /** "How much lower in percent was 2025 than 2026" takes the later period as the base. */
 function hasLaterBase(spans) {
-  const [first, second] = spans.filter('period');
+  const [first, second] = spans.listByTag('period');
   return (
     Boolean(second) &&
-    spans.has('percent') &&
+    spans.hasTag('percent') &&
     isSpan(spans.getPrevious(second, 'preposition'), 'than bound:gt bound:lt') &&
     first.periods[0].endDate < second.periods[0].startDate
   );
@@ -152,19 +152,19 @@ function hasLaterBase(spans) {
 
 /** "What does our best customer buy" asks for the rows of a row. */
 function asksAboutRankedRow(spans) {
-  const [question] = spans.filter('wh:what');
-  const customer = spans.find('dimension:customer');
+  const [question] = spans.listByTag('wh:what');
+  const customer = spans.findByTag('dimension:customer');
   return (
     Boolean(question && customer) &&
     isSpan(spans.getPrevious(customer, 'number name measure'), 'rank') &&
-    spans.filter('verb:buy').some((verb) => verb.startIndex !== customer.startIndex) &&
-    !spans.has('measure hint verb:be share percent edge dimension:orderId wh:when followUp')
+    spans.listByTag('verb:buy').some((verb) => verb.startIndex !== customer.startIndex) &&
+    !spans.hasTag('measure hint verb:be share percent edge dimension:orderId wh:when followUp')
   );
 }
 
 /** "Germany except for the retailers in Kiel" excludes a combination of two values. */
 function excludesCombination(spans) {
-  const names = spans.filter('name');
+  const names = spans.listByTag('name');
   return names.some(
     (name, index) =>
       !name.isExcluded &&
@@ -175,8 +175,8 @@ function excludesCombination(spans) {
 
 /** "The revenue of customers who buy tools" selects customers by one product and measures all of them. */
 function measuresOtherPurchases(spans) {
-  const noun = spans.find('dimension:customer');
-  if (!noun || !spans.has('verb:buy') || spans.has('negation lapsed only rank')) return false;
+  const noun = spans.findByTag('dimension:customer');
+  if (!noun || !spans.hasTag('verb:buy') || spans.hasTag('negation lapsed only rank')) return false;
   const clause = spans.listBetween(noun, null);
   return (
     isSpan(spans.getPrevious(noun), 'preposition') &&
@@ -190,8 +190,8 @@ function measuresOtherPurchases(spans) {
 function comparesWithinRows(spans) {
   const [field, comparative, subject] = [
     findComparedField(spans),
-    spans.find('comparative'),
-    spans.find('dimension wh:who'),
+    spans.findByTag('comparative'),
+    spans.findByTag('dimension wh:who'),
   ];
   if (!field || !comparative || !subject || !spans.isBefore(subject, comparative)) return false;
   const isAskedFor = spans
@@ -201,7 +201,7 @@ function comparesWithinRows(spans) {
   return (
     isAskedFor &&
     hasOtherRows &&
-    spans.filter('than').some((span) => spans.getNext(span, 'preposition')?.field === field)
+    spans.listByTag('than').some((span) => spans.getNext(span, 'preposition')?.field === field)
   );
 }
 
@@ -229,7 +229,7 @@ export function assertExpressible(spans) {
 
 /** "What did the top customer of 2025 spend in 2026" ranks in one period and measures in another. */
 export function assertPeriodsAreListed(spans) {
-  const [first, second] = spans.filter('period');
+  const [first, second] = spans.listByTag('period');
   const isListed =
     !second || spans.listBetween(first, second).every((span) => isSpan(span, 'and or boundary preposition total'));
   if (!isListed) throw new Refusal('tooComplex');

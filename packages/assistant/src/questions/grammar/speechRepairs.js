@@ -38,22 +38,22 @@ function findHesitantOriginal(spans, marker, replacement) {
 function correctPeriod(original, replacement) {
   // Either end of a range can be meant.
   if (original.link && !replacement.link && (replacement.isYearless || replacement.isBareYear))
-    return { ...replacement, resolve: () => null };
+    return { ...replacement, computePeriod: () => null };
   if (replacement.isYearless && original.year) {
     const { year } = original;
-    return { ...replacement, year, isYearless: false, resolve: () => replacement.resolve({ year }) };
+    return { ...replacement, year, isYearless: false, computePeriod: () => replacement.computePeriod({ year }) };
   }
-  const period = original.resolve();
+  const period = original.computePeriod();
   const isYearPart = original.year && !original.isBareYear && isClosedPeriod(period);
   if (!replacement.isBareYear || !isYearPart) return replacement;
   const shifted = shiftPeriod(period, replacement.year - original.year, 'year');
   const corrected = original.isOpenEnded ? { ...shifted, endDate: period.endDate } : shifted;
-  return { ...original, year: replacement.year, resolve: () => corrected };
+  return { ...original, year: replacement.year, computePeriod: () => corrected };
 }
 
 /** "In Spain, no sorry, in Italy": the later span replaces the nearest earlier one of its kind. */
 function applyCorrections(spans) {
-  for (const marker of spans.filter('correction hesitation negation')) {
+  for (const marker of spans.listByTag('correction hesitation negation')) {
     if (spans.indexOf(marker) < 0) continue;
     const replacement = spans.getNext(marker, CONNECTIVE);
     const original = isSpan(marker, 'correction')
@@ -76,13 +76,18 @@ function applyCorrections(spans) {
     if (sharedMatches?.length > 0 && !replacement.matches[0].isComplete) replacement.matches = sharedMatches;
     if (replacement.expression) replacement.expression = correctPeriod(original.expression, replacement.expression);
     // The replacement takes over the words around the original, such as "without".
-    spans.remove(marker, ...spans.listBetween(marker, replacement), replacement, spans.getSibling(original, 'money'));
+    spans.removeSpans(
+      marker,
+      ...spans.listBetween(marker, replacement),
+      replacement,
+      spans.getSibling(original, 'money'),
+    );
     spans.spans[spans.indexOf(original)] = replacement;
     // "Top five, no wait, bottom three" also replaces the count.
     const [count, newCount] = spans.listBetween(replacement, null);
-    if (replacement.type === 'rank' && isSpan(count, 'number') && isSpan(newCount, 'number')) spans.remove(count);
+    if (replacement.type === 'rank' && isSpan(count, 'number') && isSpan(newCount, 'number')) spans.removeSpans(count);
   }
-  spans.remove(...spans.filter('hesitation'));
+  spans.removeSpans(...spans.listByTag('hesitation'));
 }
 
 /** True in "not Spain, Italy". */
@@ -90,6 +95,7 @@ function isBareContrast(spans, marker, withdrawn) {
   const items = spans.listBetween(withdrawn, null).filter((span) => !isSpan(span, CONNECTIVE));
   return (
     /^(not|nicht)$/.test(spans.getWord(marker)) &&
+    spans.listBetween(null, marker).every((span) => isSpan(span, CONNECTIVE)) &&
     items.length === 1 &&
     haveSameKind(withdrawn, items[0]) &&
     isSpan(withdrawn, 'name period')
@@ -98,14 +104,14 @@ function isBareContrast(spans, marker, withdrawn) {
 
 /** "Not only A but also B" lists both, whereas "not just A" and "remove the A filter" withdraw A. */
 function resolveWithdrawals(spans) {
-  for (const marker of spans.filter('notOnly exclusion')) {
+  for (const marker of spans.listByTag('notOnly exclusion')) {
     const object = spans.getNext(marker, 'preposition');
     const conjunction = spans.listBetween(marker, null).find((span) => isSpan(span, 'but'));
     if (isSpan(marker, 'exclusion')) {
       if (isSpan(object, 'name') && spans.tokens[object.endIndex]?.value === 'filter')
         retypeSpan(marker, 'replacement');
     } else if (conjunction && haveSameKind(object, spans.getNext(conjunction, 'preposition'))) {
-      spans.remove(marker);
+      spans.removeSpans(marker);
       retypeSpan(conjunction, 'and');
     } else retypeSpan(marker, isSpan(object, 'name') ? 'replacement' : 'unclear');
   }
@@ -116,15 +122,15 @@ function resolveLeadingNegation(spans) {
   const [negation] = spans.spans;
   if (!isSpan(negation, 'negation') || negation.startIndex > 0 || negation.endIndex > 1) return;
   const word = spans.getWord(negation);
-  const negatesOrders = isSpan(spans.getNext(negation), 'dimension:orderId measure hint verb');
-  if (word === 'no' && !negatesOrders) retypeSpan(negation, 'correction');
+  const hasObject = isSpan(spans.spans[1], 'dimension:orderId measure hint verb name');
+  if (word === 'no' && !hasObject) retypeSpan(negation, 'correction');
   else if (word.endsWith('nt') && isSpan(spans.spans[1], 'name we reference') && spans.spans[1].startIndex === 1)
-    spans.remove(negation);
+    spans.removeSpans(negation);
 }
 
 /** "Instead of X", "nicht X, sondern Y" and "profit, not revenue" all withdraw X. */
 function applyReplacements(spans) {
-  for (const marker of spans.filter('replacement negation')) {
+  for (const marker of spans.listByTag('replacement negation')) {
     const withdrawn = spans.getNext(marker, 'preposition by');
     if (!isSpan(withdrawn, `${CORRECTABLE} percent absolute`)) continue;
     const isContrast =
@@ -134,7 +140,7 @@ function applyReplacements(spans) {
       [withdrawn, previous].every((span) => isSpan(span, 'measure hint percent absolute')) &&
       /^(not|nicht)$/.test(spans.getWord(marker));
     if (!isSpan(marker, 'replacement') && !isContrast && !isAfterthought) continue;
-    spans.remove(withdrawn, spans.getSibling(withdrawn, 'money'));
+    spans.removeSpans(withdrawn, spans.getSibling(withdrawn, 'money'));
     marker.type = isAfterthought ? 'opener' : 'followUp';
     marker.withdrawnValues = withdrawn.matches?.map(({ value }) => value);
   }
@@ -143,9 +149,9 @@ function applyReplacements(spans) {
 /** Removes the spans that the speaker took back. */
 export function applySpeechRepairs(spans) {
   // Without a number "mal" is a particle, which must not separate its neighbours.
-  spans.remove(
+  spans.removeSpans(
     ...spans
-      .filter('times')
+      .listByTag('times')
       .filter(
         (span) => spans.getWord(span) === 'mal' && !isSpan(spans.getPrevious(span, 'trailingBound'), 'number ordinal'),
       ),

@@ -24,11 +24,11 @@ function findOperator(spans, number) {
     isSpan(next, 'times') ||
     (isSpan(next, 'dimension:orderId dimension:product') &&
       /^(only|just|nur|lediglich)$/.test(spans.getWord(number, -1)) &&
-      spans.has('dimension:customer wh:who'));
+      spans.hasTag('dimension:customer wh:who'));
   return isExactCount &&
-    spans.has('dimension wh:who') &&
-    spans.has('verb:buy verb:sell dimension:orderId') &&
-    !spans.has('rank negation')
+    spans.hasTag('dimension wh:who') &&
+    spans.hasTag('verb:buy verb:sell dimension:orderId') &&
+    !spans.hasTag('rank negation')
     ? { operator: 'eq', operatorSpans: [] }
     : null;
 }
@@ -37,17 +37,17 @@ function findOperator(spans, number) {
 function readThresholdMeasure(spans, firstSpan, number) {
   const unit = spans.getNext(number, 'trailingBound');
   if (isSpan(unit, 'times'))
-    return spans.has('measure:quantity') || (spans.has('dimension:product') && spans.has('verb:sell'))
+    return spans.hasTag('measure:quantity') || (spans.hasTag('dimension:product') && spans.hasTag('verb:sell'))
       ? 'quantity'
       : 'orderCount';
   if (
     isSpan(unit, 'hint:quantity') ||
-    (isSpan(unit, 'name') && isProductField(unit.field) && !spans.has('money measure'))
+    (isSpan(unit, 'name') && isProductField(unit.field) && !spans.hasTag('money measure'))
   )
     return 'quantity';
   if (isSpan(unit, 'percent')) {
-    if (!spans.has('measure:margin')) return 'percent';
-    spans.consume(unit);
+    if (!spans.hasTag('measure:margin')) return 'percent';
+    spans.consumeSpans(unit);
     return 'margin';
   }
   const hasCurrency = isSpan(unit, CURRENCY) || isSpan(spans.getPrevious(number), 'money');
@@ -61,7 +61,7 @@ function readThresholdMeasure(spans, firstSpan, number) {
     measure.isThresholdUnit = true;
     return measure.value;
   }
-  return hasCurrency && !spans.has('measure:profit measure:averageOrderValue loss hint:profit') ? 'revenue' : null;
+  return hasCurrency && !spans.hasTag('measure:profit measure:averageOrderValue loss hint:profit') ? 'revenue' : null;
 }
 
 /** Makes the orders that `span` names or counts the rows that a threshold selects. */
@@ -83,7 +83,7 @@ function applyNegation(spans, limitSpan, operator) {
   // "Never more than" can limit each order or their sum.
   if (negation.value === 'never' || !NEGATED_OPERATORS[operator])
     throw new Refusal('unusedQualifier', { phrase: spans.getText(negation) });
-  spans.remove(negation);
+  spans.removeSpans(negation);
   return NEGATED_OPERATORS[operator];
 }
 
@@ -102,8 +102,8 @@ function readNumericThresholds(spans, number) {
   const subject = spans.getPrevious(firstSpan, 'preposition verb hint period name measure:revenue');
   if (measure !== 'orderCount' && isSpan(subject, 'dimension:orderId measure:orderCount')) limitOrders(subject);
   const signedOperator = applyNegation(spans, firstSpan, operator);
-  spans.consume(number, upperNumber);
-  spans.remove(...operatorSpans);
+  spans.consumeSpans(number, upperNumber);
+  spans.removeSpans(...operatorSpans);
   if (operator !== 'between') return [{ measure, operator: signedOperator, value: number.value }];
   // "Between five and ten thousand" shares the scale word.
   const scale = [1e6, 1e3].find(
@@ -129,32 +129,35 @@ export const mirrorThreshold = ({ measure, operator, value }) => ({
 
 /** Consumes limits such as "more than 5,000 euros", "only once" and "at a loss". */
 export function takeThresholds(spans) {
-  for (const number of spans.filter('number')) {
+  for (const number of spans.listByTag('number')) {
     const sign = spans.tokens[number.startIndex - (/^[$€£]$/.test(spans.getWord(number, -1)) ? 2 : 1)];
     const isSigned =
       /^[-−]$/.test(sign?.value) && /\s/.test(spans.text[sign.start - 1]) && !/\s/.test(spans.text[sign.end]);
     if (isSigned) number.value *= -1;
   }
-  const thresholds = spans.filter('number').flatMap((number) => readNumericThresholds(spans, number));
+  const thresholds = spans.listByTag('number').flatMap((number) => readNumericThresholds(spans, number));
   // "Once" and "einmal" are otherwise particles.
-  spans.remove(...spans.filter('number').filter((number) => number.value === 1 && spans.getSibling(number, 'times')));
+  spans.removeSpans(
+    ...spans.listByTag('number').filter((number) => number.value === 1 && spans.getSibling(number, 'times')),
+  );
   // "How many loss-making orders" counts rows.
-  const orderCount = spans.has('loss profitable') && !spans.has('dimension wh:who') && spans.find('measure:orderCount');
+  const orderCount =
+    spans.hasTag('loss profitable') && !spans.hasTag('dimension wh:who') && spans.findByTag('measure:orderCount');
   const orders =
     orderCount ||
     spans
-      .filter('dimension:orderId')
+      .listByTag('dimension:orderId')
       .find(
         (noun) =>
-          spans.has('loss profitable') &&
-          (spans.filter('dimension').length === 1 || isSpan(spans.getPrevious(noun), 'loss profitable')),
+          spans.hasTag('loss profitable') &&
+          (spans.listByTag('dimension').length === 1 || isSpan(spans.getPrevious(noun), 'loss profitable')),
       );
   if (orders) limitOrders(orders);
-  else if (spans.filter('loss profitable').some((span) => isSpan(spans.getNext(span), 'measure:orderCount')))
+  else if (spans.listByTag('loss profitable').some((span) => isSpan(spans.getNext(span), 'measure:orderCount')))
     throw new Refusal('tooComplex');
-  if (spans.take('profitable').length > 0) return [...thresholds, { measure: 'profit', operator: 'gt', value: 0 }];
-  const hasRows = spans.has('dimension wh:who wh:where wh:which rank');
-  const [loss] = spans.take('loss');
+  if (spans.takeByTag('profitable').length > 0) return [...thresholds, { measure: 'profit', operator: 'gt', value: 0 }];
+  const hasRows = spans.hasTag('dimension wh:who wh:where wh:which rank');
+  const [loss] = spans.takeByTag('loss');
   if (!loss || !hasRows) return thresholds;
   const mirrorLoss = (threshold) => mirrorThreshold({ ...threshold, measure: 'profit' });
   return [

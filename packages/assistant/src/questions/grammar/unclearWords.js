@@ -6,7 +6,7 @@ import { isSpan } from './SpanList.js';
 /** In "customers above Ashgrove" and "who beat Ines" the name is the reference value and no filter. */
 function comparesRowsWithName(spans, marker) {
   const name = spans.getNext(marker, 'preposition:of preposition:to');
-  if (!isSpan(name, 'name') || spans.filter('name').some((other) => other !== name && other.field === name.field))
+  if (!isSpan(name, 'name') || spans.listByTag('name').some((other) => other !== name && other.field === name.field))
     return false;
   const word = spans.getWord(marker);
   if (/^(north|south)$/.test(word)) return PLACE_FIELDS.includes(name.field);
@@ -14,7 +14,9 @@ function comparesRowsWithName(spans, marker) {
   // These also mean "through" and "among".
   if (/^(over|under|ueber|unter|up|down)$/.test(word)) return isSpan(subject, `dimension:${name.field}`);
   return (
-    isSpan(subject, 'dimension wh:who wh:what') && spans.filter('period').length < 2 && !spans.has('rank difference')
+    isSpan(subject, 'dimension wh:who wh:what') &&
+    spans.listByTag('period').length < 2 &&
+    !spans.hasTag('rank difference')
   );
 }
 
@@ -32,16 +34,17 @@ function lacksGroupNoun(spans, marker) {
 /** "An order value above 500" limits each order, and "products under 20 euros" the price; a plan limits a row's sum. */
 function limitsSingleAmount(spans, bound) {
   const previous = spans.getPrevious(bound, 'preposition');
-  if (!previous || spans.has('total average')) return false;
+  if (!previous || spans.hasTag('total average')) return false;
   if (isSpan(previous, 'hint'))
     return (
-      /^(order value|(auftrags|bestell)wert)$/i.test(spans.getText(previous)) && spans.has('dimension:customer wh:who')
+      /^(order value|(auftrags|bestell)wert)$/i.test(spans.getText(previous)) &&
+      spans.hasTag('dimension:customer wh:who')
     );
   return (
     isSpan(bound, 'bound:lt') &&
     isSpan(previous, 'dimension:product') &&
     previous.endIndex === bound.startIndex &&
-    spans.has('money') &&
+    spans.hasTag('money') &&
     spans.listBetween(bound, null).every((span) => !isSpan(span, 'measure hint') || spans.getSibling(span, 'money'))
   );
 }
@@ -54,10 +57,10 @@ const CHECKS_BY_SELECTOR = {
   // "Customers not in the top ten" and "not new".
   negation: (spans, span) => isSpan(spans.getNext(span, 'preposition'), 'rank new'),
   // "Sorted by name".
-  list: (spans, span) => isSpan(spans.getPrevious(span), 'by') && spans.has('sort'),
+  list: (spans, span) => isSpan(spans.getPrevious(span), 'by') && spans.hasTag('sort'),
   // "Cumulative revenue by month".
   'total:cumulative': (spans) =>
-    spans.has('trend') || spans.filter('dimension').some(({ value }) => isTimeGrain(value)),
+    spans.hasTag('trend') || spans.listByTag('dimension').some(({ value }) => isTimeGrain(value)),
   // "Average growth" is not the growth of an average.
   average: (spans, span) => isSpan(spans.getNext(span, 'by dimension'), 'change:up change:down'),
   // "Revenue divided by orders".
@@ -67,7 +70,7 @@ const CHECKS_BY_SELECTOR = {
 
 export function assertClearWords(spans) {
   for (const [selector, isUnclear] of Object.entries(CHECKS_BY_SELECTOR)) {
-    const span = spans.filter(selector).find((candidate) => isUnclear(spans, candidate));
+    const span = spans.listByTag(selector).find((candidate) => isUnclear(spans, candidate));
     if (span) throw new Refusal('unusedQualifier', { phrase: spans.getText(span) });
   }
 }

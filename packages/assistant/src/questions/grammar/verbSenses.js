@@ -4,7 +4,7 @@ import { isSpan, retypeSpan } from './SpanList.js';
 
 /** "Who orders most", "when did they last order": the noun "order" as a verb. */
 export function resolveOrderVerbs(spans) {
-  for (const span of spans.filter('dimension:orderId')) {
+  for (const span of spans.listByTag('dimension:orderId')) {
     if (!/^(order|purchase)s?$/.test(spans.getWord(span))) continue;
     const isPlural = span.form === 'plural';
     const previousWord = spans.getWord(span, -1);
@@ -26,17 +26,17 @@ export function resolveOrderVerbs(spans) {
 
 /** Customers "pick up" and "führen" the goods that they buy; otherwise the verbs mean growth and leadership. */
 export function resolvePurchaseVerbs(spans) {
-  for (const verb of spans.filter('gain rank:desc')) {
+  for (const verb of spans.listByTag('gain rank:desc')) {
     const word = spans.getWord(verb);
-    const hasGoods = isProductField(spans.getNext(verb, 'negation')?.field);
+    const hasProduct = isProductField(spans.getNext(verb, 'negation')?.field);
     const hasBuyer =
       spans.getPrevious(verb)?.field === 'customer' &&
-      !spans.has('versus than percent rank') &&
-      spans.filter('period').every(({ expression }) => !expression.link);
+      !spans.hasTag('versus than percent rank') &&
+      spans.listByTag('period').every(({ expression }) => !expression.link);
     if (
       word.startsWith('pick')
-        ? hasGoods || hasBuyer
-        : /^fuehr(t|en|te)$/.test(word) && hasGoods && spans.has('dimension:customer wh:who')
+        ? hasProduct || hasBuyer
+        : /^fuehr(t|en|te)$/.test(word) && hasProduct && spans.hasTag('dimension:customer wh:who')
     )
       retypeSpan(verb, 'verb', 'buy');
   }
@@ -45,45 +45,45 @@ export function resolvePurchaseVerbs(spans) {
 /** Orders "fall in" a period and revenue "fiel auf" a name without any decline. */
 export function resolveAllocationVerbs(spans) {
   for (const verb of spans
-    .filter('change:down')
+    .listByTag('change:down')
     .filter((span) => /^(falls?|fell|fiel(en)?)$/.test(spans.getWord(span)))) {
     const isAllocated =
       /^(to|under|into|auf)$/.test(spans.getWord(verb, 1)) && isSpan(spans.getNext(verb, 'preposition bound'), 'name');
     const isCounted =
-      spans.has('wh:howMany') && isSpan(spans.getPrevious(verb), 'dimension:orderId') && !spans.hasWord(/^(by|um)$/);
-    if ((isAllocated || isCounted) && !spans.has('versus than')) retypeSpan(verb, 'verb', 'link');
+      spans.hasTag('wh:howMany') && isSpan(spans.getPrevious(verb), 'dimension:orderId') && !spans.hasWord(/^(by|um)$/);
+    if ((isAllocated || isCounted) && !spans.hasTag('versus than')) retypeSpan(verb, 'verb', 'link');
   }
 }
 
 /** A customer takes goods, whereas "we take" money. */
-export function resolveTakings(spans) {
-  for (const verb of spans.filter('verb:buy')) {
+export function resolveRevenueVerbs(spans) {
+  for (const verb of spans.listByTag('verb:buy')) {
     const isOwn = /^(we|i) (take|took|taken)$/.test(`${spans.getWord(verb, -1)} ${spans.getWord(verb)}`);
-    if (isOwn && !spans.has('dimension:orderId exclusionParticle')) retypeSpan(verb, 'hint', 'revenue');
+    if (isOwn && !spans.hasTag('dimension:orderId exclusionParticle')) retypeSpan(verb, 'hint', 'revenue');
   }
 }
 
 /** "Drop Spain from that" is an instruction; "the drop in Spain" and "did Spain drop" are declines. */
 export function resolveRemovalVerbs(spans) {
-  for (const span of spans.filter('change:down lose')) {
+  for (const span of spans.listByTag('change:down lose')) {
     const hasObject = isSpan(spans.getNext(span), 'name');
     if (hasObject && /^(drop|dropping|cut|lose)$/.test(spans.getWord(span))) retypeSpan(span, 'exclusion');
-    else if (spans.has('negation') && spans.getWord(span, 1) === 'off') retypeSpan(span, 'lapsed');
+    else if (spans.hasTag('negation') && spans.getWord(span, 1) === 'off') retypeSpan(span, 'lapsed');
   }
 }
 
 /** "How much does Spain account for" and "Was macht Spanien aus" ask for a share. */
 export function resolveShareVerbs(spans) {
-  if (!spans.has('name') || spans.has('share percent dimension rank versus change wh:who')) return;
+  if (!spans.hasTag('name') || spans.hasTag('share percent dimension rank versus change wh:who')) return;
   const partitive = spans
-    .filter('wh:howMuch')
+    .listByTag('wh:howMuch')
     .map((span) => spans.getNext(span))
     .find((span) => isSpan(span, 'preposition:of'));
   if (partitive && isSpan(spans.getNext(partitive, 'name period'), 'measure hint'))
-    retypeSpan(spans.find('wh:howMuch'), 'share');
+    retypeSpan(spans.findByTag('wh:howMuch'), 'share');
   const endsWithParticle = spans.tokens.findLast(({ type }) => type === 'word')?.value === 'aus';
   const verb = spans
-    .filter('verb:link')
+    .listByTag('verb:link')
     .find((span) => (endsWithParticle ? /^mach/ : /^(account|represent|ma[kd])/).test(spans.getWord(span)));
   if (verb) retypeSpan(verb, 'share');
 }
@@ -95,10 +95,10 @@ export function resolveSeparableVerbs(spans) {
       ({ value }, index) =>
         pattern.test(value) && spans.tokens[index + 1]?.type !== 'word' && spans.tokens[index + 1]?.type !== 'number',
     );
-  for (const verb of spans.filter('change')) {
+  for (const verb of spans.listByTag('change')) {
     const word = spans.getWord(verb);
-    if (word.startsWith('leg') && spans.hasWord(/^drauf$/) && !spans.has('versus measure:revenue'))
+    if (word.startsWith('leg') && spans.hasWord(/^drauf$/) && !spans.hasTag('versus measure:revenue'))
       retypeSpan(verb, 'loss');
-    else if (/^(fiel|leg)/.test(word) && hasParticle(/^(aus|an|hin|vor)$/)) spans.remove(verb);
+    else if (/^(fiel|leg)/.test(word) && hasParticle(/^(aus|an|hin|vor)$/)) spans.removeSpans(verb);
   }
 }

@@ -16,11 +16,11 @@ function findInnerSimilarity({ startIndex, endIndex }, spans, isKnown) {
 
 /** Searches misspellings only for the words that no exact, complete name explains, since that search costs most. */
 function findSpansByField(tokens, isKnown, { catalog, isSpoken }) {
-  const search = (field, isCommonWord) => ({
+  const searchField = (field, isCommonWord) => ({
     field,
     spans: findNameSpans(getCatalogNameIndex(catalog, field), tokens, { isCommonWord }),
   });
-  const exactResults = SALES_DIMENSIONS.map((field) => search(field, () => true));
+  const exactResults = SALES_DIMENSIONS.map((field) => searchField(field, () => true));
   const fieldsByIndex = new Map();
   for (const { field, spans } of exactResults) {
     for (const { startIndex, endIndex } of spans.filter(
@@ -35,7 +35,7 @@ function findSpansByField(tokens, isKnown, { catalog, isSpoken }) {
       isKnown[index] || (fieldsByIndex.has(index) && !(isSpoken && fieldsByIndex.get(index) === result.field));
     const unexplainedCount = tokens.filter((_, index) => !isExplained(index)).length;
     return unexplainedCount > 0 && unexplainedCount <= MAX_MISSPELLED_WORDS
-      ? search(result.field, isExplained)
+      ? searchField(result.field, isExplained)
       : result;
   });
 }

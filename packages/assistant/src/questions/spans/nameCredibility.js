@@ -47,7 +47,7 @@ function isInCustomerPosition(context) {
 
 function isCrediblePartOfName(match, context, tag) {
   const { field, tokens, startIndex } = context;
-  const isHarmlessWord =
+  const isNeutralWord =
     (tag?.type === 'filler' && tag.value !== 'plain' && tag.value !== 'performance') ||
     hasWordType(context, startIndex, ['money']);
   // In "hat Express bestellt" the capital letter marks the subject.
@@ -55,7 +55,7 @@ function isCrediblePartOfName(match, context, tag) {
     tag?.type === 'unsupported' &&
     isCapitalized(tokens, startIndex) &&
     /^(did|does|has|hat)$/.test(tokens[startIndex - 1].value);
-  if (field === 'customer' && match.isPrefix && (isSubject || (isHarmlessWord && isInCustomerPosition(context))))
+  if (field === 'customer' && match.isPrefix && (isSubject || (isNeutralWord && isInCustomerPosition(context))))
     return true;
   const isSurname = PERSON_FIELDS.includes(field) && match.isSuffix;
   return (
@@ -74,10 +74,10 @@ function isCredibleHomonym(match, context) {
   if (match.matchedWordCount > 1)
     return match.isContiguous && (match.isComplete || (field === 'customer' && match.isPrefix));
   const [tag] = getWordTags(words[0].value, lang);
-  const isAnnounced = getWordTags(tokens[startIndex - 1]?.value, lang).some(
+  const followsFieldNoun = getWordTags(tokens[startIndex - 1]?.value, lang).some(
     ({ value, form }) => value === field && form !== 'plural',
   );
-  if ((isAnnounced && match.isComplete) || isCrediblePartOfName(match, context, tag)) return true;
+  if ((followsFieldNoun && match.isComplete) || isCrediblePartOfName(match, context, tag)) return true;
   if (!match.isVerbatim) return false;
   // Joined, ordinary words can spell a town by accident.
   if (words.length > 1) return field === 'customer' || /^(the|den)$/.test(words[0].value);
@@ -121,18 +121,18 @@ function resemblesWord(word, nameWord) {
 }
 
 /** One word can share a coarse sound key with a name by chance, so it must also look like the name and start like it. */
-function isSpelledAlike({ value, field }, word) {
+function hasSimilarSpelling({ value, field }, word) {
   const spellings = [value, ...listTranslations(field, value)]
     .map(splitName)
     .flatMap((words) => [...words, words.slice(0, 2).join(''), words.slice(0, 3).join('')]);
-  const startsAlike = (spelling) =>
+  const hasSameInitial = (spelling) =>
     spelling[0] === word[0] || computePhoneticKey(spelling)[0] === computePhoneticKey(word)[0];
   return spellings.some(
-    (spelling) => startsAlike(spelling) && computeSimilarity(word, spelling) > MIN_SPELLING_SIMILARITY,
+    (spelling) => hasSameInitial(spelling) && computeSimilarity(word, spelling) > MIN_SPELLING_SIMILARITY,
   );
 }
 
-function hasForeignEdge(match, words) {
+function hasUnmatchedEdgeWord(match, words) {
   return [words[0], words.at(-1)].some(({ value, isKnown }) => isKnown && !splitName(match.value).includes(value));
 }
 
@@ -141,12 +141,12 @@ function isMisspelling(match, words) {
   const nameWords = splitName(match.value);
   const requiredWords = words.filter(({ value }) => !isOptionalWord(value));
   if (requiredWords.length !== match.matchedWordCount)
-    return !hasForeignEdge(match, words) || match.similarity >= SPLIT_WORD_SIMILARITY;
+    return !hasUnmatchedEdgeWord(match, words) || match.similarity >= SPLIT_WORD_SIMILARITY;
   return requiredWords.every(({ value }) => nameWords.some((nameWord) => resemblesWord(value, nameWord)));
 }
 
 /** A function word at the edge belongs to the sentence, unless the name itself begins or ends with it. */
-function borrowsFunctionWord(match, context) {
+function includesFunctionWord(match, context) {
   if (match.isVerbatim && match.isContiguous && match.similarity >= NEAR_HOMOPHONE_SIMILARITY) return false;
   const startsName = match.isPrefix && match.isContiguous && match.similarity === 1;
   return (
@@ -168,17 +168,21 @@ export function isCredibleMatch(match, context) {
   const { words, innerSimilarity } = context;
   if (
     match.similarity < (words.length > 1 ? CONFIDENT_NAME_SIMILARITY : SINGLE_WORD_SIMILARITY) ||
-    borrowsFunctionWord(match, context)
+    includesFunctionWord(match, context)
   )
     return false;
   const { value: lastWord } = words.at(-1);
   if (context.field !== 'customer' && isLegalForm(lastWord) && !splitName(match.value).includes(lastWord)) return false;
   if (words.every(({ isKnown }) => isKnown)) return isCredibleHomonym(match, context);
-  if (!isExact(match) && innerSimilarity > match.similarity && hasForeignEdge(match, words)) return false;
+  if (!isExact(match) && innerSimilarity > match.similarity && hasUnmatchedEdgeWord(match, words)) return false;
   if (match.similarity < NEAR_HOMOPHONE_SIMILARITY && !isMisspelling(match, words)) return false;
   if (!match.isContiguous && (words[0].isKnown || words.at(-1).isKnown)) return false;
   if (match.isComplete && isExact(match)) return true;
-  if (words.length === 1 && !isExact(match) && !isSpelledAlike({ value: match.value, field: context.field }, lastWord))
+  if (
+    words.length === 1 &&
+    !isExact(match) &&
+    !hasSimilarSpelling({ value: match.value, field: context.field }, lastWord)
+  )
     return false;
   const hasSeveralWords = match.matchedWordCount > 1 && (words.length > 1 || match.isPrefix || isExact(match));
   const isSpecific = match.isComplete || hasSeveralWords || isCredibleSingleWord(match, context);

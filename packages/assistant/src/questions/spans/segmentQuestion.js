@@ -12,7 +12,7 @@ export const MAX_QUESTION_LENGTH = 600;
 const MAX_TOKEN_COUNT = 120;
 
 function createNameSegments({ startIndex, endIndex, matches }, isKnown) {
-  // Ordinary words are credible as a name only where the sentence calls for one, so there they win.
+  // Ordinary words are credible as a name only where the syntax requires one, so there they have priority.
   const isHomonym = isKnown.slice(startIndex, endIndex).every(Boolean);
   const credibleMatches = matches.filter(({ isCredible }) => isCredible);
   const bestMatches = [credibleMatches.find(({ isComplete }) => isComplete), credibleMatches[0]].filter(Boolean);

@@ -66,9 +66,9 @@ export function listWordSegments(tokens, environment) {
   });
   const periods = segments.filter(({ spans }) => spans[0].type === 'period');
   // The filler "in the past" must not take the first word of "past year".
-  const cutsPeriod = ({ spans, startIndex, endIndex }) =>
+  const overlapsPeriod = ({ spans, startIndex, endIndex }) =>
     spans[0].type === 'filler' &&
     periods.every((other) => other.startIndex !== endIndex) &&
     periods.some((other) => startIndex < other.startIndex && other.startIndex < endIndex && endIndex < other.endIndex);
-  return segments.filter((segment) => !cutsPeriod(segment));
+  return segments.filter((segment) => !overlapsPeriod(segment));
 }

@@ -133,10 +133,10 @@ describe('clarifying questions', () => {
   });
 
   it('drops an unknown word only after a yes', async () => {
-    const strayQuestion = 'how much revenue did we wangle in 2026';
-    expectNoFigure(await askConversation(strayQuestion), 'clarify');
-    expectNoFigure(await askConversation([strayQuestion, 'no']), 'clarify');
-    expect(getValue(await askConversation([strayQuestion, 'yes please']))).toBe(3000);
+    const unknownWordQuestion = 'how much revenue did we wangle in 2026';
+    expectNoFigure(await askConversation(unknownWordQuestion), 'clarify');
+    expectNoFigure(await askConversation([unknownWordQuestion, 'no']), 'clarify');
+    expect(getValue(await askConversation([unknownWordQuestion, 'yes please']))).toBe(3000);
   });
 });
 

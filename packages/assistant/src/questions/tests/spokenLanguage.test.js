@@ -13,12 +13,16 @@ const { ashgrove, seifert, seyfert } = NAMES;
 describeValues({
   'the time of a visit': {
     'I was at Ashgrove yesterday. What have they spent in total?': 1450,
+    'I was in Leeds in December, how much did we sell there then?': 700,
     'Ich bin um 14 Uhr bei Ashgrove. Wie viel haben die 2026 ausgegeben?': 900,
     "I'm seeing Bellamy in 20 minutes, how much have they spent?": 600,
   },
   'an operator word in a preamble': {
     "I've lost track, what was revenue in 2026?": 3000,
     'letzte Frage wie viel hat Ashgrove bestellt': 1450,
+    'Last time, how much did Ashgrove order?': 150,
+    'First, how much did Ashgrove order?': 1450,
+    'revenue in 2025 > no furniture': 1100,
     'Can you share revenue for Germany?': 3100,
   },
   'verb senses': {

@@ -31,7 +31,7 @@ export function parseTags(tags) {
   });
 }
 
-/** Returns the phrases at `tokens[index]` as `{ value: tags, endIndex }`. Where both languages have one, `lang` wins. */
+/** Returns the phrases at `tokens[index]` as `{ value: tags, endIndex }`. For equal lengths, `lang` has priority. */
 export function listLexiconPhrases(tokens, index, lang) {
   // A comma separates patterns, so no pattern can contain one.
   if (tokens[index].value === ',') return [{ value: 'boundary:clause', endIndex: index + 1 }];

@@ -42,7 +42,7 @@ export const OPERATORS = {
   'rank:asc': `(schlechtest|schwächst|kleinst|niedrigst|geringst|miesest|magerst)~, Schlusslicht(|er), Flop(|s), (|ganz) hinten, ganz unten
     letzte(|n|r) (Platz|Stelle), Minimum, rote Laterne
     hinkt, (abgeschlagen|mauest|dünnst|flauest|ruhigst|schlimmst)~, Sorgenkind(|er), Tiefpunkt, unterst~, hinterst~
-    tiefste(|n|r), unter(e|en) Ende, Tabellenende, Keller`,
+    tiefste(|n|r), unter(e|en) Ende, Tabellenende, im Keller`,
   'rank:asc:quantifier': 'wenigst(e|en)',
   'edge:last': '(|aller)letzt~ (|Mal), zuletzt, letztmal(s|ig), (neuest|neust|jüngst|aktuellst)~',
   'edge:first': '(|aller)erst(e|en|er|es|em) (|Mal), erstmal(s|ig), zuerst, (frühest|ältest)~',
