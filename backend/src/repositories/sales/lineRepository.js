@@ -68,16 +68,20 @@ export async function hasLines({ $client: client, workspaceId }, dataVersions) {
   return rowCount > 0;
 }
 
-/** Tells whether, within the date range, the lines of `dataVersion` contain all earlier lines or are contained in them. */
-export async function repeatsEarlierLines({ $client: client, workspaceId }, { firstDate, lastDate }, dataVersion) {
+/** Counts the lines of `dataVersion` in the date range, and those of them that equal an earlier line. */
+export async function countRepeatedLines({ $client: client, workspaceId }, { firstDate, lastDate }, dataVersion) {
   const { rows } = await client.query(
-    `SELECT min(surplus) >= 0 OR max(surplus) <= 0 AS "isRepeated" FROM (
-       SELECT sum(CASE WHEN data_version = $4 THEN 1 ELSE -1 END) AS surplus
+    `SELECT coalesce(sum(new_count), 0)::int AS "newLineCount",
+       coalesce(sum(least(new_count, earlier_count)), 0)::int AS "repeatedLineCount",
+       count(order_id) FILTER (WHERE new_count > 0 AND earlier_count > 0) > 0 AS "hasRepeatedOrder"
+     FROM (
+       SELECT order_id, count(*) FILTER (WHERE data_version = $4) AS new_count,
+         count(*) FILTER (WHERE data_version <> $4) AS earlier_count
        FROM sales_lines WHERE workspace_id = $1 AND date BETWEEN $2 AND $3 GROUP BY ${IDENTITY_COLUMNS}
      ) AS equal_lines`,
     [workspaceId, firstDate, lastDate, dataVersion],
   );
-  return rows[0].isRepeated;
+  return rows[0];
 }
 
 async function moveLines(client, { fromTable, toTable, condition }, parameters) {

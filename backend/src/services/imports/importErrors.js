@@ -35,7 +35,7 @@ const MESSAGE_BUILDERS = {
   adjustedPrice: () => 'quantity × unitPrice would ignore this column; add a net amount column',
   unsignedCreditNotes: () => 'credit notes have positive amounts and would add to revenue; export them as negative',
   duplicateFile: () =>
-    'the file repeats sales that are already imported; pass --mode replace, or revert the earlier import',
+    'the file repeats sales that are already imported; remove those rows, pass --mode replace, or revert the earlier import',
   overlappingDates: ({ rowCount, firstDate, lastDate }) =>
     `the file overlaps ${rowCount} existing rows from ${firstDate} to ${lastDate}; pass --mode replace or --mode append`,
 };

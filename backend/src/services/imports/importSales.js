@@ -9,9 +9,9 @@ import {
 } from '../../repositories/importRepository.js';
 import {
   archiveLines,
+  countRepeatedLines,
   deleteArchivedLines,
   hasLines,
-  repeatsEarlierLines,
   summarizeLines,
 } from '../../repositories/sales/lineRepository.js';
 import { changeSales } from '../sales/salesChange.js';
@@ -23,6 +23,9 @@ import { createLineWriter } from './lineWriter.js';
 import { openSalesFile } from './openSalesFile.js';
 import { readSalesLines } from './readSalesLines.js';
 import { listNameFields } from './rows/lineParser.js';
+
+// Without order ids, a few lines of two branches can be equal by chance.
+const MAX_EQUAL_LINE_RATIO = 0.05;
 
 /** Opens `file` for the workspace. `readLines(onLines)` resolves with `{ summary, contentHash }`. */
 async function openImport(dependencies, workspaceId, { file, options = {}, onProgress }) {
@@ -64,6 +67,15 @@ async function findOverlap(transaction, dateRange, dataVersion) {
 const hasLinesOfFile = async (transaction, contentHash) =>
   hasLines(transaction, await listDataVersions(transaction, contentHash));
 
+async function repeatsEarlierLines(transaction, overlap, dataVersion) {
+  const { newLineCount, repeatedLineCount, hasRepeatedOrder } = await countRepeatedLines(
+    transaction,
+    overlap,
+    dataVersion,
+  );
+  return hasRepeatedOrder || repeatedLineCount > MAX_EQUAL_LINE_RATIO * Math.min(newLineCount, overlap.rowCount);
+}
+
 /** Applies `mode` to the earlier lines in the file's date range, and returns how many it replaced. */
 async function resolveOverlap(transaction, { summary, contentHash, dataVersion, mode }) {
   await deleteArchivedLines(transaction);
@@ -72,7 +84,7 @@ async function resolveOverlap(transaction, { summary, contentHash, dataVersion, 
   const overlap = mode === 'replace' || dataVersion === 1 ? null : await findOverlap(transaction, summary, dataVersion);
   const isDuplicate =
     (await hasLinesOfFile(transaction, contentHash)) ||
-    (overlap && mode === 'append' && (await repeatsEarlierLines(transaction, summary, dataVersion)));
+    (overlap && mode === 'append' && (await repeatsEarlierLines(transaction, overlap, dataVersion)));
   if (isDuplicate) throw createImportError('duplicateFile');
   if (overlap && !mode) throw createImportError('overlappingDates', overlap);
   return replacedRowCount;

@@ -96,6 +96,30 @@ describe('the same sales twice', () => {
     await expectCause(importLines(longerExport, { mode: 'append' }), 'duplicateFile');
   });
 
+  it('are refused within an appended export that corrects other lines', async () => {
+    await expectCause(
+      importLines(FIRST_LINES.with(1, { ...FIRST_LINES[1], revenue: 9 }), { mode: 'append' }),
+      'duplicateFile',
+    );
+    expect(await getRevenue()).toEqual(FIRST_REVENUE);
+  });
+
+  const createBranchLines = (customer, equalLine) => [
+    ...Array.from({ length: 30 }, () => ({ date: '2026-05-04', customer, revenue: 1, orderId: null })),
+    { date: '2026-05-04', customer: 'Cash sale', revenue: 5, orderId: null, ...equalLine },
+  ];
+
+  it('are told apart from one line that is equal by chance', async () => {
+    await importLines(createBranchLines('North'));
+    await importLines(createBranchLines('South'), { mode: 'append' });
+    expect(await getRevenue()).toEqual({ ...FIRST_REVENUE, North: 30, South: 30, 'Cash sale': 10 });
+  });
+
+  it('are refused for a single equal line with an order id', async () => {
+    await importLines(createBranchLines('North', { orderId: 'A1' }));
+    await expectCause(importLines(createBranchLines('South', { orderId: 'A1' }), { mode: 'append' }), 'duplicateFile');
+  });
+
   it('are refused when another date order moves them to free dates', async () => {
     const lines = [{ date: '05/06/2026', revenue: 9 }];
     await importLines(lines, { dateOrder: 'DMY' });
