@@ -1,3 +1,4 @@
+// Entries are written folded ("fuer"): Hermes stores a string with any umlaut at two bytes per character.
 export * from './commands.js';
 export * from './contextWords.js';
 export * from './exclusions.js';

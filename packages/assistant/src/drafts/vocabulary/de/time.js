@@ -1,15 +1,15 @@
 import { definePhrases, defineWords } from '../phraseSets.js';
 
 export const timePrepositions = {
-  deadline: definePhrases('bis spätestens? zum|zur?, spätestens bis?, vor'),
+  deadline: definePhrases('bis spaetestens? zum|zur?, spaetestens bis?, vor'),
   point: definePhrases('am|um|gegen|in|im|zum, im laufe'),
-  purpose: definePhrases('für|auf'),
+  purpose: definePhrases('fuer|auf'),
   origin: definePhrases('seit|vom|von|ab|nach'),
 };
 /** Phrases whose preposition does not belong to a following date. */
 export const strandedPrepositions = definePhrases('ahnung|nichts|nix|viel|wenig|genug von');
 export const timeConnectors = definePhrases('der|den|dem|die|das|so_gegen|so_um');
-export const timeSuffixes = definePhrases('spätestens');
+export const timeSuffixes = definePhrases('spaetestens');
 export const recurrenceWords = defineWords('jeden jede jedes guten immer');
 
 export const timeUnits = {
@@ -30,9 +30,9 @@ export const fixedDurations = {
   '3 month': definePhrases('einem|nem vierteljahr'),
   '6 month': definePhrases('einem|nem halben jahr'),
 };
-export const futureDurationPrefixes = definePhrases(`in|binnen|innerhalb von|der_nächsten|den_nächsten?
-  etwa|ca|circa|ungefähr|genau|spätestens|gut|rund?`);
-export const pastDurationPrefixes = definePhrases('heute? vor etwa|ca|circa|ungefähr|genau|gut?');
+export const futureDurationPrefixes = definePhrases(`in|binnen|innerhalb von|der_naechsten|den_naechsten?
+  etwa|ca|circa|ungefaehr|genau|spaetestens|gut|rund?`);
+export const pastDurationPrefixes = definePhrases('heute? vor etwa|ca|circa|ungefaehr|genau|gut?');
 export const pastDurationSuffixes = defineWords('her');
 /** Joins a number of weeks to the day from which they count, as in "zwei Wochen ab Freitag". */
 export const durationAnchors = defineWords('ab');
@@ -42,8 +42,8 @@ export const periodOffsets = {
   '-1': definePhrases(`der|des? letzte|letzten|letzter|letztem|letztes|vergangene|vergangenen|vergangener|vorige|
     vorigen|voriger`),
   0: definePhrases('diese|diesen|dieser|diesem|dieses|der|des'),
-  1: definePhrases('der|des? nächste|nächsten|nächster|nächstem|nächstes|kommende|kommenden|kommender|kommendes'),
-  2: definePhrases('der|des? übernächste|übernächsten|übernächster|übernächstes'),
+  1: definePhrases('der|des? naechste|naechsten|naechster|naechstem|naechstes|kommende|kommenden|kommender|kommendes'),
+  2: definePhrases('der|des? uebernaechste|uebernaechsten|uebernaechster|uebernaechstes'),
 };
 export const periodOffsetSuffixes = { 1: definePhrases('darauf|drauf') };
 export const pastWeekdaySuffixes = definePhrases('neulich');
@@ -68,15 +68,15 @@ export const weekStartPrefixes = definePhrases('woche vom|ab_dem');
 
 /** Each key is the hour at which a task for that part of the day is due. */
 export const dayParts = {
-  '08:00': definePhrases('gleich|ganz? früh|frühmorgens, gleich? als erstes'),
+  '08:00': definePhrases('gleich|ganz? frueh|fruehmorgens, gleich? als erstes'),
   '09:00': definePhrases('morgen|morgens'),
   '10:00': definePhrases('vormittag|vormittags'),
   '12:00': definePhrases('mittag|mittags'),
-  '15:00': definePhrases('frühen|späten? nachmittag|nachmittags, nach dem mittag|mittagessen, nach der mittagspause'),
-  '17:00': definePhrases('feierabend|dienstschluss|geschäftsschluss'),
+  '15:00': definePhrases('fruehen|spaeten? nachmittag|nachmittags, nach dem mittag|mittagessen, nach der mittagspause'),
+  '17:00': definePhrases('feierabend|dienstschluss|geschaeftsschluss'),
   '18:00': definePhrases('abend|abends'),
 };
-export const fixedTimes = { '12:00': definePhrases('punkt zwölf') };
+export const fixedTimes = { '12:00': definePhrases('punkt zwoelf') };
 /** Each key is a distance from today in days, with the part of the day if the phrase names one. */
 export const namedDays = {
   '-1': definePhrases('gestrige|gestrigen|gestriger|gestriges'),
@@ -93,8 +93,8 @@ export const clockFractions = {
   '-20': definePhrases('zwanzig vor'),
   '-15': definePhrases('viertel vor, dreiviertel|drei_viertel'),
   '-10': definePhrases('zehn vor'),
-  '-5': definePhrases('fünf vor'),
-  5: definePhrases('fünf nach'),
+  '-5': definePhrases('fuenf vor'),
+  5: definePhrases('fuenf nach'),
   10: definePhrases('zehn nach'),
   15: definePhrases('viertel nach'),
   20: definePhrases('zwanzig nach'),
