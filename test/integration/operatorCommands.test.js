@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { createPhoneAgent, createWebAgent } from '../support/accounts.js';
 import { findFreePort } from '../support/backend.js';
-import { createTestDatabase, withDatabaseOutage } from '../support/database.js';
+import { createOwnedTestDatabase, querySql, withDatabaseOutage } from '../support/database.js';
 import { openSocketClient } from '../support/socketClient.js';
 
 const EMAIL = 'admin@example.com';
@@ -46,7 +46,7 @@ const waitForReadiness = (expectedStatus) =>
   vi.waitFor(async () => expect(await getStatus('/ready')).toBe(expectedStatus), { timeout: 30_000, interval: 100 });
 
 beforeAll(async () => {
-  testDatabase = await createTestDatabase();
+  testDatabase = await createOwnedTestDatabase();
   const port = await findFreePort();
   server = { origin: `http://127.0.0.1:${port}` };
   env = {
@@ -102,6 +102,16 @@ it('does not start with an invalid variable or a missing database', async () => 
       stderr: expect.stringContaining(name),
     });
   }
+});
+
+it('does not start on a database that a newer version has migrated', async () => {
+  const runStatement = (statement) => querySql(testDatabase.databaseUrl, statement);
+  await runStatement("INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('future', 1e15)");
+  onTestFinished(() => runStatement("DELETE FROM drizzle.__drizzle_migrations WHERE hash = 'future'"));
+  expect(await runScript('server.js')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('a newer version'),
+  });
 });
 
 it('is live but not ready while the database refuses connections, and then recovers', async () => {

@@ -45,10 +45,7 @@ export async function withDatabaseOutage(databaseUrl, callback) {
   const name = new URL(databaseUrl).pathname.slice(1);
   await queryServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
   try {
-    await queryServer(
-      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
-      [name],
-    );
+    await queryServer('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1', [name]);
     await callback();
   } finally {
     await queryServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);

@@ -1,11 +1,24 @@
 import { fileURLToPath } from 'node:url';
 import { RoadlarkError } from '@roadlark/protocol';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { withSchemaLock } from './connections.js';
 import { applyRowLevelSecurity, createApplicationRole, grantSchemaAccess } from './rowLevelSecurity.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATION_OPTIONS = { migrationsFolder: fileURLToPath(new URL('../../migrations', import.meta.url)) };
+
+/** Drizzle ignores migrations that it does not know, so older code would write to a newer schema. */
+async function assertKnownSchema(client) {
+  const { rowCount } = await client.query('SELECT FROM drizzle.__drizzle_migrations WHERE created_at > $1', [
+    readMigrationFiles(MIGRATION_OPTIONS).at(-1).folderMillis,
+  ]);
+  if (rowCount === 0) return;
+  throw new RoadlarkError(
+    'VALIDATION_FAILED',
+    'a newer version has migrated the database of DATABASE_URL; run that version or restore an earlier backup',
+  );
+}
 
 /** Every turn updates a counter; an unlogged table spares it the WAL flush. Drizzle cannot declare one. */
 async function disableRateLimitLogging(client) {
@@ -26,7 +39,8 @@ export function migrateDatabase(databaseUrl) {
         `DATABASE_URL must name a UTF8 database; its encoding is ${encoding}`,
       );
     }
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrate(drizzle(client), MIGRATION_OPTIONS);
+    await assertKnownSchema(client);
     await applyRowLevelSecurity(client);
     await disableRateLimitLogging(client);
     if (isSuperuser) {
