@@ -147,11 +147,18 @@ describe('an import that has written half of its lines', () => {
   const TERMINATION_SQL = `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event = 'advisory'`;
 
+  /** Enqueues the jobs that the servers have scheduled for the next minute. Their workers poll only every 10 s. */
+  async function enqueueScheduledJobs() {
+    const schedules = await querySql(cluster.databaseUrl, "SELECT name FROM pgboss.schedule WHERE cron = '* * * * *'");
+    for (const { name } of schedules) await cluster.dependencies.jobQueue.send(name);
+  }
+  const recoverInTestProcess = () => recoverImports(cluster.dependencies);
+
   it.each([
-    ['its process is killed', (callback) => withKilledServers([0, 1], callback)],
-    ['the database has an outage', withLostConnections],
-    ['its own connection is terminated', () => querySql(cluster.databaseUrl, TERMINATION_SQL)],
-  ])('stays invisible and is resumed when %s', async (_name, withFault) => {
+    ['its process is killed', (callback) => withKilledServers([0, 1], callback), enqueueScheduledJobs],
+    ['the database has an outage', withLostConnections, recoverInTestProcess],
+    ['its own connection is terminated', () => querySql(cluster.databaseUrl, TERMINATION_SQL), recoverInTestProcess],
+  ])('stays invisible and is resumed when %s', async (_name, withFault, startRecovery) => {
     await importTestLines(cluster, workspace, [{ date: '2026-03-14', customer: 'Alpen Bau', revenue: 5 }]);
     const path = await uploadImportFile(web, formatSalesCsv(LINES));
     const { id: importId } = await runImportStep(web, path, 'check');
@@ -174,7 +181,7 @@ describe('an import that has written half of its lines', () => {
       await runTransaction(({ $client }) =>
         $client.query("UPDATE imports SET updated_at = now() - interval '1 minute'"),
       );
-      await recoverImports(cluster.dependencies);
+      await startRecovery();
       const { status, attemptCount } = await runTransaction((transaction) => getImport(transaction, importId));
       return status !== 'importing' || attemptCount > 1;
     }
