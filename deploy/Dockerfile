@@ -1,5 +1,5 @@
 # Build from the repository root: docker build -f deploy/Dockerfile .
-FROM node:20-bookworm-slim AS source
+FROM node:24-bookworm-slim AS source
 WORKDIR /app
 COPY package.json package-lock.json .npmrc ./
 COPY mobile/package.json mobile/

@@ -1,9 +1,14 @@
 name: roadlark
 
+x-defaults: &defaults
+  restart: unless-stopped
+  # Unlike Docker's default driver, this one rotates its files.
+  logging: { driver: local }
+
 services:
   database:
+    <<: *defaults
     image: postgres:15-bookworm
-    restart: unless-stopped
     shm_size: 256mb
     environment:
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set POSTGRES_PASSWORD in deploy/.env}
@@ -17,16 +22,18 @@ services:
       retries: 20
 
   backend:
+    <<: *defaults
     build:
       context: ..
       dockerfile: deploy/Dockerfile
-    restart: unless-stopped
     stop_grace_period: 30s
     depends_on:
       database:
         condition: service_healthy
     environment:
-      DATABASE_URL: postgres://roadlark:${ROADLARK_DATABASE_PASSWORD}@database/roadlark
+      DATABASE_URL: postgres://roadlark@database/roadlark
+      # Outside the URL, a password needs no percent-encoding.
+      PGPASSWORD: ${ROADLARK_DATABASE_PASSWORD}
       PUBLIC_URL: https://${DOMAIN:?set DOMAIN in deploy/.env}
       TRUSTED_PROXIES: uniquelocal
       OUTBOUND_ALLOWED_HOSTS:
@@ -44,9 +51,9 @@ services:
       TRANSCRIPTION_API_KEY:
 
   proxy:
+    <<: *defaults
     image: caddy:2
-    restart: unless-stopped
-    ports: ['80:80', '443:443']
+    ports: ['80:80', '443:443', '443:443/udp']
     environment:
       DOMAIN: ${DOMAIN}
     volumes:

@@ -11,7 +11,11 @@ permissions:
 jobs:
   check:
     runs-on: ubuntu-latest
-    container: node:20-bookworm
+    strategy:
+      matrix:
+        # The oldest supported version, and that of deploy/Dockerfile.
+        node: [20, 24]
+    container: node:${{ matrix.node }}-bookworm
     timeout-minutes: 30
     steps:
       - uses: actions/checkout@v4
