@@ -26,7 +26,7 @@ function compareFeed({ entries }, { snapshot, keywords, nowMs }) {
   const findings = (snapshot ? entries : [])
     .filter((entry) => !listEntryDigests(entry).some((digest) => seenDigests.has(digest)))
     .filter(({ publishedAtMs }) => nowMs - (publishedAtMs ?? nowMs) < MAX_STORY_AGE_MS)
-    .flatMap((entry) => assessStory(entry, keywords) ?? [])
+    .flatMap((entry) => assessStory(entry, keywords, { isNews: true }) ?? [])
     .slice(0, MAX_STORY_COUNT);
   return {
     findings,

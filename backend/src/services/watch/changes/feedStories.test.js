@@ -38,6 +38,13 @@ describe('feeds', () => {
     ]);
   });
 
+  it('reports a change without a category', () => {
+    const entry = { title: 'Fewer roll changes', description: 'From May all our tape comes on longer rolls.' };
+    expect(findChanges([[], [entry]].map(buildFeed))).toMatchObject([
+      { category: 'other', headline: entry.title, summary: entry.description },
+    ]);
+  });
+
   it('decodes the charset of the XML declaration', () => {
     const versions = [[], [{ title: TITLE }]].map((items) =>
       Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${buildFeed(items)}`, 'latin1'),
@@ -57,9 +64,9 @@ describe('feeds', () => {
 });
 
 describe('one story from two sources', () => {
-  const createItem = (sourceId, title) => ({
+  const createItem = (sourceId, title, category = 'price') => ({
     sourceId,
-    fingerprint: createFingerprint({ category: 'price', title, text: '' }, 'Halcott GmbH'),
+    fingerprint: createFingerprint({ category, title, text: '' }, 'Halcott GmbH'),
   });
 
   it.each([
@@ -70,5 +77,13 @@ describe('one story from two sources', () => {
     ['Halcott opens a branch in Bremen', 'Halcott opens a branch in Ulm', false],
   ])('compares "%s" with "%s"', (firstTitle, secondTitle, isExpectedDuplicate) => {
     expect(isKnownStory(createItem('page', secondTitle), [createItem('feed', firstTitle)])).toBe(isExpectedDuplicate);
+  });
+
+  it.each([
+    ['other', true],
+    ['launch', false],
+  ])('compares a price story with one of category %s', (category, isExpectedDuplicate) => {
+    const knownItems = [createItem('feed', 'LoopWrap: new prices from May')];
+    expect(isKnownStory(createItem('page', 'LoopWrap from May', category), knownItems)).toBe(isExpectedDuplicate);
   });
 });

@@ -1,5 +1,6 @@
 import { isLegalForm } from '@roadlark/assistant/language';
 import { computeDigest, computeTextKey, listWords } from '../documents/text.js';
+import { UNKNOWN_CATEGORY } from './relevance.js';
 
 // Function words, and the words in which two reports of one event differ.
 const GENERIC_WORD = new RegExp(
@@ -42,7 +43,9 @@ function isSameStory(left, right) {
     titleWords.length > 0 && titleWords.every((word) => words.includes(word));
   // Different stories may link to one landing page.
   if (left.url && left.url === right.url && left.titleWords.some((word) => right.words.includes(word))) return true;
-  return left.category === right.category && (isCoveredBy(left, right) || isCoveredBy(right, left));
+  const categories = [left.category, right.category];
+  const isSameCategory = left.category === right.category || categories.includes(UNKNOWN_CATEGORY);
+  return isSameCategory && (isCoveredBy(left, right) || isCoveredBy(right, left));
 }
 
 /** True if one of `items` tells the same story. Within one source, only identical text does. */

@@ -104,7 +104,9 @@ export function* findPageStories(snapshot, page, { seenDigests, reportedNames, k
       url: resolveLink(link, page.baseUrl),
     };
     const isArticle = paragraphs.length > 0 && !isEdit(firstBlock.text);
-    const stories = isArticle ? [assessStory(article, keywords)] : [firstBlock, ...newBlocks].map(assessBlock);
+    const stories = isArticle
+      ? [assessStory(article, keywords, { isNews: article.url !== null })]
+      : [firstBlock, ...newBlocks].map(assessBlock);
     yield* stories.filter(Boolean);
   }
 }

@@ -96,6 +96,17 @@ describe('newsrooms', () => {
     ]);
   });
 
+  it('reports a change without a category in a linked article, but not in other text', () => {
+    const addSection = (title) => [
+      CONTENT,
+      `${CONTENT}<h2>${title}</h2><p>From May all our tape comes on longer rolls.</p>`,
+    ];
+    expect(findStories(addSection('<a href="story">Fewer roll changes</a>'))).toMatchObject([
+      { category: 'other', url },
+    ]);
+    expect(findStories(addSection('Fewer roll changes'))).toEqual([]);
+  });
+
   it('reports the sentence that a paragraph gained', () => {
     const versions = [
       CONTENT,

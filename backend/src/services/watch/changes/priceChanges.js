@@ -81,11 +81,11 @@ function findChangedPrice({ prices: previousPrices }, { prices }) {
   return null;
 }
 
-/** Adds to the product's name whatever tells it from its namesakes on the page. */
+/** Adds the details that distinguish `product` from the other `products` of the same name. */
 function createLabel(product, products, qualifier) {
-  const namesakes = products.filter((other) => other !== product && other.name === product.name);
-  const details = product.details.filter((detail) => namesakes.some((other) => !other.details.includes(detail)));
-  const section = namesakes.some((other) => other.section !== product.section) ? product.section : '';
+  const sameNameProducts = products.filter((other) => other !== product && other.name === product.name);
+  const details = product.details.filter((detail) => sameNameProducts.some((other) => !other.details.includes(detail)));
+  const section = sameNameProducts.some((other) => other.section !== product.section) ? product.section : '';
   const additions = [section, ...details, product.prices.length > 1 && qualifier].filter(Boolean).join(', ');
   return truncateText(additions ? `${product.name} (${additions})` : product.name, MAX_LABEL_LENGTH);
 }

@@ -117,7 +117,7 @@ describe('tables', () => {
     ]);
   });
 
-  it('tells namesakes apart by their section', () => {
+  it('distinguishes products of one name by their section', () => {
     const buildSections = (price) =>
       `<h2>Film</h2>${buildList([['Standard', '€9.00']])}<h2>Tape</h2>${buildList([['Standard', price]])}`;
     expect(listHeadlines(buildSections('€2.00'), buildSections('€2.20'))).toEqual([

@@ -1,5 +1,13 @@
 import { listWords, splitSentences, truncateText } from '../documents/text.js';
-import { OFF_TOPIC_PATTERN, RELEVANCE_RULES } from './relevanceRules.js';
+import {
+  CHANGE_PATTERN,
+  EDITORIAL_PATTERN,
+  OFF_TOPIC_PATTERN,
+  RELEVANCE_RULES,
+  ROUTINE_PATTERN,
+} from './relevanceRules.js';
+
+export const UNKNOWN_CATEGORY = 'other';
 
 const MAX_HEADLINE_LENGTH = 160;
 const MAX_SUMMARY_LENGTH = 320;
@@ -41,20 +49,41 @@ function extractSummary(sentences) {
   return truncateText(summary, MAX_SUMMARY_LENGTH);
 }
 
-/** Returns `story`, `{ title, text }`, with its category and an extracted headline and summary, or null if it is irrelevant. */
-export function assessStory(story, keywords) {
+function matchCategory(leadSentences) {
+  if (OFF_TOPIC_PATTERN.test(joinWords(leadSentences[0]))) return null;
+  const categories = leadSentences.map(classifySentence);
+  const index = categories.findIndex(Boolean);
+  return index < 0 ? null : { category: categories[index], index };
+}
+
+function matchKeyword(sentences, keywords) {
+  const index = sentences.findIndex((sentence) => containsKeyword(sentence, keywords));
+  return index < 0 ? null : { category: 'keyword', index };
+}
+
+/** A missed announcement costs more than an extra item, so any change that is not routine news matches. */
+function matchAnnouncement(leadSentences) {
+  const [title, firstSentence = ''] = leadSentences;
+  const words = joinWords(leadSentences.join(' '));
+  if (EDITORIAL_PATTERN.test(joinWords(title)) || ROUTINE_PATTERN.test(words) || !CHANGE_PATTERN.test(words))
+    return null;
+  // A title often names the subject and leaves the verb to the first sentence.
+  return { category: classifySentence(`${title} ${firstSentence}`) ?? UNKNOWN_CATEGORY, index: 0 };
+}
+
+/**
+ * Returns `story`, `{ title, text }`, with its category and an extracted headline and summary, or null if it is
+ * irrelevant. `isNews` marks an entry of a feed or a newsroom, as opposed to other text of a page.
+ */
+export function assessStory(story, keywords, { isNews = false } = {}) {
   const sentences = [
     story.title,
     ...splitSentences(story.text).filter((sentence) => sentence && sentence !== story.title),
   ];
-  const isOffTopic = OFF_TOPIC_PATTERN.test(joinWords(story.title));
-  const categories = isOffTopic ? [] : sentences.slice(0, 1 + LEAD_SENTENCE_COUNT).map(classifySentence);
-  const category = categories.find(Boolean) ?? 'keyword';
-  const matchIndex =
-    category === 'keyword'
-      ? sentences.findIndex((sentence) => containsKeyword(sentence, keywords))
-      : categories.indexOf(category);
-  if (matchIndex < 0) return null;
-  const summary = extractSummary(sentences.slice(Math.max(matchIndex, 1)));
-  return { ...story, category, headline: truncateText(story.title, MAX_HEADLINE_LENGTH), summary };
+  const leadSentences = sentences.slice(0, 1 + LEAD_SENTENCE_COUNT);
+  const match =
+    matchCategory(leadSentences) ?? matchKeyword(sentences, keywords) ?? (isNews && matchAnnouncement(leadSentences));
+  if (!match) return null;
+  const summary = extractSummary(sentences.slice(Math.max(match.index, 1)));
+  return { ...story, category: match.category, headline: truncateText(story.title, MAX_HEADLINE_LENGTH), summary };
 }

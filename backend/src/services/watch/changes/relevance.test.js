@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { assessStory } from './relevance.js';
 
+const classifyNews = (title, text = '') => assessStory({ title, text }, [], { isNews: true })?.category ?? 'irrelevant';
+
 // Model-written and model-labelled headlines.
 const HEADLINES_BY_CATEGORY = {
   price: `Halcott announces 6% price increase for corrugated board
@@ -81,7 +83,7 @@ const HEADLINES_BY_CATEGORY = {
 
 describe.each(Object.entries(HEADLINES_BY_CATEGORY))('%s', (expectedCategory, headlines) => {
   it.each(headlines.split(/\n\s*/))('%s', (title) => {
-    expect(assessStory({ title, text: '' }, [])?.category ?? 'irrelevant').toBe(expectedCategory);
+    expect(classifyNews(title)).toBe(expectedCategory);
   });
 });
 
@@ -118,6 +120,16 @@ const STORIES = `price | Velmor to increase prices for epoxy resins in Europe | 
   location | Velmor gründet Tochtergesellschaft in Mexiko | Sie betreut Kunden in Mittelamerika.
   management | Velmor strengthens executive board | Li Wen joins on 1 April.
   management | Personalie: Uwe Kranz leitet den Vertrieb | Er kommt von Tessaro.
+  location | Grundstein in Erfurt gelegt | Das Ersatzteillager soll ab 2028 ganz Thüringen versorgen.
+  price | Unsere Versandkosten | Sie steigen ab Mai auf 6,90 Euro.
+  promotion | Two for one on sanding discs | The offer applies to every grit.
+  other | A lighter way to lift | From September the HL 8 hoist takes the place of the HL 6.
+  other | Ein Kapitel geht zu Ende | Den Kompressor K 12 gibt es nur noch bis Dezember.
+  irrelevant | Velmor at Hannover Messe | We will be in Hall 9 from 20 April.
+  irrelevant | What will the next decade bring? | Robots are now 30% of our customers' machines.
+  irrelevant | Our paint shop | It coats each housing twice.
+  irrelevant | Eingeschränkte Erreichbarkeit | Wegen der Inventur ruht der Versand bis Dienstag.
+  irrelevant | Ein starkes Jahr | Der Umsatz wuchs um 7 Prozent.
   irrelevant | Velmor named a top employer | The award recognises our training.
   irrelevant | Why torque matters | A guide for installers.
   irrelevant | Velmor earns gold sustainability rating | We rank in the top 5%.
@@ -127,5 +139,5 @@ const STORIES = `price | Velmor to increase prices for epoxy resins in Europe | 
   irrelevant | Alle Absolventen übernommen | Acht junge Leute haben ihre Prüfung bestanden.`;
 
 it.each(STORIES.split(/\n\s*/).map((line) => line.split(' | ')))('%s: %s', (expectedCategory, title, text) => {
-  expect(assessStory({ title, text }, [])?.category ?? 'irrelevant').toBe(expectedCategory);
+  expect(classifyNews(title, text)).toBe(expectedCategory);
 });

@@ -1,6 +1,7 @@
 import { COMPANY_RULES } from './rules/companyRules.js';
 import { PRICE_RULES } from './rules/priceRules.js';
 import { DISCONTINUATION_RULES, LAUNCH_RULES } from './rules/productRules.js';
+import { CHANGE_TERMS, EDITORIAL_TERMS, OFF_TOPIC_TERMS, ROUTINE_TERMS } from './rules/topicTerms.js';
 
 /**
  * Compiles regular expressions, separated by commas or line breaks, to one that matches whole words of folded text.
@@ -20,9 +21,7 @@ export const RELEVANCE_RULES = [...COMPANY_RULES, ...DISCONTINUATION_RULES, ...P
   ({ category, all, unless }) => ({ category, all: all.map(compileTerms), unless: unless && compileTerms(unless) }),
 );
 
-/** Company news that borrows the rules' vocabulary: vacancies, awards, charity, training, advice and disclaimers. */
-export const OFF_TOPIC_PATTERN = compileTerms(`
-  m w d, w m d, m f d, f m d, we re hiring, we are hiring, vacanc*, apprentice*, graduates, charity, donat*, sponsor*, volunteer*
-  wins … (award|prize), webinar, how to, # (tips|ways|reasons), subject to change, wir suchen, stellenangebot*, azubi*
-  auszubildende*, ausbildung*, absolvent*, lehrling*, spende, spenden*, spendet, gewinnt … (*preis|*preise|*award)
-  # (tipps|gruende), ratgeber, vorbehalten`);
+export const OFF_TOPIC_PATTERN = compileTerms(OFF_TOPIC_TERMS);
+export const EDITORIAL_PATTERN = compileTerms(EDITORIAL_TERMS);
+export const ROUTINE_PATTERN = compileTerms(`${OFF_TOPIC_TERMS}, ${ROUTINE_TERMS}`);
+export const CHANGE_PATTERN = compileTerms(CHANGE_TERMS);

@@ -3,7 +3,7 @@ const EXECUTIVE = `ceo, cfo, coo, cto, cso, cco, cmo, chief … officer, chief e
   geschaeftsfuehr*, geschaeftsleit*, *vorstand*, aufsichtsrat*, verwaltungsrat*, leiter(in)?, leitung, *chef, *chefin, *spitze
   (vertriebs|verkaufs|marketing|werks?|niederlassungs|bereichs|standort)leit*, fuehrung(steam)?, prokur*`;
 const SITE = `branch(es)?, offices?, plants?, mills?, factory, facility, facilities, warehouses?, depots?, stores?, showrooms?, sites?
-  locations?, hubs?, cent(re|er)s?, headquarters, subsidiary, *standort*, *niederlassung*, filiale*, *werk, *werks, *lager
+  locations?, hubs?, trade counters?, outlets?, premises, cent(re|er)s?, headquarters, subsidiary, *standort*, *niederlassung*, filiale*, *werk, *werks, *lager
   *lagers, *zentrum, *zentrums, *center, *buero, *halle, *fabrik, *zentrale, *sitz, (tochter|vertriebs|landes)gesellschaft
   produktionsstaette, *stuetzpunkt, (abhol|fach|gross|bau)markt, geschaeftsstelle`;
 const BUSINESS = `business(es)?, compan(y|ies), division, unit, subsidiary, stake, rival, competitor, start ?up, maker, manufacturer
@@ -58,12 +58,12 @@ export const COMPANY_RULES = [
     category: 'location',
     all: [
       SITE,
-      `opens?, opened, opening, inaugurat*, establish(es)?, relocat*, mov(es|ed|ing) (to|into), builds?, breaks ground, groundbreaking
-      ribbon, expands, expansion, clos(es|ing|ure), to close, shuts?
+      `opens?, opened, opening, inaugurat*, establish(es)?, relocat*, mov(es|ed|ing) (to|into), builds?, (breaks?|broke|broken) ground, ground ?(breaking|broken)
+      ribbon, expands, expansion, clos(es|ing|ure), (to|will) (close|move), shuts?
       (new|second|third) (\\S+ )?(branch|office|plant|mill|factory|facility|warehouse|depot|store|showroom|site|location|hub|cent(re|er)|headquarters)
       (er)?oeffne*, *eroeffnung, eingeweiht, weiht, einweihung, bezieht, baut, errichtet, gruendet, spatenstich, grundstein*, richtfest
       in betrieb, neubau, erweitert, erweiterung, schliesst, schliessung, verlagert, verlegt, umzug, zieht … um
-      (neue|zweite|dritte|weitere)[rsnm]? (*standort|*niederlassung|filiale|werk|*lager|*zentrum|*center|*buero|*halle|*sitz|*zentrale)`,
+      (neue|zweite|dritte|weitere)[rsnm]? (*standort|*niederlassung|filiale|werk|*lager|*zentrum|*center|*buero|*halle|*sitz|*zentrale)s?`,
     ],
     unless: `opening (hours|times), open (day|house|from|monday|daily|until|on), holidays?, christmas, offenen tuer, feiertag*, weihnacht*
       netzwerk, handwerk`,

@@ -19,7 +19,7 @@ export const PRICE_RULES = [
       `#%? off, save (up to )?(#%|currency), discounts?, half price, currency # back, cashback, rebates?, trade in (your|offer|bonus), clearance
       (spring|summer|autumn|fall|winter|flash|january|stock|year|anniversary|easter) (sale|deals|offers?|specials?), on sale, sale$, sale (starts|ends|now)
       special offers?, (limited time|introductory|launch|bundle) (offer|price|deal), (deals?|offers?) of the (day|week|month), offer (ends|runs|valid)
-      promo, promotion(al)?, voucher, coupon, black (friday|week), cyber monday, buy … get … free, # for #, 0% financ*
+      promo, promotion(al)?, voucher, coupon, black (friday|week), cyber monday, buy … get … free, # for #, (two|three|four|five|six) for (the price of )?(one|two|three|four|five), 0% financ*
       *rabatt*, *nachlass, sonder(angebot|preis|aktion|kondition|posten)*, aktions(preis|angebot|woche|zeitraum|paket)*, gutschein*
       *schlussverkauf, abverkauf, lagerraeumung, restposten, (eintausch|wechsel)praemie, 0% finanzierung, zum halben preis
       (fruehjahrs|fruehlings|oster|sommer|herbst|winter|preis|jubilaeums|messe|monats|kennenlern|einfuehrungs)(aktion|angebot)*, einfuehrungspreis*
@@ -41,7 +41,7 @@ export const PRICE_RULES = [
       PRICE,
       `increas*, rais(e|es|ed|ing), ris(e|es|ing), hikes?, cuts?, cutting, lower(s|ed|ing)?, reduc*, decreas*, drops?, dropped, falls?, adjust*
       chang(e|es|ed|ing), updat(e|es|ing), revis*, go(es|ing)? (up|down), slash*, freez*, effective
-      new (\\S+ )?(prices?|pricing|surcharge|fees?), introduc* … surcharges?, surcharges? … (introduc*|appl(y|ies)|ends?|removed)
+      new (\\S+ )?(prices?|pricing|surcharge|fees?), introduc* … surcharges?, surcharges? … (introduc*|appl(y|ies)|added|ends?|removed)
       erhoeh*, steigen, steigt, senk(t|en|ung), gesenkt, sink(t|en), anpass*, angepasst, anzupassen, (pass|heb)(t|en) … an, an(zu)?heb*, angehoben
       reduzier*, aender*, geaendert, erheb(t|en), berechnen (wir )?(ab|kuenftig), entfaellt, neue[rn]? (*preis*|konditionen|tarife|*zuschlag)
       fuehr(t|en) … *zuschlag … ein, *zuschlag … (eingefuehrt|erhoben)`,

@@ -34,7 +34,7 @@ export const LAUNCH_RULES = [
     category: 'launch',
     all: [
       `launch*, introduc(es|ing), unveil*, debuts?, *premieren?, releases \\S+, rolls? out, say hello to, coming soon, (is|are) here$, (has|have) arrived
-      now (available|offers?|shipping|in stock), (available|out) now, pre ?order, brings? … to (the )?market, new$, new in (our|the) range, new arrivals?
+      now (available|offers?|shipping|in stock), (available|out) (now|to order), pre ?order, brings? … to (the )?market, new$, new in (our|the) range, new arrivals?
       (meet|discover|presents?|announces?|reveals?|showcases?|develops?) … (new|next gen*|first), all new, the new \\S+ #
       ^(\\S+ )?new \\S+ (\\S+ )?(\\S+ )?(for|with|from), ^(\\S+ )?neue[rs]? \\S+ (\\S+ )?(fuer|mit|aus|von), (announces|general) availability
       jetzt auch (als|mit|fuer|in der), ab \\S+ … (erhaeltlich|bestellbar)
