@@ -19,6 +19,7 @@ const TONE_CLASSES = {
   danger: 'text-danger',
   warning: 'text-warning',
   success: 'text-success',
+  info: 'text-info',
   violet: 'text-violet',
 };
 

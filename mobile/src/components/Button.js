@@ -7,7 +7,7 @@ const VARIANTS = {
   primary: { classes: 'bg-brand', tone: 'onBrand' },
   secondary: { classes: 'border border-borderStrong/50 bg-surfaceRaised', tone: 'textPrimary' },
   danger: { classes: 'border border-danger/40 bg-danger/10', tone: 'danger' },
-  plain: { classes: '', tone: 'brandText' },
+  tonal: { classes: 'bg-brand/15', tone: 'brandText' },
 };
 
 export default function Button({

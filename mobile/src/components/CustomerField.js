@@ -25,7 +25,8 @@ export default function CustomerField({ control, name = 'customer', ...props }) 
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2"
+          className="-mx-4"
+          contentContainerClassName="gap-2 px-4"
         >
           {suggestions.map((suggestion) => (
             <Chip key={suggestion} label={suggestion} onPress={() => field.onChange(suggestion)} />

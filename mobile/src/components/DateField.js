@@ -9,6 +9,7 @@ import { useDatePicker } from '../hooks/useDatePicker';
 import { useServices } from '../runtime/RuntimeContext';
 import { formatInstant } from '../tasks/dueLabels';
 import AppText from './AppText';
+import FormField from './FormField';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -27,10 +28,7 @@ export default function DateField({ label, mode = 'date', value, onChange, error
   const valueText = getValueText();
 
   return (
-    <View className="gap-1.5">
-      <AppText variant="label" tone="textSecondary" className="px-1">
-        {label}
-      </AppText>
+    <FormField label={label} error={error}>
       <View
         className={`flex-row items-center rounded-2xl border bg-surfaceRaised ${error ? 'border-danger' : 'border-border'}`}
       >
@@ -55,13 +53,8 @@ export default function DateField({ label, mode = 'date', value, onChange, error
           />
         )}
       </View>
-      {Boolean(error) && (
-        <AppText role="alert" variant="caption" tone="danger" className="px-1">
-          {error}
-        </AppText>
-      )}
       {pickerSheet}
-    </View>
+    </FormField>
   );
 }
 

@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastInsetLayout } from '../hooks/useToastInset';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { useToastInsetLayout } from './useToastInset';
 
 // The library's defaults announce English labels and hide the content from VoiceOver.
 const UNLABELLED_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
@@ -24,12 +24,16 @@ const SheetBackdrop = (props) => (
 const SheetBackground = ({ style }) => (
   <View style={style} className="rounded-t-3xl border-t border-border bg-surfaceRaised" />
 );
-const SheetHandle = () => <View className="my-2 h-1 w-10 self-center rounded-full bg-borderStrong" />;
+const SheetHandle = () => (
+  <View onLayout={useToastInsetLayout('sheet')} className="items-center py-2">
+    <View className="h-1 w-10 rounded-full bg-borderStrong" />
+  </View>
+);
 
 function OpenSheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const handleLayout = useToastInsetLayout();
+  const handleLayout = useToastInsetLayout('sheet');
   const sheetRef = useRef(null);
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -67,8 +71,8 @@ function OpenSheet({ title, onClose, children }) {
           className="gap-3 px-4"
           style={{ paddingBottom: insets.bottom + 20 }}
         >
-          <View className="flex-row items-center">
-            <AppText role="heading" variant="heading" className="flex-1">
+          <View className="-mb-2 flex-row items-start">
+            <AppText role="heading" variant="heading" className="flex-1 py-3">
               {title}
             </AppText>
             <IconButton icon={X} tone="textSecondary" label={t('close')} onPress={() => onClose()} className="-mr-3" />

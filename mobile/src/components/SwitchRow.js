@@ -5,9 +5,9 @@ import ListRow from './ListRow';
 export default function SwitchRow({ value, onValueChange, ...props }) {
   const indicator = (
     <View
-      className={`h-7 w-12 justify-center rounded-full px-1 ${value ? 'items-end bg-brand' : 'items-start bg-borderStrong'}`}
+      className={`h-7 w-12 justify-center rounded-full border-2 ${value ? 'items-end border-brand bg-brand px-0.5' : 'items-start border-borderStrong bg-brand/0 px-1'}`}
     >
-      <View className={`h-5 w-5 rounded-full ${value ? 'bg-onBrand' : 'bg-textPrimary'}`} />
+      <View className={`rounded-full ${value ? 'h-5 w-5 bg-onBrand' : 'h-4 w-4 bg-textSecondary'}`} />
     </View>
   );
   return (

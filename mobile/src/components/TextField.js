@@ -1,8 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import AppText from './AppText';
 import AppTextInput from './AppTextInput';
+import FormField from './FormField';
 
 /**
  * A labelled input bound to react-hook-form. An error's message is a translation key such as `tasks:titleRequired`;
@@ -15,10 +14,11 @@ export default function TextField({ control, name, rules, label, hint, multiline
     fieldState: { error },
   } = useController({ control, name, rules });
   return (
-    <View className="gap-1.5">
-      <AppText variant="label" tone="textSecondary" className="px-1">
-        {label}
-      </AppText>
+    <FormField
+      label={label}
+      hint={hint}
+      error={error && t([error.message, `validation.${error.type}`, 'validation.invalid'])}
+    >
       <AppTextInput
         ref={ref}
         aria-label={label}
@@ -33,19 +33,9 @@ export default function TextField({ control, name, rules, label, hint, multiline
         // iOS scrolls a multiline field above the keyboard only if the field does not scroll by itself.
         scrollEnabled={!multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
-        className={`rounded-2xl border bg-surfaceRaised px-4 py-3 ${error ? 'border-danger focus:border-danger' : 'border-border focus:border-brand'} ${multiline ? 'min-h-32' : ''}`}
+        className={`rounded-2xl border bg-surfaceRaised px-4 py-3 ${error ? 'border-danger focus:border-danger' : 'border-border focus:border-textSecondary'} ${multiline ? 'min-h-32' : ''}`}
         {...props}
       />
-      {error && (
-        <AppText role="alert" variant="caption" tone="danger" className="px-1">
-          {t([error.message, `validation.${error.type}`, 'validation.invalid'])}
-        </AppText>
-      )}
-      {!error && Boolean(hint) && (
-        <AppText variant="caption" tone="textSecondary" className="px-1">
-          {hint}
-        </AppText>
-      )}
-    </View>
+    </FormField>
   );
 }

@@ -5,10 +5,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
-import { useToastInset } from '../hooks/useToastInset';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
+import { useToastInset } from './useToastInset';
 
 const GAP = 12;
 const MIN_TOP_DISTANCE = 160;
@@ -33,13 +33,13 @@ function ToastCard({ icon, tone, isVisible, text1, props: { actionLabel, onActio
     <View
       role="status"
       style={{ marginBottom }}
-      className="mx-4 min-h-14 self-stretch flex-row items-center gap-3 rounded-card border border-borderStrong bg-surfaceRaised pl-4 pr-2"
+      className="mx-4 min-h-14 self-stretch flex-row items-center gap-3 rounded-card border border-borderStrong bg-surfaceRaised px-4"
     >
       <Icon icon={icon} tone={tone} />
       <AppText variant="label" className="flex-1 py-3">
         {text1}
       </AppText>
-      {onAction && <Button variant="plain" label={actionLabel} onPress={handleAction} />}
+      {onAction && <Button variant="tonal" label={actionLabel} onPress={handleAction} className="my-2 -mr-2" />}
     </View>
   );
 }
@@ -47,7 +47,7 @@ function ToastCard({ icon, tone, isVisible, text1, props: { actionLabel, onActio
 const TOAST_CONFIG = {
   success: (params) => <ToastCard icon={CircleCheck} tone="success" {...params} />,
   error: (params) => <ToastCard icon={CircleAlert} tone="danger" {...params} />,
-  info: (params) => <ToastCard icon={Info} tone="brandText" {...params} />,
+  info: (params) => <ToastCard icon={Info} tone="info" {...params} />,
 };
 
 /** The library fixes `bottomOffset` when a toast is shown, often just before the screen changes, so the card sets it. */

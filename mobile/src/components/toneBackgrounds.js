@@ -5,5 +5,6 @@ export const TONE_BACKGROUNDS = {
   danger: 'bg-danger/10',
   warning: 'bg-warning/15',
   success: 'bg-success/15',
+  info: 'bg-info/15',
   violet: 'bg-violet/15',
 };

@@ -51,7 +51,11 @@ export default function TabBar({ state, navigation, insets }) {
               {route.name === 'Assistant' ? (
                 <AssistantTabIcon isFocused={isFocused} />
               ) : (
-                <Icon icon={ICONS_BY_ROUTE[route.name]} tone={tone} size={24} />
+                <View
+                  className={`h-7 w-12 items-center justify-center rounded-full ${isFocused ? 'bg-brand/25' : 'bg-brand/0'}`}
+                >
+                  <Icon icon={ICONS_BY_ROUTE[route.name]} tone={tone} size={22} />
+                </View>
               )}
               <AppText variant="micro" tone={tone} numberOfLines={1} allowFontScaling={false}>
                 {label}

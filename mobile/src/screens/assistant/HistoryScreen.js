@@ -39,7 +39,9 @@ export default function HistoryScreen({ navigation }) {
       conversation.deleteConversation(sessionId).catch(reportError);
   }
 
-  function renderItem({ item: { id, title, updatedAt } }) {
+  function renderItem({ item }) {
+    const { id, updatedAt } = item;
+    const title = item.title || t('recording');
     return (
       <View className="flex-row items-center rounded-card border border-border bg-surface pr-1">
         <View className="flex-1">

@@ -9,9 +9,9 @@ import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import IconTile from '../../components/IconTile';
 import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
 import { GOAL_ICONS, PERSONA_APPEARANCES } from './coachingAppearance';
 import OptionRow from './components/OptionRow';
-import SectionTitle from './components/SectionTitle';
 import { useStartRoleplay } from './hooks/useStartRoleplay';
 
 export default function RoleplaySetupScreen({ route }) {

@@ -13,7 +13,7 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import UserCheck from 'lucide-react-native/icons/user-check';
 
 export const PERSONA_APPEARANCES = {
-  scepticalBuyer: { icon: ShieldQuestionMark, tone: 'brandText' },
+  scepticalBuyer: { icon: ShieldQuestionMark, tone: 'info' },
   priceNegotiator: { icon: Scale, tone: 'warning' },
   busyGatekeeper: { icon: Clock, tone: 'violet' },
   competitorLoyalist: { icon: Handshake, tone: 'success' },
@@ -36,5 +36,5 @@ export const SIGNAL_APPEARANCES = {
 
 export function getScoreTone(score) {
   if (score >= 70) return 'success';
-  return score >= 40 ? 'brandText' : 'warning';
+  return score >= 40 ? 'info' : 'warning';
 }

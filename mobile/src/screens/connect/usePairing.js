@@ -6,13 +6,15 @@ import { parsePairingLink } from '../../domain/pairingLink';
 import { completeOnboarding } from '../../redux/slices/settingsSlice';
 import { selectWorkspace } from '../../redux/slices/workspaceSlice';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { describeUnsentData } from './describeUnsentData';
 
 const isRefusedCode = ({ status }) => status >= 400 && status < 500 && status !== 429;
 
 /** `pairWithLink(text)` shows the link's host, asks, and exchanges its code. Calls made meanwhile are ignored. */
 export function usePairing({ onConnected, onError }) {
   const { t, i18n } = useTranslation('connect');
-  const { services, session, recordSync, store, select } = useRuntime();
+  const runtime = useRuntime();
+  const { services, session, store, select } = runtime;
   const confirm = useConfirm();
   const [isConnecting, setIsConnecting] = useState(false);
   // A ref, because the camera reports one code several times before the next render.
@@ -20,15 +22,12 @@ export function usePairing({ onConnected, onError }) {
 
   async function confirmHost(host) {
     const workspace = select(selectWorkspace);
-    const count = workspace ? await recordSync.countUnsentRecords() : 0;
-    const sentences = [
-      t('confirm.text'),
-      workspace && t('confirm.replaces', { name: workspace.name }),
-      count > 0 && t('unsentRecords', { count }),
-    ];
+    const consequences = workspace
+      ? [t('confirm.replaces', { name: workspace.name }), ...(await describeUnsentData(runtime, t))]
+      : [];
     return confirm({
       title: t('confirm.title', { host }),
-      text: sentences.filter(Boolean).join(' '),
+      text: [t('confirm.text'), ...consequences].join(' '),
       confirmLabel: t('confirm.action'),
     });
   }

@@ -52,7 +52,7 @@ export default function CardScannerScreen() {
     return (
       <Screen title={t('scanner.title')}>
         {permission ? accessCard : <Skeleton cardCount={1} />}
-        <Button variant="plain" label={t('scanner.manual')} onPress={openForm} />
+        <Button variant="tonal" label={t('scanner.manual')} onPress={openForm} />
       </Screen>
     );
   }

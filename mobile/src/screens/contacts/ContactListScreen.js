@@ -50,7 +50,7 @@ export default function ContactListScreen({ navigation }) {
     return (
       <EmptyState icon={Users} title={t('list.empty')} text={t('list.emptyText')} className="mx-4">
         {scanButton}
-        <Button variant="plain" label={t('scanner.manual')} onPress={openForm} />
+        <Button variant="tonal" label={t('scanner.manual')} onPress={openForm} />
       </EmptyState>
     );
   }

@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ErrorState from '../../components/ErrorState';
 import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
 import Skeleton from '../../components/Skeleton';
 import TaskRow from '../../components/TaskRow';
 import { useGetDashboardQuery } from '../../redux/endpoints/taskEndpoints';
@@ -44,19 +45,15 @@ export default function DashboardScreen({ navigation }) {
         </View>
       </Card>
       <DashboardLinks />
-      <ToughJobHeader streak={toughJob.streak} className="mt-2" />
+      <ToughJobHeader streak={toughJob.streak} className="pt-1" />
       {toughJob.task ? (
         <TaskRow task={toughJob.task} className={getTaskCardClasses(toughJob.task)} />
       ) : (
         <ToughJobPrompt toughJob={toughJob} />
       )}
-      <AppText role="heading" variant="strong" className="mt-2 px-1">
-        {t('tasks:sections.today')}
-      </AppText>
+      <SectionTitle text={t('tasks:sections.today')} />
       <TodayTasks tasks={todayTasks} earlierTaskCount={earlierTaskCount} />
-      <AppText role="heading" variant="strong" className="mt-1 px-1">
-        {t('history')}
-      </AppText>
+      <SectionTitle text={t('history')} />
       <WeekChart weeks={weeks} rings={rings} />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useController, useForm } from 'react-hook-form';
@@ -14,6 +13,7 @@ import Skeleton from '../../components/Skeleton';
 import TextField from '../../components/TextField';
 import { showErrorToast } from '../../components/toasts';
 import { TONE_BACKGROUNDS } from '../../components/toneBackgrounds';
+import { createFormResolver } from '../../domain/formResolver';
 import { MAX_TARGET, METRICS, MIN_TARGET, goalsSchema } from '../../domain/weeklyGoals';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useGetGoalsQuery, useSaveGoalsMutation } from '../../redux/endpoints/taskEndpoints';
@@ -55,7 +55,7 @@ function GoalsForm({ goals, navigation }) {
   const { t } = useTranslation('dashboard');
   const [saveGoals] = useSaveGoalsMutation();
   const defaultValues = Object.fromEntries(METRICS.map((metric) => [metric, String(goals[metric])]));
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(goalsSchema), defaultValues });
+  const { control, handleSubmit, formState } = useForm({ resolver: createFormResolver(goalsSchema), defaultValues });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   async function submitGoals(values) {

@@ -7,14 +7,14 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 export const TYPE_APPEARANCE = {
-  report: { icon: FileText, tone: 'brandText' },
+  report: { icon: FileText, tone: 'info' },
   offer: { icon: ReceiptText, tone: 'violet' },
 };
 
 export const SYNC_APPEARANCE = {
   local: { icon: Smartphone, tone: 'textSecondary' },
   filed: { icon: CloudCheck, tone: 'success' },
-  sending: { icon: CloudUpload, tone: 'brandText' },
+  sending: { icon: CloudUpload, tone: 'info' },
   waiting: { icon: CloudOff, tone: 'warning' },
   disconnected: { icon: CloudOff, tone: 'warning' },
   conflict: { icon: TriangleAlert, tone: 'danger' },

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
@@ -5,18 +6,22 @@ import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import { showErrorToast } from '../../components/toasts';
+import { hideToast, showErrorToast } from '../../components/toasts';
 import { selectOwnerKey } from '../../redux/slices/workspaceSlice';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import LockedPanel from './components/LockedPanel';
 import WatchList from './components/WatchList';
 import { useUnreadWatchCount } from './useUnreadWatchCount';
+import { WATCH_TOAST_ID } from './WatchAlerts';
+
+const hideWatchToast = () => hideToast(WATCH_TOAST_ID);
 
 export default function WatchScreen({ navigation }) {
   const { t } = useTranslation('watch');
   const { watch } = useRuntime();
   const ownerKey = useSelector(selectOwnerKey);
   const unreadCount = useUnreadWatchCount();
+  useFocusEffect(hideWatchToast);
 
   if (!ownerKey) {
     const footer = (

@@ -3,6 +3,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PackageX from 'lucide-react-native/icons/package-x';
+import Radar from 'lucide-react-native/icons/radar';
 import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
@@ -16,4 +17,5 @@ export const CATEGORY_APPEARANCE = {
   location: { icon: MapPin, tone: 'violet' },
   management: { icon: Users, tone: 'violet' },
   keyword: { icon: Search, tone: 'textSecondary' },
+  other: { icon: Radar, tone: 'textSecondary' },
 };

@@ -22,7 +22,7 @@ function AnswerValue({ attachment: { label, format, value }, formatOptions, isFi
       </AppText>
       <AppText
         variant={isFirst ? 'title' : 'heading'}
-        tone={isFirst ? 'brandText' : 'textPrimary'}
+        tone={value < 0 ? 'danger' : 'textPrimary'}
         maxFontSizeMultiplier={1.1}
       >
         {formatValue(value, format, formatOptions)}

@@ -6,6 +6,7 @@ import Svg, { Circle, Line, Polygon, Polyline, Rect, Text } from 'react-native-s
 import { computeChartScale } from '../../../domain/chartScale';
 import tokens from '../../../theme/tokens.json';
 import { useColors } from '../../../theme/useColors';
+import { getBarTone } from './barTone';
 
 const CHART_HEIGHT = 128;
 const PLOT_TOP = 8;
@@ -48,7 +49,7 @@ export default function AnswerChart({ chartType, title, labels, values, lang }) 
   const toX = (index) => plotLeft + (index + 0.5) * slotWidth;
   const toY = (value) => PLOT_BOTTOM - toFraction(value) * (PLOT_BOTTOM - PLOT_TOP);
   const zeroY = toY(0);
-  const points = values.flatMap((value, index) => (value === null ? [] : { x: toX(index), y: toY(value) }));
+  const points = values.flatMap((value, index) => (value === null ? [] : { x: toX(index), y: toY(value), value }));
   const axisLabels = labels.every((label) => label.length * CHARACTER_WIDTH <= slotWidth + CHARACTER_WIDTH)
     ? labels.map((label, index) => ({ label, x: toX(index), anchor: 'middle' }))
     : [
@@ -78,7 +79,7 @@ export default function AnswerChart({ chartType, title, labels, values, lang }) 
           {chartType === 'line' ? (
             <LineSeries points={points} zeroY={zeroY} color={colors.brand} />
           ) : (
-            points.map(({ x, y }) => (
+            points.map(({ x, y, value }) => (
               <Rect
                 key={x}
                 x={x - barWidth / 2}
@@ -86,7 +87,7 @@ export default function AnswerChart({ chartType, title, labels, values, lang }) 
                 width={barWidth}
                 height={Math.abs(zeroY - y)}
                 rx={4}
-                fill={y > zeroY ? colors.danger : colors.brand}
+                fill={colors[getBarTone(value, values)]}
               />
             ))
           )}

@@ -6,6 +6,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import AnswerChart from './AnswerChart';
 import AnswerTableRow from './AnswerTableRow';
+import { getBarTone } from './barTone';
 
 const COLLAPSED_ROW_COUNT = 12;
 // Above this product of row count and label length, labels do not fit under columns and each row gets its own bar.
@@ -35,6 +36,7 @@ export default function AnswerTable({ attachment: { columns, rows, totalRowCount
   const hasRowBars =
     hasChart && chartType === 'bar' && labels.some((label) => label.length * rows.length > MAX_AXIS_CHARACTER_COUNT);
   const visibleRows = isExpanded ? tableRows : tableRows.slice(0, COLLAPSED_ROW_COUNT);
+  const describeBar = (value) => ({ fraction: Math.abs(value) / largestMagnitude, tone: getBarTone(value, values) });
   if (rows.length === 0) return null;
 
   return (
@@ -63,12 +65,12 @@ export default function AnswerTable({ attachment: { columns, rows, totalRowCount
           )}
         </View>
         {visibleRows.map((row, index) => (
-          <AnswerTableRow key={index} {...row} barFraction={hasRowBars ? values[index] / largestMagnitude : null} />
+          <AnswerTableRow key={index} {...row} bar={hasRowBars && describeBar(values[index])} />
         ))}
       </View>
       {visibleRows.length < rows.length && (
         <Button
-          variant="plain"
+          variant="tonal"
           label={t('table.showMore', { count: rows.length - visibleRows.length })}
           onPress={() => setIsExpanded(true)}
         />

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import AppText, { TABULAR_NUMBERS } from '../../../components/AppText';
 import CustomerLink from '../../../components/CustomerLink';
+import ValueBar from '../../../components/ValueBar';
 
 /**
  * A phone fits a name and one figure side by side. Further cells stand below them, figures with their column label.
- * `barFraction` (-1 to 1) adds the row's bar of a bar chart.
+ * `bar` holds the props of the row's `ValueBar`, if it has one.
  */
-export default function AnswerTableRow({ labelCells, figureCells, barFraction }) {
+export default function AnswerTableRow({ labelCells, figureCells, bar }) {
   const [mainFigure, ...otherFigures] = figureCells;
   return (
     <View role="row" className="gap-1.5 border-t border-border py-2.5">
@@ -34,16 +35,9 @@ export default function AnswerTableRow({ labelCells, figureCells, barFraction })
           </AppText>
         )}
       </View>
-      {barFraction !== null && (
-        <View aria-hidden className="h-1.5 rounded-full bg-surfaceRaised">
-          <View
-            className={`h-1.5 rounded-full ${barFraction < 0 ? 'bg-danger' : 'bg-brand'}`}
-            style={{ width: `${Math.abs(barFraction) * 100}%` }}
-          />
-        </View>
-      )}
+      {bar && <ValueBar {...bar} />}
       {otherFigures.map(({ column, text }, index) => (
-        <View key={index} role="cell" className="-mt-1 flex-row justify-between gap-3">
+        <View key={index} role="cell" className="-mb-1 flex-row justify-between gap-3">
           <AppText variant="caption" tone="textSecondary" className="shrink">
             {column.label}
           </AppText>

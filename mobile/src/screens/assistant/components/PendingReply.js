@@ -35,7 +35,9 @@ export default function PendingReply({ message }) {
       />
     );
   }
-  if (isOffline && message.scenario === 'question' && !streamedText) {
+  // A message without text is a recording that waits for its transcript.
+  const needsServer = message.scenario === 'question' || !message.text;
+  if (isOffline && needsServer && !streamedText) {
     return <Banner tone="textSecondary" icon={Clock} text={t('queued')} />;
   }
   return (

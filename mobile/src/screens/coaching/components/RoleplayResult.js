@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import { useColors } from '../../../theme/useColors';
+import SectionTitle from '../../../components/SectionTitle';
+import ValueBar from '../../../components/ValueBar';
 import { getScoreTone } from '../coachingAppearance';
 import { useSessionLabels } from '../hooks/useSessionLabels';
 import ScoreRing from './ScoreRing';
-import SectionTitle from './SectionTitle';
 
 function ScoreBar({ label, score }) {
-  const backgroundColor = useColors()[getScoreTone(score)];
   return (
     <View accessible className="gap-1.5">
       <View className="flex-row justify-between gap-3">
@@ -22,9 +21,7 @@ function ScoreBar({ label, score }) {
           {score}
         </AppText>
       </View>
-      <View className="h-2 overflow-hidden rounded-full bg-border">
-        <View className="h-2 rounded-full" style={{ width: `${score}%`, backgroundColor }} />
-      </View>
+      <ValueBar fraction={score / 100} tone={getScoreTone(score)} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import AppText from '../../../components/AppText';
 import { TONE_BACKGROUNDS } from '../../../components/toneBackgrounds';
 import { getInitials } from '../../../domain/contactRules';
 
-const TONES = ['brandText', 'violet', 'success', 'warning'];
+const TONES = ['info', 'violet', 'success', 'warning'];
 
 export default function ContactAvatar({ name, isLarge = false }) {
   const tone = TONES[(name.codePointAt(0) + name.length) % TONES.length];

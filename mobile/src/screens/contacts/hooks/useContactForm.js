@@ -1,15 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { CONTACT_FIELDS } from '@roadlark/protocol';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../../components/toasts';
+import { createFormResolver } from '../../../domain/formResolver';
 import { contactInputSchema, formatContactField } from '../../../domain/contactRules';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 
-const resolver = zodResolver(contactInputSchema);
+const resolver = createFormResolver(contactInputSchema);
 
 const toFormValues = (contact) =>
   Object.fromEntries(CONTACT_FIELDS.map((field) => [field, formatContactField(contact, field)]));

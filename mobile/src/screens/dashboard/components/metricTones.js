@@ -1,1 +1,1 @@
-export const METRIC_TONES = { visits: 'brandText', reports: 'success', offers: 'violet' };
+export const METRIC_TONES = { visits: 'info', reports: 'success', offers: 'violet' };

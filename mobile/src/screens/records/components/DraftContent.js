@@ -14,8 +14,8 @@ export default function DraftContent({ record, isCompact }) {
   const { t } = useTranslation('records');
   const [isExpanded, setIsExpanded] = useState(false);
   const summary = summarizeRecord({ ...record, title: '' });
-  const isLongReport = record.type === 'report' && record.body.length > MAX_EXPANDED_BODY_LENGTH;
-  if (isExpanded || !summary || !(isCompact || isLongReport)) return <RecordContent record={record} />;
+  const isCollapsible = record.type === 'report' ? record.body.length > MAX_EXPANDED_BODY_LENGTH : isCompact;
+  if (isExpanded || !summary || !isCollapsible) return <RecordContent record={record} />;
   return (
     <Pressable
       role="button"

@@ -23,9 +23,9 @@ export default function EmptyRecordList({ type, search, isRestoring }) {
   if (isRestoring)
     return <EmptyState icon={CloudDownload} title={t('list.restoringTitle')} text={t('list.restoringText')} />;
   return (
-    <EmptyState {...TYPE_APPEARANCE[type]} title={t(`empty.${type}.title`)} text={t(`empty.${type}.text`)}>
+    <EmptyState icon={TYPE_APPEARANCE[type].icon} title={t(`empty.${type}.title`)} text={t(`empty.${type}.text`)}>
       <Button icon={Mic} label={t(`empty.${type}.action`)} onPress={openAssistant} />
-      <Button variant="plain" label={t('empty.useForm')} onPress={() => navigation.navigate('RecordForm', { type })} />
+      <Button variant="tonal" label={t('empty.useForm')} onPress={() => navigation.navigate('RecordForm', { type })} />
     </EmptyState>
   );
 }

@@ -35,14 +35,13 @@ function SavedRecordCard({ followUp }) {
   if (!record) return null;
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Outcome icon={CircleCheck} tone="success" title={t(`saved.${record.type}`)} customer={record.customer} />
         </View>
         <Button
-          variant="plain"
+          variant="tonal"
           label={t('draft.open')}
-          className="-mr-3"
           onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
         />
       </View>
@@ -66,16 +65,11 @@ export default function FollowUpCard({ followUp }) {
       </Card>
     );
   return (
-    <Card className="flex-row items-center">
+    <Card className="flex-row items-center gap-2">
       <View className="flex-1">
         <Outcome icon={Trash} title={t('draft.discarded')} customer={followUp.discardedDraft.record.customer} />
       </View>
-      <Button
-        variant="plain"
-        label={t('common:undo')}
-        className="-mr-3"
-        onPress={() => draft.undoDiscard().catch(reportError)}
-      />
+      <Button variant="tonal" label={t('common:undo')} onPress={() => draft.undoDiscard().catch(reportError)} />
     </Card>
   );
 }

@@ -41,7 +41,7 @@ export default function LineItemEditor({ control, index, initialValues, onRemove
           <TextField {...bindField('periodCount')} inputMode="decimal" hint={t('lineItem.periodCountHint')} />
         </FieldRow>
       ) : (
-        <Button variant="plain" label={t('lineItem.more')} className="-my-2" onPress={() => setIsExpanded(true)} />
+        <Button variant="tonal" label={t('lineItem.more')} onPress={() => setIsExpanded(true)} />
       )}
     </Card>
   );

@@ -18,7 +18,11 @@ export default function RecordContent({ record }) {
           className="-mt-2"
         >{`${labels.validUntil} ${formatDate(record.validUntil, { lang })}`}</AppText>
       )}
-      {Boolean(record.body) && <RecordBody body={record.body} selectable />}
+      {Boolean(record.body) && (
+        <View className={record.type === 'offer' ? 'border-t border-border pt-3' : ''}>
+          <RecordBody body={record.body} selectable />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { RECORD_TYPES } from '@roadlark/protocol';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import Button from '../../../components/Button';
 import CustomerField from '../../../components/CustomerField';
@@ -8,7 +8,8 @@ import { ControlledDateField } from '../../../components/DateField';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import TextField from '../../../components/TextField';
-import { showErrorToast, showToast } from '../../../components/toasts';
+import { hideToast, showErrorToast, showToast } from '../../../components/toasts';
+import { createFormResolver } from '../../../domain/formResolver';
 import { createRecordFormSchema, toFormValues } from '../../../domain/recordForm';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormRecovery } from '../hooks/useFormRecovery';
@@ -16,6 +17,7 @@ import { useRecordTranslation } from '../hooks/useRecordTranslation';
 import OfferFields from './OfferFields';
 
 const REPORT_BODY_STYLE = { minHeight: 240 };
+const INVALID_TOAST_ID = 'invalidRecord';
 
 /** Edits `subject.record`, passes the new content to `onSave` and goes back. */
 export default function RecordForm({ subject, onSave }) {
@@ -24,12 +26,13 @@ export default function RecordForm({ subject, onSave }) {
   const navigation = useNavigation();
   const form = useForm({
     defaultValues: toFormValues(record, lang),
-    resolver: (values, ...options) => zodResolver(createRecordFormSchema(values.type, lang))(values, ...options),
+    resolver: (values, ...options) => createFormResolver(createRecordFormSchema(values.type, lang))(values, ...options),
   });
   const { control, handleSubmit, getValues, setValue, formState } = form;
   useFormRecovery(form, subject);
   const type = useWatch({ control, name: 'type' });
   const allowLeaving = useDiscardGuard(formState.isDirty);
+  useEffect(() => () => hideToast(INVALID_TOAST_ID), []);
 
   async function saveContent(content) {
     try {
@@ -42,7 +45,9 @@ export default function RecordForm({ subject, onSave }) {
     }
   }
 
-  const submitForm = handleSubmit(saveContent, () => showToast(t('form.invalid'), { type: 'error' }));
+  const submitForm = handleSubmit(saveContent, () =>
+    showToast(t('form.invalid'), { type: 'error', id: INVALID_TOAST_ID }),
+  );
 
   return (
     <Screen

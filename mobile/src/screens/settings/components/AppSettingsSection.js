@@ -20,9 +20,16 @@ export default function AppSettingsSection() {
 
   async function confirmDeletion() {
     const count = await runtime.recordSync.countUnsentRecords({ includesAllOwners: true });
+    const hasRecordings = (await runtime.recordings.countRecordings()) > 0;
     const isConfirmed = await confirm({
       title: t('deletion.title'),
-      text: [count > 0 && t('deletion.unsentRecords', { count }), t('deletion.text')].filter(Boolean).join('\n\n'),
+      text: [
+        count > 0 && t('deletion.unsentRecords', { count }),
+        hasRecordings && t('connect:unsentRecordings'),
+        t('deletion.text'),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
     });

@@ -11,23 +11,23 @@ import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
 import { selectWorkspace } from '../../../redux/slices/workspaceSlice';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { describeUnsentData } from '../../connect/describeUnsentData';
 
 export default function WorkspaceSection() {
   const { t } = useTranslation('connect');
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { session, recordSync, reportError } = useRuntime();
+  const runtime = useRuntime();
   const workspace = useSelector(selectWorkspace);
 
   async function confirmDisconnect() {
-    const count = await recordSync.countUnsentRecords();
     const isConfirmed = await confirm({
       title: t('disconnect.title', { name: workspace.name }),
-      text: [count > 0 && t('unsentRecords', { count }), t('disconnect.text')].filter(Boolean).join(' '),
+      text: [...(await describeUnsentData(runtime, t)), t('disconnect.text')].join(' '),
       confirmLabel: t('disconnect.action'),
       isDestructive: true,
     });
-    if (isConfirmed) await session.disconnect();
+    if (isConfirmed) await runtime.session.disconnect();
   }
 
   return (
@@ -47,7 +47,7 @@ export default function WorkspaceSection() {
           tone="danger"
           title={t('disconnect.action')}
           trailing={null}
-          onPress={() => confirmDisconnect().catch(reportError)}
+          onPress={() => confirmDisconnect().catch(runtime.reportError)}
         />
       ) : (
         <ListRow icon={QrCode} title={t('common:connectCompany')} onPress={() => navigation.navigate('Connect')} />

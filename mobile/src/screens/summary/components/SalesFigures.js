@@ -6,18 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import ValueBar from '../../../components/ValueBar';
 import Icon from '../../../components/Icon';
-
-function Bar({ value, maxValue, className = 'bg-brand' }) {
-  return (
-    <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-border">
-      <View
-        className={`h-full rounded-full ${className}`}
-        style={{ width: `${value > 0 ? (value / maxValue) * 100 : 0}%` }}
-      />
-    </View>
-  );
-}
 
 function FigureRow({ label, value, detail, tone }) {
   return (
@@ -93,8 +83,8 @@ export default function SalesFigures({ sales, formatOptions }) {
           </AppText>
           {changePercent !== null && <ChangeBadge percent={Math.round(changePercent)} lang={lang} />}
         </View>
-        {previousRevenue > 0 && <Bar value={revenue} maxValue={maxRevenue} />}
-        {previousRevenue > 0 && <Bar value={previousRevenue} maxValue={maxRevenue} className="bg-borderStrong" />}
+        {previousRevenue > 0 && <ValueBar fraction={revenue / maxRevenue} />}
+        {previousRevenue > 0 && <ValueBar fraction={previousRevenue / maxRevenue} tone="borderStrong" />}
         <AppText variant="caption" tone="textSecondary">
           {describeBase(sales[mainPeriod])}
         </AppText>
@@ -118,7 +108,7 @@ export default function SalesFigures({ sales, formatOptions }) {
           {topProducts.map((product) => (
             <View key={product.name} className="gap-1">
               <FigureRow label={product.name} value={formatAmount(product.revenue)} />
-              <Bar value={product.revenue} maxValue={topProducts[0].revenue} />
+              <ValueBar fraction={product.revenue / topProducts[0].revenue} />
             </View>
           ))}
         </FigureGroup>

@@ -43,7 +43,7 @@ export default function TaskSectionList({ sections, toughJob, onShowMore }) {
     if (totalCount === data.length) return null;
     return (
       <Button
-        variant="plain"
+        variant="tonal"
         label={t('showMore', { count: totalCount - data.length })}
         onPress={() => onShowMore(key)}
       />

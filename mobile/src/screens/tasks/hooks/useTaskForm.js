@@ -1,16 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { showErrorToast, showToast } from '../../../components/toasts';
+import { createFormResolver } from '../../../domain/formResolver';
 import { taskInputSchema } from '../../../domain/taskInput';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useTaskActions } from '../../../hooks/useTaskActions';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 
-const resolver = zodResolver(taskInputSchema.extend({ isTough: z.boolean() }));
+const resolver = createFormResolver(taskInputSchema.extend({ isTough: z.boolean() }));
 
 /** `task` is null for a new task, which starts from `initialValues`. A failed save keeps the form open with its text. */
 export function useTaskForm(task, initialValues) {

@@ -29,7 +29,7 @@ function WatchItemCard({ item }) {
   const { watch, services, reportError } = useRuntime();
   const lang = i18n.language;
   const { headline, summary } = presentWatchItem(item, lang);
-  const category = item.category in CATEGORY_APPEARANCE ? item.category : 'keyword';
+  const category = item.category in CATEGORY_APPEARANCE ? item.category : 'other';
   const host = new URL(item.sourceUrl).hostname.replace(/^www\./, '');
 
   function openSource() {

@@ -1,4 +1,4 @@
-import AppText from '../../../components/AppText';
+import AppText from './AppText';
 
 export default function SectionTitle({ text }) {
   return (
