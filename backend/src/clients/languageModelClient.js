@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { createModelServerSdk } from './modelServer.js';
+import { createModelServerSdk, describeRequestFailure } from './modelServer.js';
 
 // German business text needs more tokens than the usual estimate of four characters each.
 const CHARACTERS_PER_TOKEN = 3;
@@ -21,12 +21,6 @@ function removeReasoning(content) {
 
 function rejectOnAbort(signal) {
   return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
-}
-
-/** Names a failure for the log. Server and parser messages can quote the prompt, so they are left out. */
-function describeFailure(error) {
-  if (error instanceof ModelReplyError) return error.message;
-  return error.status ? `HTTP ${error.status}` : error.constructor.name;
 }
 
 /**
@@ -110,7 +104,8 @@ export function createLanguageModelClient({
       return await Promise.race([rejectOnAbort(signal), limitConcurrency(() => sendRequest(signal))]);
     } catch (error) {
       if (!callerSignal?.aborted) {
-        logger?.warn({ prompt: prompt.name, cause: describeFailure(error) }, 'language model request failed');
+        const cause = error instanceof ModelReplyError ? error.message : describeRequestFailure(error);
+        logger?.warn({ prompt: prompt.name, cause }, 'language model request failed');
       }
       return null;
     } finally {

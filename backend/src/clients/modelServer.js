@@ -1,4 +1,5 @@
 import OpenAI from 'openai';
+import { getCauseCode, isTlsError } from '../core/errors.js';
 
 const PROBE_TIMEOUT_MS = 5000;
 const STATUSES_BY_HTTP_STATUS = { 401: 'unauthorized', 403: 'unauthorized', 503: 'loading' };
@@ -19,9 +20,15 @@ export function createModelServerSdk({ baseUrl, apiKey }) {
   });
 }
 
+/** Names a failed request for the log. Server and parser messages can quote the prompt, so they are left out. */
+export function describeRequestFailure(error) {
+  if (error.status) return `HTTP ${error.status}`;
+  return (error instanceof OpenAI.APIConnectionError && getCauseCode(error)) || error.constructor.name;
+}
+
 /**
- * Reads the state of a model server as `available`, `loading`, `unauthorized`, `modelMissing`, `invalidReply` or
- * `unreachable`. It sends no prompt, so it loads no model.
+ * Reads the state of a model server as `available`, `loading`, `unauthorized`, `modelMissing`, `invalidReply`,
+ * `tlsFailed` or `unreachable`. It sends no prompt, so it loads no model.
  */
 export async function probeModelServer({ baseUrl, model, apiKey }, { timeoutMs = PROBE_TIMEOUT_MS } = {}) {
   const sdk = createModelServerSdk({ baseUrl, apiKey });
@@ -39,6 +46,7 @@ export async function probeModelServer({ baseUrl, model, apiKey }, { timeoutMs =
     const isServed = ({ id, owned_by: owner }) => [model, `${model}:latest`].includes(id) || owner === 'llamacpp';
     return modelList.data.some(isServed) ? 'available' : 'modelMissing';
   } catch (error) {
-    return STATUSES_BY_HTTP_STATUS[error.status] ?? (error.status ? 'invalidReply' : 'unreachable');
+    if (!error.status) return isTlsError(error) ? 'tlsFailed' : 'unreachable';
+    return STATUSES_BY_HTTP_STATUS[error.status] ?? 'invalidReply';
   }
 }

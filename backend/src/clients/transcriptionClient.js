@@ -1,5 +1,5 @@
 import { RoadlarkError } from '@roadlark/protocol';
-import { createModelServerSdk } from './modelServer.js';
+import { createModelServerSdk, describeRequestFailure } from './modelServer.js';
 
 const BASE_TIMEOUT_MS = 30_000;
 
@@ -28,8 +28,8 @@ export function createTranscriptionClient({ config, logger, baseTimeoutMs = BASE
         return response.text.trim();
       } catch (error) {
         if (signal.aborted) throw new RoadlarkError('CANCELLED', 'the transcription was cancelled');
-        const details = { errorType: error.constructor.name, status: error.status, isTimeout: timeoutSignal.aborted };
-        logger.warn(details, 'transcription failed');
+        const cause = timeoutSignal.aborted ? `timeout of ${timeoutMs} ms` : describeRequestFailure(error);
+        logger.warn({ cause }, 'transcription failed');
         throw new RoadlarkError('TRANSCRIPTION_FAILED', 'the transcription server returned no transcript');
       }
     },

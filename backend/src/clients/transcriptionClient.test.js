@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-function transcribe({ signal = new AbortController().signal, baseTimeoutMs, ...settings } = {}) {
+function requestTranscript({ signal = new AbortController().signal, baseTimeoutMs, ...settings } = {}) {
   const config = { transcription: { baseUrl: server.baseUrl, model: 'whisper', ...settings } };
   const client = createTranscriptionClient({ config, logger, baseTimeoutMs });
   return client.transcribeAudio(new File(['RIFF'], 'utterance.wav'), { lang: 'de', durationMs: 0.5, signal });
@@ -26,7 +26,7 @@ it('has no default address', () => {
 
 it('sends the file, the model, the key and a bare language code, and trims the text', async () => {
   server.enqueueReplies(' Umsatz für März?\n');
-  expect(await transcribe({ model: 'large-v3-turbo', apiKey: 'test-key' })).toBe('Umsatz für März?');
+  expect(await requestTranscript({ model: 'large-v3-turbo', apiKey: 'test-key' })).toBe('Umsatz für März?');
   const [{ fields, headers, wav }] = server.requests;
   expect(fields).toEqual({ model: 'large-v3-turbo', language: 'de', response_format: 'json' });
   expect([headers.authorization, wav.toString()]).toEqual(['Bearer test-key', 'RIFF']);
@@ -34,7 +34,7 @@ it('sends the file, the model, the key and a bare language code, and trims the t
 
 it('accepts the empty text of a server with voice activity detection', async () => {
   server.enqueueReplies('');
-  expect(await transcribe()).toBe('');
+  expect(await requestTranscript()).toBe('');
 });
 
 it.each([
@@ -50,7 +50,7 @@ it.each([
   ['a dropped connection', (request) => request.socket.destroy()],
 ])('fails without a retry and without logging the response on %s', async (_name, handleRequest) => {
   server.enqueueReplies(handleRequest, 'second attempt');
-  await expect(transcribe()).rejects.toMatchObject({ code: 'TRANSCRIPTION_FAILED' });
+  await expect(requestTranscript()).rejects.toMatchObject({ code: 'TRANSCRIPTION_FAILED' });
   expect([server.requests.length, logger.warn.mock.calls.length]).toEqual([1, 1]);
   expect(JSON.stringify(logger.warn.mock.calls)).not.toContain('server detail');
 });
@@ -60,6 +60,6 @@ it.each([
   ['a stalled body', (_request, response) => response.type('json').write('{"text":')],
 ])('times out on %s', async (_name, handleRequest) => {
   server.enqueueReplies(handleRequest);
-  await expect(transcribe({ baseTimeoutMs: 300 })).rejects.toMatchObject({ code: 'TRANSCRIPTION_FAILED' });
-  expect(logger.warn.mock.calls[0][0].isTimeout).toBe(true);
+  await expect(requestTranscript({ baseTimeoutMs: 300 })).rejects.toMatchObject({ code: 'TRANSCRIPTION_FAILED' });
+  expect(logger.warn.mock.calls[0][0].cause).toMatch(/^timeout of \d+ ms$/);
 });

@@ -4,7 +4,7 @@ async function getServerStatus(server) {
   if (!server) return { status: 'notConfigured', host: null, model: null, latencyMs: null };
   const startMs = performance.now();
   const status = await probeModelServer(server);
-  const latencyMs = status === 'unreachable' ? null : Math.round(performance.now() - startMs);
+  const latencyMs = ['tlsFailed', 'unreachable'].includes(status) ? null : Math.round(performance.now() - startMs);
   return { status, host: new URL(server.baseUrl).host, model: server.model, latencyMs };
 }
 
