@@ -4,14 +4,14 @@ export const readSingularUnit = createPhraseReader({
   day: 'day, Tag(|es)',
   week: '(|calendar) week, (|Kalender)woche, KW',
   month: '(|calendar) month, (|Kalender)monat(|s)',
-  quarter: '(|calendar) quarter, Quartal(|s), Vierteljahr',
-  halfYear: 'half (|a) year, Halbjahr(|es|s), halb~ Jahr(|es), Jahreshälfte',
+  quarter: '(|calendar) quarter, Quartal(|s), Vierteljahr, Jahresviertel',
+  halfYear: 'half (|a) year, Halbjahr(|es|s), halb~ Jahr(|es), Jahreshälfte, Semester',
   year: '(|calendar) year, (|Kalender)jahr(|es|s)',
 });
 
 export const readPluralUnit = createPhraseReader({
   day: 'days, Tage(|n)',
-  week: '(|calendar) weeks, (|Kalender)wochen',
+  week: '(|calendar) weeks, wks, (|Kalender)wochen',
   month: 'months, Monate(|n)',
   quarter: 'quarters, Quartale(|n)',
   year: 'years, Jahre(|n)',
@@ -25,7 +25,8 @@ export const readPosition = createPhraseReader({
   secondPrevious: 'vorletzt~, vorvergangen~',
   preceding: 'previous, prior, preceding, vorherig~, vorangegangen~, vorhergehend~',
   trailing: 'past, trailing, rolling',
-  first: 'first, erst~',
+  first: 'first, opening, erst~',
+  final: 'final, closing',
   following: 'following, folgend~, darauffolgend~',
   next: 'next, coming, upcoming, nächst~, kommend~',
   same: 'same, corresponding, equivalent, gleich~, selb~, (dem|den|der|das|die)selb~, entsprechend~',
@@ -47,7 +48,10 @@ export const readIdiomWords = createPhraseReader({
   'toDate month': 'mtd, (|this) month to date, the month so far',
   'toDate week': 'wtd, (|this) week to date, the week so far',
   'calendar year 0': 'heuer, heurig~, diesjährig~',
-  'calendar year -1': 'letztjährig~',
+  'calendar year -1': 'letztjährig~, ly, year just (gone|ended)',
+  'calendar quarter -1': 'quarter just (gone|ended)',
+  'calendar month -1': 'month just (gone|ended)',
+  'calendar week -1': 'week just (gone|ended)',
   'calendar day 0': 'heutig~, heute (Morgen|früh)',
   'calendar day -1': 'gestrig~',
   'trailing day 14': '(last|past) fortnight',
@@ -104,7 +108,7 @@ export const readYearLink = createPhraseReader({
 });
 
 export const readYearNoun = createPhraseReader({
-  year: '(|calendar|full) year(|s), (|Kalender|Gesamt)jahr(|e|es|en|s)',
+  year: '(|calendar|full) year(|s), cy, (|Kalender|Gesamt|Berichts)jahr(|e|es|en|s)',
 });
 
 export const readRangeOpener = createPhraseReader({
@@ -142,7 +146,7 @@ export const readBoundPrefix = createPhraseReader({
 });
 
 export const readUnitStart = createPhraseReader({
-  year: 'Jahres(anfang|beginn|start|wechsel), new year',
+  year: 'Jahres(anfang|beginn|start|wechsel), Neujahr, new year, turn of the year',
   quarter: 'Quartals(anfang|beginn)',
   month: 'Monats(anfang|beginn|ersten)',
   week: 'Wochen(anfang|beginn)',

@@ -125,7 +125,8 @@ function readPositionedUnit(tokens, index, options) {
   const suffix = unit === 'year' ? {} : readYearSuffix(tokens, endIndex, options);
   if (
     suffix.year &&
-    (position.value === 'first' || (position.value === 'previous' && suffix.year < getDateParts(today).year))
+    (['first', 'final'].includes(position.value) ||
+      (position.value === 'previous' && suffix.year < getDateParts(today).year))
   ) {
     const createPeriod = (year) => createYearEdge(year, { count: 1, unit }, position.value === 'first');
     return readYearPart(tokens, endIndex, createPeriod, options);

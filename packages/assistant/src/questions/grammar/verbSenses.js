@@ -99,6 +99,7 @@ export function resolveSeparableVerbs(spans) {
     const word = spans.getWord(verb);
     if (word.startsWith('leg') && spans.hasWord(/^drauf$/) && !spans.hasTag('versus measure:revenue'))
       retypeSpan(verb, 'loss');
+    else if (word === 'brach' && spans.hasWord(/^(lieg|lag)/)) retypeSpan(verb, 'lapsed');
     else if (/^(fiel|leg)/.test(word) && hasParticle(/^(aus|an|hin|vor)$/)) spans.removeSpans(verb);
   }
 }

@@ -177,7 +177,14 @@ export function isCredibleMatch(match, context) {
   if (!isExact(match) && innerSimilarity > match.similarity && hasUnmatchedEdgeWord(match, words)) return false;
   if (match.similarity < NEAR_HOMOPHONE_SIMILARITY && !isMisspelling(match, words)) return false;
   if (!match.isContiguous && (words[0].isKnown || words.at(-1).isKnown)) return false;
-  if (match.isComplete && isExact(match)) return true;
+  // "Pole" is no inflection of "Polen".
+  const isTruncatedPlace =
+    PLACE_FIELDS.includes(context.field) &&
+    words.length === 1 &&
+    match.similarity === INFLECTION_SIMILARITY &&
+    words[0].nameValue.length < 5 &&
+    !lastWord.endsWith('s');
+  if (match.isComplete && isExact(match)) return !isTruncatedPlace;
   if (
     words.length === 1 &&
     !isExact(match) &&

@@ -8,7 +8,9 @@ const PHRASES =
   |2.5|1000|second|who|what|when|how many|not|never|but|and|or|only|without|versus|than|more|over|between|share|percent
   |growth|lost|trend|yoy|average|new|lapsed|last|first|bought|sold|total|they|that|no sorry|2025|2026|last year|Q1|March
   |since July|Vorjahr|the month before|100 years ago|KW 53|all time|from 2025 to 2026|Leeds|Germany|tools|furniture
-  |Ashgrove|Saifert|yes|,|?|-|€`.split(/\s*\|/);
+  |Ashgrove|Saifert|yes|,|?|-|€|both|difference|the second one|that customer|next|since then|not just|weder|noch|plus`.split(
+    /\s*\|/,
+  );
 
 const sentenceArbitrary = fc
   .array(fc.constantFrom(...PHRASES), { minLength: 1, maxLength: 6 })

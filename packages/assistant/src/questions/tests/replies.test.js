@@ -157,6 +157,7 @@ describe('untrusted context', () => {
 
 it.each([
   ['revenue bay 2027', { city: 'Herne Bay' }],
+  ['pole revenue 2027', { country: 'Poland' }],
   ['Umsatz messen 2027', { city: 'Essen' }],
   ['Umsatz zugestimmt 2027', { category: 'Zug' }],
 ])('does not turn the ordinary word in %s into a name', async (question, fields) => {

@@ -28,6 +28,7 @@ describeValues({
   'verb senses': {
     'How many different products has Ashgrove picked up?': 3,
     'Wie viele Kunden führen Werkzeuge, haben aber nie Möbel gekauft?': 2,
+    'Wie viele Kunden liegen seit einem Jahr brach?': 1,
     'How many orders fall in Q1 2026?': 2,
     'Wie viel Umsatz fiel auf Leeds?': 1450,
   },
@@ -35,6 +36,8 @@ describeValues({
     'wat ham wa letztes jahr umgesetzt': 3000,
     'wie viel hod Bellamy bstellt': 600,
     'der heurige Umsatz': 300,
+    "Where'd we land in the final quarter of 2026?": 700,
+    'revenue for the month just gone': 150,
     'revenue till date': 5300,
     'revenue in the March quarter of 2026': 700,
   },

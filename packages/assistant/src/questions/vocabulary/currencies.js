@@ -9,7 +9,7 @@ const WORDS_BY_CODES = {
   NZD: 'nzd, (new zealand|Neuseeland) dollar(|s)',
   SGD: 'sgd, (singapore|Singapur) dollar(|s)',
   GBP: '£, gbp, (|british|britisch~) (pounds|Pfund) (|sterling), sterling, quid',
-  CHF: 'chf, sfr, (|swiss|Schweizer) (francs|Franken)',
+  CHF: 'chf, sfr, Stutz, (|swiss|Schweizer) (francs|Franken)',
   'DKK|NOK|SEK|CZK|ISK': '(|danish|norwegian|swedish|dänisch~|norwegisch~|schwedisch~) (kroner|kronor|Kronen)',
   DKK: 'dkk',
   NOK: 'nok',

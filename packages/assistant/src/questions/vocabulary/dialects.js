@@ -17,6 +17,7 @@ const readDialectWord = createPhraseReader({
   schon: 'scho',
   mal: 'amal, amoi, emol',
   viel: 'vui, vill',
+  letzten: 'letscht~',
   jahr: 'joahr, johr',
   nothing: 'nowt, nada, zilch',
   anything: 'owt',

@@ -84,7 +84,8 @@ export const FILLERS = {
     (letzte|erste|neue|andere) Frage, zu guter Letzt, zum Schluss, (zuerst|erst) mal, erstmal, Themenwechsel, keine Eile
     (|ich) weiss nicht (|mehr), mir nicht (sagen|zeigen|verraten), (mir|uns) am besten (den|die|das|mal), duerfte, bitten
     (teilen|nennen|verraten) Sie mir, geschwind, rasch, hau, leg, quer, bissl, nu, freundlich
-    los, hoemma, sachma, samma, sach, kuck, woll, gelle, fei, oida`,
+    los, hoemma, sachma, samma, sach, kuck, woll, gelle, fei, oida
+    eingeheimst, eingelangt, lukriert, gerundet, anno, ersuche, erbitte, Bekanntgabe, ma, kiek(|en), chasch, saege, schnaell`,
   'filler:other:vicinity': 'um',
   'filler:other:majority': 'immer, hauptsaechlich, ueberwiegend, vorwiegend',
   'filler:other:complement': '(alle|allen) anderen',

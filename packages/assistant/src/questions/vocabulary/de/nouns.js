@@ -3,7 +3,7 @@ export const NOUNS = {
   'measure:revenue':
     '(|Netto)umsatz(|es), (|Netto)umsätze(|n), (|Umsatz|Verkaufs)erlös(|e|en), Einnahmen, umsatzmäßig, Umsatzvolumen, umsatzseitig',
   'measure:profit': `(|Roh|Brutto)gewinn(|s|e|es), Profit(|s|e), (|Roh)ertrag(|s), Erträge, Deckungsbeitrag(|s), Deckungsbeiträge(|n), DB
-    gewinnmäßig, (Rein|Netto)(gewinn|ertrag), Überschuss, Gewinn oder Verlust`,
+    gewinnmäßig, (Rein|Netto)(gewinn|ertrag), Überschuss, Gewinn oder Verlust, Reibach`,
   'measure:margin': `(|Gewinn|Profit|Brutto|Handels)(marge|margen|spanne), (|Umsatz)(rendite|rentabilität), Profitabilität
     Gewinn in Prozent (vom|des) Umsatz(|es)`,
   'measure:quantity': `Stück(|e|zahl|zahlen), Stk, (|Absatz|Verkaufs|Bestell|Abnahme)menge(|n), Einheit(|en), Absatz(|es|zahlen), Absätze
@@ -19,7 +19,7 @@ export const NOUNS = {
     Verkauf(|s), Verkaufszahlen, Wert(|e), wertmäßig, Betrag, Volumen, fakturiert, abgerechnet, gelassen, investiert
     (Auftrags|Bestell|Einkaufs|Waren|Verkaufs)(wert|werts|werte|volumen|summe), Auftragseingang
     Beträge(|n), Summen, gezahlt, dagelassen, hingeblättert, Knete, Moneten, Umsatzzahlen, Verkaufsergebnis
-    springen (lassen|gelassen), auf den Tisch gelegt, betragsmäßig`,
+    springen (lassen|gelassen), auf den Tisch gelegt, betragsmäßig, liegen (lassen|gelassen), verbraten`,
   'hint:revenue money': 'Geld, Kohle',
   'measure:profit verb:earn': 'verdien(e|en|t|te|ten), Verdienst',
   'hint:quantity': 'abgesetzt, Flaschen, Packungen, Kisten',

@@ -16,7 +16,7 @@ export const OPERATORS = {
   split: `auf(geteilt|teilen|teilung|geschlüsselt|schlüsseln|schlüsselung|gegliedert|gliedern|gedröselt|dröseln|gesplittet|splitten)
     verteil(t|en|te|ten|ung), teil(|t), schlüss(el|le|ele), drösel, split(|te|ten), glieder(|e|n), gegliedert, getrennt, gruppier(|e|t|en)
     jeweils, einzeln, separat, unterteilt, (he|)runter(gebrochen|brechen), brich
-    nacheinander, der Reihe nach, im Einzelnen, für sich`,
+    nacheinander, der Reihe nach, im Einzelnen, für sich, gestaffelt, differenziert, aufgefächert, fächer(|e)`,
   'sort:desc': 'Rang(liste|folge), Ranking, Reihenfolge, sortier(|e|t|en), geordnet, ordne, absteigend~, Hitliste',
   'sort:asc': 'aufsteigend~',
   'rank:desc': `top, (|aller)(best|größt|höchst|stärkst)~, (wichtigst|wertvollst|erfolgreichst|beliebtest|dickst|gefragtest|kräftigst|deutlichst)~, führend~
@@ -125,7 +125,7 @@ export const OPERATORS = {
     abgenommen, abnehmen, abnimmt, aktiv~, gehört, gemeldet, probiert, aufgegeben, erteilt, platziert, getätigt, beauftragt
     zugeschlagen, geshoppt, angefordert, abgerufen, eingereicht, bestelle, nachgeordert, angerührt, ausprobiert, getestet, zugegriffen
     (|ge|rein|zu)schick(t|en|te|ten), gesendet, kaufend~, bestellend~, reingegeben, ausgelöst(e|en), vergeben, unterschrieben
-    aufgetaucht, blicken lassen, eingedeckt`,
+    aufgetaucht, blicken lassen, eingedeckt, gerührt, Mucks, Lebenszeichen`,
   'verb:buy exclusionVerb': 'nehmen, nimmt, nahm(|en), genommen',
   'verb:sell': `verkauf(e|en|t), verkauft~, abgeschlossen, geschrieben, vertrieben, betreut, bearbeitet, (rein|herein)geholt, losgeworden, beliefer(n|t)
     eingetütet, an Land gezogen, verkaufst, vertickt, bedien(t|en), vermittelt`,

@@ -5,7 +5,8 @@ export const FILLERS = {
     brought (|in), (come|comes|came|coming) in, generat(e|es|ed|ing), pull(|s|ed|ing) in, (take|took|taken) in
     (made|make|makes|bring|brings|brought) us, book(ed), stand
     figure, number, tally, haul, (turn|turned|shape|shaped|shaping) (out|up), picture
-    (key|main|headline) (figures|numbers), the damage, rack(|ed) in`,
+    (key|main|headline) (figures|numbers), the damage, rack(|ed) in
+    (shake|shook|pan|panned) out, sitting at, where (|did|do) we (land|finish|end up)`,
   'filler:plain': `a, an, the, all, me, us, (with|from|for|to|give|show|tell) us, you, please, ok, okay, alright, well
     so, oh, how, hows, did, does, has, have, had, been, show, give, tell, can, could, about, so far, to date, yet
     again, quickly, lets, see, check, try, pull up, need, want, id, roadlark
@@ -84,7 +85,9 @@ export const FILLERS = {
     (last|first|new|final|different) (question|one for you), (one|and) last thing, change of (topic|subject), no rush
     on (a different|another) note, (|off the) top of (your|my) head, any chance, grateful, (so|be) kind, furnish
     first (tell|show|give) (me|us), tell me more, (you|please) (share|state), we record
-    righto, aye, wee, innit, revert (|with)`,
+    righto, aye, wee, innit, revert (|with)
+    (chuck|flick|shoot|bung|ping|sling) (me|us), gies, intimate, real fast, grand so, tot up, tabulate, roll up, a peep
+    lads, cobber, blimey, for starters, rn, plz, asap`,
   'filler:other:relation': 'since, such as',
   'filler:plain:relation': 'like',
   'filler:other:vicinity': 'around',

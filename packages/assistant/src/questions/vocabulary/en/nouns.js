@@ -1,6 +1,6 @@
 /** English words for measures and dimensions. lexicon.js explains the notation. */
 export const NOUNS = {
-  'measure:revenue': '(|net|sales) revenue(|s), turnover, takings, top line, proceeds, billings, revs',
+  'measure:revenue': '(|net|sales) revenue(|s), turnover, takings, top line, proceeds, billings, revs, rev, billing',
   'measure:profit': `(|gross) profit(|s), bottom line, contribution margin, earnings
     net (profit|income), surplus, profit made
     (make|made|making) or (lose|lost|losing) money, profit (or|and) loss, p and l`,
@@ -29,7 +29,7 @@ export const NOUNS = {
   loss: `loss(|es), unprofitable, loss making, money losing, in the red, negative, under water, underwater, deficit`,
   'dimension:customer:singular': 'customer, client, account, company, firm',
   'dimension:customer:plural': `customers, clients, accounts, companies, firms, businesses
-    customer list, outlets, partners, dealers, clientele`,
+    customer list, outlets, partners, dealers, clientele, parties, logos, punters, stockists`,
   'dimension:customer:plural vague': 'people',
   'dimension:customer:singular verb:buy': 'buyer, purchaser, shopper, spender',
   'dimension:customer:plural verb:buy': 'buyers, purchasers, shoppers, spenders',
@@ -57,7 +57,7 @@ export const NOUNS = {
   'wh:which dimension:salesRep:either': 'who (on|in|from|of) (the|our|my) (|sales) team',
   'wh:which dimension:salesRep:plural': 'who (looks after|handles|manages|covers|serves|handled|is responsible for)',
   'dimension:orderId:singular': '(|sales) order, deal, transaction, invoice',
-  'dimension:orderId:plural': '(|sales) orders, deals, transactions, invoices',
+  'dimension:orderId:plural': '(|sales) orders, deals, transactions, invoices, purchase orders',
   'dimension:orderId:singular verb:buy': 'purchase',
   'dimension:orderId:plural hint:revenue verb:buy': 'purchases',
   'dimension:year:singular': '(|calendar) year',

@@ -16,7 +16,8 @@ export const OPERATORS = {
     (one|a) (line|row|figure|number|total|bar|value) (per|for each|for every)`,
   split: `break(|s|ing), broken, breakdown, split(|s), divide(|d), distribution, distributed, spread, separately
     respectively, individually, apiece, group(|ed), slice(|d), drill, itemi(s|z)e(|d), mix, segmented
-    one by one, one at a time, one after (the other|another), (one|a) (line|row|figure|number) each`,
+    one by one, one at a time, one after (the other|another), (one|a) (line|row|figure|number) each
+    carve(|d) up, bucket(|ed), unpack, pivot`,
   'sort:desc': `rank(|s|ed|ing|ings), sort(|ed), in order of, in (rank|size) order, descending (|order), league table, leaderboard
     (|from) (best|highest|biggest|largest|top|most|high) to (worst|lowest|smallest|bottom|least|low)
     (best|highest|biggest|largest) first`,
@@ -27,7 +28,7 @@ export const OPERATORS = {
     most (important|valuable|successful|popular), favo(|u)rite(|s), (come|comes|came) (first|out on top), sharpest, steepest
     hardest, dominant, dominates, healthiest, champion, hottest
     outsold (everyone|everything|all) (|else), front(| )runner, standout, stood out, stands out, dominated, flagship, richest, widest, deepest
-    f(u|a)rthest, top dog`,
+    f(u|a)rthest, top dog, pole position, (is|was|out) (|out) in front, takes the cake`,
   'rank:desc:quantifier': 'most',
   'rank:desc percent': 'fastest, quickest',
   'rank:desc hint:orderCount': 'busiest, most active',
@@ -35,10 +36,10 @@ export const OPERATORS = {
     (come|comes|came|ranks|ranked) (|in) last, dead last, (bring|brings|bringing|brought) up the rear, thinnest, quietest
     least (important|valuable|successful|popular), trails, slimmest, tiniest, leanest
     trail(ed|ing), lag(|s|ged|ging) (|behind), at the bottom, underperform(|s|ed|ing|er|ers), struggl(e|es|ed|ing), softest, lightest, wooden spoon
-    (back|bottom|foot) of the (pack|field|table|pile|list|league), prop(s|ping|ped) up the table`,
+    (back|bottom|foot) of the (pack|field|table|pile|list|league), prop(s|ping|ped) up the table, weak(|est) link`,
   'rank:asc:quantifier': 'least, fewest',
   'edge:last': 'last (|time), latest, most recent(|ly), newest',
-  'edge:first': '(|very) first, earliest, oldest',
+  'edge:first': '(|very) first, earliest, oldest, maiden',
   'edge:first verb:buy': '(start|started|began|begin) (buying|ordering|purchasing)',
   longest: 'longest',
   new: `new(|ly), brand new, first time(|rs), newcomers, acquire(|d), onboard(|ed), sign(|ed) up, (came|come) on board
@@ -47,7 +48,7 @@ export const OPERATORS = {
   lapsed: `lapsed, inactive, dormant, churn(|ed), (gone|went|go|been|fallen|fell) (quiet|silent|cold|dark), silent, quiet
     sleeping, idle
     drifted (away|off), (dropped|fallen|fell) off (the|our) (map|radar), disappeared, vanished, ghosted, (gone|went) (inactive|dormant|missing|awol), dried up, stale, stopped
-    (|over)due for (an|a|another) (order|reorder)`,
+    (|over)due for (an|a|another) (order|reorder), radio silen(t|ce), awol`,
   gain: 'gain(|s|ed|ing), add(|s|ed|ing), win, won, pick(|ed) up, put on, land(|ed), gainer(|s)',
   lose: 'lose(|s), lost, losing, loser(|s), shed, bleed(|s|ing), cost(|s|ing) us',
   'change:up': `grow(|s|n|th|ing), grew, grower(|s), increas(e|es|ed|ing), rise(|s|n), rose, rising, improv(e|es|ed|ing|ement)
@@ -59,8 +60,8 @@ export const OPERATORS = {
     cut (|back), reduc(e|ed|tion), slid(|e)
     plung(e|ed), plummet(|ed), tank(|ed), sank, sunk, erod(e|ed), contract(ed|ion), collaps(e|ed), tumbl(e|ed), (scaled|pulled) back, downturn, dropoff, fallers
     negative growth`,
-  change:
-    'change(|s|d), delta, variance, swing, (|go|gone|went) up or down, (grow|grew|grown) or (shrink|shrank|shrunk|decline|fall)',
+  change: `change(|s|d), delta, variance, swing, (|go|gone|went) up or down, (grow|grew|grown) or (shrink|shrank|shrunk|decline|fall)
+    better or worse`,
   'change step:year': 'year (over|on) year, yoy',
   'change step:quarter': 'quarter (over|on) quarter, qoq',
   'change step:month': 'month (over|on) month, mom',
@@ -124,7 +125,8 @@ export const OPERATORS = {
     picked, chosen, chose, opted for, go for, went for, (do|did|done|doing) business, (put|puts|sent|send|sends) in, submitted, stocked up on
     hear from, (showed|shown|turned) up, (purchase|order|buying) history, to order`,
   'verb:buy exclusionVerb': 'take(|s|n), took, taking',
-  'verb:sell': 'sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written, shipped to, flog(|s|ged)',
+  'verb:sell': `sell(|s|ing), sold, clos(e|es|ed), handle(|s|d), wrote, written, shipped to, flog(|s|ged)
+    we (bill|write)`,
   'verb:link': `(come|comes|came|coming) (from|out of|through), account(|s|ed|ing) for, (make|makes|made|making) up, represent(|s|ed)
     contribut(e|es|ed|ing), (go|goes|went) to, (generated|driven|made|brought in) by, (due|down|attributable) to, belongs to`,
   'verb:be grammaticalNumber:singular': 'is, was',
@@ -148,7 +150,7 @@ export const OPERATORS = {
     about to, walk(|ing), call(|ing) (with|on), parked, standing, sitting, travel(|l)ing, flying, prep(|ping|aring)
     (before|when|after) i (|go|see|get|meet|speak|talk|ring|phone|call|head|pop|drop|leave), call, meet, (pop|popping|drop|dropping|stop|stopping|swing|swinging) (by|in on), head(|ed) (|over|out), trip, next stop
     off to, due (at|in), catching up with`,
-  'smallTalk:greeting': 'hi, hello, hey, good (morning|afternoon|evening), morning, howdy',
+  'smallTalk:greeting': 'hi, hello, hey, good (morning|afternoon|evening), morning, howdy, gday, howzit, hiya',
   'smallTalk:thanks': 'thanks (|a lot), thank you (|very much), cheers, bye, goodbye, never mind, cancel, forget it',
   'smallTalk:help': `help, what (|else) (can|could|should) (i|you) (ask|do|say|answer), what (|kind of|sort of) questions, example(|s)
     how does (this|it) work, who are you, what do you know, what data (do you have|is there)`,
