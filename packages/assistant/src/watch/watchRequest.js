@@ -35,7 +35,7 @@ export function parseWatchRequest(text, { today, lang }) {
     const expression = period
       ? null
       : readPeriod(tokens, index, { today, lang, firstYear: 2000, isQuantity: () => false });
-    period ??= expression?.resolve({});
+    period ??= expression?.computePeriod({});
     const phrase = expression && period ? expression : readPhrase(tokens, index);
     if (!phrase && tokens[index].type !== 'symbol') subjectIndexes.push(index);
     tags.add(phrase?.value);
