@@ -1,5 +1,6 @@
 import { LIMITS } from '@roadlark/protocol';
 import { createTaskId, extractTaskSuggestions } from '../../drafts/tasks/taskSuggestions.js';
+import { capitalizeText } from '../../language/format.js';
 import { createExcerpt } from '../createExcerpt.js';
 import { TEXTS } from '../texts/index.js';
 import { readUtterance } from '../vocabulary/index.js';
@@ -15,7 +16,7 @@ const splitSentences = (text) => text.replace(/(\D[.!?])\s+/g, '$1\n').split('\n
 function replaceAddressee(title, addresseeWords) {
   const replacements = new Map(Object.entries(addresseeWords));
   const text = title.replace(/\S+/g, (word) => replacements.get(word) ?? word);
-  return createExcerpt(text[0].toUpperCase() + text.slice(1), LIMITS.taskTitleLength);
+  return createExcerpt(capitalizeText(text), LIMITS.taskTitleLength);
 }
 
 /** Restates the words after "could you send me" as the salesperson's own commitment. */

@@ -1,6 +1,7 @@
 import { toLocalDateTime } from '@roadlark/protocol';
 import { formatDate } from '../../language/format.js';
 import { updateRecord } from '../draftState.js';
+import { capitalizeText } from '../text/tokenLists.js';
 import { resolveDueAt } from '../time/resolveDueAt.js';
 import { UNCLEAR_EDIT, filterTargets, listTargetWords, reviseBody } from './readEdit.js';
 
@@ -12,7 +13,7 @@ function reviseDate({ body }, oldDate, newDate, { lang }, options) {
       time.role === 'deadline' ? 'deadline' : 'point'
     ];
     const text = `${preposition} ${formatDate(newDate, { lang, isLong: true })}`;
-    return /^(On|By|Am|Bis|To|Ye|Ge|He|Mor)/.test(raw) ? text[0].toUpperCase() + text.slice(1) : text;
+    return /^(On|By|Am|Bis|To|Ye|Ge|He|Mor)/.test(raw) ? capitalizeText(text) : text;
   };
   return oldDate === newDate
     ? body

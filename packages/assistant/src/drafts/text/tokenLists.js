@@ -12,6 +12,7 @@ export const isPunctuation = (token) => PUNCTUATION_PATTERN.test(token?.value ??
 export const isCapitalized = (token) => token?.type === 'word' && token.raw[0] !== token.raw[0].toLowerCase();
 /** Like `isCapitalized`, but false for "I", which even an uncased transcript capitalises. */
 export const isCapitalizedWord = (token) => isCapitalized(token) && !/^i('|$)/.test(token.value);
+/** Capitalises only a Latin letter, so that "µm" keeps its meaning. */
 export const capitalizeText = (text) => text.replace(/^[a-zà-öø-þ]/, (letter) => letter.toUpperCase());
 export const omitPunctuation = (tokens) => tokens.filter((token) => !isPunctuation(token));
 export const filterByType = (tokens, type) => tokens.filter((token) => token.type === type);
