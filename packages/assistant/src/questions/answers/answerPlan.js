@@ -46,6 +46,13 @@ function describeCoverage({ messages }, { filters, groupBy }, { values }) {
   return values.salesRep.length > 1 ? messages.coversTeam(values.salesRep.length) : messages.coversAllSales;
 }
 
+function describeDataRange(writer, firstDate, lastDate) {
+  const { dataRange, dataStarts, dataEnds } = writer.messages;
+  if (!firstDate) return lastDate && dataEnds(writer.formatDate(lastDate));
+  const start = writer.formatDate(firstDate);
+  return lastDate ? dataRange(start, writer.formatDate(lastDate)) : dataStarts(start);
+}
+
 /** Runs `plan` and returns the reply. A period that the data does not reach is refused, because zero would be wrong. */
 export async function answerPlan(plan, environment) {
   const {
@@ -69,8 +76,7 @@ export async function answerPlan(plan, environment) {
     ...writeReply(environment, (writer) => [
       ...answer.listSentences(writer),
       plan.isPersonal && describeCoverage(writer, plan, environment.catalog),
-      startsLate && writer.messages.dataStarts(writer.formatDate(firstDate)),
-      endsEarly && writer.messages.dataEnds(writer.formatDate(lastDate)),
+      describeDataRange(writer, startsLate && firstDate, endsEarly && lastDate),
     ]),
     interpretation: createInterpretation(plan, environment),
     attachments: answer.attachments.filter(Boolean),

@@ -177,6 +177,7 @@ export const GERMAN_MESSAGES = {
     `Die ${EDGES[edge]}n Aufträge${describeBuyer(customer)}${scope} kamen am ${date}; an diesem Tag waren es ${count}.`,
   daysAgo: (count, isOne) => `Das ist ${count} ${isOne ? 'Tag' : 'Tage'} her.`,
   truncated: (visibleCount, count) => `Die Tabelle zeigt ${visibleCount} von ${count} Zeilen.`,
+  dataRange: (start, end) => `Die Daten reichen vom ${start} bis ${end}.`,
   dataEnds: (date) => `Die Daten enden am ${date}.`,
   dataStarts: (date) => `Die Daten beginnen am ${date}.`,
 };

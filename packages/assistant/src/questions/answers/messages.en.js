@@ -170,6 +170,7 @@ export const ENGLISH_MESSAGES = {
     `The ${edge} orders${describeBuyer(customer)}${scope} were placed on ${date}; there were ${count} that day.`,
   daysAgo: (count, isOne) => `That was ${count} ${isOne ? 'day' : 'days'} ago.`,
   truncated: (visibleCount, count) => `The table shows ${visibleCount} of ${count} rows.`,
+  dataRange: (start, end) => `The data runs from ${start} to ${end}.`,
   dataEnds: (date) => `The data ends on ${date}.`,
   dataStarts: (date) => `The data starts on ${date}.`,
 };

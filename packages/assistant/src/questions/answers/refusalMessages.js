@@ -52,8 +52,7 @@ export const REFUSAL_MESSAGES = {
     tooManyOrders: () => 'That covers too many orders to go through. Please narrow it to a period or a customer.',
     missingField: ({ field }) => `The sales data has no column for ${field}.`,
     incompleteField: ({ field }) => `Some of these sales lines have no ${field}, so the figure would be wrong.`,
-    outsideData: ({ period, firstDate, lastDate }) =>
-      `I have no data ${period}. The data runs from ${firstDate} to ${lastDate}.`,
+    outsideData: ({ period, dataRange }) => `I have no data ${period}. ${dataRange}`,
     examples: {
       breakdown: (field) => `Revenue by ${field}?`,
       ranking: (rows, year) => `Top 5 ${rows} in ${year}?`,
@@ -118,8 +117,7 @@ export const REFUSAL_MESSAGES = {
     tooManyOrders: () => 'Das sind zu viele Aufträge für eine Auswertung. Bitte grenzen Sie Zeitraum oder Kunde ein.',
     missingField: ({ field }) => `Die Verkaufsdaten haben keine Spalte für ${field}.`,
     incompleteField: ({ field }) => `Bei einigen dieser Verkäufe fehlen die ${field}; die Zahl wäre deshalb falsch.`,
-    outsideData: ({ period, firstDate, lastDate }) =>
-      `Ich habe keine Daten ${period}. Die Daten reichen vom ${firstDate} bis ${lastDate}.`,
+    outsideData: ({ period, dataRange }) => `Ich habe keine Daten ${period}. ${dataRange}`,
     examples: {
       breakdown: (field) => `Umsatz nach ${field}?`,
       ranking: (rows, year) => `Top 5 ${rows} ${year}?`,

@@ -130,8 +130,7 @@ export function createRefusalReply({ reason, details }, environment) {
       field: details.field && (messages.optionalFields[details.field] ?? writer.getFieldNoun(details.field, 2)),
       ...(details.period && {
         period: writer.describePeriod(details.period),
-        firstDate: writer.formatDate(catalog.firstDate),
-        lastDate: writer.formatDate(catalog.lastDate),
+        dataRange: writer.messages.dataRange(writer.formatDate(catalog.firstDate), writer.formatDate(catalog.lastDate)),
       }),
     });
   const reply = {

@@ -34,6 +34,13 @@ describe('wording', () => {
     expect(getValue(reply)).toBe(1_234_567.89);
   });
 
+  it('names both ends of the data in one sentence', async () => {
+    const lines = ['2026-03-02', '2026-10-05'].map((date) => ({ date, revenue: 5 }));
+    expect((await askConversation('revenue in 2026', { source: { lines } })).speechText).toBe(
+      'Revenue in 2026 was 10 euros. The data runs from 2 March 2026 to 5 October 2026.',
+    );
+  });
+
   it('keeps markup in a name as text', async () => {
     const reply = await askConversation('best customer', {
       source: { lines: [{ date: '2027-01-04', revenue: 5, customer: '*A* [b](c)' }] },
