@@ -15,10 +15,14 @@ function createFakeCardReader(camera) {
       uris.forEach((uri) => camera.photoUris.delete(uri));
     }
   }
-  const image = { saveAsync: async () => camera.writePhoto('ImageManipulator') };
+  function createSharedObject(methods) {
+    camera.sharedObjectCount += 1;
+    return { ...methods, release: () => (camera.sharedObjectCount -= 1) };
+  }
+  const renderAsync = async () => createSharedObject({ saveAsync: async () => camera.writePhoto('ImageManipulator') });
   return createCardReader({
     FileSystem: { Directory: Entry, File: Entry, Paths: { cache: { uri: CACHE_URI } } },
-    ImageManipulator: { manipulate: () => ({ renderAsync: async () => image }) },
+    ImageManipulator: { manipulate: () => createSharedObject({ renderAsync }) },
     Localization: { getLocales: () => [{ regionCode: 'DE' }] },
     TextExtractor: {
       async extractTextFromImage(uri) {
@@ -34,11 +38,12 @@ function createFakeCardReader(camera) {
 export function createFakeCameraServices() {
   let photoCount = 0;
   const camera = {
-    permission: { isGranted: true, canAskAgain: true, wasAsked: true },
+    permission: { isGranted: true, wasAsked: true },
     viewProps: null,
     textBlocks: [],
     isModelDownloaded: true,
     photoUris: new Set(),
+    sharedObjectCount: 0,
     getPermission: async () => camera.permission,
     requestPermission: async () => camera.permission,
     writePhoto(directoryName) {

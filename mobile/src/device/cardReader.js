@@ -20,9 +20,12 @@ export function createCardReader({
   /** Returns the recognised lines (iOS) or blocks (Android). The photo is deleted whatever the outcome. */
   async function readPhotoText(photoUri) {
     const uris = [photoUri];
+    let context;
+    let image;
     try {
       // The camera stores rotation only as metadata, which recognition on iOS ignores. Re-encoding applies it.
-      const image = await ImageManipulator.manipulate(photoUri).renderAsync();
+      context = ImageManipulator.manipulate(photoUri);
+      image = await context.renderAsync();
       const { uri } = await image.saveAsync();
       uris.push(uri);
       // The extractor strips the scheme without decoding the path.
@@ -31,6 +34,9 @@ export function createCardReader({
       throw new RoadlarkError('RECOGNITION_FAILED', `text recognition failed: ${error.message}`);
     } finally {
       for (const uri of uris) deleteEntry(new File(uri));
+      // Both hold the decoded photo in native memory until they are released or collected.
+      image?.release();
+      context?.release();
     }
   }
 

@@ -10,8 +10,8 @@ export function useCameraPermission() {
   const [permission, setPermission] = useState(null);
 
   useEffect(() => {
-    const readPermission = () => camera.getPermission().then(setPermission, reportError);
-    readPermission();
+    const readPermission = (options) => camera.getPermission(options).then(setPermission, reportError);
+    readPermission({ shouldRenew: true });
     return appState.subscribe((state) => state === 'active' && readPermission());
   }, [camera, appState, reportError]);
 
