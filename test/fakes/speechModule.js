@@ -14,7 +14,7 @@ const VOICES_BY_OS = {
 };
 
 /** A fake of expo-speech that, like some engines, reports a stopped utterance as completed. */
-export function createFakeSpeechModule(platform, { voices = VOICES_BY_OS[platform.OS] } = {}) {
+export function createFakeSpeechModule(platform, { voices = VOICES_BY_OS[platform.OS], engineStartDelayMs } = {}) {
   let utterance = null;
 
   const speech = {
@@ -32,7 +32,10 @@ export function createFakeSpeechModule(platform, { voices = VOICES_BY_OS[platfor
   };
 
   const speechModule = {
-    getAvailableVoicesAsync: async () => voices,
+    async getAvailableVoicesAsync() {
+      if (engineStartDelayMs) await new Promise((resolve) => setTimeout(resolve, engineStartDelayMs));
+      return voices;
+    },
     speak(text, options) {
       speech.calls.push({ text, language: options.language, voice: options.voice });
       if (speech.isUnresponsive) return;

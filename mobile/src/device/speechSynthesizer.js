@@ -1,6 +1,5 @@
 import { selectLocale } from './speechLocales';
 
-const VOICE_QUERY_TIMEOUT_MS = 3000;
 const WATCHDOG_BASE_MS = 4000;
 const WATCHDOG_MS_PER_CHARACTER = 200;
 
@@ -9,16 +8,6 @@ export function createSpeechSynthesizer(speechModule, { platform, getDeviceLocal
   const voiceOptionsByLanguage = {};
   let generation = 0;
   let watchdogTimer;
-
-  function listVoices() {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve([]), VOICE_QUERY_TIMEOUT_MS);
-      speechModule
-        .getAvailableVoicesAsync()
-        .then(resolve, () => resolve([]))
-        .finally(() => clearTimeout(timer));
-    });
-  }
 
   function selectVoiceOptions(allVoices, lang) {
     // Android does not report whether a voice needs the network; only the name of Google's voices does.
@@ -37,17 +26,17 @@ export function createSpeechSynthesizer(speechModule, { platform, getDeviceLocal
     clearTimeout(watchdogTimer);
   }
 
-  function stop() {
+  function stopSpeech() {
     invalidateCallbacks();
     speechModule.stop().catch(() => {});
   }
 
   return {
-    stop,
+    stop: stopSpeech,
 
-    /** Initialises the engine and returns whether it has a local voice for `lang`. */
+    /** Initialises the engine and returns whether it has a local voice for `lang`. A failed engine may never answer. */
     async prepareVoice(lang) {
-      const voiceOptions = selectVoiceOptions(await listVoices(), lang);
+      const voiceOptions = selectVoiceOptions(await speechModule.getAvailableVoicesAsync().catch(() => []), lang);
       if (voiceOptions) voiceOptionsByLanguage[lang] = voiceOptions;
       return voiceOptions !== null;
     },
@@ -59,21 +48,21 @@ export function createSpeechSynthesizer(speechModule, { platform, getDeviceLocal
     speak(sentence, { lang, onFinish }) {
       invalidateCallbacks();
       const ownGeneration = generation;
-      const finish = () => {
+      const finishSentence = () => {
         if (generation !== ownGeneration) return;
         invalidateCallbacks();
         onFinish();
       };
       const timeoutMs = WATCHDOG_BASE_MS + sentence.length * WATCHDOG_MS_PER_CHARACTER;
       watchdogTimer = setTimeout(() => {
-        stop();
+        stopSpeech();
         onFinish();
       }, timeoutMs);
       speechModule.speak(sentence, {
         ...voiceOptionsByLanguage[lang],
-        onDone: finish,
-        onStopped: finish,
-        onError: finish,
+        onDone: finishSentence,
+        onStopped: finishSentence,
+        onError: finishSentence,
       });
     },
   };

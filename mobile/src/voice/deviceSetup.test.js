@@ -143,6 +143,16 @@ describe('voices', () => {
     expect(controller.getState()).toMatchObject({ status: 'listening', hasVoice: false });
   });
 
+  it('listens without a voice while the engine starts slowly, and speaks in the next session', async () => {
+    const { controller, speech, start, wait } = createVoiceHarness({ engineStartDelayMs: 5000 });
+    await start({ openingText: 'First.' });
+    await wait(3000);
+    expect(controller.getState()).toMatchObject({ status: 'listening', hasVoice: false });
+    await wait(2000);
+    await start({ openingText: 'Second.' });
+    expect(speech.getSentences()).toEqual(['Second.']);
+  });
+
   it('resumes listening when the engine never calls back', async () => {
     const { controller, speech, start, wait } = createVoiceHarness();
     speech.isUnresponsive = true;
