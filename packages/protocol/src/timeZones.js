@@ -1,14 +1,30 @@
 import { z } from 'zod';
 
 const DAY_MS = 86_400_000;
+const FORMAT_OPTIONS = {
+  hourCycle: 'h23',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+};
 const formattersByTimeZone = new Map();
+
+function createFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone });
+  } catch (error) {
+    // Hermes can reject a valid name as an option, even that of the zone in which it formats by default.
+    const localFormatter = new Intl.DateTimeFormat('en-US', FORMAT_OPTIONS);
+    if (localFormatter.resolvedOptions().timeZone !== timeZone) throw error;
+    return localFormatter;
+  }
+}
 
 function getFormatter(timeZone) {
   const cacheKey = timeZone.toLowerCase();
-  if (!formattersByTimeZone.has(cacheKey)) {
-    const fields = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
-    formattersByTimeZone.set(cacheKey, new Intl.DateTimeFormat('en-US', { timeZone, hourCycle: 'h23', ...fields }));
-  }
+  if (!formattersByTimeZone.has(cacheKey)) formattersByTimeZone.set(cacheKey, createFormatter(timeZone));
   return formattersByTimeZone.get(cacheKey);
 }
 
