@@ -17,6 +17,7 @@ import { pollValue, startVoicePhone } from '../support/voicePhone.js';
 const SPEECH = createTone({ durationMs: 100 });
 const CHUNK_COUNT = 60;
 const WAV_HEADER_BYTES = 44;
+const RECORDING_BYTES = WAV_HEADER_BYTES + 2 * CHUNK_COUNT * SPEECH.byteLength;
 const VISIT = 'I was at Brightmoor Bakery today. They liked the samples.';
 const ADDITION = 'Their oven is twelve years old.';
 const OTHER_VISIT = 'I visited Tarnwick Garage today. They need filters.';
@@ -27,6 +28,7 @@ const listDictations = async () =>
   (await readDraftState(runtime.database)).drafts.map(({ record }) => record.dictatedText.replaceAll('\n', ' '));
 const listMessages = () => runtime.database.select().from(messages);
 const countChunks = () => runtime.database.$count(audioChunks);
+const listUploadSizes = () => server.requests.map(({ wav }) => wav.length);
 const leaveUnanswered = () => {};
 
 /** A socket factory whose connections the test can cut. `sentFrames` holds what was sent since the last cut. */
@@ -104,8 +106,7 @@ describe('a recording whose socket drops while the button is held', () => {
     await restoreConnection();
     await dropConnection();
     await restoreConnection();
-    const expectedByteCount = WAV_HEADER_BYTES + 2 * CHUNK_COUNT * SPEECH.byteLength;
-    expect(server.requests.map(({ wav }) => wav.length)).toEqual([expectedByteCount]);
+    expect(listUploadSizes()).toEqual([RECORDING_BYTES]);
     expect([await listDictations(), await countChunks()]).toEqual([[VISIT], 0]);
     expect(await listConversations(runtime.database, { limit: 2 })).toMatchObject([{ title: VISIT }]);
   });
@@ -174,6 +175,18 @@ describe('a recording whose socket drops while the button is held', () => {
       expect([await listMessages(), await countChunks(), countSentChunks()]).toEqual([[], 0, 0]);
     });
   });
+});
+
+it('sends a recording again from its start and speaks the reply when the socket returns before release', async () => {
+  await startRecording();
+  await pollValue(countSentChunks).toBe(CHUNK_COUNT);
+  link.socket.terminate();
+  await pollValue(countSentChunks).toBe(2 * CHUNK_COUNT);
+  recordSpeech();
+  server.enqueueReplies(VISIT);
+  phone.controller.release();
+  await pollValue(() => phone.speech.getSentences().join(' ')).toContain('Brightmoor Bakery');
+  expect([listUploadSizes(), await listDictations()]).toEqual([[RECORDING_BYTES], [VISIT]]);
 });
 
 it('joins two recordings in one draft when the socket drops before the first transcript', async () => {
