@@ -1,19 +1,17 @@
 import { useSyncExternalStore } from 'react';
+import { createListenerSet } from '../../mobile/src/domain/listenerSet';
 
 /** State that a stand-in shares with its panel. */
 export function createObservableState(initialState) {
-  const listeners = new Set();
+  const { subscribe, notifyListeners } = createListenerSet();
   let state = initialState;
   return {
     getState: () => state,
     updateState(fields) {
       state = { ...state, ...fields };
-      listeners.forEach((listener) => listener());
+      notifyListeners();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 

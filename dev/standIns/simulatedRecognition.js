@@ -8,8 +8,8 @@ const LEVEL_DECAY_MS = 160;
  */
 export function createSimulatedRecognition({ getState, updateState }) {
   const events = new EventTarget();
-  const emit = (name, detail) => events.dispatchEvent(new CustomEvent(name, { detail }));
-  const emitText = (transcript) => emit('result', { isFinal: false, results: [{ transcript }] });
+  const emitEvent = (name, detail) => events.dispatchEvent(new CustomEvent(name, { detail }));
+  const emitText = (transcript) => emitEvent('result', { isFinal: false, results: [{ transcript }] });
   const getPermission = async () => ({ granted: !getState().isDenied, canAskAgain: false });
   let words = [];
   let browserRecognition = null;
@@ -21,8 +21,8 @@ export function createSimulatedRecognition({ getState, updateState }) {
     browserRecognition = null;
     updateState({ isOpen: false });
     setTimeout(() => {
-      if (error) emit('error', { error });
-      emit('end');
+      if (error) emitEvent('error', { error });
+      emitEvent('end');
     }, EVENT_DELAY_MS);
   }
 
@@ -46,7 +46,7 @@ export function createSimulatedRecognition({ getState, updateState }) {
     words = [];
     if (usesRealMicrophone) startBrowserRecognition(lang);
     updateState({ isOpen: true });
-    return emit('start');
+    return emitEvent('start');
   }
 
   return {
@@ -55,8 +55,8 @@ export function createSimulatedRecognition({ getState, updateState }) {
     hearWord(word) {
       if (!getState().isOpen) return;
       words.push(word);
-      emit('volumechange', { value: 3 + word.length });
-      setTimeout(() => emit('volumechange', { value: 0 }), LEVEL_DECAY_MS);
+      emitEvent('volumechange', { value: 3 + word.length });
+      setTimeout(() => emitEvent('volumechange', { value: 0 }), LEVEL_DECAY_MS);
       emitText(words.join(' '));
     },
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import WebSocket from 'ws';
+import { createListenerSet } from '../../mobile/src/domain/listenerSet.js';
 import { createFakeCameraServices } from './cameraServices.js';
 import { createFakeSharingServices } from './sharingServices.js';
 import { createFakeSqlite } from './sqlite.js';
@@ -7,14 +8,8 @@ import { createFakeTaskServices } from './taskServices.js';
 import { createFakeVoiceServices } from './voiceServices.js';
 
 function createFakeEventSource() {
-  const listeners = new Set();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    emit: (value) => [...listeners].forEach((listener) => listener(value)),
-  };
+  const { subscribe, notifyListeners } = createListenerSet();
+  return { subscribe, emit: notifyListeners };
 }
 
 function createFakeKeyValueStorage() {
@@ -22,7 +17,6 @@ function createFakeKeyValueStorage() {
   return {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => items.set(key, value),
-    removeItem: async (key) => items.delete(key),
     getAllKeys: async () => [...items.keys()],
     clear: async () => items.clear(),
   };

@@ -4,7 +4,7 @@ const SEGMENT_PAUSE_MS = 700;
 const SUPPORTED_LOCALES = ['de-AT', 'de-DE', 'en-GB', 'en-US'];
 
 /** `onPause` is what the recogniser does when the speaker pauses. */
-export const RECOGNITION_PROFILES = {
+const RECOGNITION_PROFILES = {
   ios17: { platform: { OS: 'ios', Version: '17.5' }, onPause: 'accumulate' },
   ios18: { platform: { OS: 'ios', Version: '18.2' }, onPause: 'finalizeSegment' },
   ios18WithoutFinals: { platform: { OS: 'ios', Version: '18.0' }, onPause: 'dropSegment' },

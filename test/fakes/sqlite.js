@@ -24,6 +24,5 @@ export function createFakeSqlite(initialBytes) {
       if (connectionCount > 0) throw new Error(`connectionCount must be 0; is ${connectionCount}`);
       database = new (await initSqlJs()).Database();
     },
-    exportBytes: () => database.export(),
   };
 }

@@ -79,7 +79,7 @@ export function createConversation(runtime) {
     invalidateTags(['Message']);
   }
 
-  function start() {
+  function startModule() {
     if (!select(selectSessionId)) openConversation();
     queue.flushMessages();
     return [
@@ -90,5 +90,5 @@ export function createConversation(runtime) {
     ];
   }
 
-  return { start, sendText, startAudioTurn, retryMessage, openConversation, deleteConversation };
+  return { startModule, sendText, startAudioTurn, retryMessage, openConversation, deleteConversation };
 }

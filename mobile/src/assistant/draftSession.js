@@ -100,7 +100,7 @@ export function createDraftSession({ database, select, observe, reportError, rec
   const clearFollowUp = () => updateState((state) => ({ ...state, followUp: null })).catch(reportError);
 
   return {
-    start: () => observe(selectSessionId, clearFollowUp),
+    startModule: () => observe(selectSessionId, clearFollowUp),
     findCurrentDraft: async (ownerKey) => draftState.findCurrentDraft(await readDraftState(database), ownerKey),
     applyTurn,
     saveDraft,

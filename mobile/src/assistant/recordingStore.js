@@ -76,7 +76,7 @@ export function createRecordingStore({ database, select, observe, invalidateTags
     repository.deleteRecordings(database, { keptOwnerKey }).then(() => invalidateTags(['Message']), reportError);
   }
 
-  function start() {
+  function startModule() {
     const applyWithdrawal = () => select(selectIsConsentWithdrawn) && discardRecordings();
     applyWithdrawal();
     return [
@@ -86,5 +86,10 @@ export function createRecordingStore({ database, select, observe, invalidateTags
     ];
   }
 
-  return { start, startRecording, createChunkReader, countRecordings: () => repository.countRecordings(database) };
+  return {
+    startModule,
+    startRecording,
+    createChunkReader,
+    countRecordings: () => repository.countRecordings(database),
+  };
 }

@@ -54,7 +54,7 @@ export function createContactService({ database, services, invalidateTags }) {
   }
 
   return {
-    start() {
+    startModule() {
       services.cardReader.deletePhotos();
     },
     getSharedContacts,

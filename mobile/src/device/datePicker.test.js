@@ -6,13 +6,13 @@ const REQUEST = { mode: 'datetime', instant: '2027-03-26T08:00:00.000Z', timeZon
 /** Answers each Android dialog with the next of `answers`: an instant, null for Cancel, or an error. */
 function createAndroidPicker(answers) {
   const modes = [];
-  function open({ mode, onValueChange, onDismiss, onError }) {
+  function openPicker({ mode, onValueChange, onDismiss, onError }) {
     const answer = answers[modes.push(mode) - 1];
     if (answer instanceof Error) onError(answer);
     else if (answer) onValueChange({}, new Date(answer));
     else onDismiss();
   }
-  return { modes, ...createDatePicker({ DateTimePickerAndroid: { open } }, 'android') };
+  return { modes, ...createDatePicker({ DateTimePickerAndroid: { open: openPicker } }, 'android') };
 }
 
 describe('createDatePicker on Android', () => {

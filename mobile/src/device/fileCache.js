@@ -1,5 +1,5 @@
 export function createFileCache({ Paths }) {
-  function clear() {
+  function clearCache() {
     for (const entry of Paths.cache.list()) {
       try {
         entry.delete();
@@ -8,5 +8,5 @@ export function createFileCache({ Paths }) {
       }
     }
   }
-  return { clear };
+  return { clear: clearCache };
 }

@@ -27,7 +27,7 @@ export function createNotifier(Notifications) {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   /** Creates or renames the Android channel and the action buttons. `labels` is `{ channel, done, snooze }`. */
-  async function configure(labels) {
+  async function configureChannel(labels) {
     const importance = Notifications.AndroidImportance.HIGH;
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: labels.channel, importance });
     // Without `opensAppToForeground`, an app that is not running never receives the action.
@@ -37,7 +37,7 @@ export function createNotifier(Notifications) {
   }
 
   /** Schedules a reminder at the instant `fireAt` or every day at `dailyTime`, replacing one with the same `id`. */
-  async function schedule({ id, taskId, title, body, fireAt, dailyTime }) {
+  async function scheduleReminder({ id, taskId, title, body, fireAt, dailyTime }) {
     if (fireAt && Date.parse(fireAt) - Date.now() < MIN_LEAD_TIME_MS) return;
     const data = fireAt ? { taskId, fireAt } : { taskId };
     await Notifications.scheduleNotificationAsync({
@@ -69,8 +69,8 @@ export function createNotifier(Notifications) {
   }
 
   return {
-    configure,
-    schedule,
+    configure: configureChannel,
+    schedule: scheduleReminder,
     listPending,
     subscribeToResponses,
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),

@@ -2,7 +2,7 @@ const DATABASE_NAME = 'roadlark.db';
 
 /** The database keeps SQLite's default rollback journal, so a closed database is a single file. */
 export function createSqlite(SQLite) {
-  async function open() {
+  async function openDatabase() {
     const connection = await SQLite.openDatabaseAsync(DATABASE_NAME);
     // Overwrites deleted rows, so that discarded audio does not stay in the file's free pages.
     await connection.execAsync('PRAGMA secure_delete = ON');
@@ -17,5 +17,5 @@ export function createSqlite(SQLite) {
     }
     return { queryRows, close: () => connection.closeAsync() };
   }
-  return { open, deleteDatabase: () => SQLite.deleteDatabaseAsync(DATABASE_NAME) };
+  return { open: openDatabase, deleteDatabase: () => SQLite.deleteDatabaseAsync(DATABASE_NAME) };
 }

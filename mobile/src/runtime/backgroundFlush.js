@@ -1,4 +1,4 @@
 /** redux-persist writes from a timer, which does not fire in the background, where the system can end the app. */
 export function createBackgroundFlush({ services, persistor }) {
-  return { start: () => services.appState.subscribe((state) => state !== 'active' && persistor.flush()) };
+  return { startModule: () => services.appState.subscribe((state) => state !== 'active' && persistor.flush()) };
 }

@@ -18,7 +18,7 @@ import { createVoiceService } from '../voice/voiceService';
 import { createBackgroundFlush } from './backgroundFlush';
 import { createLanguageSync } from './languageSync';
 
-/** A factory can use the modules listed before it. A module's optional `start()` returns its stop functions. */
+/** A factory can use the modules listed before it. A module's optional `startModule()` returns its stop functions. */
 const MODULE_FACTORIES = {
   language: createLanguageSync,
   consent: createConsentGate,
@@ -51,7 +51,7 @@ async function startRuntime(database, { services, migrationScripts, onError, onR
     invalidateTags: (tags) => store.dispatch(api.util.invalidateTags(tags)),
   });
   for (const [name, createModule] of Object.entries(MODULE_FACTORIES)) runtime[name] = createModule(runtime);
-  const stopFunctions = Object.keys(MODULE_FACTORIES).flatMap((name) => runtime[name].start?.() ?? []);
+  const stopFunctions = Object.keys(MODULE_FACTORIES).flatMap((name) => runtime[name].startModule?.() ?? []);
 
   runtime.stop = async function stopRuntime() {
     if (isStopped) return;

@@ -29,11 +29,11 @@ it('writes unsent text in the tick in which the app enters the background', asyn
 });
 
 it('closes the database although a module fails to stop', async () => {
-  const unsubscribe = () => {
+  const removeListener = () => {
     throw new Error('subscription is gone');
   };
   const { services, stop } = await startTestRuntime(
-    createFakePhoneServices({ network: { subscribe: () => unsubscribe } }),
+    createFakePhoneServices({ network: { subscribe: () => removeListener } }),
   );
   await stop();
   await expect(services.sqlite.deleteDatabase()).resolves.toBeUndefined();

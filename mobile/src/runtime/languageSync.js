@@ -7,7 +7,7 @@ export function createLanguageSync({ services, i18n, select, observe }) {
     if (language !== i18n.language) i18n.changeLanguage(language);
   }
   return {
-    start() {
+    startModule() {
       applyLanguage();
       return [observe(selectUiLanguage, applyLanguage), services.appState.subscribe(applyLanguage)];
     },

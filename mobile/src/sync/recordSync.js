@@ -72,7 +72,7 @@ export function createRecordSync(runtime) {
     refreshRecords();
   }
 
-  function start() {
+  function startModule() {
     const syncWithoutBackoff = () => requestSync({ ignoresBackoff: true, checksDeletions: true });
     syncWithoutBackoff();
     return [
@@ -88,7 +88,7 @@ export function createRecordSync(runtime) {
   }
 
   return {
-    start,
+    startModule,
     commitChange,
     requestSync,
     retryNow: () => requestSync({ ignoresBackoff: true, includesRejected: true }),

@@ -18,7 +18,7 @@ function computeReconnectDelayMs(failureCount) {
  */
 export function createSocketClient({ createSocket, url, session, onStatusChange, onPush }) {
   const pendingTurns = createPendingTurns((event) => connection?.sendEvent(event));
-  let statusWaiters = [];
+  let statusResolvers = [];
   let status;
   let connection = null;
   let retryTimer = null;
@@ -30,14 +30,14 @@ export function createSocketClient({ createSocket, url, session, onStatusChange,
     onStatusChange(status);
     if (status !== 'online') pendingTurns.rejectAll('OFFLINE');
     if (status === 'connecting') return;
-    statusWaiters.forEach((resolve) => resolve());
-    statusWaiters = [];
+    statusResolvers.forEach((resolve) => resolve());
+    statusResolvers = [];
   }
 
   function scheduleRetry() {
     if (isClosed) return;
     failureCount += 1;
-    retryTimer = setTimeout(connect, computeReconnectDelayMs(failureCount));
+    retryTimer = setTimeout(openConnection, computeReconnectDelayMs(failureCount));
     setStatus('offline');
   }
 
@@ -46,10 +46,10 @@ export function createSocketClient({ createSocket, url, session, onStatusChange,
     const wasOnline = status === 'online';
     if (code !== SOCKET_CLOSE_UNAUTHORIZED || (isRefreshedToken && !wasOnline)) return scheduleRetry();
     if (wasOnline) setStatus('connecting');
-    return session.refreshTokens(token).then(() => connect({ isRefreshedToken: true }), scheduleRetry);
+    return session.refreshTokens(token).then(() => openConnection({ isRefreshedToken: true }), scheduleRetry);
   }
 
-  async function connect({ isRefreshedToken = false } = {}) {
+  async function openConnection({ isRefreshedToken = false } = {}) {
     clearTimeout(retryTimer);
     retryTimer = null;
     try {
@@ -82,7 +82,7 @@ export function createSocketClient({ createSocket, url, session, onStatusChange,
   }
 
   setStatus('connecting');
-  connect();
+  openConnection();
   return {
     /** Sends `event` and resolves with its terminal event. Rejects with `OFFLINE`, `TIMEOUT` or `CANCELLED`. */
     async sendTurn(event, { readNextChunk, ...options }) {
@@ -94,9 +94,9 @@ export function createSocketClient({ createSocket, url, session, onStatusChange,
       if (readNextChunk) sendRemainingChunks(turn, event, readNextChunk).catch(() => turn.cancelTurn('INTERNAL_ERROR'));
       return turn.result;
     },
-    waitUntilSettled: () => status === 'connecting' && new Promise((resolve) => statusWaiters.push(resolve)),
+    waitUntilSettled: () => status === 'connecting' && new Promise((resolve) => statusResolvers.push(resolve)),
     /** Skips the backoff delay, or probes an open socket. */
-    retryNow: () => (retryTimer ? connect() : connection?.sendPing()),
+    retryNow: () => (retryTimer ? openConnection() : connection?.sendPing()),
     close() {
       isClosed = true;
       clearTimeout(retryTimer);

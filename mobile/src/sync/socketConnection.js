@@ -25,7 +25,7 @@ export function openSocketConnection({ createSocket, url, token, onReady, onEven
 
   const sendEvent = (event) => isOpen && socket.send(JSON.stringify(event));
 
-  function close() {
+  function closeSocket() {
     isOpen = false;
     clearTimeout(heartbeatTimer);
     clearTimeout(responseTimer);
@@ -38,7 +38,7 @@ export function openSocketConnection({ createSocket, url, token, onReady, onEven
   }
 
   function handleClose(closeEvent) {
-    close();
+    closeSocket();
     onClose(closeEvent?.code);
   }
 
@@ -81,5 +81,5 @@ export function openSocketConnection({ createSocket, url, token, onReady, onEven
   socket.onclose = handleClose;
   // Every error is followed by a close event.
   socket.onerror = () => {};
-  return { sendEvent, sendPing, close };
+  return { sendEvent, sendPing, close: closeSocket };
 }

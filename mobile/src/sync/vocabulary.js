@@ -65,10 +65,10 @@ export function createVocabulary({ database, session, select, observe, invalidat
       .slice(0, MAX_SUGGESTION_COUNT);
   }
 
-  const start = () => [
+  const startModule = () => [
     observe(selectIsOnline, (isOnline) => isOnline && downloadVocabulary().catch(reportError)),
     observe(selectOwnerKey, (ownerKey) => !ownerKey && storeVocabulary(null).catch(reportError)),
   ];
 
-  return { start, getCatalog, suggestCustomers };
+  return { startModule, getCatalog, suggestCustomers };
 }

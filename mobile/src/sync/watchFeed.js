@@ -1,5 +1,6 @@
 import { watchPageSchema } from '@roadlark/protocol';
 import { readStoredValue, writeStoredValue } from '../db/repositories/storedValueRepository';
+import { createListenerSet } from '../domain/listenerSet';
 import { createSerialQueue } from '../domain/serialQueue';
 import {
   ALL_COMPETITORS,
@@ -20,8 +21,8 @@ const ignoreRequestError = () => {};
 
 /** The competitor items of the connected member, cached until disconnect. */
 export function createWatchFeed({ database, session, socket, select, observe, reportError }) {
-  const stateListeners = new Set();
-  const alertListeners = new Set();
+  const stateListeners = createListenerSet();
+  const alertListeners = createListenerSet();
   const enqueueRequest = createSerialQueue();
   let state = EMPTY_WATCH_STATE;
   let pushedItems = [];
@@ -29,7 +30,7 @@ export function createWatchFeed({ database, session, socket, select, observe, re
 
   function setState(nextState) {
     state = nextState;
-    stateListeners.forEach((listener) => listener());
+    stateListeners.notifyListeners();
     const ownerKey = select(selectOwnerKey);
     writeStoredValue(database, STORAGE_KEY, ownerKey && { ownerKey, state: createWatchCache(state) }).catch(
       reportError,
@@ -77,7 +78,7 @@ export function createWatchFeed({ database, session, socket, select, observe, re
   }
 
   function raiseAlert(items) {
-    if (items.length > 0) alertListeners.forEach((listener) => listener(items));
+    if (items.length > 0) alertListeners.notifyListeners(items);
   }
 
   const refreshLoadedLists = () =>
@@ -106,7 +107,7 @@ export function createWatchFeed({ database, session, socket, select, observe, re
     setState(EMPTY_WATCH_STATE);
   }
 
-  function start() {
+  function startModule() {
     enqueueRequest(restoreCache).catch(reportError);
     return [
       observe(selectOwnerKey, clearFeed),
@@ -116,16 +117,11 @@ export function createWatchFeed({ database, session, socket, select, observe, re
     ];
   }
 
-  const createSubscriber = (listeners) => (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
-
   return {
-    start,
+    startModule,
     getState: () => state,
-    subscribe: createSubscriber(stateListeners),
-    subscribeToAlerts: createSubscriber(alertListeners),
+    subscribe: stateListeners.subscribe,
+    subscribeToAlerts: alertListeners.subscribe,
     refreshList,
     loadNextPage,
     markRead,

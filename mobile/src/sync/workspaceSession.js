@@ -28,26 +28,31 @@ export function createWorkspaceSession({ services, store, persistor, select, rep
   }
 
   /** Removes tokens and branding at once. Revocation on the server is attempted but not awaited. */
-  async function disconnect() {
+  async function disconnectWorkspace() {
     const workspace = select(selectWorkspace);
     const token = workspace && (await tokens.getSessionToken().catch(() => null));
     await endSession({ hasSessionExpired: false });
     if (token) sendRequest(fetch, 'DELETE', `${workspace.apiBase}/session`, { token }).catch(() => {});
   }
 
-  async function connect({ apiBase, code }) {
+  async function connectWorkspace({ apiBase, code }) {
     if (!allowedProtocols.includes(new URL(apiBase).protocol)) {
       throw new RoadlarkError('PAIRING_LINK_INSECURE', `apiBase must use ${allowedProtocols}`);
     }
     const response = await postSession(apiBase, 'exchange', { code, deviceName });
-    await disconnect();
+    await disconnectWorkspace();
     await tokens.replaceTokens(response);
     applyProfile(response, apiBase);
     await persistor.flush();
   }
 
   /** Sends a request as `ownerKey`, refreshing once on 401. Rejects with `NOT_CONNECTED` if another owner is connected. */
-  async function request(method, path, { ownerKey = select(selectOwnerKey), ...options } = {}, isRetry = false) {
+  async function sendOwnerRequest(
+    method,
+    path,
+    { ownerKey = select(selectOwnerKey), ...options } = {},
+    isRetry = false,
+  ) {
     function assertOwner() {
       if (!ownerKey || ownerKey !== select(selectOwnerKey)) {
         throw new RoadlarkError('NOT_CONNECTED', `ownerKey ${ownerKey} is not connected`);
@@ -63,16 +68,24 @@ export function createWorkspaceSession({ services, store, persistor, select, rep
     } catch (error) {
       if (error.status !== 401 || isRetry) throw error;
       await tokens.refreshTokens(token);
-      return request(method, path, { ...options, ownerKey }, true);
+      return sendOwnerRequest(method, path, { ...options, ownerKey }, true);
     }
   }
 
-  function start() {
+  function startModule() {
     // iOS keeps the keychain across an uninstall, so tokens without a stored workspace belong to an earlier install.
     if (!select(selectWorkspace)) tokens.deleteTokens().catch(reportError);
     return tokens.releaseTokens;
   }
 
   const { getSessionToken, refreshTokens } = tokens;
-  return { start, connect, disconnect, request, applyProfile, getSessionToken, refreshTokens };
+  return {
+    startModule,
+    connect: connectWorkspace,
+    disconnect: disconnectWorkspace,
+    request: sendOwnerRequest,
+    applyProfile,
+    getSessionToken,
+    refreshTokens,
+  };
 }

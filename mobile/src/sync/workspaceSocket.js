@@ -1,15 +1,16 @@
 import { SOCKET_PATH } from '@roadlark/protocol';
+import { createListenerSet } from '../domain/listenerSet';
 import { selectOwnerKey, selectWorkspace, setConnectionStatus } from '../redux/slices/workspaceSlice';
 import { createSocketClient } from './socketClient';
 
 /** Holds a socket client while a workspace is connected. */
 export function createWorkspaceSocket({ services, store, select, observe, session }) {
-  const pushListeners = new Set();
+  const pushListeners = createListenerSet();
   let client = null;
 
   function handlePush(event) {
     if (event.type === 'workspace_updated') session.applyProfile(event.workspace);
-    pushListeners.forEach((listener) => listener(event));
+    pushListeners.notifyListeners(event);
   }
 
   function replaceClient() {
@@ -26,7 +27,7 @@ export function createWorkspaceSocket({ services, store, select, observe, sessio
       });
   }
 
-  function start() {
+  function startModule() {
     replaceClient();
     return [
       observe(selectOwnerKey, replaceClient),
@@ -36,10 +37,5 @@ export function createWorkspaceSocket({ services, store, select, observe, sessio
     ];
   }
 
-  function subscribeToPush(listener) {
-    pushListeners.add(listener);
-    return () => pushListeners.delete(listener);
-  }
-
-  return { start, subscribeToPush, getClient: () => client };
+  return { startModule, subscribeToPush: pushListeners.subscribe, getClient: () => client };
 }

@@ -47,7 +47,7 @@ export function createReminderService(runtime) {
     await syncReminders({ shouldRescheduleAll: true });
   }
 
-  function start() {
+  function startModule() {
     const handleSettingChange = () => syncReminders();
     isStarted = true;
     syncReminders();
@@ -65,7 +65,7 @@ export function createReminderService(runtime) {
   }
 
   return {
-    start,
+    startModule,
     syncReminders,
     waitUntilIdle: reconciler.waitUntilIdle,
     requestPermission: () => promptForPermission().catch(reportError),

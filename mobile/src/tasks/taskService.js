@@ -41,7 +41,7 @@ export function createTaskService(runtime) {
   }
 
   return {
-    start: reminders.start,
+    startModule: reminders.startModule,
     reminders,
     notifyChange,
     createTasks,

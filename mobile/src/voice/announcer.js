@@ -2,7 +2,7 @@
 export function createAnnouncer({ recognizer, synthesizer }) {
   let isSpeaking = false;
 
-  function finish() {
+  function finishAnnouncement() {
     isSpeaking = false;
     recognizer.releaseAudioSession();
   }
@@ -11,13 +11,13 @@ export function createAnnouncer({ recognizer, synthesizer }) {
     speak(text, lang) {
       isSpeaking = true;
       recognizer.preparePlayback();
-      synthesizer.speak(text, { lang, onFinish: finish });
+      synthesizer.speak(text, { lang, onFinish: finishAnnouncement });
     },
 
     stop() {
       if (!isSpeaking) return;
       synthesizer.stop();
-      finish();
+      finishAnnouncement();
     },
   };
 }

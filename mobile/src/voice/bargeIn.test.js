@@ -111,7 +111,7 @@ describe.each(ON_DEVICE_PLATFORMS)('barge-in on %s', (platform) => {
     expect([speech.getSentences(), getSentTexts()]).toEqual([[SENTENCES[0]], ['Lindtal']]);
   });
 
-  it('repeats the sentence after a misheard echo, and stops listening during playback after two', async () => {
+  it('repeats the sentence after a misrecognised echo, and stops listening during playback after two', async () => {
     const { controller, microphone, say, wait, getSentTexts } = await startPlayback();
     for (let attempt = 0; attempt < 2; attempt += 1) {
       await say('Revenue with Lindtal logical');

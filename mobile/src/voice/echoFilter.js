@@ -4,7 +4,7 @@ import { computeOverlap, extractSpokenWords, removeLeadingWords } from './spoken
 /** Fewer matching words than this can be a coincidence: the user may begin with the assistant's own words. */
 const CERTAIN_ECHO_WORD_COUNT = 3;
 const MIN_DISTINCTIVE_LENGTH = 4;
-const MAX_MISHEARD_WORD_COUNT = 4;
+const MAX_MISRECOGNIZED_WORD_COUNT = 4;
 const NUMBER_PARTS = 'and und eine hundred hundert thousand tausend millionen euros percent prozent point komma'.split(
   ' ',
 );
@@ -88,7 +88,7 @@ export function isSelfInterruption(userText, { spokenWords, nextIndex, echoWordC
   if (words.length === 0) return true;
   return (
     echoWordCount >= CERTAIN_ECHO_WORD_COUNT &&
-    words.length <= MAX_MISHEARD_WORD_COUNT &&
+    words.length <= MAX_MISRECOGNIZED_WORD_COUNT &&
     computeOverlap(words, spokenWords.slice(nextIndex)) >= 0.4
   );
 }

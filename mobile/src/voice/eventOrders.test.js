@@ -56,7 +56,7 @@ async function runActions(platform, { replyDelayMs, ...settings }, actions) {
     deliveredTexts.push(text);
   }
 
-  function start(mode, scenario) {
+  function startSession(mode, scenario) {
     const { submitUtterance } = harness.createOptions({ speechText: ANSWER, replyDelayMs });
     controller.start({
       mode,
@@ -85,11 +85,11 @@ async function runActions(platform, { replyDelayMs, ...settings }, actions) {
         microphone.hear(speech.getCurrentSentence());
       echoedCallCount = speech.calls.length;
     },
-    startHandsFree: (scenario) => start('handsFree', scenario),
-    startListenOnly: () => start('listenOnly', 'live'),
+    startHandsFree: (scenario) => startSession('handsFree', scenario),
+    startListenOnly: () => startSession('listenOnly', 'live'),
     press() {
       facts.isHeld = true;
-      start('holdToTalk', 'question');
+      startSession('holdToTalk', 'question');
     },
     release() {
       facts.isHeld = false;

@@ -30,7 +30,7 @@ export function createRecognitionCapture({ recognizer, settings, onResult, onLev
     return changeStatus('delayed');
   }
 
-  function abort() {
+  function abortRun() {
     clearTimeout(delayTimer);
     status = 'closed';
     if (!run) return;
@@ -40,7 +40,7 @@ export function createRecognitionCapture({ recognizer, settings, onResult, onLev
   }
 
   return {
-    abort,
+    abort: abortRun,
     getStatus: () => status,
 
     open() {
@@ -63,7 +63,7 @@ export function createRecognitionCapture({ recognizer, settings, onResult, onLev
         status = 'closing';
         run.stop();
       } else if (status !== 'closing') {
-        abort();
+        abortRun();
       }
     },
   };

@@ -51,12 +51,12 @@ export function createReplyQueue({ onSentences, onReply, onFailure }) {
   const getUnsentText = () => joinTexts(...waitingTurns.map((turn) => turn.text));
 
   /** The replies still arrive and are shown, but are not spoken. */
-  function mute() {
+  function muteReplies() {
     for (const turn of listTurns()) turn.isMuted = true;
   }
 
   return {
-    mute,
+    mute: muteReplies,
     getUnsentText,
     isPending: () => listTurns().length > 0,
 
@@ -68,7 +68,7 @@ export function createReplyQueue({ onSentences, onReply, onFailure }) {
     },
 
     cancel() {
-      mute();
+      muteReplies();
       activeTurn?.abortController.abort();
     },
 

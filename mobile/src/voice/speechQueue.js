@@ -4,7 +4,7 @@ export function createSpeechQueue({ synthesizer, lang, onSentenceStart, onSenten
   let suspendedSentences = [];
   let currentSentence = null;
 
-  function clear() {
+  function clearSpeech() {
     if (currentSentence !== null) synthesizer.stop();
     currentSentence = null;
     sentences = [];
@@ -12,7 +12,7 @@ export function createSpeechQueue({ synthesizer, lang, onSentenceStart, onSenten
   }
 
   return {
-    clear,
+    clear: clearSpeech,
     getCurrentSentence: () => currentSentence,
     isPlaying: () => currentSentence !== null,
     hasSpeech: () => currentSentence !== null || sentences.length > 0,
@@ -34,7 +34,7 @@ export function createSpeechQueue({ synthesizer, lang, onSentenceStart, onSenten
     /** Stops like `clear`, but keeps the unfinished sentences for `resume`. */
     suspend() {
       const unfinishedSentences = [currentSentence, ...sentences].filter(Boolean);
-      clear();
+      clearSpeech();
       suspendedSentences = unfinishedSentences;
     },
 

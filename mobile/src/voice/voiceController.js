@@ -1,4 +1,5 @@
 import { getMissingConsents } from '@roadlark/protocol';
+import { createListenerSet } from '../domain/listenerSet';
 import { createAnnouncer } from './announcer';
 import { INITIAL_READINESS, createVoiceReadiness } from './voiceReadiness';
 import { createVoiceSession } from './voiceSession';
@@ -15,17 +16,6 @@ export const IDLE_SESSION_STATE = {
 };
 
 const FAILURE_REASONS = ['interrupted', 'offline', 'failed', 'permissionDenied', 'languageMissing', 'unsupported'];
-
-function createListenerSet() {
-  const listeners = new Set();
-  return {
-    notify: (value) => [...listeners].forEach((listener) => listener(value)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}
 
 /**
  * The only owner of the microphone and the speaker. It runs one session at a time, and only while the environment
@@ -44,7 +34,7 @@ export function createVoiceController(services) {
   function updateState(changes) {
     if (Object.entries(changes).every(([key, value]) => state[key] === value)) return;
     state = { ...state, ...changes };
-    stateListeners.notify(state);
+    stateListeners.notifyListeners(state);
   }
 
   /** Ends the session if the environment forbids it, or begins it once it is prepared. */
@@ -99,13 +89,13 @@ export function createVoiceController(services) {
     if (FAILURE_REASONS.includes(reason)) feedback.signalFailure();
     if (reason === 'permissionDenied') readiness.update({ permission: 'denied' });
     if (reason === 'languageMissing') readiness.update({ recognition: reason });
-    levelListeners.notify(0);
+    levelListeners.notifyListeners(0);
     updateState({ ...IDLE_SESSION_STATE, endReason: reason });
     options.onEnd?.(result);
-    endListeners.notify(result);
+    endListeners.notifyListeners(result);
   }
 
-  function stop() {
+  function stopSession() {
     announcer.stop();
     active?.session.end('stopped');
   }
@@ -120,14 +110,14 @@ export function createVoiceController(services) {
    * them, bias the recogniser. `openingText` is spoken first, and `endAnnouncements[reason]` after the end.
    * `isCommand(text)` shortens the pause that ends a dictation. `owner` identifies the caller in the state.
    */
-  function start(options) {
+  function startSession(options) {
     const { mode, scenario, owner = null, openingText } = options;
     if (mode === 'holdToTalk') feedback.signalPress();
     if (mode === 'holdToTalk' && state.mode === mode && state.scenario === scenario && state.owner === owner) {
       active.session.press();
       return;
     }
-    stop();
+    stopSession();
     function publishSession() {
       const snapshot = session.getSnapshot();
       const hasNewTranscript = snapshot.transcript !== state.transcript;
@@ -139,7 +129,7 @@ export function createVoiceController(services) {
       options,
       lang: environment.lang,
       onChange: publishSession,
-      onLevel: levelListeners.notify,
+      onLevel: levelListeners.notifyListeners,
       onEnd: handleEnd,
     });
     active = { session, options, phase: 'preparing', hasShownDialog: false, endListeners: createListenerSet() };
@@ -150,8 +140,8 @@ export function createVoiceController(services) {
   }
 
   return {
-    start,
-    stop,
+    start: startSession,
+    stop: stopSession,
     canInstallLanguage: recognizer.canInstallLanguage,
     getState: () => state,
     subscribe: stateListeners.subscribe,
@@ -188,7 +178,7 @@ export function createVoiceController(services) {
       const hasNewLanguage = environment.lang !== previous.lang;
       enforceEnvironment();
       if (!environment.isForeground || !environment.grantedConsents.includes('audio')) announcer.stop();
-      if (hasNewLanguage) stop();
+      if (hasNewLanguage) stopSession();
       if (hasNewLanguage || (environment.isForeground && !previous.isForeground)) readiness.refresh(environment.lang);
     },
 

@@ -29,7 +29,7 @@ export function createVoiceService({ services, select, observe, consent }) {
     return true;
   }
 
-  function start() {
+  function startModule() {
     // iOS is `inactive` behind a notification or a permission dialog, where the app keeps running.
     const applyAppState = (appState) => controller.setEnvironment({ isForeground: appState !== 'background' });
     applyAppState(services.appState.getState());
@@ -48,5 +48,5 @@ export function createVoiceService({ services, select, observe, consent }) {
     ];
   }
 
-  return { controller, start, startSession };
+  return { controller, startModule, startSession };
 }

@@ -13,7 +13,7 @@ const MAX_SELF_INTERRUPTION_COUNT = 2;
 const MAX_RUN_TEXT_LENGTH = 2000;
 
 /**
- * The state machine of one voice session. Every event changes the facts below and then calls `reconcile`, which
+ * The state machine of one voice session. Every event changes the facts below and then calls `reconcileState`, which
  * alone opens the microphone and starts playback. Nothing happens before `begin` or after `end`.
  */
 export function createVoiceSession({ services, lang, options, onChange, onLevel, onEnd }) {
@@ -43,11 +43,11 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
   const replies = createReplyQueue({
     onSentences: speakSentences,
     onReply: handleReply,
-    onFailure: () => end('failed'),
+    onFailure: () => endSession('failed'),
   });
   const isHalfDuplex = () => selfInterruptionCount >= MAX_SELF_INTERRUPTION_COUNT;
 
-  function reconcile() {
+  function reconcileState() {
     if (isEnded) return;
     if (capture) {
       const needsMicrophone = isMicrophoneRequested && !(isHalfDuplex() && speech.hasSpeech() && !tracker.getText());
@@ -61,7 +61,7 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
       // Echo cancellation covers only speech that starts after the recogniser has.
       const canSpeak = needsMicrophone ? mode === 'handsFree' && captureStatus === 'open' : captureStatus === 'closed';
       if (canSpeak && !tracker.getText()) speech.playNext();
-      if (isInputComplete && !replies.isPending() && !speech.hasSpeech()) end('completed');
+      if (isInputComplete && !replies.isPending() && !speech.hasSpeech()) endSession('completed');
     }
     if (!isEnded) onChange();
   }
@@ -72,9 +72,9 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
   }
 
   function handleSilence() {
-    if (mode === 'handsFree') end('silence');
+    if (mode === 'handsFree') endSession('silence');
     isHearingNothing = true;
-    reconcile();
+    reconcileState();
   }
 
   function enqueueUtterance(text) {
@@ -120,7 +120,7 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
     if (hasNewWords && mode !== 'holdToTalk' && isMicrophoneRequested) {
       turnTimer.restart(getTurnTimeoutMs(text, { scenario, isCommand }));
     }
-    reconcile();
+    reconcileState();
   }
 
   function handlePause() {
@@ -132,12 +132,12 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
     } else if (tracker.getText()) {
       submitTurn();
     }
-    reconcile();
+    reconcileState();
   }
 
   function speakSentences(sentences) {
     if (isSpeechEnabled && hasVoice && !isEnded) speech.enqueue(sentences);
-    reconcile();
+    reconcileState();
   }
 
   function handleSentenceStart(sentence) {
@@ -149,23 +149,23 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
   function handleSentenceEnd() {
     tracker.endPlayback();
     restartSilenceTimer();
-    reconcile();
+    reconcileState();
   }
 
   function handleReply(reply) {
     if (reply?.shouldEndSession) isMicrophoneRequested = false;
     if (mode === 'handsFree') restartSilenceTimer();
-    reconcile();
+    reconcileState();
   }
 
-  function release() {
+  function releaseMicrophone() {
     isMicrophoneRequested = false;
     turnTimer.clear();
-    if (!capture) end('completed');
-    reconcile();
+    if (!capture) endSession('completed');
+    reconcileState();
   }
 
-  function end(reason) {
+  function endSession(reason) {
     if (isEnded) return;
     isEnded = true;
     capture?.abort();
@@ -187,8 +187,8 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
   }
 
   return {
-    end,
-    release,
+    end: endSession,
+    release: releaseMicrophone,
     isRecordingAudio: () => usesServerTranscription && capture.getStatus() === 'open',
     speak: (text) => speakSentences(splitSpeechSentences(text).sentences),
 
@@ -204,7 +204,7 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
 
     begin({ contextualStrings, ...abilities }) {
       ({ usesServerTranscription, hasVoice } = abilities);
-      const listener = { onLevel, onFailure: end, onChange: reconcile };
+      const listener = { onLevel, onFailure: endSession, onChange: reconcileState };
       const settings = { lang, contextualStrings, audioProfile: mode === 'listenOnly' ? 'room' : 'conversation' };
       capture = usesServerTranscription
         ? createAudioCapture({ ...listener, recorder, startAudioTurn, enqueueTurn: (run) => replies.enqueue('', run) })
@@ -217,7 +217,7 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
           });
       if (!hasVoice) speech.clear();
       restartSilenceTimer();
-      reconcile();
+      reconcileState();
     },
 
     /** A press before the previous release has delivered its text continues the same utterance. */
@@ -226,7 +226,7 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
       isMicrophoneRequested = true;
       hasListened = false;
       stopReply({ shouldCancel: speech.isPlaying() });
-      reconcile();
+      reconcileState();
     },
 
     interrupt() {
@@ -234,18 +234,18 @@ export function createVoiceSession({ services, lang, options, onChange, onLevel,
       if (tracker.getText()) submitTurn();
       else stopReply({ shouldCancel: true });
       restartSilenceTimer();
-      reconcile();
+      reconcileState();
     },
 
     finish() {
       isSpeechEnabled = false;
       stopReply({ shouldCancel: false });
-      release();
+      releaseMicrophone();
     },
 
     setScenario(nextScenario) {
       scenario = nextScenario;
-      reconcile();
+      reconcileState();
     },
   };
 }

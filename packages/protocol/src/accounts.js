@@ -29,7 +29,7 @@ export const restrictedSalesScopeSchema = z.object({
 });
 
 /** The sales lines that a member can see: all, or those whose `type` dimension has one of `values`. */
-export const salesScopeSchema = z.discriminatedUnion('type', [
+const salesScopeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('all') }),
   restrictedSalesScopeSchema,
 ]);

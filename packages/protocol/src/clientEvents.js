@@ -22,7 +22,7 @@ const commonFields = {
   roleplay: roleplaySetupSchema.nullish(),
 };
 
-export const clientEventSchema = z.discriminatedUnion('type', [
+const clientEventSchema = z.discriminatedUnion('type', [
   z.object({
     ...commonFields,
     type: z.literal('user_text'),

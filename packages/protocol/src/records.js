@@ -64,12 +64,12 @@ export const recordUploadSchema = revisedRecordSchema.extend({
 });
 
 export const recordReceiptSchema = z.object({ remoteId: z.string().min(1) });
-export const filedRecordSchema = revisedRecordSchema.extend(recordReceiptSchema.shape);
+const filedRecordSchema = revisedRecordSchema.extend(recordReceiptSchema.shape);
 export const recordPageSchema = z.object({ items: z.array(filedRecordSchema), nextCursor: z.string().nullable() });
 export const deletedRecordPageSchema = recordPageSchema.extend({ items: z.array(z.object({ id: idSchema })) });
 
 /** Filters of the web workspace's list and export. */
-export const recordFilterSchema = z.object({
+const recordFilterSchema = z.object({
   search: z.string().trim().max(200).optional(),
   type: z.enum(RECORD_TYPES).optional(),
   memberId: z.uuid().optional(),

@@ -9,7 +9,7 @@ import { workspaceProfileSchema } from './session.js';
 import { watchItemSchema } from './watch.js';
 
 /** What an answer was computed from. `summary` states measure, filters and dates in the answer's language. */
-export const interpretationSchema = z.object({
+const interpretationSchema = z.object({
   summary: z.string(),
   measures: z.array(z.string()),
   filters: z.array(z.object({ field: z.string(), values: z.array(z.string()), isExcluded: z.boolean() })),

@@ -12,7 +12,7 @@ export const exchangeRequestSchema = z.object({
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });
 
 /** `modelHosts` lists the hosts, other than the workspace's own, that run its models. */
-export const capabilitiesSchema = z.object({
+const capabilitiesSchema = z.object({
   languageModel: z.boolean(),
   transcription: z.boolean(),
   modelHosts: z.array(z.string()),

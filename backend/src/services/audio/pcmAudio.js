@@ -4,7 +4,7 @@ const WAV_SAMPLE_RATE = 16_000;
 const WAV_HEADER_BYTES = 44;
 
 /** Each output sample is the mean of the input interval that it covers, which also attenuates aliasing. */
-function resample(samples, sampleRate) {
+function resampleAudio(samples, sampleRate) {
   if (sampleRate === WAV_SAMPLE_RATE) return samples;
   const ratio = sampleRate / WAV_SAMPLE_RATE;
   const output = new Int16Array(Math.floor((samples.length * WAV_SAMPLE_RATE) / sampleRate));
@@ -22,7 +22,7 @@ function resample(samples, sampleRate) {
 
 /** Returns the mono Int16Array `samples` as a 16 kHz WAV file in memory. */
 export function encodeWavFile(samples, sampleRate) {
-  const data = resample(samples, sampleRate);
+  const data = resampleAudio(samples, sampleRate);
   const header = Buffer.alloc(WAV_HEADER_BYTES);
   header.write('RIFF', 0);
   header.writeUInt32LE(WAV_HEADER_BYTES - 8 + data.byteLength, 4);
