@@ -42,6 +42,6 @@ export function describeFailure(error) {
     ['connect', 'getaddrinfo'].includes(error.syscall) ||
     error.severity === 'FATAL' ||
     isTlsError(error) ||
-    /\bSSL\b/.test(error.message);
+    /\b(SSL|SASL)\b/.test(error.message);
   return isConnectionError ? `cannot connect to DATABASE_URL: ${error.message}` : error.message;
 }
