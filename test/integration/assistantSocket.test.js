@@ -5,6 +5,7 @@ import { withOwnerClient } from '../../backend/src/core/connections.js';
 import { createTestMember, createTestWorkspace, pairTestPhone } from '../support/accounts.js';
 import { createTone } from '../support/audio.js';
 import { createOffsetClock, startTestBackend } from '../support/backend.js';
+import { withHeldLock } from '../support/database.js';
 import { openSocketClient } from '../support/socketClient.js';
 import { createClientEvent } from '../support/turns.js';
 
@@ -30,6 +31,21 @@ function sendPing(client) {
 }
 
 describe('authentication', () => {
+  it('sends the profile before a pong when a workspace changes during authentication', async () => {
+    const { database, eventBus } = backend.dependencies;
+    const client = await withHeldLock(backend, workspace, 'LOCK devices', async (waitForBlockedSessions) => {
+      const pendingClient = await openSocketClient(backend, phone);
+      pendingClient.socket.send('{"type":"ping"}');
+      await waitForBlockedSessions();
+      await database.withWorkspace(workspace.workspaceId, (transaction) =>
+        eventBus.publish(transaction, 'workspaceChanged'),
+      );
+      return pendingClient;
+    });
+    await client.waitForEvent(({ type }) => type === 'pong');
+    expect(client.events[0].type).toBe('workspace_updated');
+  });
+
   it('sends the current profile first and answers a turn sent right after the handshake', async () => {
     const client = await openSocketClient(backend, phone);
     expect(serverEventSchema.parse(await getReply(client)).type).toBe('assistant_done');

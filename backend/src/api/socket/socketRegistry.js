@@ -75,8 +75,9 @@ export function createSocketRegistry({ config, database, eventBus, logger }) {
       const { workspaceId, deviceId } = connection.auth;
       if (!connectionsByWorkspace.has(workspaceId)) connectionsByWorkspace.set(workspaceId, new Set());
       connectionsByWorkspace.get(workspaceId).add(connection);
-      if (knownChangeCount === changeCount) sendProfile(connection, workspace);
-      else scheduleReload({ workspaceId, deviceId });
+      // The profile must precede the first pong, on which the phone checks consent and sends its queue.
+      sendProfile(connection, workspace);
+      if (knownChangeCount !== changeCount) scheduleReload({ workspaceId, deviceId });
     },
 
     removeConnection: (connection) => connectionsByWorkspace.get(connection.auth.workspaceId).delete(connection),
