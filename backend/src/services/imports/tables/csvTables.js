@@ -89,6 +89,19 @@ async function* readRowBatches(file, { encoding, delimiter }) {
   if (pendingText !== '') yield consumeRows(pendingText.length);
 }
 
+/** Counts the line ends outside quotes, which refuses an oversized file much sooner than parsing it would. */
+async function assertRowCount(file, encoding, maxRowCount) {
+  let rowCount = 0;
+  let isQuoted = false;
+  for await (const chunk of readTextChunks(file, encoding)) {
+    for (const [index, text] of chunk.split('"').entries()) {
+      if (index > 0) isQuoted = !isQuoted;
+      if (!isQuoted) rowCount += countLines([text]) - 1;
+    }
+    if (rowCount > maxRowCount) throw createImportLimitError('csvRowCount');
+  }
+}
+
 /** Returns one reading of the text `file` per possible delimiter, each as `{ headRows, readRowBatches }`. */
 export async function openCsvTables(file, { encoding, headRowCount }) {
   let headText = '';
@@ -99,6 +112,9 @@ export async function openCsvTables(file, { encoding, headRowCount }) {
     headText = headText.slice(0, headText.lastIndexOf('\n'));
     break;
   }
+  const estimatedRowCount = (countLines([headText]) * file.sizeBytes) / headText.length;
+  if (estimatedRowCount > LIMITS.csvRowCount / 2)
+    await assertRowCount(file, encoding, LIMITS.csvRowCount + headRowCount);
   const declaredDelimiter = /^"?sep=([\t;,|:~])/i.exec(headText)?.[1];
   return (declaredDelimiter ? [declaredDelimiter] : DELIMITERS).map((delimiter) => {
     let nextLineNumber = 1;

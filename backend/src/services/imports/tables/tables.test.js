@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { readTestFile } from '../../../../../test/support/sales.js';
+import { createMemoryFile } from '../importFiles.js';
 import { openSalesFile } from '../openSalesFile.js';
 import { openCsvTables } from './csvTables.js';
 
@@ -33,6 +34,16 @@ describe('CSV', () => {
       },
     );
     await fc.assert(property, { seed: 815, numRuns: 400 });
+  });
+
+  it('refuses too many rows on opening, without counting the line ends within quoted cells', async () => {
+    const openText = (text) =>
+      openCsvTables(createMemoryFile('sales.csv', text), { encoding: 'utf-8', headRowCount: 10 });
+    await expect(openText('1\n'.repeat(LIMITS.csvRowCount + 11))).rejects.toMatchObject({
+      details: { limit: 'csvRowCount' },
+    });
+    const [{ headRows }] = await openText(`"${'\n'.repeat(1000)}"\n`.repeat(LIMITS.csvRowCount / 1000));
+    expect(headRows[1].lineNumber).toBe(1002);
   });
 
   it('offers Windows-1252 for bytes that are not UTF-8, and reads its euro sign', async () => {
