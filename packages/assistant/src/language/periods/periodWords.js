@@ -91,7 +91,7 @@ export const readIntervalWord = createPhraseReader({
 export const readSeason = createPhraseReader({
   '3 3': 'spring, Frühling, Frühjahr',
   '6 3': 'summer, Sommer',
-  '9 3': 'autumn, (in|for|during) (|the) fall, Herbst',
+  '9 3': 'autumn, fall, Herbst',
 });
 
 export const readIndexedUnit = createPhraseReader({

@@ -176,9 +176,26 @@ function readIndexedPeriod(tokens, index, options) {
   return unit ? readYearPart(tokens, endIndex, (year) => createIndexedPeriod(year, unit, position), options) : null;
 }
 
+/** True in "the fall of 2026" and "last fall", false in "did revenue fall" and "the fall in revenue". */
+function isFallSeason(tokens, index) {
+  const words = tokens.map(({ value }) => value);
+  const [before, after] = [words.slice(0, index).join(' '), words.slice(index + 1).join(' ')];
+  if (/^(of )?(\d{4}|twenty)\b|^of (last|this) year/.test(after))
+    return (
+      !/\b(did|does) (?!.*\b(in|for|the|during)$)|(est|\ba|jeden)$/.test(before) &&
+      !/^\d+ (to|vs|versus) \d/.test(after)
+    );
+  if (/\b(in|during|this|last|since)( the)?$/.test(before)) return true;
+  return (
+    /(^|\b(for|of|the|our|and|or|versus|vs))$/.test(before) &&
+    !/^(in|of|from)\b/.test(after) &&
+    !/\b(rise|grow) \w+$/.test(before)
+  );
+}
+
 function readSeason(tokens, index, options) {
   const season = words.readSeason(tokens, index);
-  if (!season) return null;
+  if (!season || (tokens[index].value === 'fall' && !isFallSeason(tokens, index))) return null;
   const [firstMonth, monthCount] = season.value.split(' ').map(Number);
   const createPeriod = (year) => {
     const startDate = createDate(year, firstMonth, 1);

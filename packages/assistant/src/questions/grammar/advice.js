@@ -6,7 +6,7 @@ import { isVisitDate } from './situation.js';
 import { isSpan } from './SpanList.js';
 
 const OVERDUE_DAYS = 60;
-const RECENT_DAYS = 90;
+export const RECENT_DAYS = 90;
 
 function createTrailingSpan(today, count, unit) {
   return { type: 'period', expression: { computePeriod: () => createTrailingPeriod(today, count, unit) } };

@@ -27,6 +27,13 @@ export function resolveOpenComparatives(spans) {
   for (const span of spans.listByTag('comparative')) retypeSpan(span, 'change', span.value === 'gt' ? 'up' : 'down');
 }
 
+/** True in "what did we gain from tools", which can mean revenue, profit or growth. */
+function namesSource(spans) {
+  const isSource = (name) =>
+    /^(from|with|on|through|mit|durch|an|aus)$/.test(spans.getWord(spans.getPrevious(name) ?? name));
+  return !spans.hasTag('rank dimension percent wh:who') && spans.listByTag('name').some(isSource);
+}
+
 /** "We lost customers", "we lose money" and "Spain lost revenue"; likewise for "gain". */
 export function resolveGainAndLoss(spans) {
   const namesMeasure =
@@ -56,6 +63,7 @@ export function resolveGainAndLoss(spans) {
     else if (spans.hasTag('new') || (!comparesPeriods && spans.hasTag('dimension:orderId'))) spans.removeSpans(span);
     else if (isAboutCustomers && !spans.hasTag('rank')) retypeSpan(span, 'new');
     else if (!comparesPeriods && /^(win|won|land)/.test(spans.getWord(span))) retypeSpan(span, 'verb', 'sell');
+    else if (!comparesPeriods && namesSource(spans)) retypeSpan(span, 'unclear');
     else retypeSpan(span, 'change', 'up');
   }
   for (const span of spans.listByTag('particle')) {

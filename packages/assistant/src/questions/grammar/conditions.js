@@ -4,7 +4,7 @@ import { Refusal } from '../refusal.js';
 import { createFilters } from './filters.js';
 import { isSpan } from './SpanList.js';
 
-const DEFAULT_LAPSED_MONTHS = 6;
+export const DEFAULT_LAPSED_MONTHS = 6;
 const DEFAULT_NEW_MONTHS = 12;
 
 /** True when `field` describes the orders of a `rowField` value, as a product does for a customer, and not the value. */

@@ -83,7 +83,20 @@ function namesSplitYear(spans) {
   );
 }
 
+/** "The Hamburg area" and "im Raum Hamburg" reach beyond the city. */
+function namesCityArea(spans) {
+  const isArea = (name) => {
+    const before = [-3, -2, -1].map((offset) => spans.getWord(name, offset)).join(' ');
+    return (
+      /\b(the|im|de[mnr]) (area|region|raum|gebiet|bereich|bezirk)( of)?$|\braum$/.test(before) ||
+      /^(area|region|district|territory|raum)$/.test(spans.tokens[name.endIndex]?.value)
+    );
+  };
+  return !spans.hasTag('situation') && spans.listByTag('name').some((name) => name.field === 'city' && isArea(name));
+}
+
 const CHECKS_BY_TOPIC = {
+  distance: namesCityArea,
   inventory: asksForStock,
   price: asksForPurchasing,
   target: (spans, words) => asksForSalary(spans, words) || asksForTarget(spans, words),

@@ -12,6 +12,7 @@ import { assertRecordedTopic } from './otherTopics.js';
 import { resolvePairReference } from './pairReferences.js';
 import { parseRequest } from './parseRequest.js';
 import { resolvePeriodReferences } from './periodReferences.js';
+import { applyPresentTime } from './presentTime.js';
 import { resolveRowReferences } from './rowReferences.js';
 import { removeSituation } from './situation.js';
 import { SpanList } from './SpanList.js';
@@ -55,5 +56,6 @@ export function planQuestion(text, environment) {
   const reference = !previousPlan && !spans.hasTag('name') && findOpenReference(spans);
   if (reference) throw new Refusal('openReference', { phrase: spans.getText(reference) });
   const request = parseRequest(spans, { ...environment, previousPlan });
-  return completePlan(previousPlan ? mergeFollowUp(request, previous, spans) : request, environment);
+  const plan = completePlan(previousPlan ? mergeFollowUp(request, previous, spans) : request, environment);
+  return applyPresentTime(plan, spans, environment.today);
 }

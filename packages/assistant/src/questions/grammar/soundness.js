@@ -69,6 +69,18 @@ function relatesPurchases(spans) {
   );
 }
 
+/** "What sells with tools" asks for the other lines of the same orders. */
+function asksForCompanionProducts(spans) {
+  const isCompanion = (name) =>
+    isProductField(name.field) && /\b(with|mit|zu[mr]?)$/i.test(spans.getText(spans.getPrevious(name) ?? name));
+  return (
+    spans.hasTag('wh:what dimension:product') &&
+    (spans.hasTag('verb:buy verb:sell') || spans.hasWord(/^(sells?|sold|verkauf(t|en))$/)) &&
+    !spans.hasTag('measure money') &&
+    spans.listIncludedNames().some(isCompanion)
+  );
+}
+
 /** "How many of the top ten are in Spain" filters after ranking. */
 function countsWithinRanking(spans) {
   return spans
@@ -219,6 +231,7 @@ const CHECKS = [
   joinsLevels,
   quantifiesUniversally,
   relatesPurchases,
+  asksForCompanionProducts,
   countsWithinRanking,
   repeatsPeriod,
 ];

@@ -72,6 +72,18 @@ export function resolveRemovalVerbs(spans) {
   }
 }
 
+/** True for the name in "how much is Spain of the total" and "Spanien vom Ganzen". */
+function precedesWhole(spans, name) {
+  const words = spans.tokens
+    .slice(name.endIndex)
+    .map(({ value }) => value)
+    .join(' ');
+  return (
+    /^((out )?of|vo[mn]|am) ((the|our|unserem) )?(total|whole|overall|all \w|everything|ganze|gesamt)/.test(words) &&
+    !isSpan(spans.getNext(name, 'exclusionParticle preposition:of preposition:whole'), 'name dimension period')
+  );
+}
+
 /** "How much does Spain account for" and "Was macht Spanien aus" ask for a share. */
 export function resolveShareVerbs(spans) {
   if (!spans.hasTag('name') || spans.hasTag('share percent dimension rank versus change wh:who')) return;
@@ -81,11 +93,13 @@ export function resolveShareVerbs(spans) {
     .find((span) => isSpan(span, 'preposition:of'));
   if (partitive && isSpan(spans.getNext(partitive, 'name period'), 'measure hint'))
     retypeSpan(spans.findByTag('wh:howMuch'), 'share');
+  const partName = spans.listByTag('name').find((name) => precedesWhole(spans, name));
   const endsWithParticle = spans.tokens.findLast(({ type }) => type === 'word')?.value === 'aus';
   const verb = spans
     .listByTag('verb:link')
     .find((span) => (endsWithParticle ? /^mach/ : /^(account|represent|ma[kd])/).test(spans.getWord(span)));
   if (verb) retypeSpan(verb, 'share');
+  else if (partName) spans.insertAfter(partName, [{ type: 'share' }]);
 }
 
 /** The particle decides what a German verb means: "fiel … aus" is no fall, and "legen … drauf" is a loss. */
