@@ -63,7 +63,9 @@ function splitSentence(tokens, vocabulary) {
     Object.assign(clause, {
       opensSentence: index === 0,
       isPunctuated,
-      hasObjectClause: vocabulary.questionWords.has({ value: clauses[index + 1]?.subordinator ?? '' }),
+      hasObjectClause:
+        vocabulary.questionWords.has({ value: clauses[index + 1]?.subordinator ?? '' }) ||
+        (clauses[index + 1]?.subordinator === 'if' && /^(ask|check|see)$/.test(clause.verb?.value)),
       tokens: tokens.slice(clause.startIndex, clauses[index + 1]?.startIndex),
     }),
   );

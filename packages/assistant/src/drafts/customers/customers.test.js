@@ -74,6 +74,20 @@ describe('the customer of a dictation', () => {
   });
 });
 
+describe('a name that need not be a company', () => {
+  it.each([
+    ['Went to Leeds, they want new aprons.', 'Which customer'],
+    ['Just back from Halifax, they want new aprons.', 'Which customer'],
+    ['Komme gerade aus München, die wollen neue Schürzen.', 'Which customer'],
+    ['Went to Pickering, they want new aprons.', 'Is the customer Pickering?'],
+    ['visited redfern stables with the new aprons', 'Is the customer Redfern?'],
+  ])('leaves the customer of "%s" open', async (text, question) => {
+    const { record, reply } = await dictate(text);
+    expect(record.customer).toBeNull();
+    expect(reply.speechText).toContain(question);
+  });
+});
+
 describe('shared contacts', () => {
   const contacts = [{ id: 'contact-1', name: 'Ilse Vogeler', company: 'Quellhorst Anlagenbau' }];
   const firstTurn = { text: 'Met Frau Vogeler, she is pleased.', contacts };

@@ -25,6 +25,10 @@ const proposeName = ({ endIndex, spokenName }) => ({
   isNew: true,
 });
 
+/** After "went to", a name without a line of business, a possessive or a partner can as well be a town. */
+const canBeDestination = (tokens, index, { isCompanyName, spokenName }, { travelLeads }) =>
+  !isCompanyName && !/['’&]| [au]nd /.test(spokenName) && travelLeads.measureBefore(tokens, index) > 0;
+
 function readMention(tokens, index, lead, options) {
   const { vocabulary, hasNewCustomerCue } = options;
   const known = readCatalogMention(tokens, index, options);
@@ -88,7 +92,10 @@ function readMention(tokens, index, lead, options) {
   // One unknown word after "offer" can as well be its subject.
   const heading = tokens[index - (isPunctuation(tokens[index - 1]) ? 2 : 1)];
   const isUncertain =
-    newName.endIndex === index + 1 && newRank < RANKS.introduced && vocabulary.recordNouns.has(heading);
+    newName.canContinue ||
+    (newRank < RANKS.introduced &&
+      ((newName.endIndex === index + 1 && vocabulary.recordNouns.has(heading)) ||
+        canBeDestination(tokens, index, newName, vocabulary)));
   return isUncertain && options.catalog.values.customer.length > 0
     ? proposeName(newName)
     : { endIndex: newName.endIndex, rank: newRank, name: newName.spokenName, candidates: [], isNew: true };
@@ -125,7 +132,7 @@ export function markCustomers(tokens, { vocabulary, catalog, isSpoken }) {
     if (startsReplacementCue(tokens, index - 1, vocabulary)) cueIndex = index - 1;
     if (lookupCount >= 2 * MAX_LOOKUP_COUNT || (isResolved && index - cueIndex > OPENING_TOKEN_COUNT)) return null;
     if (token.type === 'symbol' || isFunctionWord(token, vocabulary)) return null;
-    if (tokens[index + 1]?.value === 'ich' && isFirstPersonForm(token)) return null;
+    if ([-1, 1].some((offset) => tokens[index + offset]?.value === 'ich') && isFirstPersonForm(token)) return null;
     const isIndexed = entriesByTerm.has(token.value) || entriesByTerm.has(token.value + tokens[index + 1]?.value);
     const precedesTrade = isCompanyWord(tokens[index + 1]);
     if (

@@ -1,12 +1,19 @@
-import { getCatalogNameIndex, isLegalForm, matchName } from '../../language/names/index.js';
+import { getCatalogNameIndex, isLegalForm, listTranslations, matchName } from '../../language/names/index.js';
 import { readNumber } from '../../language/numbers/index.js';
+import { foldText } from '../../language/tokens.js';
 import { getSubject } from '../clauses/clauseHeads.js';
 import { isVerbForm } from '../clauses/de/verbForms.js';
 import { capitalizeText, isCapitalized, isPunctuation, joinTokens } from '../text/tokenLists.js';
 import { isCommonWord, resemblesCommonWord, isFunctionWord } from '../vocabulary/index.js';
+import { defineWords } from '../vocabulary/phraseSets.js';
 import { isCompanyWord, isTradeWord } from './catalogMentions.js';
 
 const MAX_NAME_TOKEN_COUNT = 7;
+// Cities with one name in both languages; `listTranslations` knows the others.
+const LARGE_CITIES = defineWords(`london birmingham manchester leeds liverpool sheffield bristol newcastle nottingham
+  leicester coventry southampton glasgow edinburgh aberdeen cardiff belfast dublin chicago berlin hamburg stuttgart
+  duesseldorf dortmund leipzig dresden bremen duisburg bochum bielefeld bonn mannheim karlsruhe augsburg kassel graz
+  linz salzburg innsbruck basel bern`);
 const LEGAL_FORM_SPELLINGS = new Map(
   'GmbH gGmbH AG KG OHG GbR UG SE eG LLC LLP plc und and of'.split(' ').map((word) => [word.toLowerCase(), word]),
 );
@@ -44,13 +51,15 @@ function endsName(tokens, index, vocabulary) {
   return isVisitDay || startsStatement || vocabulary.newCustomerCues.matchAt(tokens, index) > 0;
 }
 
+const isUnknownWord = (tokens, index, vocabulary) =>
+  tokens[index]?.type === 'word' &&
+  !resemblesCommonWord(tokens[index], vocabulary) &&
+  !readNumber(tokens, index) &&
+  !(vocabulary.lang === 'de' && isVerbForm(tokens[index]));
+
 /** Without capitals, a name is a few unknown words before a line of business, or one unknown word after it or alone. */
 function findLowercaseEnd(tokens, index, vocabulary, isProductWord) {
-  const isProperWord = (tokenIndex) =>
-    tokens[tokenIndex]?.type === 'word' &&
-    !resemblesCommonWord(tokens[tokenIndex], vocabulary) &&
-    !readNumber(tokens, tokenIndex) &&
-    !(vocabulary.lang === 'de' && isVerbForm(tokens[tokenIndex]));
+  const isProperWord = (tokenIndex) => isUnknownWord(tokens, tokenIndex, vocabulary);
   const isNameWord = (tokenIndex) => isProperWord(tokenIndex) || vocabulary.nameAdjectives.has(tokens[tokenIndex]);
   const skipCompanyWords = (startIndex, isMember = isCompanyWord) => {
     let endIndex = startIndex;
@@ -73,7 +82,9 @@ function findLowercaseEnd(tokens, index, vocabulary, isProductWord) {
   for (let endIndex = index + 1; endIndex <= index + 3; endIndex += 1) {
     const token = tokens[endIndex - 1];
     const isJoined = endIndex === index + 2 && vocabulary.nameConjunctions.has(token);
-    if (!isNameWord(endIndex - 1) && !isJoined) break;
+    // One everyday noun can stand between a name and its line of business: "ashby road tyres".
+    const isInnerNoun = endIndex === index + 2 && vocabulary.lang === 'en' && vocabulary.commonNouns.has(token);
+    if (!isNameWord(endIndex - 1) && !isJoined && !isInnerNoun) break;
     if (!isJoined && skipCompanyWords(endIndex) > endIndex) return skipCompanyWords(endIndex);
   }
   const wordCount = [0, 1, 2, 3].findIndex((offset) => !isProperWord(index + offset));
@@ -84,7 +95,12 @@ function findLowercaseEnd(tokens, index, vocabulary, isProductWord) {
   return index + (isNamed && wordCount > 0 ? wordCount : Number(wordCount !== 0));
 }
 
-/** Reads a name that need not be in the catalog. Returns `{ endIndex, spokenName, isCompanyName }` or null. */
+function isPlaceName(name, catalog) {
+  const isListed = (field) => listTranslations(field, name).length > 0 || catalog.values[field]?.includes(name);
+  return LARGE_CITIES.has({ value: foldText(name) }) || ['city', 'region'].some(isListed);
+}
+
+/** Reads a name that need not be in the catalog. Returns `{ endIndex, spokenName, isCompanyName, canContinue }` or null. */
 export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
   const isProductWord = (word) =>
     vocabulary.serviceWords.has(word) || getCatalogNameIndex(catalog, 'product').entriesByTerm.has(word.value);
@@ -108,7 +124,11 @@ export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
       (resemblesCommonWord(words[0], vocabulary) && !vocabulary.adjectives.has(words[0])));
   if ((isOpeningWord || vocabulary.commonNouns.has(words[0])) && !isTradeWord(words[0])) return null;
   const spokenName = formatName(words);
+  if (!isCompanyName && !vocabulary.namingWords.has(tokens[index - 1]) && isPlaceName(spokenName, catalog)) return null;
   const isProduct = () => matchName(getCatalogNameIndex(catalog, 'product'), spokenName)[0]?.similarity > 0.95;
+  // Without capitals, an unknown word after a name can be part of it: "redfern stables".
+  const canContinue =
+    !isCased && !isCompanyName && isUnknownWord(tokens, endIndex, vocabulary) && !isProductWord(tokens[endIndex]);
   const isProductName =
     (!isCased || !isCompanyName) &&
     !followsTrade &&
@@ -116,5 +136,5 @@ export function readNewName(tokens, index, { vocabulary, catalog, isCased }) {
     !words.some(({ value }) => isLegalForm(value));
   return isProductName || (!isCompanyName && (words.some(vocabulary.topicNouns.has) || isProduct()))
     ? null
-    : { endIndex, spokenName, isCompanyName };
+    : { endIndex, spokenName, isCompanyName, canContinue };
 }

@@ -1,5 +1,5 @@
 import { MONTH_NUMBERS } from '../../language/dates/index.js';
-import { isPunctuation } from '../text/tokenLists.js';
+import { isPunctuation, skipPhrases } from '../text/tokenLists.js';
 import { resemblesCommonWord } from '../vocabulary/index.js';
 import { isCompanyWord } from './catalogMentions.js';
 
@@ -29,6 +29,13 @@ export function classifyLead(tokens, index, vocabulary) {
   const nameIndex = tokens[index - 1]?.value === 'the' ? index - 1 : index;
   const leadEndIndex = /^[:,]$/.test(tokens[nameIndex - 1]?.value ?? '') ? nameIndex - 1 : nameIndex;
   if (vocabulary.personTitles.has(tokens[index - 1])) return 'person';
+  // A leading "like" is a filler and compares nothing.
+  if (
+    tokens[index - 1]?.value === 'like' &&
+    index > 1 &&
+    skipPhrases(tokens, 0, [vocabulary.discourseMarkers]) === index - 1
+  )
+    return 'opening';
   if (vocabulary.thirdPartyLeads.measureBefore(tokens, nameIndex)) return 'thirdParty';
   if (vocabulary.customerEditLeads.measureBefore(tokens, leadEndIndex) > 1) return 'declaration';
   if (vocabulary.customerLeads.measureBefore(tokens, leadEndIndex)) return 'strong';
@@ -64,7 +71,8 @@ export function rankNewName(
   { isCased, hasNewCustomerCue, vocabulary },
 ) {
   const isEarly = index < OPENING_TOKEN_COUNT;
-  if (!isCompanyName && vocabulary.openCustomerCues.matchAt(tokens, endIndex)) return null;
+  if (!isCompanyName && [index, endIndex].some((cueIndex) => vocabulary.openCustomerCues.matchAt(tokens, cueIndex)))
+    return null;
   if (lead === 'declaration') return RANKS.introduced;
   if (lead === 'thirdParty' || lead === 'person') return null;
   // "Crane hire for Hallam" opens with its subject, so a customer after "for" ranks higher.

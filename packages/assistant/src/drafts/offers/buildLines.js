@@ -96,6 +96,8 @@ export function buildLines(tokens, prices, items, options) {
         lines.findLast(({ sourceTokens }) => sourceTokens.some((token) => isSameNoun(token, price.per.noun)))
           ?.quantity) ||
       null;
+    if (!line.isCounted && vocabulary.sameCountCues.occursIn([...price.before, ...price.after]))
+      line.quantity = lines.at(-1)?.quantity ?? null;
     line.coveredItems.forEach((item) => coveredItems.add(item));
     lines.push(line);
   });

@@ -31,11 +31,13 @@ function isDeduction({ before, after, clause }, vocabulary) {
 }
 
 /** The negation of "10% discount delivery not included" belongs to the next term. */
-function isNegated({ before, after, clause }, { negations, negativeArticles, serviceWords }) {
+function isNegated({ before, after, clause }, { negations, negativeArticles, serviceWords, forgetVerbs }) {
   const serviceIndex = after.findIndex(serviceWords.has);
   const nearTokens = [...before.slice(-3), ...after.slice(0, serviceIndex < 0 ? 4 : Math.min(4, serviceIndex))];
-  return nearTokens.some(
-    (token) => negations.has(token) && !negativeArticles.has(token) && clause.tokens.includes(token),
+  const isNegation = (token) => negations.has(token) && !negativeArticles.has(token);
+  if (before.slice(-3).some(forgetVerbs.has)) return ![...before.slice(-5), ...nearTokens].some(isNegation);
+  return (
+    !nearTokens.some(forgetVerbs.has) && nearTokens.some((token) => isNegation(token) && clause.tokens.includes(token))
   );
 }
 

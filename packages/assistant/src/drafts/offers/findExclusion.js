@@ -1,13 +1,11 @@
 import { mentionsCompetitor } from '../text/reportBody.js';
-import { omitPunctuation, takeNeighbors } from '../text/tokenLists.js';
+import { isFigure, omitPunctuation, takeNeighbors } from '../text/tokenLists.js';
 import { isContentWord } from './itemWords.js';
 
 const MAX_REFUSAL_DISTANCE = 8;
 
 /** Stands for the figure in the tokens that a phrase with `<figure>` is matched against. */
 export const FIGURE_PLACEHOLDER = { value: '<figure>' };
-
-export const isFigure = ({ type, value }) => type === 'money' || type === 'percent' || value === '<retracted>';
 
 /** Recognises "he wanted a trolley at 150" and "they pay 50 delivery", where the cue of a reference can be accidental. */
 function namesOtherItem({ before, after, clause }, vocabulary) {

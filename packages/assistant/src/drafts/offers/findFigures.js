@@ -1,6 +1,6 @@
-import { isPunctuation, isSentenceEnd, skipPhrases, takeNeighbors } from '../text/tokenLists.js';
+import { isFigure, isPunctuation, isSentenceEnd, skipPhrases, takeNeighbors } from '../text/tokenLists.js';
 import { classifyPercent } from './classifyPercent.js';
-import { FIGURE_PLACEHOLDER, findExclusion, isFigure } from './findExclusion.js';
+import { FIGURE_PLACEHOLDER, findExclusion } from './findExclusion.js';
 import { isContentWord } from './itemWords.js';
 import { readPerPhrase, readPrice } from './readPrice.js';
 
@@ -43,11 +43,13 @@ function readFigure(tokens, index, surroundings, vocabulary) {
           FIGURE_PLACEHOLDER,
           ...surroundings.after,
         ])));
+  const precedesReason =
+    vocabulary.discountCues.has(tokens[index - 1]) && vocabulary.purposePrepositions.has(tokens[index + 1]);
   const isCount =
     token.type === 'number' &&
     (tokens[index + 1]?.value === 'off'
       ? !vocabulary.deductionVerbs.has(tokens[index - 1])
-      : !vocabulary.discountSuffixes.has(tokens[index + 1]) && tokens[index + 1]?.type === 'word');
+      : !vocabulary.discountSuffixes.has(tokens[index + 1]) && !precedesReason && tokens[index + 1]?.type === 'word');
   // In "600 euros less 3%" the deduction is the next figure.
   const cueEndIndex = Math.max(index + 2, vocabulary.discountSuffixes.matchAt(tokens, index + 1));
   const cue = tokens[cueEndIndex - 1];

@@ -1,5 +1,5 @@
 // Each check recognises a token that probably changes the total although no line or discount expresses it.
-import { isPunctuation, isSentenceEnd, joinTokens, takeNeighbors, trimPhrases } from '../text/tokenLists.js';
+import { isFigure, isPunctuation, isSentenceEnd, joinTokens, takeNeighbors, trimPhrases } from '../text/tokenLists.js';
 import { isLabel } from './isLabel.js';
 import { isImplausibleLine } from './isImplausibleLine.js';
 import { isContentWord, isSameNoun } from './itemWords.js';
@@ -49,7 +49,8 @@ function isUnassignedNumber({ token, index, figure, before, after, clause }, { t
   return (
     token.amount >= MIN_BARE_AMOUNT &&
     index > lines[0].price?.index &&
-    clause.subject !== 'other' &&
+    (clause.subject !== 'other' ||
+      [vocabulary.discountPrefixes, vocabulary.additionCues].some((cues) => cues.has(before.at(-1)))) &&
     !vocabulary.referenceCues.occursIn([...before, ...after])
   );
 }
@@ -86,9 +87,12 @@ function isMultiplier({ token, index, after }, { tokens, lines, vocabulary }) {
   );
 }
 
-/** "45 euros a week for five months": a term that is no whole number of periods. */
+/** "45 euros a week for five months": a term that is no whole number of periods, or a second term. */
 function isUnappliedTerm({ index }, { tokens, lines, vocabulary }) {
-  return lines.some(({ price, periodCount }) => price?.period && !periodCount) && readTerm(tokens, index, vocabulary);
+  const term = readTerm(tokens, index, vocabulary);
+  const differsFromTerm = ({ price, periodCount }) =>
+    !periodCount || (index > price.index && term.unit === price.period && term.count > 1 && term.count !== periodCount);
+  return term && lines.some((line) => line.price?.period && differsFromTerm(line));
 }
 
 /** "Or 50 lamps at 36", "that includes 5% discount". A counter-offer resolves the doubt about a demand. */
@@ -156,4 +160,14 @@ export function findUnclearPhrase(tokens, { lines, figures, sourceTokens }, { vo
     return joinTokens(trimPhrases([...leadingTokens, token, ...trailingTokens], [vocabulary.conjunctions]));
   }
   return null;
+}
+
+/** Returns the words of a discount or a charge that only a task names, as in "send it on Friday with 10% off". */
+export function findTermInTasks(taskClauses, figures, { discountCues, serviceWords, topicCues }) {
+  const isTerm = (token, index, tokens) =>
+    isFigure(token) &&
+    !figures.some((figure) => figure.token.amount === token.amount) &&
+    [discountCues, serviceWords].some((cues) => cues.occursIn(tokens.slice(Math.max(0, index - 2), index + 3)));
+  const clause = taskClauses.find(({ tokens }) => tokens.some(isTerm) && !topicCues.occursIn(tokens));
+  return clause ? joinTokens(trimPhrases(clause.tokens, [])) : null;
 }

@@ -1,7 +1,9 @@
 import { isSentenceEnd, takeNeighbors } from '../text/tokenLists.js';
+import { isLabel } from './isLabel.js';
 import { isContentWord, isSizeWord } from './itemWords.js';
 
 const MAX_SERVICE_COUNT = 50;
+const MAX_UNMARKED_FIGURE = 100;
 const MAX_PRICE_RATIO = 20;
 const MAX_COUNT_DISTANCE = 4;
 
@@ -13,12 +15,24 @@ function lacksScale({ quantity, price }, { figures }) {
 }
 
 /** "Twelve fifteen lamps". */
-const hasTwoCounts = ({ index, quantity }, { tokens, vocabulary }) =>
-  quantity > 1 && tokens[index + 1]?.type === 'number' && !isSizeWord(tokens[index + 2], vocabulary);
+function hasTwoCounts({ index, quantity }, { tokens, sourceTokens, vocabulary }) {
+  const followsCount =
+    tokens[index - 1]?.type === 'number' &&
+    !sourceTokens.has(tokens[index - 1]) &&
+    !isLabel(tokens, index - 1, vocabulary);
+  return (
+    quantity > 1 &&
+    (followsCount || (tokens[index + 1]?.type === 'number' && !isSizeWord(tokens[index + 2], vocabulary)))
+  );
+}
 
 /** "150 installation": the price of a service was read as its quantity. */
 const hasPriceAsQuantity = ({ index, quantity, unit, price }, { tokens, vocabulary }) =>
   quantity > MAX_SERVICE_COUNT && !unit && price?.mode !== 'unit' && vocabulary.serviceWords.has(tokens[index + 1]);
+
+/** "3900 … 3700 euros": two large figures without a unit are more likely two prices. */
+const hasTwoPrices = ({ quantity, unit, price }) =>
+  !unit && price?.mode === 'unmarked' && Math.min(quantity, price.token.amount) > MAX_UNMARKED_FIGURE;
 
 /** "20 or 30 lamps", "ten lamps for each of their sites". */
 function hasUncertaintyCue({ index, price }, { tokens, sourceTokens, vocabulary }) {
@@ -40,7 +54,7 @@ function hasUnappliedCount({ index, price }, { tokens, sourceTokens, vocabulary 
   );
 }
 
-const CHECKS = [lacksScale, hasTwoCounts, hasPriceAsQuantity, hasUncertaintyCue, hasUnappliedCount];
+const CHECKS = [lacksScale, hasTwoCounts, hasTwoPrices, hasPriceAsQuantity, hasUncertaintyCue, hasUnappliedCount];
 
 /** Returns whether the words of `line` allow another quantity or price than the one that was read. */
 export const isImplausibleLine = (line, options) => CHECKS.some((isFailed) => isFailed(line, options));

@@ -17,7 +17,7 @@ function findIndexBetween(tokens, startIndex, endIndex, predicate) {
 export function findFallbackDescription(tokens, price, startIndex, options) {
   const { vocabulary } = options;
   const followsPrice =
-    vocabulary.pricePurposeWords.has(price.after[0]) ||
+    vocabulary.pricePurposeWords.has(price.after[Number(vocabulary.feeCues.has(price.after[0]))]) ||
     (vocabulary.serviceWords.has(price.after[0]) && !options.figureTokens.has(tokens[price.index + 2]));
   const followingTokens = followsPrice ? readDescriptionTokens(tokens, price.index + 1, options) : [];
   if (

@@ -100,3 +100,52 @@ it('asks for the price of the first of two items that precede one price', async 
     { quantity: 2, unitPrice: 100 },
   ]);
 });
+
+describe('a figure in the words of a task', () => {
+  it.each([
+    ["8 desks at 100 euros. Don't forget ten percent discount.", 720],
+    ['8 desks at 100 euros i must add 50 euros for delivery', 850],
+    ['8 desks at 100 euros i promised them ten percent off', 720],
+    ['acht tische zu 100 euro zehn prozent rabatt nicht vergessen', 720],
+    ['acht tische zu 100 euro vergiss die zehn prozent rabatt nicht', 720],
+    ['acht tische zu 100 euro 50 euro fracht nicht vergessen', 850],
+  ])('counts in "%s", which has no task', async (text, amount) => {
+    expect(await dictateOffer(text)).toMatchObject({ record: { amount }, tasks: [] });
+  });
+
+  it.each([
+    ['8 desks at 100 euros remind me to ask the boss about ten percent discount', 800],
+    ['acht tische zu 100 euro morgen den chef wegen zehn prozent rabatt fragen', 800],
+    ['für die halle acht tische zu 100 euro und darauf 10 % nachlass mittwoch nachfassen', 720],
+    ['8 desks at 100 euros send it by friday with ten percent discount', null],
+    ['8 desks at 100 euros i need to write a credit note for 50 euros', 800],
+  ])('gives "%s" one task and the amount %s', async (text, amount) => {
+    const { record, tasks } = await dictateOffer(text);
+    expect([record.amount, tasks.length]).toEqual([amount, 1]);
+  });
+});
+
+describe('a second figure after a correction marker', () => {
+  it.each([
+    ['10 stools at 40 pounds no 50 pound setup fee', null],
+    ['10 stools at 40 pounds no 50 pounds delivery included', 500],
+    ['10 stools at 40 pounds no 12 month contract', 400],
+    ['10 stools at 20 euros, actually, they also want a table at 30 euros', 230],
+    ['zehn hocker zu 40 euro halt 50 euro fracht noch dazu', 450],
+    ['10 stools at 15 each no wait 18 euros each', 180],
+    ['a boiler at 100 euros a month over 36 months no she dislikes that 24 months', 2400],
+  ])('gives "%s" the amount %s', expectAmount);
+});
+
+it.each([
+  ['two licences at 65 euros a month billed annually', 1560],
+  ['two licences at 65 euros a month for three years billed annually', 4680],
+  ['two licences at 650 euros a year billed monthly', 1300],
+  ['zwei lizenzen zu 65 euro im monat bei jährlicher zahlung', 1560],
+  ['acht tische zu 100 euro und genauso viele stühle zu 20 euro', 960],
+  ['8 desks at 100 euros and a lamp for each at 20 euros', null],
+  ['sixteen one six desks at 100 euros', 1600],
+  ['the oven is 900 euros less 150 for their old one', 750],
+  ['Twelve 10-litre cans of soap at 30 euros each.', 360],
+  ['400 pallets 120 euros', null],
+])('gives "%s" the amount %s', expectAmount);

@@ -2,6 +2,7 @@ import { isDueDay } from '../tasks/dueTimes.js';
 import { isPunctuation, takeNeighbors } from '../text/tokenLists.js';
 import { addDuration, readDuration } from '../time/durations.js';
 import { matchKey } from '../vocabulary/index.js';
+import { isContentWord } from './itemWords.js';
 
 const MONTHS_PER_UNIT = { month: 1, quarter: 3, year: 12 };
 const WEEKS_PER_YEAR = 52;
@@ -40,11 +41,25 @@ function countFreePeriods(tokens, index, { period }, vocabulary) {
   return countPeriods(followingTokens[cue.startIndex].duration ?? { count: 1, unit }, period);
 }
 
+/** Reads "billed annually" as one year if that is longer than the period of `price` and belongs to no other price. */
+function readBillingInterval(tokens, index, vocabulary, price) {
+  const period = matchKey(vocabulary.recurringPeriods, tokens, index);
+  if (!period || !vocabulary.billingCues.occursIn(tokens.slice(Math.max(0, index - 3), period.endIndex + 2)))
+    return null;
+  const between = tokens.slice(Math.min(index, price.index) + 1, Math.max(index, price.index));
+  const isOtherItem =
+    between.some(({ type }) => type === 'money') ||
+    (isContentWord(tokens[period.endIndex], vocabulary) &&
+      !vocabulary.billingCues.occursIn(tokens.slice(Math.max(0, index - 3), period.endIndex + 1)));
+  const interval = { count: 1, unit: period.key };
+  return !isOtherItem && countPeriods(interval, price.period) > 1 ? interval : null;
+}
+
 /** Returns the `{ periodCount, index }` of the term that belongs to the recurring `price`, or null. */
-function findTerm(tokens, price, vocabulary) {
+function findTerm(tokens, price, vocabulary, readDurationAt) {
   for (let distance = 1; distance <= MAX_TERM_DISTANCE; distance += 1) {
     for (const index of [price.index + distance, price.index - distance]) {
-      const duration = tokens[index] && readTerm(tokens, index, vocabulary);
+      const duration = tokens[index] && readDurationAt(tokens, index, vocabulary, price);
       if (!duration) continue;
       const periodCount = countPeriods(duration, price.period) - countFreePeriods(tokens, index, price, vocabulary);
       if (periodCount > 0 && periodCount <= 1000) return { periodCount, index };
@@ -58,7 +73,10 @@ export function findLineTerm(tokens, item, price, vocabulary) {
   // In "three heaters at 30 a day for five days" the unit of the price is its period.
   const isRental = item?.isCounted && !tokens[item.index].duration && price.per?.noun;
   const period = price.period ?? (isRental && matchKey(vocabulary.timeUnits, [price.per.noun], 0)?.key);
-  const term = period ? findTerm(tokens, { index: price.index, period }, vocabulary) : null;
+  if (!period) return null;
+  const findWithReader = (readDurationAt) =>
+    findTerm(tokens, { index: price.index, period }, vocabulary, readDurationAt);
+  const term = findWithReader(readTerm) ?? findWithReader(readBillingInterval);
   return term?.index === item?.index ? null : term;
 }
 

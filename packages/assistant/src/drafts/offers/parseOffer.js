@@ -3,7 +3,7 @@ import { buildLines } from './buildLines.js';
 import { findFigures } from './findFigures.js';
 import { findItems } from './findItems.js';
 import { formatDescription } from './itemWords.js';
-import { findUnclearPhrase } from './findUnclearPhrase.js';
+import { findTermInTasks, findUnclearPhrase } from './findUnclearPhrase.js';
 import { isOwnLine, resolveUnattachedPrice } from './unattachedPrices.js';
 import { findNamedCurrency, findValidity } from './offerTerms.js';
 import { computeLineTotal, computeOfferBreakdown } from './offerTotals.js';
@@ -76,7 +76,13 @@ export function parseOffer({ clauses, taskClauses, vocabulary }, { catalog, toda
     ]),
   );
   const sourceTokens = new Set([...lineTokens, ...discountTokens, ...(validity?.tokens ?? [])]);
-  const unclearPhrase = findUnclearPhrase(tokens, { lines: offer.lineItems, figures, sourceTokens }, options);
+  const unclearPhrase =
+    findUnclearPhrase(tokens, { lines: offer.lineItems, figures, sourceTokens }, options) ??
+    findTermInTasks(
+      clauses.filter((clause) => !isOfferClause(clause)),
+      figures,
+      vocabulary,
+    );
   const referenceTokens = new Set(
     figures.filter(({ isExcluded, isConditional }) => isExcluded && !isConditional).map(({ token }) => token),
   );

@@ -1,5 +1,5 @@
 import { getInfinitiveKind } from '../clauses/de/verbForms.js';
-import { isPunctuation, skipPhrases } from '../text/tokenLists.js';
+import { isFigure, isPunctuation, skipPhrases } from '../text/tokenLists.js';
 import { selectDueTokens } from './dueTimes.js';
 import { readEnglishAction } from './readEnglishAction.js';
 import { readGermanAction } from './readGermanAction.js';
@@ -23,6 +23,17 @@ function isOfferTerm(action, clause, dueTokens, vocabulary) {
   return !isNecessary && (hasFigure || clause.subject === 'team' || vocabulary.termVerbs.has(verb));
 }
 
+/** Returns whether an undated `action` only states a price or a discount, as "don't forget the 10% discount" does. */
+function statesOfferFigure({ verb }, { tokens }, previousClause, vocabulary) {
+  const { discountCues, serviceWords, termVerbs, forgetVerbs, topicCues } = vocabulary;
+  // In "10 % Rabatt nicht vergessen" the figure ends the previous clause.
+  const continuesFigure = [discountCues, serviceWords].some((words) => words.has(tokens[0]));
+  const hasFigure = [...((continuesFigure && previousClause?.tokens.slice(-1)) || []), ...tokens].some(isFigure);
+  const isTermVerb = !verb || [termVerbs, discountCues, forgetVerbs].some((verbs) => verbs.has({ value: verb }));
+  const createsDocument = /^(write|draft|create|prepare|schreiben|erstellen|anlegen)$/.test(verb);
+  return hasFigure && isTermVerb && !createsDocument && !topicCues.occursIn(tokens);
+}
+
 /** A bare verb without a subject or a date is often a noun, or the verb of a statement that was split wrongly. */
 function isUncertainInstruction(action, clause, previousClause, vocabulary) {
   const { form, tokens, infinitive, verb, opensSentence } = clause;
@@ -36,6 +47,7 @@ function isUncertainInstruction(action, clause, previousClause, vocabulary) {
     hasObject(action, vocabulary) ||
     vocabulary.contactVerbs.has({ value: action.verb }) ||
     vocabulary.objectPronouns.occursIn(tokens);
+  if (tokens.some(({ value }) => value === 'sich')) return true;
   if (!infinitive)
     return (
       (!isSetOff && !isComplete) ||
@@ -85,5 +97,8 @@ export function detectAction(clause, previousClause, { vocabulary, type, follows
   const action =
     explicitAction ??
     readImpliedAction(clause, tokens, { vocabulary, type, followsTask, isFirstClause: !previousClause });
-  return action && (dueTokens.length > 0 || !action.needsDueDate) ? { ...action, dueTokens } : null;
+  if (!action) return null;
+  const needsDueDate =
+    action.needsDueDate || (type === 'offer' && statesOfferFigure(action, clause, previousClause, vocabulary));
+  return dueTokens.length > 0 || !needsDueDate ? { ...action, dueTokens } : null;
 }

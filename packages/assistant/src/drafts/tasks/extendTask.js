@@ -17,8 +17,15 @@ function isDueDateClause(clause, action, vocabulary) {
     vocabulary.backReferences.has(tokens[leadIndex]) &&
     tokens.length - leadIndex <= MAX_RELATIVE_CLAUSE_LENGTH &&
     !clause.isPast;
+  const setsOwnDeadline =
+    clause.subject === 'speaker' &&
+    !clause.isPast &&
+    vocabulary.anaphors.occursIn(tokens) &&
+    vocabulary.necessityCues.occursIn(tokens) &&
+    tokens.some(({ time }) => time?.role === 'deadline');
   return (
     isBareTime ||
+    setsOwnDeadline ||
     refersBack ||
     vocabulary.preferredDateCues.occursIn(tokens) ||
     [0, leadIndex, leadIndex + Number(!vocabulary.followUpCues.has(tokens[leadIndex]))].some((index) =>

@@ -3,7 +3,7 @@ import { detectAction } from './detectAction.js';
 import { isDueDay } from './dueTimes.js';
 import { hasObject } from './taskTitle.js';
 import { extendTask } from './extendTask.js';
-import { inferDueTokens, reassignLeadingDueDate } from './inferDueTokens.js';
+import { inferDueTokens, reassignLeadingDueDate, shiftFrontedDueDates } from './inferDueTokens.js';
 
 /** Returns the nearest preceding statement that names something a pronoun can refer to. */
 function findContextTokens(clauses, index, vocabulary) {
@@ -110,6 +110,7 @@ export function findTasks(clauses, { vocabulary, type }) {
     }
     tasks.push(task);
   });
+  shiftFrontedDueDates(tasks, clauses, vocabulary);
   return tasks
     .filter((task) => !task.needsObject || hasObject(task, vocabulary))
     .flatMap((task) => splitByDueDates(task, vocabulary));

@@ -1,4 +1,4 @@
-import { isBaseVerb, isNominal } from '../clauses/en/wordClasses.js';
+import { isBaseVerb, isNominal, isPastVerb } from '../clauses/en/wordClasses.js';
 import { createToken, skipPhrases } from '../text/tokenLists.js';
 import * as vocabulary from '../vocabulary/en/index.js';
 
@@ -86,12 +86,24 @@ function readDatedInfinitive(clause, tokens) {
   return { verb: tokens[verbIndex].value, titleTokens: tokens.slice(verbIndex) };
 }
 
+/** Reads "I want the comparison finished by Friday" as "get the comparison finished". */
+function readCausative(clause, tokens) {
+  const verbIndex = tokens.indexOf(clause.verb);
+  const isCausative =
+    clause.subject === 'speaker' &&
+    /^(want|need)$/.test(clause.verb?.value) &&
+    tokens.slice(verbIndex + 3).some(isPastVerb) &&
+    !vocabulary.negations.occursIn(tokens);
+  return isCausative ? { verb: 'get', titleTokens: replaceVerb(tokens, verbIndex, 'get'), needsDueDate: true } : null;
+}
+
 /** Returns the open action of the speaker in `clause`, whose `tokens` lack the due date, as `{ verb, titleTokens }`. */
 export function readEnglishAction(clause, tokens) {
   const gerundAction = readOwnGerund(tokens);
   if (gerundAction) return gerundAction;
   const intentEndIndex = findIntentEnd(clause, tokens);
-  if (intentEndIndex < 0) return readArrangement(clause, tokens) ?? readDatedInfinitive(clause, tokens);
+  if (intentEndIndex < 0)
+    return readArrangement(clause, tokens) ?? readDatedInfinitive(clause, tokens) ?? readCausative(clause, tokens);
   const verbIndex = skipPhrases(tokens, intentEndIndex, [vocabulary.adverbs, vocabulary.actionPrefixes]);
   const titleTokens = tokens.slice(verbIndex);
   const [verb] = titleTokens;

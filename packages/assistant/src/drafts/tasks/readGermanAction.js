@@ -3,7 +3,7 @@ import { isPunctuation, omitPhrases } from '../text/tokenLists.js';
 import * as vocabulary from '../vocabulary/de/index.js';
 
 const isSubjectWord = ({ value }) => /^(ich|wir|dass)$/.test(value);
-const removeZu = (word) => word.replace(/^(.{2,8}?)zu(?=.{4})/, '$1');
+const removeZu = (word) => word.replace(/^(dazu|(?!dazu).{2,8}?)zu(?=.{4})/, '$1');
 
 function isNegated(tokens) {
   return tokens.some(
@@ -40,7 +40,11 @@ function readPresentAction(clause, tokens) {
   const kind = getInfinitiveKind(infinitive);
   const words = tokens.filter((token) => token !== clause.verb && !isSubjectWord(token));
   const endIndex = particle ? words.indexOf(particle) : words.findLastIndex((token) => !isPunctuation(token)) + 1;
-  if (isNegated(words.slice(0, endIndex)) || vocabulary.stativeVerbs.has(infinitive)) return null;
+  if (
+    isNegated(words.slice(0, endIndex)) ||
+    [vocabulary.stativeVerbs, vocabulary.nonActions].some((verbs) => verbs.has(infinitive))
+  )
+    return null;
   const titleTokens = [...words.slice(0, endIndex), infinitive, ...words.slice(endIndex + 1)];
   const isExplicit = clause.subject === 'speaker' && (!clause.isElided || clause.isCoordinated);
   return {

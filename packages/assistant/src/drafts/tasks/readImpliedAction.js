@@ -1,6 +1,14 @@
 import { filterByType } from '../text/tokenLists.js';
 import { isDueDay } from './dueTimes.js';
 
+/** A possessive marks an event as the customer's own, unless it only locates it: "demo at their site". */
+function isForeignEvent(tokens, { subject }, { foreignEventCues, locativePrepositions }) {
+  return tokens.some(
+    (_, index) =>
+      foreignEventCues.matchAt(tokens, index) && !(subject !== 'other' && locativePrepositions.has(tokens[index - 1])),
+  );
+}
+
 function isAppointment(clause, isFirstClause, vocabulary) {
   // In "they will call" the cue word is the customer's action.
   const tokens = clause.tokens.filter(
@@ -10,6 +18,9 @@ function isAppointment(clause, isFirstClause, vocabulary) {
   const isTimedNote = clause.form === 'fragment' && day?.time.clock && tokens.some((token) => token.type === 'word');
   if (!day || day.time.isVague || !(isTimedNote || vocabulary.appointmentCues.occursIn(tokens)) || clause.isSubordinate)
     return false;
+  // "She's back on Monday" is the end of an absence.
+  const backIndex = tokens.findIndex(({ value }) => value === 'back');
+  if (backIndex > 0 && vocabulary.personPronouns.has(tokens[backIndex - 1]) && clause.subject === 'other') return false;
   const isFollowUp = vocabulary.followUpCues.occursIn(tokens);
   const isAgreed = vocabulary.agreementCues.occursIn(tokens);
   const isAttended =
@@ -20,13 +31,13 @@ function isAppointment(clause, isFirstClause, vocabulary) {
   const canBeThisVisit =
     day.time.pastDate &&
     (isFirstClause || filterByType(tokens, 'customer').length > 0 || day.time.pastDate === day.time.futureDate);
-  if (vocabulary.foreignEventCues.occursIn(tokens) && !isAttended && !isFollowUp) return false;
+  if (isForeignEvent(tokens, clause, vocabulary) && !isAttended && !isFollowUp) return false;
   return isAgreed || (!clause.isPast && !canBeThisVisit);
 }
 
 /** Reads a task that no first-person verb expresses: an obligation, a promise, an appointment or a customer's request. */
 export function readImpliedAction(clause, tokens, { vocabulary, type, isFirstClause, followsTask }) {
-  if (vocabulary.negations.occursIn(tokens)) return null;
+  if (vocabulary.negations.occursIn(tokens) || (followsTask && vocabulary.ownershipCues.occursIn(tokens))) return null;
   const action = { titleTokens: tokens, isImplied: true };
   const hasPrice = filterByType(tokens, 'money').length > 0;
   const isSpeakerRecipient = tokens.some(
@@ -43,7 +54,7 @@ export function readImpliedAction(clause, tokens, { vocabulary, type, isFirstCla
   if (
     isListEntry &&
     type !== 'offer' &&
-    !vocabulary.foreignEventCues.occursIn(tokens) &&
+    !isForeignEvent(tokens, clause, vocabulary) &&
     !vocabulary.serviceWords.occursIn(tokens)
   )
     return action;

@@ -21,6 +21,18 @@ export function hasObject({ verb, titleTokens }, vocabulary) {
   return titleTokens.some(isContent);
 }
 
+/** Recognises "look those up when she is back", whose subordinate clause does not say what "those" are. */
+function hasOnlyPronounObject({ verb, titleTokens, clauses }, vocabulary) {
+  const mainTokens = titleTokens.filter(
+    (token) => !clauses.slice(1).some(({ isSubordinate, tokens }) => isSubordinate && tokens.includes(token)),
+  );
+  return (
+    !clauses[0].hasObjectClause &&
+    mainTokens.some(({ value }) => /^(it|that|those|these|das|es)$/.test(value)) &&
+    !hasObject({ verb, titleTokens: mainTokens }, vocabulary)
+  );
+}
+
 function formatTokens(tokens, vocabulary) {
   const words = trimPhrases(tokens, [vocabulary.titleNoise, vocabulary.conjunctions]).filter(
     (token, index, all) => !isSentenceEnd(token) && !(token.value === ',' && all[index + 1]?.value === ','),
@@ -70,7 +82,7 @@ export function formatTaskTitle(task, vocabulary) {
   const action = formatAction(task, vocabulary);
   const isSelfContained =
     (leadTokens.at(-1)?.value === 'wiedervorlage' && !task.verb) ||
-    hasObject(task, vocabulary) ||
+    (hasObject(task, vocabulary) && !hasOnlyPronounObject(task, vocabulary)) ||
     vocabulary.contactVerbs.has({ value: task.verb ?? '' }) ||
     (!task.isAboutOffer && task.contextTokens?.some(({ type }) => type === 'money') && action);
   const isRequested = action || vocabulary.reminderRequests.occursIn(leadTokens);

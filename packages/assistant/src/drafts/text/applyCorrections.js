@@ -1,6 +1,6 @@
 import { isContentWord, isSizeWord } from '../offers/itemWords.js';
 import { mergeValues } from './mergeValues.js';
-import { isPunctuation, isSentenceEnd } from './tokenLists.js';
+import { isFigure, isPunctuation, isSentenceEnd, omitPunctuation, takeNeighbors } from './tokenLists.js';
 
 const MAX_REPARANDUM_DISTANCE = 16;
 const MAX_WEAK_REPARANDUM_DISTANCE = 5;
@@ -10,6 +10,9 @@ const MAX_CORRECTION_RATIO = 3;
 const VALUE_TYPES = ['customer', 'time', 'money', 'percent', 'number'];
 
 const isValue = (token) => VALUE_TYPES.includes(token?.type);
+const isNearAmount = (left, right) =>
+  Math.max(left.amount / right.amount, right.amount / left.amount) <= MAX_CORRECTION_RATIO;
+
 /** Keeps the text of `token` and removes its meaning. */
 const toPlainWord = ({ raw, hasSpaceBefore, isLineStart }) => ({
   type: 'word',
@@ -21,13 +24,17 @@ const toPlainWord = ({ raw, hasSpaceBefore, isLineStart }) => ({
 
 /** Returns the value that the weak marker at `index` interrupts, unlike the "no" of "on Friday no samples". */
 function findInterruptedValue(tokens, index, vocabulary) {
-  const previous = tokens[index - (tokens[index - 1]?.value === ',' ? 2 : 1)];
+  const followsPause =
+    tokens[index - 1]?.value === ',' || (isSentenceEnd(tokens[index - 1]) && tokens[index - 2]?.time);
+  const previousIndex = index - (followsPause ? 2 : 1);
+  const previous = tokens[previousIndex - Number(Boolean(tokens[previousIndex - 1]?.duration))];
   const next = tokens[index + 1];
   const isSetOff =
     tokens[index].value !== 'no' ||
     next?.value === ',' ||
-    vocabulary.speakerPronouns.has(next) ||
-    vocabulary.otherPronouns.has(next);
+    [vocabulary.speakerPronouns, vocabulary.otherPronouns, vocabulary.neutralPronouns].some((pronouns) =>
+      pronouns?.has(next),
+    );
   // After a date, "halt" is a modal particle.
   const isParticle = tokens[index].value === 'halt' && previous?.type === 'time' && next?.value !== ',';
   return isValue(previous) && vocabulary.interjections.has(tokens[index]) && isSetOff && !isParticle ? previous : null;
@@ -56,7 +63,15 @@ function computeMismatch(candidate, candidateNext, repair, repairNext, vocabular
   if (repair.amount === undefined || candidate.amount === undefined)
     return candidate.type === repair.type ? 0 : Infinity;
   if (repair.type !== 'number' && candidate.type === repair.type) return 0;
-  if (repair.type !== 'number') return candidate.type === 'number' && !candidateNext ? 0 : Infinity;
+  if (repair.type !== 'number') {
+    const countsNothing =
+      !candidateNext ||
+      ([vocabulary.particles, vocabulary.unitPriceSuffixes].some((words) => words.has(candidateNext)) &&
+        !vocabulary.prepositions.has(candidateNext) &&
+        isNearAmount(candidate, repair));
+    return candidate.type === 'number' && countsNothing ? Number(Boolean(candidateNext)) : Infinity;
+  }
+  if (repair.duration && !candidate.duration && (candidateNext || candidate.type !== 'number')) return Infinity;
   if (candidate.type === 'number' && repairNext?.type === 'word' && candidateNext?.value === repairNext.value) return 0;
   if (candidate.type !== 'number' && vocabulary.units.has(repairNext)) return Infinity;
   return 0.01 + Math.abs(Math.log((repair.amount || 1) / (candidate.amount || 1)));
@@ -67,7 +82,13 @@ function findReparandumIndex(precedingTokens, repair, repairNext, maxDistance, v
   for (let index = precedingTokens.length - 1; index >= Math.max(0, precedingTokens.length - maxDistance); index -= 1) {
     const next = isPunctuation(precedingTokens[index + 1]) ? undefined : precedingTokens[index + 1];
     const mismatch = computeMismatch(precedingTokens[index], next, repair, repairNext, vocabulary);
-    if (mismatch < best.mismatch) best = { index, mismatch };
+    // In "on Monday, she's off on Monday, make that Friday" the second mention only explains the correction.
+    const date = precedingTokens[index].time?.futureDate;
+    const isFirstMention =
+      date &&
+      date === precedingTokens[best.index]?.time?.futureDate &&
+      vocabulary.otherPronouns.occursIn(precedingTokens.slice(index, best.index));
+    if (mismatch < best.mismatch || isFirstMention) best = { index, mismatch };
   }
   return best.index;
 }
@@ -85,7 +106,7 @@ function replacesPreviousValue(tokens, index, previous, { measureWords, labelWor
   if (!tokens[index].followsFiller) return false;
   const { type, amount } = tokens[index];
   const isSameKind = amount !== undefined && previous?.type === type;
-  const isNear = isSameKind && Math.max(amount / previous.amount, previous.amount / amount) <= MAX_CORRECTION_RATIO;
+  const isNear = isSameKind && isNearAmount(tokens[index], previous);
   return isNear && !measureWords.has(tokens[index + 1]) && !labelWords.has(tokens[index - 2]);
 }
 
@@ -102,6 +123,26 @@ function repeatsPreviousCount(tokens, index, vocabulary) {
   );
 }
 
+/** Recognises "at £40, no £50 setup fee", whose marker has a second meaning and whose new figure has its own noun. */
+function namesOtherCharge(tokens, repairIndex, vocabulary) {
+  const { ambiguousMarkers, additionCues, serviceWords, feeCues, surchargeCues, chargeNouns, freeCues } = vocabulary;
+  if (!ambiguousMarkers.has(tokens[repairIndex - 1]) || !isFigure(tokens[repairIndex])) return false;
+  const isBoundary = (token) => isPunctuation(token) || vocabulary.conjunctions.has(token);
+  const words = takeNeighbors(tokens, repairIndex, { step: 1, maxCount: 3, isBoundary });
+  const nouns = words.slice(0, isContentWord(words[0], vocabulary) ? 2 : 1);
+  const hasOwnValue =
+    freeCues.occursIn(words) || words.some((word) => isValue(word) || vocabulary.inclusionWords.has(word));
+  const lacksItem = additionCues.has(omitPunctuation(tokens.slice(Math.max(0, repairIndex - 5), repairIndex)).at(-3));
+  return (
+    [serviceWords, feeCues, surchargeCues, chargeNouns].some((cues) => cues.occursIn(nouns)) &&
+    !hasOwnValue &&
+    !lacksItem
+  );
+}
+
+const isBareValue = (tokens, index) =>
+  /^(,|say|also|lieber)$/.test(tokens[index - 1].value) && (!tokens[index + 1] || isPunctuation(tokens[index + 1]));
+
 /** Applies the correction whose markers start at `index` to `outputTokens`. Returns the next input index, or 0. */
 function applyCorrection(tokens, index, outputTokens, vocabulary) {
   if (replacesPreviousValue(tokens, index, outputTokens.at(-1), vocabulary)) {
@@ -109,7 +150,7 @@ function applyCorrection(tokens, index, outputTokens, vocabulary) {
     return index + 1;
   }
   const markers = readMarkers(tokens, index, vocabulary);
-  if (!markers) return 0;
+  if (!markers || (!markers.isStrong && namesOtherCharge(tokens, markers.endIndex, vocabulary))) return 0;
   const { endIndex, isStrong } = markers;
   const interruptedValue = findInterruptedValue(tokens, index, vocabulary);
   for (let repairIndex = endIndex; repairIndex <= endIndex + MAX_EXPLANATION_LENGTH; repairIndex += 1) {
@@ -125,11 +166,16 @@ function applyCorrection(tokens, index, outputTokens, vocabulary) {
       );
     const canResume =
       interruptedValue &&
-      (!isValue(repair) || repair.type === interruptedValue.type) &&
+      (!isValue(repair) ||
+        repair.type === interruptedValue.type ||
+        (repair.type === 'money' && isNearAmount(repair, interruptedValue) && !interruptedValue.duration)) &&
       !vocabulary.conjunctions.has(repair);
     if (!repair || isSentenceEnd(repair) || !(isDirect || isStrong || canResume)) break;
     const isPronoun = repair.type === 'number' && repair.amount === 1 && !isDirect;
-    if (!isValue(repair) || isPronoun) continue;
+    // After "actually" or a full stop, a value within a clause starts a new statement; only a bare one corrects.
+    const needsBareValue =
+      !isDirect && !isStrong && (tokens[index].value === 'actually' || isSentenceEnd(tokens[index - 1]));
+    if (!isValue(repair) || isPronoun || (needsBareValue && !isBareValue(tokens, repairIndex))) continue;
     const maxDistance = isStrong ? MAX_REPARANDUM_DISTANCE : MAX_WEAK_REPARANDUM_DISTANCE;
     const reparandumIndex = findReparandumIndex(outputTokens, repair, tokens[repairIndex + 1], maxDistance, vocabulary);
     const reparandum = outputTokens[reparandumIndex];

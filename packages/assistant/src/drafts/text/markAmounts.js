@@ -19,7 +19,7 @@ function readCardinal(tokens, index, { lang }, allowArticle = false) {
 /** Returns whether the number that ends before `index` is the quantity of an item that follows it. */
 function startsItem(tokens, index, vocabulary) {
   const { units, measureWords, percentWords, unitPricePrefixes, pricePrefixes, serviceWords, totalCues } = vocabulary;
-  const next = tokens[index];
+  const next = tokens[index + Number(tokens[index]?.value === '-')];
   const isUnit = (units.has(next) || measureWords.has(next)) && !isFunctionWord(next, vocabulary);
   if (
     isUnit ||
@@ -95,7 +95,7 @@ function readMoney(tokens, index, vocabulary) {
   const suffix = matchKey(vocabulary.currencies, tokens, numberEndIndex);
   const isNextPrefix = suffix && tokens[suffix.endIndex]?.type === 'number' && !tokens[suffix.endIndex].hasSpaceBefore;
   if (isNextPrefix) return null;
-  if (!suffix && tokens[numberEndIndex - 1].value === 'grand')
+  if (!suffix && /^(grand|mille|riesen)$/.test(tokens[numberEndIndex - 1].value))
     return { amount: number.value, currency: null, endIndex: numberEndIndex };
   if (!suffix) return readCardinal(tokens, index, vocabulary) && readColloquialPrice(tokens, index, number, vocabulary);
   const cents = Number.isInteger(number.value) ? readCents(tokens, suffix.endIndex, number.value, vocabulary) : null;
@@ -111,6 +111,14 @@ export function formatPrice(amount, { lang, currency }) {
   const decimalCount = Math.min(6, new Big(amount).toFixed().split('.')[1]?.length ?? 0);
   if (!currency) return formatNumber(amount, { lang, maximumFractionDigits: 6 }) + (decimalCount === 1 ? '0' : '');
   return formatCurrency(amount, { lang, currency, fractionDigits: decimalCount === 1 ? 2 : decimalCount });
+}
+
+/** Returns the end of `number` with the digits that confirm it, as in "fifteen, one five". */
+function skipSpelledDigits(tokens, { value, endIndex }) {
+  const startIndex = endIndex + Number(tokens[endIndex]?.value === ',');
+  const readDigit = (token) => (token.value === 'oh' ? 0 : token.type === 'word' && readNumber([token], 0)?.value);
+  const digits = value > MAX_NUMBER_IN_WORDS && value < 100 && tokens.slice(startIndex, startIndex + 2).map(readDigit);
+  return digits && digits.join() === [...String(value)].join() ? startIndex + 2 : endIndex;
 }
 
 function readAmount(tokens, index, vocabulary) {
@@ -138,7 +146,13 @@ function readAmount(tokens, index, vocabulary) {
   const isRewritten = isSpelled && amount > MAX_NUMBER_IN_WORDS;
   const digits = Number.isInteger(amount) && amount < 10_000 ? String(amount) : formatNumber(amount, formatOptions);
   const duration = readDuration(tokens, index, { vocabulary });
-  return { type: 'number', amount, duration, endIndex, ...(isRewritten && { raw: digits }) };
+  return {
+    type: 'number',
+    amount,
+    duration,
+    endIndex: skipSpelledDigits(tokens, number),
+    ...(isRewritten && { raw: digits }),
+  };
 }
 
 /** Merges numbers into `money`, `percent` and `number` tokens with an `amount`, and writes long number words as digits. */

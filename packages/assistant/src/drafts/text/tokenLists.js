@@ -9,6 +9,8 @@ export const COMMA = { type: 'symbol', value: ',', raw: ',', hasSpaceBefore: fal
 
 export const isSentenceEnd = (token) => SENTENCE_END_PATTERN.test(token?.value ?? '');
 export const isPunctuation = (token) => PUNCTUATION_PATTERN.test(token?.value ?? '');
+export const isFigure = (token) =>
+  token?.type === 'money' || token?.type === 'percent' || token?.value === '<retracted>';
 export const isCapitalized = (token) => token?.type === 'word' && token.raw[0] !== token.raw[0].toLowerCase();
 /** Like `isCapitalized`, but false for "I", which even an uncased transcript capitalises. */
 export const isCapitalizedWord = (token) => isCapitalized(token) && !/^i('|$)/.test(token.value);

@@ -28,7 +28,13 @@ const reportsVisitToday = ({ tokens, subject, isPast }, today, vocabulary) =>
 function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
   const tokens = omitPunctuation(clause.tokens);
   const dayIndex = tokens.indexOf(day);
-  if (vocabulary.sinceWords.has(day.parts[0]) || vocabulary.otherVisitCues.occursIn(tokens)) return false;
+  const otherVisit = vocabulary.otherVisitCues.findIn(tokens);
+  // "Yesterday's last call was Hallam" means the last of that day.
+  const isLastOfDay =
+    /^(last|letzt)/.test(tokens[otherVisit?.startIndex]?.value) &&
+    [otherVisit.startIndex - 1, otherVisit.endIndex].includes(dayIndex) &&
+    tokens.indexOf(customerToken) > dayIndex;
+  if (vocabulary.sinceWords.has(day.parts[0]) || (otherVisit && !isLastOfDay)) return false;
   if (dayIndex > tokens.indexOf(clause.verb) && hasOtherVisitor(clause, vocabulary)) return false;
   if (/['’]s$/.test(day.raw)) return vocabulary.visitCues.occursIn(tokens.slice(dayIndex + 1, dayIndex + 3));
   const owner = tokens.slice(Math.max(0, dayIndex - 2), dayIndex);
@@ -53,17 +59,25 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
   const previous = tokens[dayIndex - 1];
   const datesOtherEvent =
     day.time.futureDate > day.time.pastDate && previous?.type === 'word' && !isFunctionWord(previous, vocabulary);
+  const precedesStatement =
+    vocabulary.visitCues.has(tokens[0]) &&
+    dayIndex === 1 &&
+    clause.subject === 'other' &&
+    hasCustomer &&
+    tokens.indexOf(clause.verb) > tokens.indexOf(customerToken) + 1;
+  if (precedesStatement && isOpening) return true;
   const isHeading =
     !clause.verb &&
     !datesOtherEvent &&
     (isOpening ? dayIndex < 3 || (hasCustomer && customerDistance <= 3) : hasCustomer && customerDistance <= 2);
+  const isCustomerObject =
+    tokens.indexOf(customerToken) > tokens.indexOf(clause.verb) &&
+    !/^(to|from|for|about|an|fuer|wegen|ueber)$/.test(tokens[tokens.indexOf(customerToken) - 1]?.value ?? '');
   const isOwnActivity =
     isOpening &&
     clause.isPast &&
-    clause.subject === 'speaker' &&
-    hasCustomer &&
-    !/^(to|from|for|about|an|fuer|wegen|ueber)$/.test(tokens[tokens.indexOf(customerToken) - 1]?.value ?? '') &&
-    tokens.indexOf(customerToken) > tokens.indexOf(clause.verb) &&
+    (clause.subject === 'speaker' || clause.subject === 'team') &&
+    (isCustomerObject || (vocabulary.premisesCues.occursIn(tokens) && !/^ha(d|tten?)$/.test(clause.verb?.value))) &&
     !vocabulary.remoteContactVerbs.occursIn(tokens);
   return (
     isHeading ||
@@ -96,11 +110,8 @@ export function findVisitDate({ clauses, taskClauses, vocabulary }, { today, cus
       return clauses[index + 1] && reportsVisitToday(clauses[index + 1], today, vocabulary) ? today : day.time.pastDate;
   }
   // "I forgot to log this on Friday" dates the visit if nothing else does.
-  const tokens = clauses
+  const omission = clauses
     .slice(0, OPENING_CLAUSE_COUNT)
-    .filter((clause) => !taskClauses.has(clause) && vocabulary.omissionVerbs.occursIn(clause.tokens))
-    .flatMap((clause) => clause.tokens);
-  const isOmissionDay = (token, index) =>
-    isVisitDay(token, today) && vocabulary.omissionCues.measureBefore(tokens, index);
-  return tokens.find(isOmissionDay)?.time.pastDate ?? null;
+    .find((clause) => !taskClauses.has(clause) && vocabulary.lateReportCues.occursIn(clause.tokens));
+  return omission?.tokens.find((token) => isVisitDay(token, today))?.time.pastDate ?? null;
 }

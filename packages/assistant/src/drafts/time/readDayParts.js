@@ -28,7 +28,11 @@ function readOffset(tokens, index, options) {
   const weekCount = { week: Math.trunc(count), day: WEEK_COUNTS_BY_DAY_COUNT[count] }[unit];
   if (futureIndex) return { offset: { count, unit, weekCount }, endIndex };
   const anchorIndex = vocabulary.durationAnchors.matchAt(tokens, endIndex) || endIndex;
-  if (tokens[anchorIndex]?.value === 'now') return { offset: { count, unit }, endIndex: anchorIndex + 1 };
+  if (
+    /^(now|jetzt)$/.test(tokens[anchorIndex]?.value) ||
+    (anchorIndex > endIndex && /^(today|heute)$/.test(tokens[anchorIndex]?.value))
+  )
+    return { offset: { count, unit }, endIndex: anchorIndex + 1 };
   const isAnchored =
     (anchorIndex > endIndex && readWeekday(tokens, anchorIndex, options)) ||
     (vocabulary.lang === 'en' && readRelativeDay(tokens, anchorIndex, options));

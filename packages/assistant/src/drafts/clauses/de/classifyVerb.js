@@ -130,7 +130,12 @@ function isFirstPersonVerb(tokens, index, clause) {
     return (
       (isKnownForm || isCandidate) &&
       !forms.isFiniteForm(tokens[index + 2]) &&
-      (isKnownForm || tokens[index + 2]?.type !== 'word' || isFunctionWord(tokens[index + 2], vocabulary))
+      (isKnownForm ||
+        /iere$/.test(token.value) ||
+        isPunctuation(previous) ||
+        previous?.type === 'time' ||
+        tokens[index + 2]?.type !== 'word' ||
+        isFunctionWord(tokens[index + 2], vocabulary))
     );
   if (!isKnownForm || vocabulary.commonNouns.has(token) || vocabulary.determiners.has(previous)) return false;
   const opensClause = !previous || isPunctuation(previous) || vocabulary.conjunctions.has(previous);
@@ -178,7 +183,8 @@ function isUnlistedInfinitive(tokens, index, clause) {
     isFinal &&
     ((clause.expectsVerb && clause.subject !== 'other') ||
       followsDatedObject(tokens, index, clause) ||
-      (forms.hasVerbPrefix(token) && (!clause.verb || clause.isClosed)))
+      (forms.hasVerbPrefix(token) &&
+        (!clause.verb || clause.isClosed || Boolean(isNoun(previous) && tokens[index - 2]?.time?.futureDate))))
   );
 }
 
@@ -201,8 +207,11 @@ export function classifyVerb(tokens, index, clause) {
       !/^(wir|sie|die)$/.test(previous.value);
     return continuesVerbGroup || completesModal ? 'infinitive' : 'finite';
   }
-  const isInverted = next?.value === 'ich' && forms.isFirstPersonForm(token) && !forms.isFiniteForm(tokens[index + 2]);
-  if (!isInverted && (isUsedAsNoun(tokens, index, clause) || isUsedAsAdjective(tokens, index, clause))) return null;
+  if (
+    !forms.isInvertedVerb(tokens, index) &&
+    (isUsedAsNoun(tokens, index, clause) || isUsedAsAdjective(tokens, index, clause))
+  )
+    return null;
   if (isFirstPersonVerb(tokens, index, clause)) return 'finite';
   const kind = forms.getInfinitiveKind(token);
   const awaitsParticiple = vocabulary.auxiliaries.has(clause.verb) && !clause.isClosed;
@@ -212,7 +221,7 @@ export function classifyVerb(tokens, index, clause) {
   if (isUnlistedInfinitive(tokens, index, clause)) return 'infinitive';
   const hasSubject =
     (isSubjectPronoun(previous) && index - 1 >= clause.floorIndex) ||
-    (/^(er|sie|es|man)$/.test(next?.value ?? '') && !forms.isFiniteForm(tokens[index + 2]));
+    (/^(er|sie|es|man|sich)$/.test(next?.value ?? '') && !forms.isFiniteForm(tokens[index + 2]));
   if (
     forms.isInseparableParticiple(token) &&
     !hasSubject &&

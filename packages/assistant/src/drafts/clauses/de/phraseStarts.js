@@ -1,5 +1,5 @@
 // Each function walks left from `endIndex`, never past `floorIndex`, and returns where a constituent starts.
-import { isPunctuation } from '../../text/tokenLists.js';
+import { isFigure, isPunctuation } from '../../text/tokenLists.js';
 import * as vocabulary from '../../vocabulary/de/index.js';
 import { isFunctionWord } from '../../vocabulary/index.js';
 import { isInflectedParticiple } from './verbForms.js';
@@ -26,6 +26,7 @@ export function findNounPhraseStart(tokens, endIndex, floorIndex) {
       token.type === 'number' ||
       (vocabulary.determiners.has(tokens[index - 2]) && isInflectedParticiple(token)),
   );
+  skipWhile(1, (token) => token.type === 'percent' && vocabulary.topicCues.has(tokens[index - 2]));
   skipWhile(1, vocabulary.determiners.has);
   skipWhile(1, vocabulary.prepositions.has);
   return index;
@@ -41,6 +42,11 @@ export function findExtendedPhraseStart(tokens, endIndex, floorIndex) {
   }
   return index;
 }
+
+/** Returns whether the conjunction at `index` joins two objects of one verb: "Muster und Preisliste schicken". */
+const joinsNouns = (tokens, index) =>
+  [-1, 1].every((offset) => vocabulary.deliverables.has(tokens[index + offset])) &&
+  !vocabulary.determiners.has(tokens[index - 2]);
 
 /** Finds the start of an instruction that ends in an infinitive: its adverbials and at most one direct object. */
 export function findInfinitivePhraseStart(tokens, endIndex, floorIndex) {
@@ -58,7 +64,10 @@ export function findInfinitivePhraseStart(tokens, endIndex, floorIndex) {
     )
       break;
     if (phraseIndex < index) {
-      if (tokens[phraseIndex - 1]?.type === 'money' && vocabulary.units.has(token)) break;
+      const completesFigure =
+        isFigure(tokens[phraseIndex - 1]) &&
+        [vocabulary.units, vocabulary.discountSuffixes].some((nouns) => nouns.has(token));
+      if (completesFigure) break;
       const isPrepositional = vocabulary.prepositions.has(tokens[phraseIndex]);
       const isIndirect = isPrepositional || vocabulary.dativeDeterminers.has(tokens[phraseIndex]);
       const followsTime = tokens[phraseIndex - 1]?.type === 'time' && !hasTime;
@@ -73,6 +82,9 @@ export function findInfinitivePhraseStart(tokens, endIndex, floorIndex) {
       if (/^(trotzdem|vorher|zuerst)$/.test(token.value) && index < endIndex - 1) return index - 1;
       hasObject ||= token.type === 'time' && tokens.slice(index, endIndex).some(isNoun);
       hasTime ||= Boolean(token.time?.hasDay);
+      index -= 1;
+    } else if (token.value === 'und' && !hasTime && index - 2 > floorIndex && joinsNouns(tokens, index - 1)) {
+      hasObject = false;
       index -= 1;
     } else if (index >= endIndex - 1 && !vocabulary.conjunctions.has(token)) {
       index -= 1;

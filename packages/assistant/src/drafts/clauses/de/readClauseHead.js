@@ -6,7 +6,7 @@ import { getSubject, readAppointmentHead, readReminderHead } from '../clauseHead
 import { classifyVerb } from './classifyVerb.js';
 import { findExtendedPhraseStart, findNounPhraseStart } from './phraseStarts.js';
 import { readInfinitiveHead, readTrailingReminderHead } from './readInfinitiveHead.js';
-import { isFiniteForm, isFirstPersonForm, isModal, isPastForm } from './verbForms.js';
+import { isFiniteForm, isFirstPersonForm, isInvertedVerb, isModal, isPastForm } from './verbForms.js';
 
 const SPEAKER_VERB_PATTERN = /^(muss|muesste|soll|sollte|werde?|habe?|bin)$/;
 const MAX_RELATIVE_CLAUSE_LENGTH = 8;
@@ -57,6 +57,13 @@ function readPrefield(tokens, index, clause) {
   if (vocabulary.earlierDateCues.matchAt(tokens, index - 2)) return { ...emptyPrefield, startIndex: index - 2 };
   if (vocabulary.conjunctions.has(previous))
     return { ...emptyPrefield, subject: clause.subject ?? elidedSubject, isCoordinated: true };
+  if (
+    index - 2 >= floorIndex &&
+    vocabulary.objectPronouns.has(previous) &&
+    vocabulary.prepositions.has(tokens[index - 2]) &&
+    getSubject(next, vocabulary)
+  )
+    return { startIndex: index - 2, subject: 'other' };
   const isSingleWord =
     [vocabulary.determiners, vocabulary.frontedAdverbs].some((words) => words.has(previous)) ||
     (/^(denen|ihm)$/.test(previous.value) && !vocabulary.prepositions.has(tokens[index - 2]));
@@ -121,6 +128,9 @@ export function readGermanClauseHead(tokens, index, clause) {
   if (reminder) return { ...reminder, expectsVerb: true };
   const subordinate = readSubordinateHead(tokens, index, clause);
   if (subordinate) return subordinate;
+  // "Weil es schäumt das prüf ich": an inverted subject starts a main clause even if the last verb went unrecognised.
+  if (clause.isSubordinate && !clause.verb && index > clause.floorIndex && isInvertedVerb(tokens, index))
+    return readFiniteHead(tokens, index, { ...clause, isSubordinate: false, isClosed: true });
   const role = classifyVerb(tokens, index, clause);
   if (role === 'participle') return { isClosed: true, isPast: !clause.expectsVerb, floorIndex: index + 1 };
   if (role === 'infinitive') return readInfinitiveHead(tokens, index, clause);

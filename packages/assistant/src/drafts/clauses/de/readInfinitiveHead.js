@@ -60,7 +60,7 @@ export function readInfinitiveHead(tokens, index, clause) {
     continuesList || isHeading || isSentence
       ? clause.floorIndex + Number(tokens[clause.floorIndex].value === ',')
       : phraseIndex;
-  const subject = continuesList ? (clause.mainClause?.infinitive ? clause.mainClause : clause).subject : 'speaker';
+  const subject = (continuesList && (clause.mainClause?.infinitive ? clause.mainClause : clause).subject) || 'speaker';
   return {
     ...closure,
     startIndex,

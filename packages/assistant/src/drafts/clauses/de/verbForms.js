@@ -1,7 +1,7 @@
 import * as vocabulary from '../../vocabulary/de/index.js';
 
 const PREFIXES = vocabulary.SEPARABLE_PREFIXES.join('|');
-const PARTICIPLE_PATTERN = new RegExp(`^(${PREFIXES})?ge.{2,}(t|en)$`);
+const PARTICIPLE_PATTERN = new RegExp(`^(${PREFIXES}|dazu)?ge.{2,}(t|en)$`);
 const PREFIX_PATTERN = new RegExp(`^(${PREFIXES}|be|ver|er|ent|ueber).{5}`);
 const INSEPARABLE_PATTERN = /^(be|ver|er|ent|ueber|unter|hinter).{3,}[^aiou]t$|iert$/;
 const DIRECTIONAL_VERB_PATTERN =
@@ -69,6 +69,10 @@ export function isFiniteForm(token) {
   if (token?.type !== 'word') return false;
   return isModal(token) || vocabulary.auxiliaries.has(token) || isThirdPersonForm(token) || isFirstPersonForm(token);
 }
+
+/** Returns whether `tokens[index]` is the verb of a following "ich". */
+export const isInvertedVerb = (tokens, index) =>
+  tokens[index + 1]?.value === 'ich' && isFirstPersonForm(tokens[index]) && !isFiniteForm(tokens[index + 2]);
 
 export const isVerbForm = (token) =>
   Boolean(getInfinitiveKind(token)) || isParticiple(token) || isThirdPersonForm(token) || isModal(token);

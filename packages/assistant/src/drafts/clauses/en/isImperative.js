@@ -29,7 +29,11 @@ function takesObject(tokens, index, opensPhrase) {
   )
     return false;
   const precedesVerb = !opensPhrase && isBaseVerb(next) && isObjectMarker(tokens[index + 2]);
-  if (precedesVerb || (tokens[index].value === 'come' && next.type === 'time')) return false;
+  // A verb of motion takes no bare noun: "head brewer", "drive belt".
+  const isAttribute = /^(head|drive|swing)$/.test(tokens[index].value) && next.type === 'word' && isNominal(next);
+  const lacksSecondVerb = next.value === 'and' && !isBaseVerb(tokens[skipAdverbs(tokens, index + 2, 1)]);
+  if (precedesVerb || isAttribute || lacksSecondVerb || (tokens[index].value === 'come' && next.type === 'time'))
+    return false;
   const followingTokens = tokens.slice(index + 1, index + 1 + MAX_OBJECT_LENGTH);
   const timeOffset = followingTokens.findIndex(({ time }) => time?.futureDate);
   const hasDueDate =

@@ -36,7 +36,9 @@ export function findVerbGroupEnd(tokens, index) {
     const isInfinitive =
       next?.value === 'to' &&
       (isBaseVerb(tokens[skipAdverbs(tokens, nextIndex + 1, 1)]) || tokens[nextIndex + 1]?.value === 'be');
-    if (!(takesVerb && isVerb) && !isInfinitive) break;
+    // In "I was there call him" the adverb of place completes the verb.
+    const isComplete = /^t?here$/.test(tokens[nextIndex - 1].value) && isBaseVerb(next);
+    if (isComplete || (!(takesVerb && isVerb) && !isInfinitive)) break;
     endIndex = nextIndex + 1;
   }
   return endIndex;

@@ -22,6 +22,9 @@ export const nameFunctionWords = defineWords('und von');
 export const townPrepositions = defineWords('in aus');
 
 // Corrections
+export const ambiguousMarkers = defineWords('ne halt doch');
+export const chargeNouns = defineWords('anzahlung kaution *pfand');
+export const inclusionWords = defineWords('inklusive inbegriffen frei');
 export const changeMarkers = defineWords('auf mach mache');
 export const demonstratives = defineWords('der die das');
 
@@ -70,6 +73,7 @@ export const spokenZeros = defineWords('null');
 
 // Tasks
 export const thirdPersonPossessives = defineWords('ihrem seinem seiner');
+export const locativePrepositions = defineWords('in auf an');
 export const teamObjects = defineWords('uns');
 export const agentPrepositions = defineWords('von');
 export const passiveAuxiliaries = defineWords('wird werden');
@@ -87,7 +91,7 @@ export const bareHourPrepositions = defineWords('um gegen');
 export const weekdayDeterminers = defineWords('unser ihr');
 export const clockUnitHomonyms = defineWords('mal er');
 export const ratePrepositions = defineWords('pro je');
-export const ordinalNouns = defineWords('mal stock kw');
+export const ordinalNouns = defineWords('mal stock kw kalenderwoche');
 export const rateWords = defineWords('pro die je');
 export const monthPrepositions = defineWords('im bis');
 

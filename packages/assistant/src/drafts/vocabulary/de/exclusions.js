@@ -36,3 +36,11 @@ export const refusalCues = definePhrases(`abgelehnt|ausgeschlossen|verweigert, n
   nicht drin|moeglich|machbar|genehmigt, geht|gibt's|gibt_es|kriegt_er|bekommt_er|geb_ich|gebe_ich aber|leider? nicht`);
 /** With one of these, a refusal concerns a higher discount. */
 export const limitWords = defineWords('mehr tiefer weiter');
+
+/** In a task, a figure beside one of these is the task's topic and no term of the offer. */
+export const topicCues = defineWords(
+  'wegen bezueglich ob *fragen *klaeren pruefen *sprechen freigabe freigeben genehmigen rechnung',
+);
+
+/** These reverse a negation: "vergiss den Rabatt nicht" grants it. */
+export const forgetVerbs = defineWords('vergiss vergessen');

@@ -28,12 +28,12 @@ const inflectWords = (stems, endings) =>
     .join(' ');
 const ENDINGS = ['e', 'en', 'er', 'es', 'em'];
 
-export const determiners = defineWords(`der die das den dem des deren ne nen ner nem paar
+export const determiners = defineWords(`der die das den dem des deren ne nen ner nem unsern unserm paar
   ${inflectWords('ein kein mein sein ihr unser dies jed welch', ['', ...ENDINGS])} alle allen beide beiden`);
 export const subjectDeterminers = defineWords('der die das ein eine sein seine ihr ihre unser unsere deren herr frau');
 export const dativeDeterminers = defineWords('dem der herrn frau seinem ihrem meinem unserem seiner ihrer unserer');
 export const prepositions = defineWords(`an am ans auf aufs aus bei beim bis durch fuer fuers gegen hinter in im ins mit
-  nach neben ohne seit ueber um unter von vom vor wegen zu zum zur zwischen ab pro per laut trotz bezueglich als`);
+  nach neben ohne seit ueber um unter von vom vor vorm wegen zu zum zur zwischen ab pro per laut trotz bezueglich als`);
 /** Prepositions whose phrase usually belongs to the preceding noun. */
 export const attributivePrepositions = defineWords('fuer fuers von vom zu zum zur ueber mit an wegen');
 export const conjunctions = defineWords('und oder aber sondern sowie denn plus &');
@@ -46,7 +46,7 @@ export const adverbs = defineWords(`noch auch mal nochmal nochmals einmal unbedi
   bereits wieder nur doch eh sowieso wohl halt eben gerade grad jetzt nun erst erstmal zuerst vorher einfach
   vielleicht eventuell wahrscheinlich natuerlich leider eigentlich immer oft sehr ganz ziemlich etwas bisschen
   mehr gern gerne lieber selbst selber da dort hier dafuer dazu davon darauf darueber darum drum daran dran dabei
-  trotzdem sonst bisher soweit zeitnah spaetestens endlich wirklich etwa circa ca alles viel eher allerdings
+  trotzdem sonst bisher bislang vorerst zurzeit mittlerweile neuerdings soweit zeitnah spaetestens endlich wirklich etwa circa ca alles viel eher allerdings
   inzwischen momentan aktuell derzeit kurz schnell direkt persoenlich telefonisch schriftlich nie allem liebsten besten glatt staendig nebenher dahin`);
 /** Adverbs that can open a main clause. */
 export const frontedAdverbs =
@@ -80,10 +80,10 @@ export const personTitles = defineWords('herr herrn frau dr doktor prof professo
 
 export const correctionMarkers = definePhrases(`quatsch|bloedsinn|unsinn|korrektur|korrigiere|pardon|ups,
   nein|nee|ne stopp|stop|halt|warte|moment|doch|sorry|falsch|lieber|besser,
-  moment|halt|stopp|warte|ach|oder nein|nee|ne|falsch|stopp, ich meine|mein|meinte|korrigiere, besser gesagt,
+  moment|halt|stopp|warte|ach|ah|oh|oder nein|nee|ne|na|noe|falsch|stopp, ich meine|mein|meinte|korrigiere, besser gesagt,
   oder besser|lieber, sagen wir, mach|machen_wir lieber|besser|doch, doch lieber|besser|eher, stimmt nicht,
   streich das, was sag|rede|red ich, falscher kunde, hab mich versprochen|vertan, entschuldigung, verzeihung|tschuldigung|berichtigung|schmarrn|versprecher|
-  vielmehr|hoppla, nein|nee|ach komm|was, vergiss das, ich berichtige, genauer gesagt, der|die andere nicht, stimmt gar nicht, nein|nee|ne das|da? geht|klappt|passt|schaff|schaffe|kann ich? ja|doch|gar? nicht`);
+  vielmehr|hoppla, nein|nee|ach komm|was, weisste|weisst_du was, vergiss das, ich berichtige, genauer gesagt, der|die andere nicht, stimmt gar nicht, nein|nee|ne das|da? geht|klappt|passt|schaff|schaffe|kann ich? ja|doch|gar? nicht`);
 /** These mark a correction only directly between two values of one kind. */
 export const weakCorrectionMarkers = defineWords(`nein nee ne sorry stopp halt moment warte falsch doch lieber besser
   beziehungsweise bzw`);

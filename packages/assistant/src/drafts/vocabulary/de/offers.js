@@ -81,9 +81,17 @@ export const recurringPeriods = {
   month: definePhrases(
     'monatlich|monatliche|monatlichen|monatsmiete|monatsrate|monatspauschale|mtl, pro|je|im|den|/ monat',
   ),
-  quarter: definePhrases('vierteljaehrlich|quartalsweise, pro|je|im|das|/ quartal'),
-  year: definePhrases('jaehrlich|jaehrliche|jahrespreis|jahresgebuehr|jahrespauschale, pro|je|im|das|/ jahr'),
+  quarter: definePhrases(
+    'vierteljaehrlich|vierteljaehrliche|vierteljaehrlicher|quartalsweise, pro|je|im|das|/ quartal',
+  ),
+  year: definePhrases(
+    'jaehrlich|jaehrliche|jaehrlicher|jahresrechnung|jahreszahlung|jahrespreis|jahresgebuehr|jahrespauschale, pro|je|im|das|/ jahr',
+  ),
 };
+export const billingCues = defineWords(
+  '*rechnung *rechnet *zahlung zahlweise zahlungsweise zahlbar *zahlt voraus vorab',
+);
+
 export const validityCues = definePhrases(
   'gueltig|gueltigkeit|gilt|gelten|bindefrist|befristet|angebotsfrist|preisbindung',
 );
@@ -95,7 +103,7 @@ export const otherDurationCues = definePhrases(`garantie|gewaehrleistung|kuendig
 export const descriptionNoise = defineWords(`angebot angebotsentwurf offerte kostenvoranschlag entwurf neues *preis
   kostet kosten pauschal pauschale zusammen insgesamt gesamt glatt position posten x mal je jeweils à will wollen
   moechte moechten braucht brauchen anbieten bieten ist sind waeren macht mach kommt kommen kriegt kriegen bekommt
-  bekommen nehmen nimmt zuzueglich zzgl netto einmalig erstellen schreib haette haetten @ tagessatz stundensatz anlegen lautet betraegt erhaelt erhalten sagen`);
+  bekommen nehmen nimmt zuzueglich zzgl netto einmalig erstellen schreib haette haetten @ tagessatz stundensatz anlegen lautet betraegt erhaelt erhalten sagen genauso ebenso viele`);
 /** Verbs that, in an offer, state its terms or instruct the assistant. */
 export const termVerbs = defineWords(`anbieten bieten geben machen rechnen berechnen abziehen ausweisen aufnehmen
   erstellen schreiben reinschreiben dazuschreiben vermerken erwaehnen liefern ausliefern montieren aufbauen
@@ -108,7 +116,7 @@ export const deliveryVerbs = defineWords(
 /** Phrases around an amount or a percentage that make it a deduction. */
 export const deductionCues =
   definePhrases(`<figure> weg|guenstiger|billiger|gutgeschrieben|gutschreiben|angerechnet|anrechnen|
-  verrechnen|verrechnet|entgegen|zurueck|erlassen, gehen|geht|kommen|kommt ~ <figure> ~ ab|runter|weg,
+  verrechnen|verrechnet|entgegen|zurueck|erlassen, gehen|geht|kommen|kommt|zieh|ziehe|ziehen ~ <figure> ~ ab|runter|weg,
   <figure> gehen|geht|fallen|kommen|ziehen|zieh|ziehe|lassen|lass|lasse ~ ab|runter|weg|nach, <figure> ~ abziehen|abgezogen|runter|in_zahlung,
   <figure> fuer das|den|die|ihr|ihren|sein|seinen altgeraet|alte|alten|altes|altmaschine, <figure> aus|als kulanz|rabatt|nachlass|gutschrift`);
 export const priceSuffixes = defineWords('inklusive inkl montiert geliefert komplett frei angeboten genannt gesagt');
@@ -119,6 +127,10 @@ export const remarkCues =
   enthalten inbegriffen exklusive zuzueglich vorbehalt vorbehaltlich freibleibend *montage ausfuehrung anzahlung
   optional alternativ wahlweise raten farbe groesse groessen rabatt`);
 export const samePriceCues = definePhrases('gleichen|gleicher|selben|selber|derselbe preis|stueckpreis|kurs, dito');
+export const sameCountCues = definePhrases(
+  'genauso|ebenso|gleich viele|viel, gleiche|selbe|dieselbe anzahl|menge|stueckzahl',
+);
+
 export const ownPriceCues = definePhrases('unser|mein angebot|preis, wir|ich bieten|biete, bieten|biete wir|ich');
 export const feeCues = defineWords('*pauschale *zuschlag aufpreis extra zusaetzlich obendrauf dazu hinzu einmalig');
 export const sharedPriceCues = definePhrases('alle|beide|beides zu|fuer|à je|jeweils?, zu|fuer? jeweils zu|fuer?');

@@ -30,6 +30,7 @@ export const obligationCues = definePhrases(`ich schulde|schuld, schulde ich|ihm
   muss|muessen ~ geschickt|verschickt|erstellt|angelegt|geaendert|aktualisiert|eingereicht|abgegeben|geschrieben|
     nachgereicht|angepasst|korrigiert werden|sein,
   kriegt|kriegen|bekommt|bekommen|erwartet|erwarten|braucht|brauchen|will|wollen|moechte|hoert|hoeren ~ von mir,
+  von mir kriegt|kriegen|bekommt|bekommen|erwartet|erwarten|braucht|brauchen|will|wollen|moechte er|sie|die|der,
   liegt bei mir, ist meine aufgabe|sache|baustelle, meinerseits|unsererseits, von meiner|unserer seite,
   wird|werden|erfolgt|folgt ~ von|durch mir|mich, wird|werden ~ nachgereicht|zugesandt|zugeschickt|nachgeliefert, steht ~ bei mir an,
   steht auf meiner liste, sollen|soll ~ von mir, will|wollen|moechte ~ angerufen|zurueckgerufen werden`);
@@ -103,6 +104,12 @@ export const earlierDateOffsets = {
   1: definePhrases('einen|am tag danach|spaeter|darauf, am naechsten tag'),
   7: definePhrases('eine woche spaeter|danach'),
 };
+/** Within an action, these refer to the date of the preceding statement. */
+export const dateAnaphors = definePhrases('dann|darum|drum');
+
+/** A date directly after one of these belongs to the same statement. */
+export const eventWords = defineWords('da wieder urlaub geschlossen faellig audit *lieferung *pruefung eroeffnung');
+
 export const urgencyCues = defineWords('wichtig dringend unbedingt');
 /** A subordinate clause after one of these describes something that will not happen. */
 export const counterfactualCues = definePhrases('dachte|gedacht|befuerchtet, glaube|glaub|will|moechte|wollen nicht');

@@ -10,7 +10,10 @@ export const customerLeads = definePhrases(`firma|fa,
   komme|komm gerade|grad|eben? von|vom|aus ${ARTICLE}?, namens, die|der|das|firma|laden|betrieb heissen|heisst, bericht|besuchsbericht ueber ${ARTICLE}?, gespraechsnotiz|aktennotiz|protokoll|preisangebot|kurzbericht fuer|an|zu|zur|zum? ${ARTICLE}?, angebot|offerte geht an ${ARTICLE}?, kaltbesuch|kaltakquise|erstbesuch|erstkontakt|neukontakt, neuer|neue kontakt|anfrage|adresse`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases(`bei|fuer|mit|von|an|in|zu|war|ist|besuch|termin|auf ${ARTICLE}?,
-  beim|im|ins|vom|zur|zum|fuers|ans, inhaber|inhaberin|chef|chefin|geschaeftsfuehrer|geschaeftsfuehrerin|einkaeufer der|des`);
+  beim|im|ins|vom|vorm|vor_dem|vor_der|zur|zum|fuers|ans, inhaber|inhaberin|chef|chefin|geschaeftsfuehrer|geschaeftsfuehrerin|einkaeufer der|des`);
+/** Those of `customerLeads` that a town can follow as well. */
+export const travelLeads = definePhrases('komme|komm gerade|grad|eben? aus|von');
+
 /** Near the start of a dictation these count as `customerLeads`. */
 export const openingCustomerLeads = definePhrases('bei|fuer');
 export const newCustomerCues = definePhrases(`neukunde|neukunden|neukundin|interessent|interessenten|kaltbesuch|
@@ -53,13 +56,16 @@ export const visitCues =
   waren vorbeigeschaut reingeschaut vorbeigefahren nachtrag nachgetragen notiz stopp vorfuehrung meeting bei beim
   geredet zusammengesessen vorgestellt`);
 export const remoteContactVerbs = defineWords(
-  'gemailt geschrieben geschickt angerufen versucht versprochen angemahnt gehoert bekommen erhalten verpasst verloren gewonnen',
+  'gemailt geschrieben geschickt angerufen versucht versprochen angemahnt gehoert bekommen erhalten verpasst verloren gewonnen *liefert *lieferten',
 );
+/** Stands for the customer's premises. */
+export const premisesCues = definePhrases('dort|vor_ort, bei denen|ihnen');
+
 export const otherVisitCues = definePhrases(`letzter|letzten|letztes|letzte|vorigen|naechster|naechsten|naechstes
   besuch|termin|mal|gespraech|treffen, folgetermin|zuletzt|abgesagt|verschoben`);
 /** A date after one of these is when the report should have been made. */
 export const omissionCues = definePhrases('wollte|wollt|haette|hab|habe ich|das|den_bericht eigentlich? schon?');
-export const omissionVerbs = definePhrases(
+export const lateReportCues = definePhrases(
   'diktieren|einsprechen|eintragen|einzusprechen|einzutragen|erfassen, bericht ~ vergessen',
 );
 /** Lines of business that can precede the name. */

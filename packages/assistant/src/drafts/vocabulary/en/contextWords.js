@@ -22,6 +22,9 @@ export const nameFunctionWords = defineWords('and of');
 export const townPrepositions = defineWords('in');
 
 // Corrections
+export const ambiguousMarkers = defineWords('no actually');
+export const chargeNouns = defineWords('deposit minimum');
+export const inclusionWords = defineWords('included inclusive');
 export const changeMarkers = defineWords('to');
 export const demonstratives = defineWords('the that');
 
@@ -51,7 +54,7 @@ export const rangeJoiners = defineWords('to - – / by');
 export const partitives = defineWords('of');
 export const distributives = defineWords('each per');
 export const equationWords = defineWords("that's is so makes =");
-export const termNouns = defineWords('term contract');
+export const termNouns = defineWords('term contract plan subscription commitment');
 export const termPrefixes = defineWords('for over');
 export const currencyPrefixes = defineWords('in to currency');
 export const discountTargetPrepositions = defineWords('on off for');
@@ -70,6 +73,7 @@ export const spokenZeros = defineWords('oh o');
 
 // Tasks
 export const thirdPersonPossessives = defineWords('their his her');
+export const locativePrepositions = defineWords('at in on');
 export const teamObjects = defineWords('us');
 export const agentPrepositions = defineWords('from by');
 export const passiveAuxiliaries = defineWords('be');
@@ -97,5 +101,5 @@ export const itemArticles = defineWords('a an');
 export const nestingWords = defineWords('of with x');
 /** A quantity after one of these describes something and is not on offer. */
 export const attributeWords = defineWords(
-  'the their his her all in on over from above about including incl without free',
+  'the their his her all in on over from above about around including incl without free',
 );

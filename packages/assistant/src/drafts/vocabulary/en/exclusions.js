@@ -9,7 +9,7 @@ export const referenceCues =
   last time|year|order, orders? over|above, more|less than, normal|usual|regular|old|their price, are|is at|offering|doing, budgeted|allowed|earmarked|hoping|expecting|expected|ceiling|retail|retails|cost_price|target, set aside, up to`);
 /** Cancels a preceding reference cue. */
 export const offerCues = definePhrases(`but|now|so|we|we'll|we're|i'll|i'm|i|our|ours|offer|quote|give|make|special,
-  we are offering|doing|at, this time, for them|him|her, they get, they can have, agreed|settled, at the? list, same as last time|year`);
+  we are offering|doing|at, this time, quoted at, for them|him|her, they get, they can have, agreed|settled, at the? list, same as last time|year`);
 /** Past forms that describe a product and do not report an earlier price. */
 export const productParticiples = defineWords(`used refurbished reconditioned remanufactured overhauled serviced heated
   chilled refrigerated insulated printed branded coated painted plated mounted assembled certified calibrated
@@ -39,3 +39,9 @@ export const refusalCues =
   not|isn't possible|happening|approved, can't|cannot|won't do|give, turned that|it|him|her|them down`);
 /** With one of these, a refusal concerns a higher discount. */
 export const limitWords = defineWords('more better lower further');
+
+/** In a task, a figure beside one of these is the task's topic and no term of the offer. */
+export const topicCues = defineWords('about regarding re whether if ask check chase discuss approval approved invoice');
+
+/** These reverse a negation: "don't forget the discount" grants it. */
+export const forgetVerbs = defineWords('forget forgetting');

@@ -52,7 +52,7 @@ export const commonNouns = defineWords(`customer customers client clients prospe
 
 export const personTitles = defineWords('mr mrs ms miss dr doctor prof professor sir mister');
 
-export const correctionMarkers = definePhrases(`no wait, wait no, hang|hold on, tell a lie, i mean|meant,
+export const correctionMarkers = definePhrases(`no wait, wait no, hang|hold on, tell a lie, tell you what, i mean|meant,
   make that|it, scratch|strike that, correction|oops|whoops, or rather, wrong one|customer|day|price|number,
   my mistake|bad, that's wrong, no sorry|actually, sorry|actually no, let's say|make_it|make_that, change that to,
   that|it should be, what am i saying, let me correct that, better make it|that, scrap|forget|ignore|cancel that, i? beg your pardon, pardon|excuse me,
@@ -61,7 +61,7 @@ export const correctionMarkers = definePhrases(`no wait, wait no, hang|hold on, 
 /** These mark a correction only directly between two values of one kind. */
 export const weakCorrectionMarkers = defineWords('no nope sorry wait actually rather');
 /** Weak markers that allow an explanation if they directly follow a value. */
-export const interjections = defineWords('no nope sorry');
+export const interjections = defineWords('no nope sorry actually');
 export const retractionPrefixes = definePhrases('not, instead of, rather than');
 export const cancellations = definePhrases(`scratch|forget|cancel|ignore|strike|scrap that, forget it, never mind,
   actually no need, no don't bother`);

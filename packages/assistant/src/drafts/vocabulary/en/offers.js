@@ -81,6 +81,10 @@ export const recurringPeriods = {
   quarter: definePhrases('quarterly, a|per|each|every|/ quarter'),
   year: definePhrases('yearly|annually|annual, a|per|each|every|/ year|annum'),
 };
+export const billingCues = defineWords(
+  'billed billing invoiced invoicing paid payable payment charged advance upfront',
+);
+
 export const validityCues =
   definePhrases(`valid|validity|expires|expiry|expiring, good|open|stands|stand|holds|hold|firm|held|binding for|until|<time>,
   hold the|that|this price`);
@@ -92,7 +96,7 @@ export const otherDurationCues = definePhrases(`warranty|guarantee|notice|paymen
 export const descriptionNoise = defineWords(`offer quote quotation proposal draft estimate new price priced prices cost
   costs costing fixed flat lump sum fee rate charge total altogether line item unit x times want wants need needs
   add include is are was be would will can do get give take like after make said first second third next @ worth
-  please too well more supply comes come start top oneoff prepare create comprising`);
+  please too well more supply comes come start top oneoff prepare create comprising many`);
 /** Verbs that, in an offer, state its terms or instruct the assistant. */
 export const termVerbs = defineWords(`offer quote price give knock take add include apply make put do deliver ship
   install supply throw charge invoice draft create prepare write note show leave keep let round hold go say call
@@ -114,6 +118,8 @@ export const remarkCues =
   guarantee vat included includes including inclusive excluded excluding subject availability installation assembly
   fitted deposit lead optional optionally alternatively instalments colour color size sizes discount`);
 export const samePriceCues = definePhrases('same price|rate|money, ditto');
+export const sameCountCues = definePhrases('as many, same number|quantity|amount');
+
 export const ownPriceCues = definePhrases("our|my offer|price|quote|quotation, we|i|we'll|i'll can? offer|quote");
 export const feeCues = definePhrases('fee|charge|surcharge|extra|additional|another, on top');
 export const sharedPriceCues = definePhrases('all|both of_them|sizes? at|for');
@@ -137,7 +143,7 @@ export const distributionCues =
   per ~ at <money>`);
 /** Within a line, one of these makes its quantity or its price uncertain. */
 export const uncertainLineCues =
-  definePhrases(`for|at|in|to each|every of the|their, for every, between <number>|<money> and,
+  definePhrases(`for|at|in|to each|every of the|their, for every, for each at, between <number>|<money> and,
   <number> or <number>, and a half, including|inc|incl vat, <money> a|an|per day|hour|shift each|per`);
 export const countPartitives = definePhrases('of them|those|these');
 /** Words that are an amount of money by themselves. */

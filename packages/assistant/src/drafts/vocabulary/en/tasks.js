@@ -12,12 +12,12 @@ export const reminderRequests = definePhrases(REMINDER_REQUESTS);
 
 /** Phrases that introduce a task within a dictation. */
 export const reminderLeads = definePhrases(`${REMINDER_REQUESTS},
-  i? don't|do_not|mustn't|must_not|can't|dont forget, remember to, make a note to, reminder|todo|todos,
+  i? don't|do_not|mustn't|must_not|can't|dont forget, remember to, make a note to, diary|calendar note|entry, reminder|todo|todos,
   first|second|third|another|one|my|only|other? task|tasks|action|actions item|items|point|points? <number>?
     for_me|on_me|on_my_side? is|are?,
   my|the? next step|steps for_me? is|are?, to do list|for_me, my job|homework is,
   what|all|thing i ~ do is, the? only thing left|for_me|outstanding to_do? is, that leaves me to, for me :, on my side|list|plate :, to do :|<time>, outstanding|mine :, diarise|diarize, my|our bit|part|end|side|plan is to, the plan is to, can|could|would you please? note|diarise|schedule|block_out|pencil_in|put_down|book, need reminding, got to remember, first|one|main job, job for me, all|what that's|that_is|is left to_do? is, all that remains is, my only action|task|job is, can|could|would you please? put|pop|stick|set|add|pencil|block|log in|up|down|out?,
-  my job|jobs|todos|to_dos|actions|followups|follow_ups|priorities is|are|:, <number> actions|jobs|things|tasks|points for_me|to_do,
+  my job|jobs|list|todos|to_dos|actions|followups|follow_ups|priorities is|are|:, <number> actions|jobs|things|tasks|points for_me|to_do,
   <number> actions|jobs|tasks out_of|from it|that|this, for me it's|that_means|that_leaves, put|add|pop|stick <number>|a_couple_of|a_few things|items|dates|entries|tasks|reminders in|on|to my|the diary|calendar|list`);
 
 /** Another person's request; the speaker's action follows. */
@@ -102,6 +102,14 @@ export const earlierDateOffsets = {
   1: definePhrases('the next|following day, the day after'),
   7: definePhrases('a week later'),
 };
+/** Within an action, these refer to the date of the preceding statement. */
+export const dateAnaphors = definePhrases('then, see|attend to it|that, take care of it|that, handle|sort it|that');
+
+/** A date directly after one of these belongs to the same statement. */
+export const eventWords = defineWords(
+  'away closed shut due open holiday leave vacation audit inspection delivery stocktake shutdown opening launch',
+);
+
 export const urgencyCues = defineWords('urgent important priority');
 /** A subordinate clause after one of these describes something that will not happen. */
 export const counterfactualCues = definePhrases(

@@ -31,7 +31,7 @@ export const fixedDurations = {
   '90 minute': definePhrases('an|one hour and a half'),
   '6 month': definePhrases('half a year'),
 };
-export const futureDurationPrefixes = definePhrases('in|within about|around|roughly|exactly|the_next|the?');
+export const futureDurationPrefixes = definePhrases('in|within about|around|roughly|exactly|the_next|the?, give it');
 export const pastDurationPrefixes = definePhrases('as long ago as');
 export const pastDurationSuffixes = defineWords('ago back');
 /** Joins a number of weeks to the day from which they count, as in "a week on Friday". */

@@ -51,7 +51,7 @@ export const nounCompounds = definePhrases(`price list|lists|increase|rise|sheet
   email|mail address, phone number|call, contact details|person|name, test report|results|run|kit|batch,
   credit note|limit|check|control|terms|application, work boots|wear|gloves, visit report|notes,
   purchase|trial|repeat|standing|back order, site visit|survey|plan|contact, sales|courtesy|conference|video call,
-  stock check|take, floor|project|recovery|action plan, supply chain, print run|room|shop, line manager,
+  stock check|take, floor|project|recovery|action plan, supply chain, print run|room|shop, line manager|by_line, by line,
   head office|of, open day, set of, call centre|center|off|out, list|unit|fixed price, walk round|around,
   contact certificate|certificates, test certificate|certificates, line <number>, make that, set|call|pick|drop up|out|off charge|charges|fee|fees|cost|costs, file note, trade|road show,
   start date|up, work experience, sign off|writing from|by, open order|orders|invoice|invoices|items, test rig|lab|phase|period, in touch|place|contact|order|line|return, on order|hold|offer|test`);

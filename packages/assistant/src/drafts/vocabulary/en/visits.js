@@ -8,6 +8,9 @@ export const customerLeads = definePhrases(`visited|visiting, visit|trip to|at|w
   new? customer|client|prospect|account|company|lead|firm|outfit is|was|called|name_is?, quote|offer|one goes|going|is_going to, knocked ~ at, coldcalled|cold_called on?, place|business|shop|lot|one|startup|garage|bakery|brewery|they're|it's called|named, name of, report|note|notes regarding|re|about|from`);
 /** Phrases after which a name is the customer's if it is known or looks like a company's. */
 export const weakCustomerLeads = definePhrases('at|for|with|from|to|saw|met|see|seen|quote|offer|was|is|of|left|into');
+/** Those of `customerLeads` that a town can follow as well. */
+export const travelLeads = definePhrases('went|been|trip over|round? to|into, back from, left|leaving');
+
 /** Near the start of a dictation these count as `customerLeads`. */
 export const openingCustomerLeads = definePhrases('at|for');
 export const newCustomerCues =
@@ -18,7 +21,7 @@ export const newCustomerCues =
 export const thirdPartyLeads = definePhrases(`recommended|referred|supplied|owned|beaten|undercut to_us? by,
   referral|recommendation|tip|lead|quote|offer|price|prices from, competitor|competitors|rival|supplier is|was|called?,
   buy|buys|buying|bought|get|gets|getting|order|ordering|sourcing ~ from|off, switch|switched|switching|moved|lost ~ to,
-  like|unlike|than|as at|for|with?, same as ~ for|at, used to work|be at|for|with, came|joined over? from,
+  like|unlike|than|such_as|same_as|much_as|well_as|big_as at|for|with?, as at|for|with, same as ~ for|at, used to work|be at|for|with, came|joined over? from,
   next door? to, opposite|near|behind|against|supplies|supply, road|corner|across from, way to|back_from, did|gave for?`);
 export const competitorCues = definePhrases(`competitor|competitors|competitor's|competition|rival|rivals|undercut|
   undercutting|undercuts|incumbent, sniffing around|round, current|other|another|existing|cheaper supplier|vendor,
@@ -59,15 +62,21 @@ export const visitCues = definePhrases(`visit|visited|visiting|saw|met|meeting|a
   stopped|swung|went|spoke|talked|chat|conversation|review|demo|report|notes|note|entry|lunch|seen|spent|looked_in|
   caught_up|catchup|sat_down|writeup|logging, was|were|been at|in|with|to|over|out|round|down|up, bumped|ran into, had ~ with, walked|toured|presented|attended|dropin|sitdown`);
 export const remoteContactVerbs = defineWords(
-  'emailed mailed texted messaged wrote sent posted rang phoned tried promised quoted invoiced chased heard received missed lost won',
+  'emailed mailed texted messaged wrote sent posted rang phoned tried promised quoted invoiced chased heard received missed lost won delivered shipped supplied billed credited',
 );
+/** Stands for the customer's premises. */
+export const premisesCues = definePhrases('on site, their site|stores|warehouse|plant|factory|workshop|kitchen|staff');
+
 export const otherVisitCues = definePhrases(`last|previous|next|earlier visit|meeting|time|call, last saw|visited|met,
   supposed|meant to, cancelled|postponed`);
+const REPORTING_PHRASE =
+  'do|done|log|logged|logging|dictate|dictated|write|written|writing|record|file this|it|these|notes one? up?';
+
 /** A date after one of these is when the report should have been made. */
-export const omissionCues = definePhrases(
-  'do|done|log|logged|dictate|dictated|write|written|record|file this|it|these|notes one? up?',
+export const omissionCues = definePhrases(REPORTING_PHRASE);
+export const lateReportCues = definePhrases(
+  `forgot|meant|didn't|never|should_have|no_time ~ ${REPORTING_PHRASE}, forgot|didn't|never ~ dictate|dictating`,
 );
-export const omissionVerbs = definePhrases("forgot|meant|didn't|never, should have");
 /** Lines of business that can precede the name. */
 export const leadingTradeWords = defineWords('hotel cafe restaurant studio');
 /** A capitalised name after one of these may be the customer or a person, so it is only proposed. */
