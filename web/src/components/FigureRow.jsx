@@ -3,9 +3,9 @@ export default function FigureRow({ figures }) {
   return (
     <dl className="flex flex-wrap gap-px bg-slate-200">
       {figures.map(({ label, value, caption }) => (
-        <div key={label} className="min-w-fit grow basis-40 bg-white p-5">
+        <div key={label} className="min-w-fit grow basis-40 bg-white p-5 max-sm:pr-2">
           <dt className="text-slate-600">{label}</dt>
-          <dd className="mt-1 text-2xl font-semibold tracking-tight">{value}</dd>
+          <dd className="mt-1 text-xl font-semibold tracking-tight sm:text-2xl">{value}</dd>
           {caption && <dd className="mt-1 text-[13px] text-slate-500">{caption}</dd>}
         </div>
       ))}

@@ -26,6 +26,7 @@ export default function FormModal({ title, submitText, namespace, width, onSubmi
   return (
     <Modal
       open
+      className="!pb-6"
       title={title}
       width={width}
       footer={null}

@@ -23,8 +23,6 @@ export default function SearchableTable({ query, namespace, getSearchTexts, empt
             emptyState
           ) : (
             <DataTable
-              tableLayout="fixed"
-              scroll={undefined}
               dataSource={items.filter((item) => matchesSearch(getSearchTexts(item), search))}
               locale={{ emptyText: <p className="py-8 text-slate-600">{t('states.noMatches')}</p> }}
               {...tableProps}

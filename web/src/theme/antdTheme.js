@@ -35,9 +35,12 @@ export const antdTheme = {
   },
   components: {
     Button: { fontWeight: 500, primaryShadow: 'none', defaultShadow: 'none', dangerShadow: 'none' },
+    Checkbox: { colorBorder: NEUTRALS.placeholder },
     Form: { itemMarginBottom: 24, verticalLabelPadding: '0 0 6px' },
     Modal: { titleFontSize: 18 },
+    Radio: { colorBorder: NEUTRALS.placeholder },
     Segmented: { trackBg: NEUTRALS.fill, trackPadding: 3 },
+    Select: { colorTextQuaternary: NEUTRALS.placeholder },
     Table: {
       headerBg: NEUTRALS.page,
       headerColor: NEUTRALS.textSecondary,

@@ -23,7 +23,7 @@ export default function ColorField({ value, onChange, ...inputProps }) {
         onChange={changeColor}
       />
       {value !== DEFAULT_BRAND_COLOR && (
-        <Button type="text" className="!px-2" onClick={() => onChange(DEFAULT_BRAND_COLOR)}>
+        <Button className="!px-3" onClick={() => onChange(DEFAULT_BRAND_COLOR)}>
           {t('color.reset')}
         </Button>
       )}

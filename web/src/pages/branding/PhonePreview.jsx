@@ -39,11 +39,13 @@ export default function PhonePreview({ name, logoUrl, palette }) {
       >
         <div className="mx-auto mb-3 mt-2 h-4 w-20 rounded-full bg-slate-800" />
         <div className="flex items-center gap-2">
-          <img
-            src={logoUrl ?? '/favicon.svg'}
-            alt=""
-            className={`size-8 shrink-0 rounded-lg object-contain ${logoUrl ? 'bg-white p-0.5' : ''}`}
-          />
+          {logoUrl ? (
+            <img src={logoUrl} alt="" className="size-8 shrink-0 rounded-lg bg-white object-contain p-0.5" />
+          ) : (
+            <svg viewBox="0 0 96 96" className="size-8 shrink-0 fill-[var(--brand)]">
+              <use href="/favicon.svg#mark" />
+            </svg>
+          )}
           <span className="truncate text-sm font-semibold">{name}</span>
         </div>
         <div className="mt-3 flex rounded-full bg-phone-raised p-0.5 text-center text-[11px] font-medium">

@@ -10,21 +10,12 @@ import { useFeedback } from '../../hooks/useFeedback.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useGetDevicesQuery, useRevokeDeviceMutation } from '../../services/deviceApi.js';
 
-function DeviceName({ device }) {
-  const { name, member } = device;
+function DeviceName({ name }) {
   return (
     <div className="flex items-center gap-3">
-      <Smartphone size={18} className="shrink-0 text-slate-500" />
-      <div className="min-w-0">
-        <div className="truncate font-medium" title={name}>
-          {name}
-        </div>
-        <div className="md:hidden">
-          <div className="truncate text-[13px] text-slate-600">{member.name}</div>
-          <div className="-ml-2">
-            <RevokeButton device={device} />
-          </div>
-        </div>
+      <Smartphone size={18} className="mx-[7px] shrink-0 text-slate-500 md:mx-0" />
+      <div className="truncate font-medium" title={name}>
+        {name}
       </div>
     </div>
   );
@@ -46,7 +37,7 @@ function RevokeButton({ device: { id, name, member } }) {
   }
 
   return (
-    <Button type="text" className="!px-2" danger onClick={confirmRevocation}>
+    <Button size="small" onClick={confirmRevocation}>
       {t('revoke.action')}
     </Button>
   );
@@ -58,24 +49,31 @@ export default function DevicesPage() {
   const { formatDateTime } = useFormat();
   const query = useGetDevicesQuery(undefined, { refetchOnFocus: true });
   const columns = [
-    { title: t('device'), render: (device) => <DeviceName device={device} /> },
+    { title: t('device'), render: ({ name }) => <DeviceName name={name} /> },
     {
       title: t('labels.member'),
       width: '32%',
-      responsive: ['md'],
+      stackBelow: 'md',
       render: ({ member }) => <MemberIdentity member={member} />,
     },
     {
       title: t('connectedSince'),
       width: '20%',
-      responsive: ['md'],
-      render: ({ createdAt }) => formatDateTime(createdAt),
+      isIndented: true,
+      stackBelow: 'md',
+      render: ({ createdAt }) => (
+        <>
+          <div className="text-[13px] text-slate-600 md:hidden">{t('connectedSince')}</div>
+          {formatDateTime(createdAt)}
+        </>
+      ),
     },
     {
       title: <span className="sr-only">{t('actions.label')}</span>,
       align: 'right',
       width: 176,
-      responsive: ['md'],
+      isIndented: true,
+      stackBelow: 'md',
       render: (device) => <RevokeButton device={device} />,
     },
   ];

@@ -50,7 +50,8 @@ export default function ImportHistory({ items }) {
     {
       title: t('summary.period'),
       key: 'period',
-      className: 'whitespace-nowrap',
+      width: 240,
+      stackBelow: 'md',
       render: ({ summary, replacedRowCount }) => (
         <>
           {`${formatDate(summary.firstDate)} – ${formatDate(summary.lastDate)}`}
@@ -65,19 +66,22 @@ export default function ImportHistory({ items }) {
       title: t('salesFields.revenue'),
       key: 'revenue',
       align: 'right',
-      className: 'whitespace-nowrap tabular-nums',
-      render: ({ summary }) => formatCurrency(summary.totalRevenue),
+      width: 170,
+      stackBelow: 'md',
+      render: ({ summary }) => <span className="tabular-nums">{formatCurrency(summary.totalRevenue)}</span>,
     },
     {
       title: t('history.status'),
       key: 'status',
+      width: 260,
+      stackBelow: 'xl',
       render: (item) => (
-        <div className="flex flex-wrap items-center justify-between gap-2">
+        <div className="flex flex-wrap items-center gap-2 xl:justify-between">
           <Tag color={item.status === 'completed' ? 'success' : 'default'}>{t(`history.${item.status}`)}</Tag>
           {item.canRevert && <RevertButton {...item} />}
         </div>
       ),
     },
   ];
-  return <DataTable columns={columns} dataSource={items} minWidth={760} />;
+  return <DataTable columns={columns} dataSource={items} />;
 }

@@ -13,12 +13,14 @@ function PendingImport({ id, fileName, status }) {
   const { t } = useTranslation('import');
   const navigate = useNavigate();
   return (
-    <div className="flex items-center gap-3 rounded-xl border border-accent/25 bg-accent-soft px-5 py-3">
+    <div className="flex flex-wrap items-center gap-3 rounded-xl border border-accent/25 bg-accent-soft px-5 py-3">
       <FileClock size={20} className="shrink-0 text-accent" />
-      <p className="min-w-0 grow break-words">
+      <p className="min-w-0 grow basis-48 break-words">
         {t(status === 'importing' ? 'pending.running' : 'pending.waiting', { fileName })}
       </p>
-      <Button onClick={() => navigate(`/import/${id}`)}>{t('pending.resume')}</Button>
+      <Button className="max-sm:grow" onClick={() => navigate(`/import/${id}`)}>
+        {t('pending.resume')}
+      </Button>
     </div>
   );
 }

@@ -21,7 +21,7 @@ function ResultStep({ upload: { status, summary } }) {
   const navigate = useNavigate();
   const revenue = useFormat().formatCurrency(summary.totalRevenue);
   const actions = (
-    <div className="flex flex-wrap justify-center gap-2">
+    <div className="flex flex-wrap gap-2 *:grow">
       <Button onClick={() => navigate('/import')}>{t('result.showHistory')}</Button>
       <Button type="primary" onClick={() => navigate('/overview')}>
         {t('result.showOverview')}

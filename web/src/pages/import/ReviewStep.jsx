@@ -12,9 +12,18 @@ import WizardActions from './WizardActions.jsx';
 function SkippedRows({ skippedRows, skippedRowCount }) {
   const { t } = useTranslation('import');
   const columns = [
-    { title: t('skipped.line'), dataIndex: 'lineNumber', width: 100, className: 'tabular-nums' },
-    { title: t('skipped.reason'), dataIndex: 'reason', width: 260, render: (reason) => t(`skipped.reasons.${reason}`) },
-    { title: t('skipped.content'), dataIndex: 'text', ellipsis: true },
+    { title: t('skipped.reason'), render: ({ reason }) => t(`skipped.reasons.${reason}`) },
+    {
+      title: t('skipped.content'),
+      width: '55%',
+      stackBelow: 'md',
+      render: ({ text }) => (
+        <p title={text} className="truncate text-slate-600">
+          {text}
+        </p>
+      ),
+    },
+    { title: t('skipped.line'), dataIndex: 'lineNumber', width: 104, align: 'right', className: 'tabular-nums' },
   ];
   const description = t(skippedRowCount > skippedRows.length ? 'skipped.partial' : 'skipped.description');
   return (

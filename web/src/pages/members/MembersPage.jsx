@@ -20,17 +20,6 @@ function MemberStatus({ member: { isActive, hasPassword } }) {
   );
 }
 
-function MemberCell({ member }) {
-  return (
-    <>
-      <MemberIdentity member={member} />
-      <div className="ml-11 mt-1 min-[576px]:hidden">
-        <MemberStatus member={member} />
-      </div>
-    </>
-  );
-}
-
 function SalesScope({ scope: { type, values } }) {
   const { t } = useTranslation('members');
   if (type === 'all') return t('scope.types.all');
@@ -39,7 +28,9 @@ function SalesScope({ scope: { type, values } }) {
       <div className="truncate" title={values.join(', ')}>
         {values.join(', ')}
       </div>
-      <div className="text-[13px] text-slate-600">{t(`scope.counts.${type}`, { count: values.length })}</div>
+      <div className="text-[13px] text-slate-600 max-md:hidden">
+        {t(`scope.counts.${type}`, { count: values.length })}
+      </div>
     </div>
   );
 }
@@ -50,15 +41,28 @@ export default function MembersPage() {
   const [editedMember, setEditedMember] = useState(null);
   const [passwordLink, setPasswordLink] = useState(null);
   const columns = [
-    { title: t('labels.member'), render: (member) => <MemberCell member={member} /> },
-    { title: t('role.label'), width: '15%', responsive: ['md'], render: ({ role }) => t(`role.names.${role}`) },
+    { title: t('labels.member'), render: (member) => <MemberIdentity member={member} /> },
+    {
+      title: t('role.label'),
+      width: '15%',
+      stackBelow: 'md',
+      isIndented: true,
+      render: ({ role }) => t(`role.names.${role}`),
+    },
     {
       title: t('scope.label'),
       width: '24%',
-      responsive: ['md'],
+      stackBelow: 'md',
+      isIndented: true,
       render: ({ salesScope }) => <SalesScope scope={salesScope} />,
     },
-    { title: t('status.label'), width: 124, responsive: ['sm'], render: (member) => <MemberStatus member={member} /> },
+    {
+      title: t('status.label'),
+      width: 124,
+      stackBelow: 'sm',
+      isIndented: true,
+      render: (member) => <MemberStatus member={member} />,
+    },
     {
       title: <span className="sr-only">{t('actions.label')}</span>,
       width: 78,

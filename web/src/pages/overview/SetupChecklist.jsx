@@ -26,7 +26,11 @@ function SetupStep({ name, icon: Icon, isDone, isNext }) {
       {isDone ? (
         <span className="font-medium text-success">{t('setup.done')}</span>
       ) : (
-        <Button className="min-w-44" type={isNext ? 'primary' : 'default'} onClick={() => navigate(`/${name}`)}>
+        <Button
+          className="min-w-44 max-sm:w-full"
+          type={isNext ? 'primary' : 'default'}
+          onClick={() => navigate(`/${name}`)}
+        >
           {t(`setup.${name}.action`)}
         </Button>
       )}

@@ -12,7 +12,7 @@ function PdfDownload({ offer }) {
   const { t } = useTranslation('records');
   const [includesNotes, setIncludesNotes] = useState(false);
   return (
-    <div className="flex flex-wrap items-center justify-end gap-4 py-1">
+    <div className="flex flex-wrap items-center justify-end gap-x-4 gap-y-3 px-2 py-1 max-sm:*:w-full">
       {offer.body && (
         <Checkbox checked={includesNotes} onChange={({ target }) => setIncludesNotes(target.checked)}>
           {t('download.includeNotes')}

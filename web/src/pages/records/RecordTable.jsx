@@ -60,8 +60,6 @@ export default function RecordTable({ records, totalCount, page, onPageChange })
   return (
     <DataTable
       rowKey="remoteId"
-      tableLayout="fixed"
-      minWidth={280}
       columns={columns}
       dataSource={records}
       rowClassName="cursor-pointer"

@@ -49,17 +49,9 @@ export default function SynonymsPage() {
   const [editedSynonym, setEditedSynonym] = useState(null);
   const getMeaning = ({ field, value }) => (field === 'measure' ? t(`salesFields.${value}`) : value);
   const columns = [
-    {
-      title: t('term'),
-      render: (synonym) => (
-        <>
-          <div className="font-medium">{synonym.term}</div>
-          <div className="text-[13px] text-slate-600 md:hidden">{getMeaning(synonym)}</div>
-        </>
-      ),
-    },
-    { title: t('value'), responsive: ['md'], render: getMeaning },
-    { title: t('field'), responsive: ['md'], render: ({ field }) => <Tag>{t(`salesFields.${field}`)}</Tag> },
+    { title: t('term'), render: ({ term }) => <span className="font-medium">{term}</span> },
+    { title: t('value'), stackBelow: 'md', render: getMeaning },
+    { title: t('field'), stackBelow: 'md', render: ({ field }) => <Tag>{t(`salesFields.${field}`)}</Tag> },
     {
       title: <span className="sr-only">{t('actions.label')}</span>,
       width: 116,

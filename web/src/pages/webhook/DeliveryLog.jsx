@@ -1,5 +1,5 @@
 import { WEBHOOK_DELIVERY_STATUSES, WEBHOOK_LOG_PAGE_SIZE } from '@roadlark/protocol';
-import { Button, Segmented } from 'antd';
+import { Button, Select } from 'antd';
 import { Inbox, RotateCw, Send } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,9 +30,10 @@ export default function DeliveryLog({ isPaused }) {
   const failedCount = query.data?.countsByStatus.failed;
 
   const actions = (
-    <div className="flex max-w-full flex-wrap items-center gap-2">
-      <Segmented
-        className="max-w-full overflow-x-auto"
+    <div className="flex flex-wrap items-center gap-2 max-sm:w-full max-sm:*:grow">
+      <Select
+        className="w-40"
+        virtual={false}
         aria-label={t('log.status')}
         options={['', ...WEBHOOK_DELIVERY_STATUSES].map((value) => ({ value, label: t(`statuses.${value || 'all'}`) }))}
         value={status ?? ''}

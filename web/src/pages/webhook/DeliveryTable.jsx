@@ -6,7 +6,7 @@ import { useFeedback } from '../../hooks/useFeedback.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useGetDeliveryPayloadQuery, useReplayDeliveryMutation } from '../../services/webhookApi.js';
 
-const BADGE_STATUSES = { pending: 'warning', delivered: 'success', failed: 'error' };
+const BADGE_STATUSES = { pending: 'default', delivered: 'success', failed: 'error' };
 
 function DeliveryPayload({ deliveryId }) {
   return (
@@ -43,26 +43,29 @@ export default function DeliveryTable({ deliveries, pagination, isPaused }) {
   const [replayDelivery] = useReplayDeliveryMutation();
 
   const columns = [
-    { title: t('log.time'), dataIndex: 'createdAt', width: 190, render: (instant) => formatDateTime(instant) },
     {
       title: t('log.event'),
       key: 'event',
       render: ({ eventType, customer }) => (
         <>
           <div className="font-medium">{t(`events.${eventType}`)}</div>
-          <div className="max-w-64 truncate text-[13px] text-slate-600">{customer}</div>
+          <div className="truncate text-[13px] text-slate-600">{customer}</div>
         </>
       ),
     },
+    { title: t('log.time'), width: 180, stackBelow: 'xl', render: ({ createdAt }) => formatDateTime(createdAt) },
     {
       title: t('log.status'),
       key: 'status',
+      stackBelow: 'md',
       render: (delivery) => <DeliveryResult delivery={delivery} isPaused={isPaused} />,
     },
     {
       title: <span className="sr-only">{t('actions.label')}</span>,
       key: 'actions',
       align: 'right',
+      width: 160,
+      stackBelow: 'md',
       render: ({ id }) => (
         <Button size="small" disabled={isPaused} onClick={() => reportResult(replayDelivery(id), t('log.queued'))}>
           {t('log.replay')}
@@ -75,13 +78,5 @@ export default function DeliveryTable({ deliveries, pagination, isPaused }) {
     columnTitle: <span className="sr-only">{t('log.payload')}</span>,
     expandedRowRender: ({ id }) => <DeliveryPayload deliveryId={id} />,
   };
-  return (
-    <DataTable
-      minWidth={820}
-      columns={columns}
-      dataSource={deliveries}
-      pagination={pagination}
-      expandable={expandable}
-    />
-  );
+  return <DataTable columns={columns} dataSource={deliveries} pagination={pagination} expandable={expandable} />;
 }

@@ -29,10 +29,10 @@ export default function SecretCard({ secret }) {
         <CopyField label={t('secret.title')} value={secret} />
       ) : (
         <div aria-hidden className="truncate rounded-lg bg-slate-100 px-3 py-2 tracking-widest text-slate-600">
-          {'•'.repeat(32)}
+          {'•'.repeat(24)}
         </div>
       )}
-      <div className="mt-4 flex flex-wrap gap-2">
+      <div className="mt-4 flex flex-wrap gap-2 max-sm:*:grow">
         <Button icon={isRevealed ? <EyeOff size={16} /> : <Eye size={16} />} onClick={() => setIsRevealed(!isRevealed)}>
           {t(isRevealed ? 'secret.hide' : 'secret.reveal')}
         </Button>
