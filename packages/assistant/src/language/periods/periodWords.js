@@ -5,7 +5,7 @@ export const readSingularUnit = createPhraseReader({
   week: '(|calendar) week, (|Kalender)woche, KW',
   month: '(|calendar) month, (|Kalender)monat(|s)',
   quarter: '(|calendar) quarter, Quartal(|s), Vierteljahr, Jahresviertel',
-  halfYear: 'half (|a) year, Halbjahr(|es|s), halb~ Jahr(|es), Jahreshälfte, Semester',
+  halfYear: 'half (|a) year, Halbjahr(|es|s), halb~ Jahr(|es), Jahreshaelfte, Semester',
   year: '(|calendar) year, (|Kalender)jahr(|es|s)',
 });
 
@@ -20,7 +20,7 @@ export const readPluralUnit = createPhraseReader({
 /** `previous` counts back from today, and `preceding` from the period under discussion. */
 export const readPosition = createPhraseReader({
   current: 'this, (|this) current, present, ongoing, dies~, laufend~, aktuell~, jetzig~',
-  previous: 'last, this past, (|this) last, most recent, letzt~, vergangen~, vorig~, zurückliegend~',
+  previous: 'last, this past, (|this) last, most recent, letzt~, vergangen~, vorig~, zurueckliegend~',
   complete: `(last|past|previous) (full|complete|completed), abgelaufen~, letzt~ (voll|abgeschlossen|komplett)~`,
   secondPrevious: 'vorletzt~, vorvergangen~',
   preceding: 'previous, prior, preceding, vorherig~, vorangegangen~, vorhergehend~',
@@ -28,16 +28,16 @@ export const readPosition = createPhraseReader({
   first: 'first, opening, erst~',
   final: 'final, closing',
   following: 'following, folgend~, darauffolgend~',
-  next: 'next, coming, upcoming, nächst~, kommend~',
+  next: 'next, coming, upcoming, naechst~, kommend~',
   same: 'same, corresponding, equivalent, gleich~, selb~, (dem|den|der|das|die)selb~, entsprechend~',
 });
 
 export const readOffsetWord = createPhraseReader({
-  ago: 'ago, back, her, zurück',
-  earlier: '(before|prior to|previous to) (that|it|then|those), earlier, prior, davor, zuvor, vorher, früher',
+  ago: 'ago, back, her, zurueck',
+  earlier: '(before|prior to|previous to) (that|it|then|those), earlier, prior, davor, zuvor, vorher, frueher',
   before: 'before',
   beforeLast: 'before last',
-  later: 'after (that|it), later, danach, darauf, später',
+  later: 'after (that|it), later, danach, darauf, spaeter',
   after: 'after',
 });
 
@@ -47,12 +47,12 @@ export const readIdiomWords = createPhraseReader({
   'toDate quarter': 'qtd, (|this) quarter to date, the quarter so far',
   'toDate month': 'mtd, (|this) month to date, the month so far',
   'toDate week': 'wtd, (|this) week to date, the week so far',
-  'calendar year 0': 'heuer, heurig~, diesjährig~',
-  'calendar year -1': 'letztjährig~, ly, year just (gone|ended)',
+  'calendar year 0': 'heuer, heurig~, diesjaehrig~',
+  'calendar year -1': 'letztjaehrig~, ly, year just (gone|ended)',
   'calendar quarter -1': 'quarter just (gone|ended)',
   'calendar month -1': 'month just (gone|ended)',
   'calendar week -1': 'week just (gone|ended)',
-  'calendar day 0': 'heutig~, heute (Morgen|früh)',
+  'calendar day 0': 'heutig~, heute (Morgen|frueh)',
   'calendar day -1': 'gestrig~',
   'trailing day 14': '(last|past) fortnight',
   'trailing month 12': 'ttm, ltm',
@@ -75,9 +75,9 @@ export const readIdiomWords = createPhraseReader({
   'shift year -1 quarter': 'Vorjahresquartal(|s)',
   'shift year -1 month': 'Vorjahresmonat(|s)',
   'shift year -1 week': 'Vorjahreswoche',
-  'enclosing year': 'the (whole|entire|full) year, (das|im|fürs|aufs) (ganz|gesamt|komplett)~ Jahr',
+  'enclosing year': 'the (whole|entire|full) year, (das|im|fuers|aufs) (ganz|gesamt|komplett)~ Jahr',
   all: `all time, alltime, (across|over) all (|the) years, all years (combined|together), lifetime, (whole|entire|full) (period|history|time)
-    since (the beginning|the start|we started|day one|inception|records began), aller Zeiten, über alle Jahre
+    since (the beginning|the start|we started|day one|inception|records began), aller Zeiten, ueber alle Jahre
     alle Jahre zusammen, (gesamt|ganz|komplett)~ (Zeitraum|Zeit|Laufzeit|Historie), Gesamtzeitraum
     seit (Beginn|Anfang an|jeher), von Anfang an, alle Zeiten`,
 });
@@ -89,7 +89,7 @@ export const readIntervalWord = createPhraseReader({
 
 /** Values are the first month and the month count. */
 export const readSeason = createPhraseReader({
-  '3 3': 'spring, Frühling, Frühjahr',
+  '3 3': 'spring, Fruehling, Fruehjahr',
   '6 3': 'summer, Sommer',
   '9 3': 'autumn, fall, Herbst',
 });
@@ -100,7 +100,7 @@ export const readIndexedUnit = createPhraseReader({
   week: 'w, cw, (|calendar|iso) week(|s) (|number), KW, k w, (|Kalender)woche(|n)',
 });
 
-export const readHalfWord = createPhraseReader({ halfYear: 'half, Hälfte' });
+export const readHalfWord = createPhraseReader({ halfYear: 'half, Haelfte' });
 
 export const readYearLink = createPhraseReader({
   genitive: 'of (|the), des, vom, von',
@@ -117,24 +117,24 @@ export const readRangeOpener = createPhraseReader({
   since: '(|ever) since, starting (|from|in|on|with), beginning (in|on), seit, ab',
   after: 'after, later than, nach',
   before: 'before, prior to, earlier than, pre, vor',
-  until: '(|up) (until|till), up to (|and including), through, as of, by the end of, bis (|zum|zur|einschließlich)',
+  until: '(|up) (until|till), up to (|and including), through, as of, by the end of, bis (|zum|zur|einschliesslich)',
 });
 
 export const readRangeLink = createPhraseReader({
   to: `(|up|through) (to|until|till) (|and including), through, thru
-    bis (|zum|zur|zu|einschließlich|inklusive|einschließlich zum|ins|in den)`,
+    bis (|zum|zur|zu|einschliesslich|inklusive|einschliesslich zum|ins|in den)`,
   onto: 'auf, aufs, zu, zum',
   and: 'and, und',
 });
 
 export const readListLink = createPhraseReader({
   link: `(and|or|to|through|versus|vs|against|than|than in|with|compared to|compared with) (|the)
-    (und|oder|bis|auf|aufs|zum|gegen|gegenüber|als|mit|im Vergleich zum|verglichen mit) (|das|die|dem|der|im|zum)`,
+    (und|oder|bis|auf|aufs|zum|gegen|gegenueber|als|mit|im Vergleich zum|verglichen mit) (|das|die|dem|der|im|zum)`,
 });
 
 export const readRangeEnd = createPhraseReader({
-  open: 'onward(|s), (and|or) later, (to|until|till) (now|date), bis (jetzt|dato), oder später',
-  earlier: '(or|and) earlier, or before, oder früher',
+  open: 'onward(|s), (and|or) later, (to|until|till) (now|date), bis (jetzt|dato), oder spaeter',
+  earlier: '(or|and) earlier, or before, oder frueher',
 });
 
 /** Words that can precede a bound of a range without changing its dates, and those that select one end of it. */
@@ -153,15 +153,15 @@ export const readUnitStart = createPhraseReader({
 });
 
 export const readDurationOpener = createPhraseReader({
-  within: `(for|in) (over|more than|at least), seit (|über|mehr als|mindestens|gut), within, innerhalb (|von), binnen`,
+  within: `(for|in) (over|more than|at least), seit (|ueber|mehr als|mindestens|gut), within, innerhalb (|von), binnen`,
   during: 'for, in',
-  beyond: `(more|longer|older) than, over, at least, (länger|älter|mehr) als, über, mindestens`,
+  beyond: `(more|longer|older) than, over, at least, (laenger|aelter|mehr) als, ueber, mindestens`,
   ago: 'vor',
-  longAgo: 'vor (über|mehr als|mindestens)',
+  longAgo: 'vor (ueber|mehr als|mindestens)',
 });
 
 export const readAnchorLink = createPhraseReader({
-  until: '(|up) to, through, until, (ending|ended) (|in|on|with), bis (|zum|einschließlich)',
+  until: '(|up) to, through, until, (ending|ended) (|in|on|with), bis (|zum|einschliesslich)',
   before: 'before, prior to, leading up to, vor',
   after: 'after, following, nach',
 });
