@@ -1,52 +1,49 @@
-import { test as baseTest, expect } from './support/fixtures.js';
+import { expect } from './support/fixtures.js';
 import { EMPTY_AUDIT, auditPage } from './support/pageAudit.js';
-import { installTestClock } from './support/phone.js';
+import { loadTranslations } from './support/translations.js';
 import { createDriver } from './tours/createDriver.js';
-import { tourAssistant, tourCoaching, tourContacts, tourRecords, tourTasksAndSettings } from './tours/demoTours.js';
-import { seedTourWorkspace } from './tours/seedTourWorkspace.js';
-import { tourConnectedPhone, tourWebWorkspace } from './tours/workspaceTours.js';
+import { test } from './tours/tourFixtures.js';
+import { TOURS_BY_APP } from './tours/tours.js';
 
-const DARK_BRAND_COLOR = '#0A1633';
-const DEMO_TOURS = {
-  assistant: tourAssistant,
-  record: tourRecords,
-  'task and settings': tourTasksAndSettings,
-  contact: tourContacts,
-  coaching: tourCoaching,
-};
+// Texts are longest and contrast is lowest in the first variant, so every tour runs in it. The two tours of the second
+// one cover buttons, bubbles, chips, badges, switches and tabs with dark text on a light colour.
+const VARIANTS = [
+  { brandColor: '#0A1633', lang: 'de', width: 360 },
+  { brandColor: '#FFF9D6', lang: 'en', width: 430, tourNames: ['voice', 'coaching'] },
+];
+
+/** Runs in the page. Only the preview of an uploaded file, a labelled region, may scroll horizontally. */
+const listOverflowingTables = () =>
+  [...document.querySelectorAll('table:not([role=region] table)')]
+    .filter((table) => table.getBoundingClientRect().right > window.innerWidth)
+    .map((table) => table.rows[0].textContent);
 
 async function expectEmptyAudit(screenName, { page, rawKeyPattern }) {
   expect.soft(await auditPage(page, rawKeyPattern), screenName).toEqual(EMPTY_AUDIT);
+  expect.soft(await page.evaluate(listOverflowingTables), screenName).toEqual([]);
 }
 
-const test = baseTest.extend({
-  phone: ({ page }, use) => use(createDriver(page, { app: 'mobile', lang: 'de', onScreen: expectEmptyAudit })),
-  web: ({ page }, use) => use(createDriver(page, { app: 'web', lang: 'de', onScreen: expectEmptyAudit })),
-  workspace: async ({ backend, site }, use) => use(await seedTourWorkspace(backend, site, DARK_BRAND_COLOR)),
-});
-
-// German has the longer texts, and the default window is the narrowest one supported.
-test.use({ locale: 'de-DE' });
 test.slow();
 
-test('the audit finds an unlabelled button, a raw key and overflowing text', async ({ page, phone }) => {
+test('the audit finds an unlabelled button, a raw key and overflowing text', async ({ page }) => {
   await page.setContent(`<html lang="de"><title>Audit</title><button></button><p>form.save</p>
     <p style="width: 40px; overflow: hidden">Besuchsbericht</p></html>`);
-  expect(await auditPage(page, phone.rawKeyPattern)).toEqual({
+  expect(await auditPage(page, loadTranslations('mobile', 'de').rawKeyPattern)).toEqual({
     violations: [{ id: 'button-name', elements: ['<button></button>'] }],
     rawKeys: ['form.save'],
     overflowingTexts: ['Besuchsbericht'],
   });
 });
 
-for (const [featureName, runTour] of Object.entries(DEMO_TOURS)) {
-  test(`the ${featureName} screens pass the audit`, async ({ page, phone }) => {
-    await installTestClock(page);
-    await runTour(phone);
+for (const { brandColor, lang, width, tourNames } of VARIANTS) {
+  test.describe(`with the colour ${brandColor}, language ${lang} and width ${width}`, () => {
+    test.use({ brandColor, locale: { de: 'de-DE', en: 'en-GB' }[lang], viewport: { width, height: 760 } });
+
+    for (const [app, tours] of Object.entries(TOURS_BY_APP)) {
+      for (const tourName of Object.keys(tours).filter((name) => tourNames?.includes(name) ?? true)) {
+        test(`the ${app} ${tourName} tour passes the audit`, ({ page, company }) =>
+          tours[tourName](createDriver(page, { app, lang, onScreen: expectEmptyAudit }), company));
+      }
+    }
   });
 }
-
-test('the connected, offline and expired screens pass the audit', ({ phone, backend, workspace }) =>
-  tourConnectedPhone(phone, backend, workspace));
-
-test('the web pages pass the audit', ({ web, backend, workspace }) => tourWebWorkspace(web, backend, workspace));

@@ -7,7 +7,7 @@ import {
   getSpokenSentences,
   isMicrophoneOpen,
   pressHoldButton,
-  speak,
+  speakText,
   tapMicrophone,
   updateSimulation,
 } from './support/voice.js';
@@ -50,7 +50,7 @@ test.describe('phone', () => {
 
     await openTab(page, 'Coaching');
     await expect(page.getByText('The roleplay has stopped')).toBeVisible();
-    await speak(page, 'Can you hear me?');
+    await speakText(page, 'Can you hear me?');
     await tapMicrophone(page);
     await expect(page.getByRole('dialog').getByText('Needed now')).toBeInViewport();
     expect(await isMicrophoneOpen(page)).toBe(false);
@@ -102,17 +102,17 @@ test.describe('phone', () => {
     await page.getByRole('switch', { name: 'Loud mode' }).click();
     await pressHoldButton(page);
     await expect.poll(() => isMicrophoneOpen(page)).toBe(true);
-    await speak(page, SKILLED_TURNS.en[0]);
+    await speakText(page, SKILLED_TURNS.en[0]);
     await page.mouse.up();
     await expect(page.getByTestId('customer-message').last()).toContainText('one delivery in five');
   });
 
   test('live coaching shows one written hint and saves a summary whose task can be added', async ({ page }) => {
     await startLiveCoaching(page);
-    await speak(page, 'That is too expensive for us.');
+    await speakText(page, 'That is too expensive for us.');
     await expect(page.getByTestId('current-hint')).toContainText('Ask what they are comparing the price with.');
     await expectAccessiblePage(page);
-    await speak(page, "I'll send you the revised quote tomorrow.");
+    await speakText(page, "I'll send you the revised quote tomorrow.");
     await getButton(page, 'Stop').click();
 
     await expect(page.getByTestId('call-summary')).toHaveText(/^Objections: price\. Next steps: .*revised quote/);

@@ -13,7 +13,7 @@ import {
   getSimulationState,
   isMicrophoneOpen,
   pressHoldButton,
-  speak,
+  speakText,
   speakTurn,
   tapMicrophone,
   updateSimulation,
@@ -38,7 +38,7 @@ test.beforeEach(async ({ page }) => {
 test('acceptance 02: a dictated visit is previewed, saved and raises two rings', async ({ page }) => {
   await page.getByRole('radio', { name: 'Visit report' }).click();
   await startHandsFree(page);
-  await speak(page, `${VISIT} Done`);
+  await speakText(page, `${VISIT} Done`);
   await expect(page.getByTestId('draft-card')).toContainText('Brightmoor Bakery');
   await expect(getUserMessages(page)).toHaveText([VISIT]);
   await getButton(page, 'Save').click();
@@ -53,16 +53,16 @@ test('acceptance 03: loud mode captures speech only while the button is held', a
   await page.getByRole('switch', { name: 'Loud mode' }).click();
   await getButton(page, 'Hold to talk').click({ delay: 100 });
   await allowRequestedConsents(page);
-  await speak(page, 'Nobody should hear this');
+  await speakText(page, 'Nobody should hear this');
   expect(await isMicrophoneOpen(page)).toBe(false);
   await expect(getField(page, 'Message')).toBeEmpty();
 
   await pressHoldButton(page);
   await expect(getButton(page, 'Hold to talk')).toContainText('Listening');
-  await speak(page, 'Revenue by region');
+  await speakText(page, 'Revenue by region');
   await expect(page.getByTestId('voice-transcript')).toHaveText('Revenue by region');
   await page.mouse.up();
-  await speak(page, 'nor this');
+  await speakText(page, 'nor this');
   await expect(getLastAnswer(page)).toContainText('North');
   await expect(getUserMessages(page)).toHaveText(['Revenue by region']);
 });
@@ -79,7 +79,7 @@ test('acceptance 04: the first word of the user stops playback, and its echo doe
       return getState().stopCount;
     });
   });
-  await speak(page, 'Revenue by region');
+  await speakText(page, 'Revenue by region');
   expect(await pendingStopCounts).toEqual([0, 0, 0, 0, 1, 1, 1, 1]);
   await expect(getUserMessages(page)).toHaveText(['Show revenue by category', 'Revenue by region']);
   await expect(getLastAnswer(page)).toContainText('Coffee');
@@ -103,11 +103,11 @@ test('one tap covers a question, a follow-up, a report, a correction and saving'
 test('a dictation survives a phone call and a restart', async ({ page }) => {
   await page.getByRole('radio', { name: 'Visit report' }).click();
   await startHandsFree(page);
-  await speak(page, 'Visited Brightmoor Bakery');
+  await speakText(page, 'Visited Brightmoor Bakery');
   await page.evaluate(() => window.roadlarkServices.voice.simulation.endRun('interrupted'));
   await getButton(page, 'Resume').click();
   await waitUntilListening(page);
-  await speak(page, 'this morning');
+  await speakText(page, 'this morning');
   await page.waitForFunction(() => localStorage.getItem('persist:conversation').includes('morning'));
   await page.reload();
   await expect(getField(page, 'Message')).toHaveValue('Visited Brightmoor Bakery this morning');

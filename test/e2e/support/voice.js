@@ -10,7 +10,7 @@ export const getSpokenSentences = async (page) => (await getSimulationState(page
 export const isMicrophoneOpen = async (page) => (await getSimulationState(page)).isOpen;
 
 /** Speaks `text` word by word. The speaker is muted, so that playback takes the same time on every machine. */
-export async function speak(page, text) {
+export async function speakText(page, text) {
   await updateSimulation(page, { isMuted: true });
   await page.evaluate((words) => window.roadlarkServices.voice.simulation.speakText(words), text);
 }
@@ -24,7 +24,7 @@ export async function waitUntilListening(page) {
 export async function speakTurn(page, text) {
   await waitUntilListening(page);
   await updateSimulation(page, { captions: [] });
-  await speak(page, text);
+  await speakText(page, text);
   await expect.poll(() => getSpokenSentences(page)).not.toEqual([]);
   await waitUntilListening(page);
   return (await getSpokenSentences(page)).join(' ');

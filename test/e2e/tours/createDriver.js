@@ -20,15 +20,20 @@ export function createDriver(page, { app, lang, onScreen }) {
     pressButton: (key, values) => getControl('button', key, values).last().click(),
     pressRow: (name) => page.getByRole('button', { name }).first().click(),
     fillField: (key, value) => getControl('textbox', key).fill(value),
+    setOffline: (isOffline) => page.context().setOffline(isOffline),
+    async answerSheet(key, values) {
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: t(key, values), exact: true })
+        .click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+    closeSheet: () => driver.answerSheet('close'),
     openTab: (name) => getControl('tab', `tabs.${name}`).click(),
     async goBack() {
       const backButton = await getControl('button', 'back').elementHandle();
       await backButton.click();
       await backButton.waitForElementState('hidden');
-    },
-    async closeSheet() {
-      await driver.pressButton('close');
-      await expect(page.getByRole('dialog')).toBeHidden();
     },
     async inspectScreen(name, readyLocator) {
       await expect(readyLocator.last()).toBeVisible();
@@ -36,7 +41,7 @@ export function createDriver(page, { app, lang, onScreen }) {
     },
     async inspectSheet(name) {
       await expect(page.getByRole('dialog')).toBeInViewport();
-      await getControl('button', 'close').click({ trial: true });
+      await (await getControl('button', 'close').elementHandle()).waitForElementState('stable');
       await onScreen(name, driver);
     },
   };

@@ -1,0 +1,51 @@
+import { allowRequestedConsents, sendMessage } from '../../support/phone.js';
+import { LONG_COMPANY_NAME } from '../tourTexts.js';
+import { startConnected } from './startConnected.js';
+
+export async function tourTasksAndSettings(driver, company) {
+  const { page, t, texts, getControl, getText, pressButton, pressRow, fillField, openTab, goBack } = driver;
+  const { closeSheet, inspectScreen, inspectSheet } = driver;
+  await startConnected(driver, company);
+  await openTab('Tasks');
+  await inspectScreen('no tasks', getText('tasks:empty.title'));
+  await pressButton('tasks:empty.action');
+  await pressButton('save');
+  await inspectScreen('invalid task', getText('tasks:form.titleRequired'));
+  await fillField('tasks:form.title', texts.taskTitle);
+  await fillField('customer', LONG_COMPANY_NAME);
+  await getText('tasks:quickDates.nextWeek').click();
+  await getControl('switch', 'tasks:actions.setTough').click();
+  await pressButton('save');
+  await inspectScreen('task added', page.getByTestId('tough-task'));
+  await pressButton('tasks:add');
+  await fillField('tasks:form.title', texts.promise);
+  await pressRow(`${t('tasks:form.dueAt')}:`);
+  await inspectSheet('date picker');
+  await page.getByRole('dialog').locator('input').fill('2027-03-15T10:00');
+  await driver.answerSheet('tasks:dateField.apply');
+  await pressButton('save');
+  await openTab('Assistant');
+  await sendMessage(page, texts.reminder);
+  await allowRequestedConsents(page);
+  await inspectScreen('reminder', getText('records:taskChips.added'));
+  await openTab('Tasks');
+  await inspectScreen('tasks', page.getByTestId('upcoming-task'));
+  await pressButton('tasks:actions.menu', { title: texts.taskTitle });
+  await inspectSheet('task menu');
+  await driver.answerSheet('tasks:actions.complete');
+  await inspectScreen('tough job done', getText('tasks:tough.completedToday'));
+
+  await openTab('Dashboard');
+  await page.getByTestId('visits-ring').click();
+  await inspectScreen('goals', getText('dashboard:goals.text'));
+  await goBack();
+  await openTab('Settings');
+  await pressButton('connect:disconnect.action');
+  await inspectSheet('disconnect question');
+  await closeSheet();
+  await pressButton('privacy:deletion.action');
+  await inspectSheet('data deletion');
+  await closeSheet();
+  await pressButton('privacy:title');
+  await inspectScreen('privacy', getText('privacy:topics.tracking.title'));
+}
