@@ -47,6 +47,14 @@ function resolvePerUnit(spans) {
   unit.value = 'averagePrice';
 }
 
+/** Finds the noun of "what does a customer spend per order", which asks for one figure and not for one per customer. */
+function findTypicalCustomer(spans) {
+  return spans.listByTag('dimension:customer').find((noun) => {
+    const phraseStart = isSpan(spans.getPrevious(noun), 'name') ? spans.getPrevious(noun) : noun;
+    return /^(an?|ein)$/.test(spans.getWord(phraseStart, -1)) && !spans.hasTag('rank bound comparative');
+  });
+}
+
 /** Consumes "on average per customer" and returns the field to divide by. Revenue per order becomes its own measure. */
 export function takeAverage(spans) {
   resolvePerUnit(spans);
@@ -79,7 +87,7 @@ export function takeAverage(spans) {
   }
   const measures = spans.listByTag('measure');
   if (noun.value === 'orderId' && measures.every(({ value }) => value === 'revenue' || value === 'averageOrderValue')) {
-    spans.removeSpans(...measures);
+    spans.removeSpans(...measures, findTypicalCustomer(spans));
     retypeSpan(noun, 'measure', 'averageOrderValue');
     return undefined;
   }

@@ -34,6 +34,11 @@ function namesSource(spans) {
   return !spans.hasTag('rank dimension percent wh:who') && spans.listByTag('name').some(isSource);
 }
 
+/** True in "which cities lose money, by profit", where the measure does not make the loss a decline. */
+const losesMoney = (spans, verb) =>
+  spans.hasTag('measure:profit measure:margin') &&
+  [-1, 1].some((offset) => /^(money|geld)$/.test(spans.getWord(verb, offset)));
+
 /** "We lost customers", "we lose money" and "Spain lost revenue"; likewise for "gain". */
 export function resolveGainAndLoss(spans) {
   const namesMeasure =
@@ -54,7 +59,7 @@ export function resolveGainAndLoss(spans) {
       spans.getNext(span).startIndex === span.endIndex &&
       isSpan(spans.getPrevious(span), 'preposition rank number');
     if (isAttribute || (isAboutCustomers && !spans.hasTag('rank'))) retypeSpan(span, 'lapsed');
-    else if (comparesPeriods || namesMeasure) retypeSpan(span, 'change', 'down');
+    else if (comparesPeriods || (namesMeasure && !losesMoney(spans, span))) retypeSpan(span, 'change', 'down');
     else retypeSpan(span, 'loss');
   }
   for (const span of spans.listByTag('gain')) {

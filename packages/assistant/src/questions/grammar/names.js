@@ -32,7 +32,9 @@ function findFieldNoun(spans, name) {
         .listBetween(name, null)
         .find(
           (span) =>
-            isFieldNoun(span) && isAfterthought(span) && (span.form === 'singular' || spans.hasTag('correction')),
+            isFieldNoun(span) &&
+            isAfterthought(span) &&
+            (span.form === 'singular' || spans.hasTag('correction') || spans.getWord(span, -2) === 'fuer'),
         )
     : null;
 }

@@ -1,4 +1,4 @@
-import { describeRefusals, describeValues } from '../../../../../test/support/questions.js';
+import { describeRefusals, describeTables, describeValues } from '../../../../../test/support/questions.js';
 
 describeValues({
   'a part of the total': {
@@ -12,6 +12,10 @@ describeValues({
     'Revenue fall 2025': 1000,
     'Revenue since the fall': 1000,
   },
+  'a typical customer': {
+    'What does a customer spend per order in 2026?': 750,
+    'Was bestellt ein Retail-Kunde 2027 pro Bestellung?': 150,
+  },
   'the present': {
     'What is our revenue currently?': 300,
     'Wie hoch ist der Umsatz derzeit?': 300,
@@ -20,6 +24,12 @@ describeValues({
     'How many active customers do we have?': 2,
     'Wie viele aktive Kunden haben wir?': 2,
     'How many active customers did we have in 2025?': 3,
+  },
+});
+
+describeTables({
+  'losing money': {
+    'Which cities lose money, by profit?': ['York', -50],
   },
 });
 
