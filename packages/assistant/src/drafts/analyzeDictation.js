@@ -1,5 +1,6 @@
 import { splitClauses } from './clauses/splitClauses.js';
 import { markCustomers } from './customers/markCustomers.js';
+import { mergeItemNames } from './offers/mergeItemNames.js';
 import { findTasks } from './tasks/findTasks.js';
 import { applyCorrections } from './text/applyCorrections.js';
 import { markAmounts } from './text/markAmounts.js';
@@ -13,7 +14,7 @@ export function readValues(text, { lang, today, type, catalog, isSpoken }) {
   const { tokens: words, vocabulary } = tokenizeDictation(text, lang);
   const namedTokens = catalog ? markCustomers(words, { vocabulary, catalog, isSpoken }) : words;
   const datedTokens = markTimes(normalizeDialect(namedTokens, vocabulary), { vocabulary, today, type });
-  return { tokens: markAmounts(datedTokens, vocabulary), vocabulary };
+  return { tokens: mergeItemNames(markAmounts(datedTokens, vocabulary), vocabulary), vocabulary };
 }
 
 /** Returns the `{ tokens, clauses, tasks, taskClauses, vocabulary }` of `text` after its self-corrections. */

@@ -37,6 +37,12 @@ it.each([
   ['8 tische zu 90 euro 12 bänke zum preis von je 50 euro', 1320],
   ['zwei lizenzen zu 10 euro monatlich im jahresabo', 240],
   ['boiler refurbished 2400 euros', 2400],
+  ['eight mats at 20 euros plus two charging docks 95 euros each', 350],
+  ['twenty ceiling lights at 40 euros and six energy saving lamps at 10 euros', 860],
+  ['ten mats list price 50 euros each we offer 40 euros each', 400],
+  ['zehn budget tische zu je 40 euro', 400],
+  ["mats let's say two of them at 40 euros each", 80],
+  ['wartung 39 euro jeden monat 48 monate lang', 1872],
 ])('reads the quantity and the price of "%s" as %d', expectAmount);
 
 it.each([

@@ -68,6 +68,7 @@ function isBarePrice(tokens, index, surroundings, per, vocabulary) {
   if (
     vocabulary.labelWords.has(previous) ||
     ((vocabulary.units.has(next) || vocabulary.measureWords.has(next)) && !vocabulary.unitHomonyms.has(next)) ||
+    vocabulary.countPartitives.matchAt(tokens, index + 1) ||
     next?.value === '-'
   )
     return false;

@@ -72,6 +72,8 @@ describe('the visit date', () => {
     ["kettleby yesterday's delivery was late", '2027-03-17'],
     ['Visited Kettleby. Their boiler failed last Friday.', '2027-03-17'],
     ['Quellhorst hat seit dem 2. März einen neuen Einkäufer.', '2027-03-17'],
+    ['Der Termin bei Quellhorst fand gestern statt.', '2027-03-16'],
+    ["this note's for the twelfth of march kettleby all quiet", '2027-03-12'],
     ['On Monday we audited Kettleby.', '2027-03-15'],
     ['Am Montag haben wir Quellhorst auditiert.', '2027-03-15'],
     ['Am Montag haben wir Quellhorst beliefert.', '2027-03-17'],

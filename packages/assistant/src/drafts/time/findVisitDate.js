@@ -91,6 +91,23 @@ function datesVisit(day, clause, isOpening, { vocabulary, customerToken }) {
   );
 }
 
+/** Returns the clause at `index`, joined with its neighbour if the two are one statement. */
+function joinSplitClause(clauses, index, vocabulary) {
+  const [previous, clause, next] = [clauses[index - 1], clauses[index], clauses[index + 1]];
+  // In "it was on Monday that I saw Hallam" the first clause holds only the date of the second.
+  const isCleft =
+    index === 0 &&
+    next?.isPast &&
+    !clause.tokens.some((token) => token.type === 'word' && !isFunctionWord(token, vocabulary));
+  if (isCleft && clause.verb) return { ...next, tokens: [...clause.tokens, ...next.tokens] };
+  // In "der Termin bei Hallam fand gestern statt" the subject looks like a heading.
+  const followsSubject =
+    clause.isElided &&
+    previous?.form === 'fragment' &&
+    vocabulary.determiners.has(previous.tokens[vocabulary.appointmentCues.findIn(previous.tokens)?.startIndex - 1]);
+  return followsSubject ? { ...clause, tokens: [...previous.tokens, ...clause.tokens] } : clause;
+}
+
 /** Returns the day on which the reported visit took place, or null if the dictation does not say. */
 export function findVisitDate({ clauses, taskClauses, vocabulary }, { today, customerToken }) {
   const customerIndex = clauses.findIndex(({ tokens }) => tokens.includes(customerToken));
@@ -98,13 +115,7 @@ export function findVisitDate({ clauses, taskClauses, vocabulary }, { today, cus
     const isOpening =
       index < OPENING_CLAUSE_COUNT || (customerIndex <= OPENING_CLAUSE_COUNT && index <= customerIndex + 1);
     const days = taskClauses.has(clause) ? [] : clause.tokens.filter((token) => isVisitDay(token, today));
-    // In "it was on Monday that I saw Hallam" the first clause holds only the date of the second.
-    const isCleft =
-      index === 0 &&
-      clauses[1]?.isPast &&
-      !clause.tokens.some((token) => token.type === 'word' && !isFunctionWord(token, vocabulary));
-    const datedClause =
-      isCleft && clause.verb ? { ...clauses[1], tokens: [...clause.tokens, ...clauses[1].tokens] } : clause;
+    const datedClause = joinSplitClause(clauses, index, vocabulary);
     const day = days.find((token) => datesVisit(token, datedClause, isOpening, { vocabulary, customerToken }));
     if (day)
       return clauses[index + 1] && reportsVisitToday(clauses[index + 1], today, vocabulary) ? today : day.time.pastDate;

@@ -7,6 +7,10 @@ export const referenceCues =
   eigentlich|uvp|budget|bisher|frueher|zuletzt|aktuell|zahlen|zahlt|gezahlt|bezahlt|statt|anstatt|wettbewerb|wettbewerber|
   konkurrenz|verlangt|bietet|nimmt|anzahlung|mindestbestellwert|spart|sparen|ersparnis|umsatz|wollte|wollten|gefordert|waren,
   letztes|letzten mal|jahr, alter|alte preis, mehr|weniger als, liegt bei, frei haus? ab, einkaufspreis|schmerzgrenze|limit|obergrenze|preisvorstellung|zielpreis|vorjahrespreis|ueblicherweise|offen, letzte bestellung`);
+/** Those of `referenceCues` that can be part of an item's name. */
+export const itemModifiers = defineWords('budget');
+/** Nouns that continue a reference cue and name no item. */
+export const referenceNouns = defineWords('*preis *preise *wert *angebot *angebote');
 /** Cancels a preceding reference cue. */
 export const offerCues = definePhrases(`aber|jetzt|diesmal|wir|ich|unser|angebot|anbieten|sonderpreis|kriegt|kriegen|
   bekommt|bekommen|geeinigt|also, zum listenpreis, fuer ihn|sie|die`);

@@ -77,15 +77,15 @@ export const freeCues = definePhrases(
 );
 export const additionCues = defineWords('plus und sowie dazu zuzueglich zzgl ausserdem dann noch');
 export const recurringPeriods = {
-  week: definePhrases('woechentlich|wochenmiete, pro|je|die|in_der|/ woche'),
+  week: definePhrases('woechentlich|wochenmiete, pro|je|jede|die|in_der|/ woche'),
   month: definePhrases(
-    'monatlich|monatliche|monatlichen|monatsmiete|monatsrate|monatspauschale|mtl, pro|je|im|den|/ monat',
+    'monatlich|monatliche|monatlichen|monatsmiete|monatsrate|monatspauschale|mtl, pro|je|jeden|im|den|/ monat',
   ),
   quarter: definePhrases(
-    'vierteljaehrlich|vierteljaehrliche|vierteljaehrlicher|quartalsweise, pro|je|im|das|/ quartal',
+    'vierteljaehrlich|vierteljaehrliche|vierteljaehrlicher|quartalsweise, pro|je|jedes|im|das|/ quartal',
   ),
   year: definePhrases(
-    'jaehrlich|jaehrliche|jaehrlicher|jahresrechnung|jahreszahlung|jahrespreis|jahresgebuehr|jahrespauschale, pro|je|im|das|/ jahr',
+    'jaehrlich|jaehrliche|jaehrlicher|jahresrechnung|jahreszahlung|jahrespreis|jahresgebuehr|jahrespauschale, pro|je|jedes|im|das|/ jahr',
   ),
 };
 export const billingCues = defineWords(

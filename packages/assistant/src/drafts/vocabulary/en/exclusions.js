@@ -7,6 +7,14 @@ export const referenceCues =
   pays|quoted|charges|charging|competitor|competition|worth|deposit|minimum|saves|saving|save|spend|spent|turnover|
   limit|owe|owes|outstanding|wanted|asked|asking|pushing|catalogue, instead of, rather than, down|reduced from,
   last time|year|order, orders? over|above, more|less than, normal|usual|regular|old|their price, are|is at|offering|doing, budgeted|allowed|earmarked|hoping|expecting|expected|ceiling|retail|retails|cost_price|target, set aside, up to`);
+/** Those of `referenceCues` that can be part of an item's name. */
+export const itemModifiers = defineWords(
+  'budget retail charging list catalogue deposit saving ceiling target limit competition',
+);
+/** Nouns that continue a reference cue and name no item. */
+export const referenceNouns = defineWords(
+  'price prices rate rates value quote quotes offer offers order cap range figure payment amount payable set',
+);
 /** Cancels a preceding reference cue. */
 export const offerCues = definePhrases(`but|now|so|we|we'll|we're|i'll|i'm|i|our|ours|offer|quote|give|make|special,
   we are offering|doing|at, this time, quoted at, for them|him|her, they get, they can have, agreed|settled, at the? list, same as last time|year`);

@@ -59,7 +59,7 @@ export const presenceCues = definePhrases(`was|were there|in_there|on_site|round
   this all happened, i saw|met ~ there <time>, showed me, had me in|over|round`);
 /** Phrases that date the visit at the start of a report or beside the customer's name. */
 export const visitCues = definePhrases(`visit|visited|visiting|saw|met|meeting|appointment|popped|called|call|dropped|
-  stopped|swung|went|spoke|talked|chat|conversation|review|demo|report|notes|note|entry|lunch|seen|spent|looked_in|
+  stopped|swung|went|spoke|talked|chat|conversation|review|demo|report|report's|notes|note|note's|entry|lunch|seen|spent|looked_in|
   caught_up|catchup|sat_down|writeup|logging, was|were|been at|in|with|to|over|out|round|down|up, bumped|ran into, had ~ with, walked|toured|presented|attended|dropin|sitdown`);
 export const remoteContactVerbs = defineWords(
   'emailed mailed texted messaged wrote sent posted rang phoned tried promised quoted invoiced chased heard received missed lost won delivered shipped supplied billed credited',
