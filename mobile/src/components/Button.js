@@ -9,6 +9,8 @@ const VARIANTS = {
   danger: { classes: 'border border-danger/40 bg-danger/10', tone: 'danger' },
   tonal: { classes: 'bg-brand/15', tone: 'brandText' },
 };
+// A dimmed light accent would still look like an enabled button.
+const DISABLED_VARIANT = { classes: 'bg-border opacity-60', tone: 'textSecondary' };
 
 export default function Button({
   label,
@@ -20,13 +22,13 @@ export default function Button({
   ...props
 }) {
   const colors = useColors();
-  const { classes, tone } = VARIANTS[variant];
+  const { classes, tone } = disabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled || isLoading}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-3xl px-4 py-2 active:opacity-70 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-3xl px-4 py-2 active:opacity-70 ${classes} ${className}`}
       {...props}
     >
       {isLoading ? (

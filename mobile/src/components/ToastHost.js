@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -12,6 +13,7 @@ import { useToastInset } from './useToastInset';
 
 const GAP = 12;
 const MIN_TOP_DISTANCE = 160;
+const ENTRY_DURATION_MS = 600;
 
 /** `marginBottom` lifts a toast above the keyboard, bottom bars and sheets. Above a tall sheet it has no room. */
 function useToastPosition() {
@@ -21,18 +23,30 @@ function useToastPosition() {
   return { marginBottom: Math.min(margin, maxMargin), hasRoom: margin <= maxMargin };
 }
 
-function ToastCard({ icon, tone, isVisible, text1, props: { actionLabel, onAction } }) {
+/** True while a toast slides in across the bottom bars, where it must not intercept their taps. */
+function useIsEntering() {
+  const [isEntering, setIsEntering] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEntering(false), ENTRY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isEntering;
+}
+
+function ToastCard({ icon, tone, text1, props: { actionLabel, onAction } }) {
+  const isEntering = useIsEntering();
   const { marginBottom, hasRoom } = useToastPosition();
   const isEssential = tone !== 'success' || Boolean(onAction);
-  if (!isVisible || !(hasRoom || isEssential)) return null;
+  if (!hasRoom && !isEssential) return null;
   function handleAction() {
     Toast.hide();
     onAction();
   }
   return (
     <View
+      testID="toast"
       role="status"
-      style={{ marginBottom }}
+      style={{ marginBottom, pointerEvents: isEntering ? 'none' : 'auto' }}
       className="mx-4 min-h-14 self-stretch flex-row items-center gap-3 rounded-card border border-borderStrong bg-surfaceRaised px-4"
     >
       <Icon icon={icon} tone={tone} />
@@ -45,9 +59,9 @@ function ToastCard({ icon, tone, isVisible, text1, props: { actionLabel, onActio
 }
 
 const TOAST_CONFIG = {
-  success: (params) => <ToastCard icon={CircleCheck} tone="success" {...params} />,
-  error: (params) => <ToastCard icon={CircleAlert} tone="danger" {...params} />,
-  info: (params) => <ToastCard icon={Info} tone="info" {...params} />,
+  success: (params) => params.isVisible && <ToastCard icon={CircleCheck} tone="success" {...params} />,
+  error: (params) => params.isVisible && <ToastCard icon={CircleAlert} tone="danger" {...params} />,
+  info: (params) => params.isVisible && <ToastCard icon={Info} tone="info" {...params} />,
 };
 
 /** The library fixes `bottomOffset` when a toast is shown, often just before the screen changes, so the card sets it. */

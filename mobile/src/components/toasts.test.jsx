@@ -1,5 +1,6 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
+import { renderDemoApp } from '../../test/renderApp';
 import { hideToast, showToast } from './toasts';
 import { useToastInset, useToastInsetLayout } from './useToastInset';
 
@@ -17,6 +18,13 @@ it('keeps a toast above stacked bars, or above the sheet that covers them', () =
   expect(result.current).toBe(300);
   sheet.unmount();
   expect(result.current).toBe(140);
+});
+
+it('lets taps through until a toast has slid in', async () => {
+  await renderDemoApp();
+  act(() => showToast('Task added'));
+  expect(screen.getByTestId('toast')).toHaveStyle({ pointerEvents: 'none' });
+  await waitFor(() => expect(screen.getByTestId('toast')).toHaveStyle({ pointerEvents: 'auto' }));
 });
 
 it('hides a named toast, but not the one that replaced it', () => {

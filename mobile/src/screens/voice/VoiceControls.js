@@ -30,8 +30,10 @@ function HandsFreePanel({ voice }) {
     />
   );
   return (
-    <BottomBar className={`${PANEL_CLASSES} border-brand/40 pb-2.5 pt-1.5`}>
-      <VoiceStage voice={voice} leading={endButton} trailing={sendButton} />
+    <BottomBar>
+      <View className={`${PANEL_CLASSES} border-brand/40 pb-2.5 pt-1.5`}>
+        <VoiceStage voice={voice} leading={endButton} trailing={sendButton} />
+      </View>
     </BottomBar>
   );
 }

@@ -1,6 +1,8 @@
 import { formatDate } from '@roadlark/assistant';
 import { listFieldLabels } from '@roadlark/assistant/records';
 import { listChangedFields } from '@roadlark/protocol';
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -22,7 +24,7 @@ function VersionCard({ record }) {
         <AppText
           variant="label"
           tone="textSecondary"
-        >{`${record.title} · ${formatDate(record.date, { lang })}`}</AppText>
+        >{`${formatDate(record.date, { lang })} · ${record.title}`}</AppText>
       </View>
       <RecordContent record={record} />
     </Card>
@@ -56,6 +58,7 @@ export default function ConflictSheet({ record, onClose, onResolved }) {
   const { t } = useRecordTranslation();
   const runtime = useRuntime();
   const { refusal } = record;
+  const isGone = refusal === 'gone';
 
   function resolveWith(resolveConflict) {
     onClose();
@@ -65,13 +68,14 @@ export default function ConflictSheet({ record, onClose, onResolved }) {
   return (
     <Sheet isOpen title={t(`${refusal}.title`)} onClose={onClose}>
       <AppText tone="textSecondary">{t(`sync.${refusal}`)}</AppText>
-      <Button label={t(`${refusal}.keep`)} onPress={() => resolveWith(keepPhoneVersion)} />
+      <Button icon={isGone && Check} label={t(`${refusal}.keep`)} onPress={() => resolveWith(keepPhoneVersion)} />
       <Button
-        variant={refusal === 'gone' ? 'danger' : 'secondary'}
+        variant={isGone ? 'danger' : 'secondary'}
+        icon={isGone && Trash}
         label={t(`${refusal}.accept`)}
         onPress={() => resolveWith(acceptWorkspaceVersion)}
       />
-      {refusal === 'gone' ? (
+      {isGone ? (
         <VersionCard record={record} />
       ) : (
         <VersionComparison versions={{ phone: record, workspace: record.refusalDetails }} />

@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,7 @@ export default function LineItemEditor({ control, index, initialValues, onRemove
           <TextField {...bindField('periodCount')} inputMode="decimal" hint={t('lineItem.periodCountHint')} />
         </FieldRow>
       ) : (
-        <Button variant="tonal" label={t('lineItem.more')} onPress={() => setIsExpanded(true)} />
+        <Button variant="tonal" icon={ChevronDown} label={t('lineItem.more')} onPress={() => setIsExpanded(true)} />
       )}
     </Card>
   );
