@@ -44,8 +44,8 @@ export default function MembersPage() {
     { title: t('labels.member'), render: (member) => <MemberIdentity member={member} /> },
     {
       title: t('role.label'),
-      width: '15%',
-      stackBelow: 'md',
+      width: 136,
+      stackBelow: 'xl',
       isIndented: true,
       render: ({ role }) => t(`role.names.${role}`),
     },
