@@ -1,6 +1,3 @@
-import { createLanguageModelClient } from './clients/languageModelClient.js';
-import { createOutboundClient } from './clients/outboundClient.js';
-import { createTranscriptionClient } from './clients/transcriptionClient.js';
 import { openDatabase } from './core/database.js';
 import { openEventBus } from './core/eventBus.js';
 import { openJobQueue } from './core/jobQueue.js';
@@ -9,20 +6,13 @@ import { createRateLimiter } from './core/rateLimiter.js';
 
 const SYSTEM_CLOCK = { now: () => new Date() };
 
-/** Migrates the database and opens everything that services use. Returns `{ dependencies, closeDependencies }`. */
+/** Migrates the database and opens what the server and the commands share. Returns `{ dependencies, closeDependencies }`. */
 export async function openDependencies({
   config,
-  clients,
   clock = SYSTEM_CLOCK,
   logger = createLogger({ level: config.logLevel }),
 }) {
   const dependencies = { config, clock, logger };
-  dependencies.clients = {
-    outbound: createOutboundClient(),
-    languageModel: config.languageModel && createLanguageModelClient({ ...config.languageModel, logger }),
-    transcription: createTranscriptionClient(dependencies),
-    ...clients,
-  };
 
   async function closeDependencies() {
     await dependencies.jobQueue?.close();

@@ -3,6 +3,9 @@ import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { createApp } from './api/createApp.js';
 import { attachSocketServer } from './api/socket/socketServer.js';
+import { createLanguageModelClient } from './clients/languageModelClient.js';
+import { createOutboundClient } from './clients/outboundClient.js';
+import { createTranscriptionClient } from './clients/transcriptionClient.js';
 import { openDependencies } from './dependencies.js';
 import { startWorkers } from './workers/index.js';
 
@@ -13,6 +16,14 @@ const DRAIN_POLL_INTERVAL_MS = 50;
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
 // Longer than the idle timeout of common reverse proxies, which would otherwise reuse a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 130_000;
+
+function createClients({ config, logger }) {
+  return {
+    outbound: createOutboundClient(),
+    languageModel: config.languageModel && createLanguageModelClient({ ...config.languageModel, logger }),
+    transcription: createTranscriptionClient({ config, logger }),
+  };
+}
 
 /** Stops accepting connections and gives running requests `DRAIN_TIMEOUT_MS` to finish. */
 async function drainServer(server) {
@@ -29,8 +40,9 @@ async function drainServer(server) {
  * defaults; `allowedOrigins` lists the browser origins that may call the phone routes.
  * Returns `{ dependencies, port, stop }`.
  */
-export async function startBackend({ allowedOrigins = [], webDirectory = WEB_DIRECTORY, ...options }) {
+export async function startBackend({ allowedOrigins = [], webDirectory = WEB_DIRECTORY, clients, ...options }) {
   const { dependencies, closeDependencies } = await openDependencies(options);
+  dependencies.clients = { ...createClients(dependencies), ...clients };
   const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const socketServer = attachSocketServer(server, dependencies);
   let stopped;
