@@ -23,7 +23,10 @@ export const listNameFields = (mapping) =>
  * it throws `ambiguousDateOrder` or `ambiguousDecimalMark`.
  */
 export function createLineParser(mapping, { dateOrder, decimalMark, currency, timeZone, currentYear }) {
-  const nameReaders = listNameFields(mapping).map((field) => [mapping[field], memoizeCellParser(parseTextCell)]);
+  const nameReaders = listNameFields(mapping).map((field) => ({
+    column: mapping[field],
+    parseCell: memoizeCellParser(parseTextCell),
+  }));
   const parseDate = (cell, order) => parseDateCell(cell, { dateOrder: order, timeZone, currentYear });
   const listDateReadings = memoizeCellParser((cell) =>
     listReadings(dateOrder ? [dateOrder] : DATE_ORDERS, (order) => parseDate(cell, order)),
@@ -89,7 +92,7 @@ export function createLineParser(mapping, { dateOrder, decimalMark, currency, ti
       profit: toScaledAmount(readNumber(row, mapping.profit, false)),
       quantity: toScaledAmount(quantity),
       orderId: mapping.orderId ? readText(row, mapping.orderId, parseTextCell) : null,
-      names: nameReaders.map(([column, parseCell]) => readText(row, column, parseCell)),
+      names: nameReaders.map(({ column, parseCell }) => readText(row, column, parseCell)),
     };
   }
 

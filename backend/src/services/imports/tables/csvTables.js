@@ -32,12 +32,21 @@ function normalizeQuotes(text, delimiter) {
   });
 }
 
+/** The parser outlives minor garbage collections. With `step` and `splice` it keeps no reference to a cell. */
+function parseRecords(text, delimiter) {
+  const records = text === '' ? [['']] : [];
+  const errors = [];
+  function addRecord(result) {
+    for (const { code } of result.errors) errors.push({ code, row: records.length });
+    records.push(result.data);
+  }
+  Papa.parse(text, { delimiter, newline: '\n', step: addRecord });
+  return { records: records.splice(0), errors };
+}
+
 function parseText(text, delimiter) {
-  const options = { delimiter, newline: '\n' };
-  let result = text.includes(' "') ? null : Papa.parse(text, options);
-  if (result?.errors.length !== 0) result = Papa.parse(normalizeQuotes(text, delimiter), options);
-  // The parser outlives minor garbage collections, and so would every cell that stays in its `data`.
-  return { records: text === '' ? [['']] : result.data.splice(0), errors: result.errors };
+  const result = text.includes(' "') ? null : parseRecords(text, delimiter);
+  return result?.errors.length === 0 ? result : parseRecords(normalizeQuotes(text, delimiter), delimiter);
 }
 
 function countLines(cells) {
