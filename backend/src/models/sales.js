@@ -57,7 +57,7 @@ export const salesValues = pgTable(
 /** `date` precedes the keys in both indexes, so an export in date order writes to few index pages at a time. */
 export const salesLines = pgTable('sales_lines', createLineColumns(), (table) => [
   index('sales_lines_date_customer_index').on(table.workspaceId, table.date, table.customerKey),
-  index('sales_lines_date_product_index').on(table.workspaceId, table.date, table.productKey),
+  index('sales_lines_date_product_index').on(table.date, table.productKey),
 ]);
 
 /** The lines that the latest import replaced, kept so that it can be reverted. */

@@ -8,13 +8,14 @@ const IDENTITY_COLUMNS = 'date, revenue, order_id, customer_key, product_key, re
 
 /**
  * Collects lines as one array per column, since row-level security rules out `COPY`. `resolveKey(name, fieldIndex)`
- * returns the key of a name. `prepareInsert()` empties the batch and returns a function that inserts its lines in date
- * order, which speeds up both the index updates and later reads of a date range.
+ * returns the key of a name. `prepareInsert()` empties the batch and returns a function that inserts its lines by date
+ * and customer, which speeds up both the index updates and later reads of a date range.
  */
 export function createLineBatch({ $client: client, workspaceId }, { dataVersion, nameFields, resolveKey }) {
   const columnTypes = ['date', 'text', 'int8', 'int8', 'int8', ...nameFields.map(() => 'int4')];
   const columns = columnTypes.map(() => []);
   const [dayNumbers, orderIds, revenues, profits, quantities, ...keyColumns] = columns;
+  const customerKeys = keyColumns[nameFields.indexOf('customer')] ?? dayNumbers;
   const statement = `
     INSERT INTO sales_lines (${listColumns(nameFields)})
     SELECT $1, $2, ${columnTypes.map((type, index) => `unnest($${index + 3}::${type}[])`)}`;
@@ -33,7 +34,7 @@ export function createLineBatch({ $client: client, workspaceId }, { dataVersion,
     },
     prepareInsert() {
       const indexes = Array.from({ length: lineCount }, (_, index) => index);
-      indexes.sort((left, right) => dayNumbers[left] - dayNumbers[right]);
+      indexes.sort((left, right) => dayNumbers[left] - dayNumbers[right] || customerKeys[left] - customerKeys[right]);
       const arrays = columns.map((values, index) => encodeBinaryArray(columnTypes[index], values, indexes));
       lineCount = 0;
       return () => client.query(statement, [workspaceId, dataVersion, ...arrays]);

@@ -4,38 +4,46 @@ import { LINE_FIELDS, MEASURE_COLUMNS, getKeyColumn } from './rollupDefinitions.
 const CLUSTERING_FIELDS = ['region', 'salesRep', 'category'];
 const WORKSPACE_LINES = 'sales_lines WHERE workspace_id = $1';
 
-const truncateDate = (grain) =>
-  grain === 'allTime' ? `'-infinity'::date` : `date_trunc('${grain}', date::timestamp)::date`;
+const truncateDate = (grain, dateSql = 'date') =>
+  grain === 'allTime' ? `'-infinity'::date` : `date_trunc('${grain}', ${dateSql}::timestamp)::date`;
 const listKeyColumns = (candidates, fields) => candidates.filter((field) => fields.includes(field)).map(getKeyColumn);
 
 const LINE_MEASURES = Object.entries(MEASURE_COLUMNS).filter(([, { lineAggregate }]) => lineAggregate);
 const LINE_AGGREGATES = LINE_MEASURES.map(([column, { lineAggregate }]) => `${lineAggregate} AS ${column}`);
 
-const selectSplitOrders = (orderParts) =>
-  `(SELECT order_id FROM ${orderParts} GROUP BY 1 HAVING count(*) > 1) AS split_orders`;
-
-/** Selects facts by month and `fields` that count whole orders. Only the parts of a split order keep `order_id`. */
+/** Defines `order_facts`, by month and `fields`, which count whole orders. Only the parts of a split order keep `order_id`. */
 function buildOrderFactsSql(fields) {
   const keys = fields.map(getKeyColumn);
   const orderKeys = fields.filter((field) => !LINE_FIELDS.includes(field)).map(getKeyColumn);
-  const selectOrderParts = (aggregates) => `
-    SELECT ${[`${truncateDate('month')} AS date`, 'order_id', ...orderKeys, ...aggregates]}
-    FROM ${WORKSPACE_LINES} GROUP BY 1, order_id, ${orderKeys}`;
   if (orderKeys.length === keys.length) {
     return `
-      WITH order_parts AS (${selectOrderParts(LINE_AGGREGATES)})
-      SELECT date, ${keys}, split_orders.order_id, ${LINE_MEASURES.map(([column]) => column)},
-        (split_orders.order_id IS NULL)::int AS whole_order_count
-      FROM order_parts LEFT JOIN ${selectSplitOrders('order_parts')} USING (order_id)`;
+      order_parts AS (
+        SELECT ${truncateDate('month')} AS date, order_id, ${keys}, ${LINE_AGGREGATES}
+        FROM ${WORKSPACE_LINES} GROUP BY 1, order_id, ${keys}
+      ), split_orders AS MATERIALIZED (
+        SELECT order_id FROM order_parts GROUP BY 1 HAVING count(*) > 1
+      ), order_facts AS NOT MATERIALIZED (
+        SELECT date, ${keys}, split_orders.order_id, ${LINE_MEASURES.map(([column]) => column)},
+          (split_orders.order_id IS NULL)::int AS whole_order_count
+        FROM order_parts LEFT JOIN split_orders USING (order_id)
+      )`;
   }
   // With a line field an order has almost as many parts as lines, so a second scan costs less than grouping them.
+  const splitConditions = [
+    `min(date) < ${truncateDate('month', 'max(date)')}`,
+    ...orderKeys.map((key) => `min(coalesce(${key}, 0)) < max(${key})`),
+  ];
   return `
-    SELECT ${truncateDate('month')} AS date, ${keys}, split_orders.order_id, ${LINE_AGGREGATES}, (
-      SELECT count(DISTINCT id)::int FROM (SELECT unnest(array_agg(sales_lines.order_id)) AS id) AS order_ids
-      WHERE split_orders.order_id IS NULL
-    ) AS whole_order_count
-    FROM sales_lines LEFT JOIN ${selectSplitOrders(`(${selectOrderParts([])}) AS order_parts`)} USING (order_id)
-    WHERE workspace_id = $1 GROUP BY 1, ${keys}, split_orders.order_id`;
+    split_orders AS (
+      SELECT order_id FROM ${WORKSPACE_LINES} GROUP BY 1 HAVING ${splitConditions.join(' OR ')}
+    ), order_facts AS (
+      SELECT ${truncateDate('month')} AS date, ${keys}, split_orders.order_id, ${LINE_AGGREGATES}, (
+        SELECT count(DISTINCT id)::int FROM (SELECT unnest(array_agg(sales_lines.order_id)) AS id) AS order_ids
+        WHERE split_orders.order_id IS NULL
+      ) AS whole_order_count
+      FROM sales_lines LEFT JOIN split_orders USING (order_id)
+      WHERE workspace_id = $1 GROUP BY 1, ${keys}, split_orders.order_id
+    )`;
 }
 
 function buildInsertSql({ id, grain, fields, hasOrders, sourceId }) {
@@ -70,7 +78,7 @@ export async function rebuildRollups({ $client: client, workspaceId }, rollups) 
   });
   const groupFields = [...new Set(rollups.flatMap(({ fields }) => fields))];
   const { rows } = await client.query(
-    `WITH ${rollups[0].hasOrders ? `order_facts AS (${buildOrderFactsSql(groupFields)}),` : ''} ${inserts}
+    `WITH ${rollups[0].hasOrders ? `${buildOrderFactsSql(groupFields)},` : ''} ${inserts}
      SELECT ${rollups.map(({ id }) => `(SELECT count(*)::int FROM rollup_${id}) AS "${id}"`)}`,
     [workspaceId],
   );

@@ -23,10 +23,10 @@ export async function buildMissingRollups({ config, database, eventBus }, worksp
   const limitConcurrency = pLimit(Math.min(MAX_CONCURRENT_BUILDS, Math.floor(config.databasePoolSize / 2)));
   const vacuumTable = (tableName) => database.runAsOwner(`VACUUM (ANALYZE, TRUNCATE false) ${tableName}`);
   await Promise.all([
-    vacuumTable('sales_lines'),
     ...ROLLUP_GROUPS.map((rollups) =>
       limitConcurrency(() => database.withWorkspace(workspaceId, (transaction) => buildGroup(transaction, rollups))),
     ),
+    limitConcurrency(vacuumTable, 'sales_lines'),
   ]);
   await vacuumTable('sales_rollups');
   await database.withWorkspace(workspaceId, (transaction) => eventBus.publish(transaction, 'rollupsBuilt'));
