@@ -42,10 +42,15 @@ function OpenSheet({ title, onClose, children }) {
 
   useEffect(() => {
     Keyboard.dismiss();
-    sheetRef.current.present();
+    const sheet = sheetRef.current;
+    sheet.present();
     const subscription =
       Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress()) : null;
-    return () => subscription?.remove();
+    return () => {
+      subscription?.remove();
+      // Unmounting alone leaves the sheet on screen if its opening animation has not started yet.
+      sheet.dismiss();
+    };
   }, []);
 
   return (
