@@ -35,7 +35,7 @@ export const salesSource = createMemorySalesSource({
  * Runs `turns` on Wednesday, 2027-03-17 at 11:00 in Berlin. Returns the last turn's `record`, its `tasks` with their
  * local `due` time, and its `reply`.
  */
-export async function dictate(turns, { sources = { salesSource }, ...fields } = {}) {
+export async function runDictation(turns, { sources = { salesSource }, ...fields } = {}) {
   const events = await runConversation([turns].flat(), sources, { scenario: 'report', inputMode: 'voice', ...fields });
   const formatDue = (dueAt) => dueAt && Object.values(toLocalDateTime(dueAt, 'Europe/Berlin')).join(' ');
   return {

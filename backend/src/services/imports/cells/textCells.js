@@ -39,7 +39,7 @@ export function memoizeCellParser(parseCell) {
   let previousCell = NaN;
   let previousValue;
 
-  function getOrParse(cell) {
+  function getParsedCell(cell) {
     const cache = typeof cell === 'string' ? caches.text : caches.other;
     const cachedValue = cache[cell];
     if (cachedValue !== undefined) return cachedValue;
@@ -54,7 +54,7 @@ export function memoizeCellParser(parseCell) {
   // Most cells repeat the row above, since the lines of an order are adjacent.
   return (cell) => {
     if (cell === previousCell) return previousValue;
-    previousValue = getOrParse(cell);
+    previousValue = getParsedCell(cell);
     previousCell = cell;
     return previousValue;
   };

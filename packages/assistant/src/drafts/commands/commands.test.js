@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { dictate } from '../../../../../test/support/drafts.js';
+import { runDictation } from '../../../../../test/support/drafts.js';
 import { isDraftCommand } from './readCommand.js';
 
 const REPORT = { id: 'turn-1', text: 'Visited Kettleby. Post the swatches by Friday.' };
 
 describe('commands on an open draft', () => {
   it('are explained after the summary', async () => {
-    expect((await dictate(REPORT)).reply.speechText).toBe(
+    expect((await runDictation(REPORT)).reply.speechText).toBe(
       'Visit to Kettleby Hotels plc, today. One task: Post the swatches, 19 March 2027 at 09:00. Say “save”, or tell me what to change.',
     );
   });
@@ -18,11 +18,11 @@ describe('commands on an open draft', () => {
     ['no, discard that', { type: 'discardDraft' }],
     ['Entwurf verwerfen', { type: 'discardDraft' }],
   ])('"%s" closes it', async (text, clientAction) => {
-    expect((await dictate([REPORT, text])).reply).toMatchObject({ clientAction, context: { draft: null } });
+    expect((await runDictation([REPORT, text])).reply).toMatchObject({ clientAction, context: { draft: null } });
   });
 
   it('ask for the customer before saving', async () => {
-    const { reply } = await dictate(['It went well.', 'save']);
+    const { reply } = await runDictation(['It went well.', 'save']);
     expect([reply.outcome, reply.clientAction, reply.context.draft.record.body]).toEqual([
       'clarify',
       undefined,
@@ -31,7 +31,7 @@ describe('commands on an open draft', () => {
   });
 
   it('read the body back without changing the draft', async () => {
-    const { record, reply } = await dictate([REPORT, 'read it back']);
+    const { record, reply } = await runDictation([REPORT, 'read it back']);
     expect(record).toBeUndefined();
     expect(reply.speechText).toContain('Visited Kettleby.');
   });
@@ -42,7 +42,7 @@ describe('commands on an open draft', () => {
     'new offer needed by Friday',
     'next visit on Tuesday',
   ])('are content in "%s"', async (text) => {
-    const { record, reply } = await dictate([REPORT, text]);
+    const { record, reply } = await runDictation([REPORT, text]);
     expect([record.id, reply.clientAction]).toEqual(['turn-1', undefined]);
     expect(record.body.toLowerCase()).toContain(text.toLowerCase());
   });
@@ -50,28 +50,28 @@ describe('commands on an open draft', () => {
 
 describe('switching the scenario', () => {
   it('drafts in the same turn and names the unsaved draft', async () => {
-    const { record, reply } = await dictate([REPORT, 'New offer for Green Otter, 3 stools at 30 euros']);
+    const { record, reply } = await runDictation([REPORT, 'New offer for Green Otter, 3 stools at 30 euros']);
     expect(record).toMatchObject({ type: 'offer', customer: 'Green Otter Roasters Ltd', amount: 90 });
     expect(reply.clientAction).toEqual({ type: 'switchScenario', scenario: 'offer' });
     expect(reply.speechText).toContain('“Visit to Kettleby Hotels plc” is not saved yet');
   });
 
   it('keeps the draft on the way back to questions', async () => {
-    const { reply } = await dictate([REPORT, 'back to questions']);
+    const { reply } = await runDictation([REPORT, 'back to questions']);
     expect([reply.clientAction.scenario, reply.context.draft.record.id]).toEqual(['question', 'turn-1']);
   });
 
   it.each([[['new report', 'Nobody was in.']], [['Visited Green Otter, nobody was in.']]])(
     'starts another report after %j',
     async (turns) => {
-      expect((await dictate([REPORT, ...turns])).record.body).toBe(turns.at(-1));
+      expect((await runDictation([REPORT, ...turns])).record.body).toBe(turns.at(-1));
     },
   );
 });
 
 describe('without a draft', () => {
   it.each(['question', 'report', 'offer'])('"remind me" accepts a task in the %s scenario', async (scenario) => {
-    const { record, tasks, reply } = await dictate('remind me to ring Kettleby tomorrow', { scenario });
+    const { record, tasks, reply } = await runDictation('remind me to ring Kettleby tomorrow', { scenario });
     expect([record, tasks]).toMatchObject([undefined, [{ title: 'Ring Kettleby', customer: 'Kettleby Hotels plc' }]]);
     expect(reply.clientAction).toEqual({ type: 'acceptTasks', acceptedTaskIds: [tasks[0].id] });
   });
@@ -82,7 +82,7 @@ describe('without a draft', () => {
     'Create a report of revenue by customer',
     'Neue Kunden letztes Jahr',
   ])('"%s" stays a sales question', async (text) => {
-    const { record, tasks, reply } = await dictate(text, { scenario: 'question' });
+    const { record, tasks, reply } = await runDictation(text, { scenario: 'question' });
     expect([record, tasks, reply.clientAction, reply.context.draft]).toEqual([undefined, [], undefined, undefined]);
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { dictate } from '../../../../../test/support/drafts.js';
+import { runDictation } from '../../../../../test/support/drafts.js';
 
 describe('the customer of a dictation', () => {
   it.each([
@@ -34,18 +34,18 @@ describe('the customer of a dictation', () => {
     ['Nobody there at Kettleby.', 'Kettleby Hotels plc'],
     ['Breakfast at Riverside Cafe with the owner of Green Otter.', 'Green Otter Roasters Ltd'],
   ])('of "%s" is %s', async (text, customer) => {
-    expect((await dictate(text)).record.customer).toBe(customer);
+    expect((await runDictation(text)).record.customer).toBe(customer);
   });
 
   it('asks between homophones and accepts a town as the answer', async () => {
-    const { record, reply } = await dictate('war bei Maier', { lang: 'de' });
+    const { record, reply } = await runDictation('war bei Maier', { lang: 'de' });
     expect(record.customer).toBeNull();
     expect(reply.outcome).toBe('clarify');
     expect(reply.attachments[0].options.map(({ text }) => text).sort()).toEqual([
       'Mayer Getränke KG',
       'Meier Sanitär GmbH',
     ]);
-    expect((await dictate(['war bei Maier', 'der in Kassel'], { lang: 'de' })).record).toMatchObject({
+    expect((await runDictation(['war bei Maier', 'der in Kassel'], { lang: 'de' })).record).toMatchObject({
       customer: 'Meier Sanitär GmbH',
       title: 'Besuch bei Meier Sanitär GmbH',
     });
@@ -53,19 +53,19 @@ describe('the customer of a dictation', () => {
 
   it('asks when a known name comes with another line of business', async () => {
     const turns = ['Visited Kettleby Plumbing.', 'Kettleby Plumbing'];
-    expect((await dictate(turns[0])).record.customer).toBeNull();
-    expect((await dictate(turns)).record.customer).toBe('Kettleby Plumbing');
+    expect((await runDictation(turns[0])).record.customer).toBeNull();
+    expect((await runDictation(turns)).record.customer).toBe('Kettleby Plumbing');
   });
 
   it('proposes a name that could be a person and takes it after a yes', async () => {
     const text = 'Had a long meeting with Pemberly this morning.';
-    expect((await dictate(text)).record.customer).toBeNull();
-    expect((await dictate([text, 'yes'])).record.customer).toBe('Pemberly');
+    expect((await runDictation(text)).record.customer).toBeNull();
+    expect((await runDictation([text, 'yes'])).record.customer).toBe('Pemberly');
   });
 
   it('takes names from the draft catalog and not from the sales source', async () => {
     const draftCatalog = { currency: 'CHF', values: { customer: ['Zwyssig Optik AG'], product: [] }, synonyms: [] };
-    const { record } = await dictate('angebot für zwissig zwei leitern', {
+    const { record } = await runDictation('angebot für zwissig zwei leitern', {
       scenario: 'offer',
       lang: 'de',
       sources: { draftCatalog },
@@ -82,7 +82,7 @@ describe('a name that need not be a company', () => {
     ['Went to Pickering, they want new aprons.', 'Is the customer Pickering?'],
     ['visited redfern stables with the new aprons', 'Is the customer Redfern?'],
   ])('leaves the customer of "%s" open', async (text, question) => {
-    const { record, reply } = await dictate(text);
+    const { record, reply } = await runDictation(text);
     expect(record.customer).toBeNull();
     expect(reply.speechText).toContain(question);
   });
@@ -93,14 +93,14 @@ describe('shared contacts', () => {
   const firstTurn = { text: 'Met Frau Vogeler, she is pleased.', contacts };
 
   it('fill the customer and the contact id', async () => {
-    expect((await dictate(firstTurn)).record).toMatchObject({
+    expect((await runDictation(firstTurn)).record).toMatchObject({
       customer: 'Quellhorst Anlagenbau AG',
       contactId: 'contact-1',
     });
   });
 
   it('are not linked to a visit at another company', async () => {
-    expect((await dictate({ text: 'Met Frau Vogeler at Kettleby.', contacts })).record.contactId).toBeNull();
+    expect((await runDictation({ text: 'Met Frau Vogeler at Kettleby.', contacts })).record.contactId).toBeNull();
   });
 
   it.each([
@@ -108,6 +108,6 @@ describe('shared contacts', () => {
     [{ text: 'Add that they are hiring.' }, null],
     [{ text: 'Revenue by customer?', scenario: 'question' }, null],
   ])('stay in the context only while a turn carries them: %o', async (turn, contactId) => {
-    expect((await dictate([firstTurn, turn])).reply.context.draft.record.contactId).toBe(contactId);
+    expect((await runDictation([firstTurn, turn])).reply.context.draft.record.contactId).toBe(contactId);
   });
 });

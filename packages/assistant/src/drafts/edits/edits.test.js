@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { dictate } from '../../../../../test/support/drafts.js';
+import { runDictation } from '../../../../../test/support/drafts.js';
 
 const OFFER = 'Kettleby: 200 hinges at 2 euros and 10 stools at 30 euros, 5% off.';
 const REPORT = 'Visited Kettleby. They want 4% off. Post the swatches by Friday. Ring Moira on Monday at 3 pm.';
@@ -17,18 +17,18 @@ describe('a later turn on an offer', () => {
     ['add 2 tables at 150 euros', 950],
   ])('"%s" gives %d', async (text, amount) => {
     expect(
-      (await dictate([OFFER, { text, lang: text.startsWith('mach') ? 'de' : 'en' }], { scenario: 'offer' })).record
+      (await runDictation([OFFER, { text, lang: text.startsWith('mach') ? 'de' : 'en' }], { scenario: 'offer' })).record
         .amount,
     ).toBe(amount);
   });
 
   it('asks when a figure could replace more than one', async () => {
-    const { record, reply } = await dictate([OFFER, 'make it 20'], { scenario: 'offer' });
+    const { record, reply } = await runDictation([OFFER, 'make it 20'], { scenario: 'offer' });
     expect([record, reply.outcome, reply.context.draft.record.amount]).toEqual([undefined, 'clarify', 665]);
   });
 
   it('respects a manual edit of the record', async () => {
-    const { draft } = (await dictate(OFFER, { scenario: 'offer' })).reply.context;
+    const { draft } = (await runDictation(OFFER, { scenario: 'offer' })).reply.context;
     const record = {
       ...draft.record,
       title: 'Lobby',
@@ -38,7 +38,7 @@ describe('a later turn on an offer', () => {
       { text: 'make it ten percent', context: { draft: { ...draft, record } } },
       'the customer was Green Otter',
     ];
-    expect((await dictate(turns, { scenario: 'offer' })).record).toMatchObject({
+    expect((await runDictation(turns, { scenario: 'offer' })).record).toMatchObject({
       id: record.id,
       title: 'Lobby',
       amount: 900,
@@ -49,7 +49,7 @@ describe('a later turn on an offer', () => {
 
 describe('a later turn on a report', () => {
   it('changes the customer in the record, its body and its tasks, and keeps the ids', async () => {
-    const { record, tasks } = await dictate([{ text: REPORT, id: 'turn-1' }, 'der Kunde war Quellhorst']);
+    const { record, tasks } = await runDictation([{ text: REPORT, id: 'turn-1' }, 'der Kunde war Quellhorst']);
     expect(record).toMatchObject({ id: 'turn-1', title: 'Visit to Quellhorst Anlagenbau AG' });
     expect(record.body).toContain('Visited Quellhorst Anlagenbau AG.');
     expect(tasks).toMatchObject(
@@ -69,7 +69,7 @@ describe('a later turn on a report', () => {
       { customer: 'Kettleby Hotels plc', body: expect.stringContaining('is very happy.') },
     ],
   ])('applies "%s"', async (text, fields) => {
-    expect((await dictate([REPORT, text])).record).toMatchObject(fields);
+    expect((await runDictation([REPORT, text])).record).toMatchObject(fields);
   });
 
   it.each([
@@ -77,17 +77,21 @@ describe('a later turn on a report', () => {
     ['delete the first task', ['2027-03-22 15:00']],
     ['remind me to park elsewhere', ['2027-03-19 09:00', '2027-03-22 15:00', null]],
   ])('emits the whole task list after "%s"', async (text, dueTimes) => {
-    expect((await dictate([REPORT, text])).tasks.map(({ due }) => due)).toEqual(dueTimes);
+    expect((await runDictation([REPORT, text])).tasks.map(({ due }) => due)).toEqual(dueTimes);
   });
 
   it('treats an invalid draft in the context as absent', async () => {
-    const { record } = await dictate({ text: 'Visited Kettleby.', id: 'turn-9', context: { draft: { record: 7 } } });
+    const { record } = await runDictation({
+      text: 'Visited Kettleby.',
+      id: 'turn-9',
+      context: { draft: { record: 7 } },
+    });
     expect(record).toMatchObject({ id: 'turn-9', body: 'Visited Kettleby.' });
   });
 
   it('refuses more text than fits into a draft and keeps the draft', async () => {
     const text = 'They like the towels. '.repeat(800).trim();
-    const { reply } = await dictate([text, text]);
+    const { reply } = await runDictation([text, text]);
     expect([reply.outcome, reply.context.draft.record.body]).toEqual(['unsupported', text]);
   });
 });

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { dictate, salesSource } from '../../../../../test/support/drafts.js';
+import { runDictation, salesSource } from '../../../../../test/support/drafts.js';
 
 const REPORT = 'visited kettleby moira wants 40 towels for 300 euros the swatches are my homework for friday';
 const EMPTY_REPLY = { customer: null, discussed: '', competitors: '', nextSteps: '', tasks: [], lineItems: [] };
 
 function dictateWithModel(text, reply, fields) {
   const generateJson = async (prompt) => prompt.replySchema.parse({ ...EMPTY_REPLY, ...reply });
-  return dictate(text, { sources: { salesSource, languageModel: { generateJson } }, ...fields });
+  return runDictation(text, { sources: { salesSource, languageModel: { generateJson } }, ...fields });
 }
 
 describe('a report with a language model', () => {
@@ -25,7 +25,7 @@ describe('a report with a language model', () => {
     ['an invented name', 'Moira and Hamish want 40 towels for €300.'],
     ['an invented date', 'Moira wants 40 towels for €300 by 2 April.'],
   ])('rejects prose with %s', async (_name, discussed) => {
-    expect((await dictateWithModel(REPORT, { discussed })).record.body).toBe((await dictate(REPORT)).record.body);
+    expect((await dictateWithModel(REPORT, { discussed })).record.body).toBe((await runDictation(REPORT)).record.body);
   });
 
   it('adds a task only with spoken words and a spoken date', async () => {
@@ -50,8 +50,8 @@ describe('a report with a language model', () => {
     'is the built-in draft after a failure',
     async (generateJson) => {
       const turn = { text: REPORT, id: 'turn-1' };
-      const { record } = await dictate(turn, { sources: { salesSource, languageModel: { generateJson } } });
-      expect(record).toEqual((await dictate(turn)).record);
+      const { record } = await runDictation(turn, { sources: { salesSource, languageModel: { generateJson } } });
+      expect(record).toEqual((await runDictation(turn)).record);
     },
   );
 });

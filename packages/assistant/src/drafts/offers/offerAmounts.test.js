@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { dictate } from '../../../../../test/support/drafts.js';
+import { runDictation } from '../../../../../test/support/drafts.js';
 
-const dictateOffer = (text, ...answers) => dictate([`kettleby ${text}`, ...answers], { scenario: 'offer' });
+const dictateOffer = (text, ...answers) => runDictation([`kettleby ${text}`, ...answers], { scenario: 'offer' });
 
 async function expectAmount(text, amount) {
   expect((await dictateOffer(text)).record.amount).toBe(amount);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { dictate, salesSource } from '../../../../../test/support/drafts.js';
+import { runDictation, salesSource } from '../../../../../test/support/drafts.js';
 
-const dictateOffer = (turns, fields) => dictate(turns, { scenario: 'offer', ...fields });
+const dictateOffer = (turns, fields) => runDictation(turns, { scenario: 'offer', ...fields });
 
 describe('the net total', () => {
   it.each([

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { dictate } from '../../../../../test/support/drafts.js';
+import { runDictation } from '../../../../../test/support/drafts.js';
 
 it.each([
   ["they like the towels next week i'll post the swatches", ['03-22']],
@@ -17,6 +17,6 @@ it.each([
   ['All fine. Demo at their site on Friday at ten.', ['03-19']],
   ['die probe hab ich mitgenommen weil die seife schäumt die geb ich freitag im labor ab', ['03-19']],
 ])('gives the tasks of "%s" the due days %j', async (text, expectedDays) => {
-  const { tasks } = await dictate(`Kettleby. ${text}`);
+  const { tasks } = await runDictation(`Kettleby. ${text}`);
   expect(tasks.map(({ due }) => due && due.slice(5, 10))).toEqual(expectedDays);
 });

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { dictate } from '../../../../../test/support/drafts.js';
+import { runDictation } from '../../../../../test/support/drafts.js';
 import { createClientEvent } from '../../../../../test/support/turns.js';
 import { extractTaskSuggestions } from './taskSuggestions.js';
 
 const listTasks = async (text, fields) =>
-  (await dictate(text, fields)).tasks.map(({ title, due }) => [title, due?.slice(5, 10) ?? null]);
+  (await runDictation(text, fields)).tasks.map(({ title, due }) => [title, due?.slice(5, 10) ?? null]);
 
 describe('open actions of the speaker', () => {
   it.each([

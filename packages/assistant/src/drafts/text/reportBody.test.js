@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { dictate } from '../../../../../test/support/drafts.js';
+import { runDictation } from '../../../../../test/support/drafts.js';
 
 describe('the body of a report', () => {
   it('drops fillers, restores sentences and sorts them into sections', async () => {
-    const { record } = await dictate(
+    const { record } = await runDictation(
       "um visited kettleby they like the er towels they still buy soap from sudsworth i'll post the swatches on friday",
     );
     expect(record.body).toBe(
@@ -13,7 +13,7 @@ describe('the body of a report', () => {
   });
 
   it('keeps the German pronoun "er", capitalises nouns and writes amounts as digits', async () => {
-    const { record } = await dictate(
+    const { record } = await runDictation(
       'ähm war bei quellhorst er zahlt die rechnung über vierhundertzehn euro weil die leiter jetzt passt',
       { lang: 'de' },
     );
@@ -41,13 +41,13 @@ describe('the body of a report', () => {
       'Discussed:\nShe liked the towels.\n\nNext steps:\nPost the swatches (on Friday).',
     ],
   ])('of "%s" reads as prose', async (text, expectedBody) => {
-    expect((await dictate(text)).record.body).toBe(expectedBody);
+    expect((await runDictation(text)).record.body).toBe(expectedBody);
   });
 
   it('leaves typed text as it is', async () => {
     const text =
       'Met Dr. Lang at Kettleby (room A4, 2nd floor). Her address is lang@example.org; VAT no. 12-345. *Very* keen!';
-    expect((await dictate(text, { inputMode: 'text' })).record.body).toBe(text);
+    expect((await runDictation(text, { inputMode: 'text' })).record.body).toBe(text);
   });
 });
 
@@ -71,7 +71,7 @@ describe('random dictations', () => {
     await fc.assert(
       fc.asyncProperty(createTextArbitrary(PLAIN_WORDS, 60), langArbitrary, async (words, lang) => {
         const text = `lobby ${words}`;
-        const { body } = (await dictate(text, { lang })).record;
+        const { body } = (await runDictation(text, { lang })).record;
         expect(
           listWords(body.replace(/^(Discussed|Competitors|Next steps|Besprochen|Wettbewerb|Nächste Schritte):$/gm, '')),
         ).toEqual(listWords(text));
@@ -93,7 +93,7 @@ describe('random dictations', () => {
         langArbitrary,
         fc.constantFrom('report', 'offer'),
         async (turns, lang, scenario) => {
-          expect((await dictate(turns, { lang, scenario })).reply.type).toBe('assistant_done');
+          expect((await runDictation(turns, { lang, scenario })).reply.type).toBe('assistant_done');
         },
       ),
       { seed: 20270317, numRuns: 300 },

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { dictate } from '../../../../../test/support/drafts.js';
+import { runDictation } from '../../../../../test/support/drafts.js';
 
 describe('due dates, said on Wednesday 2027-03-17 at 11:00', () => {
   it.each([
@@ -19,7 +19,7 @@ describe('due dates, said on Wednesday 2027-03-17 at 11:00', () => {
     ['friday seven in the morning', '2027-03-19 07:00'],
     ['friday ten thirty', '2027-03-19 10:30'],
   ])('reads "%s"', async (phrase, due) => {
-    expect((await dictate(`Remind me ${phrase} to water the ferns`)).tasks).toMatchObject([
+    expect((await runDictation(`Remind me ${phrase} to water the ferns`)).tasks).toMatchObject([
       { title: 'Water the ferns', due },
     ]);
   });
@@ -35,12 +35,12 @@ describe('due dates, said on Wednesday 2027-03-17 at 11:00', () => {
     ['Mitte Mai', '2027-05-15 09:00'],
     ['am 6.4.', '2027-04-06 09:00'],
   ])('reads "%s"', async (phrase, due) => {
-    const { tasks } = await dictate(`Erinnere mich ${phrase} an den Messestand`, { lang: 'de' });
+    const { tasks } = await runDictation(`Erinnere mich ${phrase} an den Messestand`, { lang: 'de' });
     expect(tasks).toMatchObject([{ title: 'Messestand', due }]);
   });
 
   it('uses the UTC offset of the due date across a daylight-saving change', async () => {
-    const { tasks } = await dictate('Dienstag um neun den Plan schicken', {
+    const { tasks } = await runDictation('Dienstag um neun den Plan schicken', {
       lang: 'de',
       createdAt: '2027-10-29T12:00:00Z',
     });
@@ -48,13 +48,13 @@ describe('due dates, said on Wednesday 2027-03-17 at 11:00', () => {
   });
 
   it('keeps a task for today on today late at night', async () => {
-    expect((await dictate('Send the plan today', { createdAt: '2027-03-17T22:20:00Z' })).tasks[0].due).toBe(
+    expect((await runDictation('Send the plan today', { createdAt: '2027-03-17T22:20:00Z' })).tasks[0].due).toBe(
       '2027-03-17 23:59',
     );
   });
 
   it('does not take a surname for a weekday', async () => {
-    expect((await dictate('Ich muss Frau Freitag anrufen.', { lang: 'de' })).tasks).toMatchObject([
+    expect((await runDictation('Ich muss Frau Freitag anrufen.', { lang: 'de' })).tasks).toMatchObject([
       { title: 'Frau Freitag anrufen', due: null },
     ]);
   });
@@ -91,6 +91,6 @@ describe('the visit date', () => {
     ['Kettleby. They like the towels. Nothing else. Backdate it to Monday.', '2027-03-15'],
     ['Gestern habe ich die Azubis von Brückmann eingewiesen.', '2027-03-16'],
   ])('of "%s" is %s', async (text, date) => {
-    expect((await dictate(text)).record.date).toBe(date);
+    expect((await runDictation(text)).record.date).toBe(date);
   });
 });
